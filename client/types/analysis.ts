@@ -1,0 +1,76 @@
+import { z } from "zod";
+
+import { circleSchema, pointSchema, type Point } from "./geometry";
+
+/** 8-bit sRGB pixels, 4 bytes each, in row-major order. */
+export interface RgbaImage {
+  width: number;
+  height: number;
+  data: Uint8Array;
+}
+
+/** The physical scale of a photo, taken from a coin or a ruler in the uncropped shot. */
+export const sizeReferenceSchema = z.object({
+  /** Width of the stored square photo on the skin. */
+  frameWidthMm: z.number().positive(),
+  /** The coin in the stored photo's coordinates (it may lie outside 0–1); null for a ruler. */
+  coin: circleSchema.nullable(),
+});
+export type SizeReference = z.infer<typeof sizeReferenceSchema>;
+
+export type ContourCorrection =
+  { kind: "tap"; seedPoint: Point } | { kind: "trace"; contour: Point[] };
+
+/** Everything that is measured on one photo alone. */
+export const measurementSchema = z.object({
+  /** Closed polygon; empty when no spot was found, and then `areaRatio` is 0. */
+  contour: z.array(pointSchema),
+  /** The point that the user tapped to select the spot. */
+  seedPoint: pointSchema.nullable(),
+  /** The user drew `contour`. Its `contourConfidence` is then 1. */
+  isTraced: z.boolean(),
+  contourConfidence: z.number().min(0).max(1),
+  luminance: z.number().min(0).max(255),
+  sharpness: z.number().min(0).max(1),
+  centerOffset: z.number().min(0),
+  areaRatio: z.number().min(0).max(1),
+  meanLab: z.tuple([z.number(), z.number(), z.number()]),
+  irregularity: z.number().min(0),
+  algorithmVersion: z.int(),
+});
+export type Measurement = z.infer<typeof measurementSchema>;
+
+/**
+ * Maps a follow-up point `p` to the baseline point `scale · R(rotationRadians) · p + translation`.
+ * The y axis points down, so a positive angle is clockwise. `scale < 1` means a closer follow-up.
+ */
+export const alignmentSchema = z.object({
+  scale: z.number().positive(),
+  rotationRadians: z.number(),
+  translation: pointSchema,
+});
+export type Alignment = z.infer<typeof alignmentSchema>;
+
+/** A follow-up measured against a baseline. The two deltas are null if either has no contour. */
+export const comparisonSchema = z.object({
+  relativeAreaPct: z.number().nullable(),
+  colorDeltaE: z.number().nullable(),
+  framingRatio: z.number().min(0),
+  comparability: z.number().min(0).max(1),
+  /** The scale came from `alignment`, or from a size reference in both photos. */
+  isScaleVerified: z.boolean(),
+  alignment: alignmentSchema.nullable(),
+  hasLocalDarkening: z.boolean(),
+  hasSpread: z.boolean(),
+});
+export type Comparison = z.infer<typeof comparisonSchema>;
+
+/** One side of a comparison. `image` is the 256 px copy, or null when its file is missing. */
+export interface ComparisonInput {
+  image: RgbaImage | null;
+  measurement: Measurement;
+  sizeReference: SizeReference | null;
+}
+
+export type CaptureHint =
+  "tooDark" | "tooBright" | "holdStill" | "centerSpot" | "moveCloser" | "moveBack";

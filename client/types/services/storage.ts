@@ -1,0 +1,51 @@
+export type SqlValue = string | number | null;
+
+/**
+ * One SQLite connection, opened on first use. A failed open is attempted again by the next call.
+ * Every method rejects with `storageFull` on a full disk.
+ */
+export interface Database {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
+  queryRows(sql: string, parameters?: SqlValue[]): Promise<unknown[]>;
+}
+
+/** Appends to a temporary file, which appears at its final path only on `commitFile`. */
+export interface FileWriter {
+  writeBytes(bytes: Uint8Array): Promise<void>;
+  commitFile(): Promise<void>;
+  discardFile(): Promise<void>;
+}
+
+export interface FileReader {
+  byteLength: number;
+  /** Returns the next `byteCount` bytes, or fewer at the end of the file. */
+  readBytes(byteCount: number): Promise<Uint8Array>;
+  closeFile(): Promise<void>;
+}
+
+/**
+ * The app's private files. Paths are relative to the data directory, such as `photos/<id>.jpg`.
+ * Writes create parent directories, replace atomically and reject with `storageFull`.
+ */
+export interface FileStore {
+  /** A URI for image views, the image processor and the share sheet. Performs no I/O. */
+  getUri(path: string): string;
+  hasFile(path: string): Promise<boolean>;
+  /** Rejects with `fileMissing`. */
+  readFile(path: string): Promise<Uint8Array>;
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  openWriter(path: string): Promise<FileWriter>;
+  /** Resolves when the file does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** The paths of all files, in every subdirectory. */
+  listFiles(): Promise<string[]>;
+  /** Deletes what the camera, pickers, manipulator, printer and interrupted writers left behind. */
+  clearCache(): Promise<void>;
+}
+
+export interface DocumentPicker {
+  /** Resolves to null on cancel. `closeFile` deletes the picker's copy. */
+  pickFile(): Promise<FileReader | null>;
+}

@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import { VALIDATION_TEXT } from "@/constants/text/validation";
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/constants/thresholds";
+
+import { pointSchema } from "./geometry";
+
+/** In head-to-foot order, which lists and the skin check follow. */
+export const BODY_AREAS = [
+  "head",
+  "neck",
+  "chest",
+  "abdomen",
+  "upperBack",
+  "lowerBack",
+  "arm",
+  "hand",
+  "leg",
+  "foot",
+  "other",
+] as const;
+export type BodyArea = (typeof BODY_AREAS)[number];
+
+export const BODY_SIDES = ["left", "right", "center", "none"] as const;
+export type BodySide = (typeof BODY_SIDES)[number];
+
+/** 0 turns the reminder off. */
+export const REMINDER_INTERVALS = [0, 1, 3, 6, 12] as const;
+export type ReminderMonths = (typeof REMINDER_INTERVALS)[number];
+
+export const bodyPinSchema = z.object({
+  view: z.enum(["front", "back"]),
+  /** Normalized to the body figure's view box. */
+  position: pointSchema,
+});
+export type BodyPin = z.infer<typeof bodyPinSchema>;
+export type BodyView = BodyPin["view"];
+
+export const locationPhotoSchema = z.object({
+  filePath: z.string(),
+  /** Width divided by height. */
+  aspectRatio: z.number().positive(),
+  marker: pointSchema,
+});
+export type LocationPhoto = z.infer<typeof locationPhotoSchema>;
+
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH, VALIDATION_TEXT.noteTooLong);
+
+/** The fields that the user edits. */
+export const spotFormSchema = z.object({
+  label: z
+    .string()
+    .trim()
+    .min(1, VALIDATION_TEXT.labelRequired)
+    .max(MAX_LABEL_LENGTH, VALIDATION_TEXT.labelTooLong),
+  bodyArea: z.enum(BODY_AREAS, VALIDATION_TEXT.bodyAreaRequired),
+  side: z.enum(BODY_SIDES),
+  notes: noteSchema,
+  reminderMonths: z.literal(REMINDER_INTERVALS),
+  pin: bodyPinSchema.nullable(),
+});
+export type SpotFormValues = z.infer<typeof spotFormSchema>;
+
+export const spotSchema = spotFormSchema.extend({
+  id: z.uuid(),
+  status: z.enum(["active", "archived"]),
+  baselinePhotoId: z.uuid().nullable(),
+  locationPhoto: locationPhotoSchema.nullable(),
+  createdAt: z.date(),
+  updatedAt: z.date(),
+});
+export type Spot = z.infer<typeof spotSchema>;
+export type SpotStatus = Spot["status"];
