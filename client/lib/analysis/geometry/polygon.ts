@@ -1,0 +1,77 @@
+import type { Point } from "@/types/geometry";
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first[0] - second[0], first[1] - second[1]);
+}
+
+/** Shoelace area; positive for a clockwise `contour`, since the y axis points down. */
+export function getSignedArea(contour: Point[]): number {
+  let sum = 0;
+  contour.forEach((point, index) => {
+    const next = contour[(index + 1) % contour.length];
+    sum += point[0] * next[1] - next[0] * point[1];
+  });
+  return sum / 2;
+}
+
+export function getPolygonArea(contour: Point[]): number {
+  return Math.abs(getSignedArea(contour));
+}
+
+/** Radius of the circle that has the area of `contour`. */
+export function getEquivalentRadius(contour: Point[]): number {
+  return Math.sqrt(getPolygonArea(contour) / Math.PI);
+}
+
+export function getPerimeter(contour: Point[]): number {
+  return contour.reduce(
+    (sum, point, index) => sum + getDistance(point, contour[(index + 1) % contour.length]),
+    0,
+  );
+}
+
+/** Center of mass. Without area it is the first point, and without points the frame's center. */
+export function getCentroid(contour: Point[]): Point {
+  const area = getSignedArea(contour);
+  if (Math.abs(area) < Number.EPSILON) return contour[0] ?? [0.5, 0.5];
+  let sumX = 0;
+  let sumY = 0;
+  contour.forEach((point, index) => {
+    const next = contour[(index + 1) % contour.length];
+    const cross = point[0] * next[1] - next[0] * point[1];
+    sumX += (point[0] + next[0]) * cross;
+    sumY += (point[1] + next[1]) * cross;
+  });
+  return [sumX / (6 * area), sumY / (6 * area)];
+}
+
+/** Largest distance between two points of `contour`, in its own units. */
+export function getLongestDiameter(contour: Point[]): number {
+  let diameter = 0;
+  for (let first = 0; first < contour.length; first++) {
+    for (let second = first + 1; second < contour.length; second++) {
+      diameter = Math.max(diameter, getDistance(contour[first], contour[second]));
+    }
+  }
+  return diameter;
+}
+
+/** `pointCount` points at equal distances along the closed `contour`. */
+export function resamplePolygon(contour: Point[], pointCount: number): Point[] {
+  const spacing = getPerimeter(contour) / pointCount;
+  const points: Point[] = [];
+  let edgeStart = 0;
+  contour.forEach((point, index) => {
+    const next = contour[(index + 1) % contour.length];
+    const length = getDistance(point, next);
+    while (points.length < pointCount && points.length * spacing < edgeStart + length) {
+      const fraction = (points.length * spacing - edgeStart) / length;
+      points.push([
+        point[0] + (next[0] - point[0]) * fraction,
+        point[1] + (next[1] - point[1]) * fraction,
+      ]);
+    }
+    edgeStart += length;
+  });
+  return points;
+}
