@@ -1,0 +1,3 @@
+export { getGroundTruth, type GroundTruth } from "./getGroundTruth";
+export { renderSkin } from "./renderSkin";
+export { DEFAULT_SCENE, SKIN_TONES, type SceneCoin, type SkinScene, type SkinTone } from "./scene";
