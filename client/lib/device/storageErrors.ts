@@ -11,11 +11,12 @@ export function isDiskFullError(error: unknown): boolean {
 /** Runs `write`, and rethrows a disk-full error as `storageFull` and any other error unchanged. */
 export async function mapDiskFullError<Result>(
   write: () => Result | Promise<Result>,
+  isDiskFull: (error: unknown) => boolean = isDiskFullError,
 ): Promise<Result> {
   try {
     return await write();
   } catch (error) {
-    if (!isDiskFullError(error)) throw error;
+    if (!isDiskFull(error)) throw error;
     throw new AppError("storageFull", "write failed: the disk is full", { cause: error });
   }
 }

@@ -1,5 +1,7 @@
 import { File } from "expo-file-system";
 
+import { deleteIfExists } from "./privateDirectories";
+
 /** Access to the files that the image libraries identify by URI. */
 export interface UriFiles {
   getMimeType(uri: string): Promise<string>;
@@ -10,9 +12,6 @@ export interface UriFiles {
 export function createUriFiles(): UriFiles {
   return {
     getMimeType: async (uri) => new File(uri).type,
-    async deleteFile(uri) {
-      const file = new File(uri);
-      if (file.exists) file.delete();
-    },
+    deleteFile: async (uri) => deleteIfExists(new File(uri)),
   };
 }

@@ -1,0 +1,44 @@
+import notifee, { EventType, type Event } from "@notifee/react-native";
+import { once } from "es-toolkit";
+import { Platform } from "react-native";
+
+import type { ReminderScheduler } from "@/types/services";
+
+/**
+ * Must run at startup: Notifee drops an event that has no handler, and iOS delivers the tap that
+ * launched the app as an event. A tap that precedes the first subscriber is kept for it.
+ */
+export function registerTapHandlers(): ReminderScheduler["subscribeToTaps"] {
+  const listeners = new Set<(spotId: string) => void>();
+  let pendingSpotId: string | null = null;
+
+  function deliverTap(spotId: string): void {
+    pendingSpotId = listeners.size === 0 ? spotId : null;
+    for (const listener of listeners) listener(spotId);
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS && detail.notification?.id) deliverTap(detail.notification.id);
+  }
+
+  // Android can start the process without an activity, so the read waits for a subscriber.
+  const readLaunchTap = once(async (): Promise<void> => {
+    if (Platform.OS !== "android") return;
+    const initialNotification = await notifee.getInitialNotification();
+    pendingSpotId = initialNotification?.notification.id ?? pendingSpotId;
+  });
+
+  async function deliverPendingTap(): Promise<void> {
+    await readLaunchTap();
+    if (pendingSpotId !== null) deliverTap(pendingSpotId);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+
+  return (listener) => {
+    listeners.add(listener);
+    void deliverPendingTap();
+    return () => listeners.delete(listener);
+  };
+}
