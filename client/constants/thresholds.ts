@@ -21,3 +21,7 @@ export const MIN_COMPARABILITY = 0.5;
 
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 1000;
+
+export const MIN_IMPORT_SIDE_PX = 200;
+export const MAX_IMPORT_MEGAPIXELS = 210;
+export const MAX_REPORT_PHOTO_COUNT = 200;

@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import { alignmentSchema, comparisonSchema, measurementSchema } from "@/types/analysis";
+import type { PhotoAnalysis } from "@/types/photo";
+import type { Database } from "@/types/services";
+
+import { booleanColumn, createJsonColumn, selectRecords, upsertRecord } from "./rows";
+
+export const measurementRowSchema = measurementSchema.extend({
+  contour: createJsonColumn(measurementSchema.shape.contour),
+  seedPoint: createJsonColumn(measurementSchema.shape.seedPoint).nullable(),
+  meanLab: createJsonColumn(measurementSchema.shape.meanLab),
+  isTraced: booleanColumn,
+});
+
+export const comparisonRowSchema = comparisonSchema.extend({
+  alignment: createJsonColumn(alignmentSchema).nullable(),
+  isScaleVerified: booleanColumn,
+  hasLocalDarkening: booleanColumn,
+  hasSpread: booleanColumn,
+});
+
+const keyedMeasurementSchema = measurementSchema.extend({ photoId: z.uuid() });
+const keyedComparisonSchema = comparisonSchema.extend({ photoId: z.uuid() });
+const spotIdRowSchema = z.object({ spotId: z.uuid() }).transform(({ spotId }) => spotId);
+
+export async function upsertAnalysis(
+  database: Database,
+  { id: photoId, measurement, comparison }: PhotoAnalysis & { id: string },
+): Promise<void> {
+  await upsertRecord(database, "measurements", keyedMeasurementSchema, { photoId, ...measurement });
+  if (comparison === null) {
+    await database.runStatement("DELETE FROM comparisons WHERE photoId = ?", [photoId]);
+  } else {
+    await upsertRecord(database, "comparisons", keyedComparisonSchema, { photoId, ...comparison });
+  }
+}
+
+export function selectOutdatedSpotIds(
+  database: Database,
+  algorithmVersion: number,
+): Promise<string[]> {
+  return selectRecords(
+    database,
+    spotIdRowSchema,
+    `SELECT DISTINCT spotId FROM photos
+     WHERE id IN (SELECT photoId FROM measurements WHERE algorithmVersion < ?)`,
+    [algorithmVersion],
+  );
+}

@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import { AppError } from "@/types/errors";
+import type { Database } from "@/types/services";
+
+import { runExclusively, runTransaction } from "./connection";
+import { MIGRATIONS } from "./migrations";
+import { selectRecord } from "./rows";
+
+const versionRowSchema = z.object({ user_version: z.int() });
+
+/** Applies the pending migrations in one transaction, and leaves a newer database untouched. */
+export async function migrateDatabase(database: Database): Promise<{ wasCreated: boolean }> {
+  const { user_version: storedVersion } = await runExclusively(() =>
+    selectRecord(database, versionRowSchema, "PRAGMA user_version"),
+  );
+  if (storedVersion > MIGRATIONS.length) {
+    throw new AppError(
+      "databaseTooNew",
+      `user_version=${storedVersion} exceeds the supported version ${MIGRATIONS.length}`,
+    );
+  }
+  if (storedVersion < MIGRATIONS.length) {
+    await runTransaction(database, async () => {
+      for (const migration of MIGRATIONS.slice(storedVersion)) {
+        await database.executeScript(migration);
+      }
+      await database.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  }
+  return { wasCreated: storedVersion === 0 };
+}

@@ -1,0 +1,94 @@
+import { z } from "zod";
+
+import { sizeReferenceSchema } from "@/types/analysis";
+import { photoSchema, type AnalyzedPhoto, type Photo, type PhotoSummary } from "@/types/photo";
+import type { Database } from "@/types/services";
+
+import { comparisonRowSchema, measurementRowSchema } from "./analyses";
+import {
+  booleanColumn,
+  createJsonColumn,
+  selectRecord,
+  selectRecords,
+  timestampColumn,
+  upsertRecord,
+} from "./rows";
+
+const photoRowSchema = photoSchema.extend({
+  takenAt: timestampColumn,
+  isTorchOn: booleanColumn,
+  sizeReference: createJsonColumn(sizeReferenceSchema).nullable(),
+});
+
+const analyzedPhotoSchema: z.ZodType<AnalyzedPhoto> = z.preprocess(
+  nestAnalysisColumns,
+  photoRowSchema.extend({
+    measurement: measurementRowSchema,
+    comparison: comparisonRowSchema.nullable(),
+  }),
+);
+
+const summaryPhotoSchema = photoRowSchema.pick({
+  id: true,
+  spotId: true,
+  takenAt: true,
+  filePath: true,
+  thumbnailPath: true,
+});
+const summaryMeasurementSchema = measurementRowSchema.pick({
+  isTraced: true,
+  contourConfidence: true,
+  luminance: true,
+  sharpness: true,
+  areaRatio: true,
+  irregularity: true,
+});
+const summaryComparisonSchema = comparisonRowSchema.omit({ alignment: true, framingRatio: true });
+const photoSummarySchema: z.ZodType<PhotoSummary> = z.preprocess(
+  nestAnalysisColumns,
+  summaryPhotoSchema.extend({
+    measurement: summaryMeasurementSchema,
+    comparison: summaryComparisonSchema.nullable(),
+  }),
+);
+
+const SUMMARY_COLUMNS = [summaryPhotoSchema, summaryMeasurementSchema, summaryComparisonSchema]
+  .flatMap((schema) => Object.keys(schema.shape))
+  .join();
+const FROM_ANALYZED_PHOTOS = `FROM photos
+  LEFT JOIN measurements ON measurements.photoId = photos.id
+  LEFT JOIN comparisons ON comparisons.photoId = photos.id`;
+
+/** Each nested schema reads its own columns from the joined row. A baseline has no comparison. */
+function nestAnalysisColumns(row: Record<string, unknown>): Record<string, unknown> {
+  return { ...row, measurement: row, comparison: row.comparability === null ? null : row };
+}
+
+export function selectPhoto(database: Database, photoId: string): Promise<AnalyzedPhoto> {
+  const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE id = ?`;
+  return selectRecord(database, analyzedPhotoSchema, sql, [photoId]);
+}
+
+/** Oldest first. */
+export function selectSpotPhotos(database: Database, spotId: string): Promise<AnalyzedPhoto[]> {
+  const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE spotId = ? ORDER BY takenAt, photos.rowid`;
+  return selectRecords(database, analyzedPhotoSchema, sql, [spotId]);
+}
+
+/** The photos of all spots, oldest first within each spot. */
+export function selectPhotoSummaries(database: Database): Promise<PhotoSummary[]> {
+  return selectRecords(
+    database,
+    photoSummarySchema,
+    `SELECT ${SUMMARY_COLUMNS} ${FROM_ANALYZED_PHOTOS} ORDER BY spotId, takenAt, photos.rowid`,
+  );
+}
+
+export function upsertPhoto(database: Database, photo: Photo): Promise<void> {
+  return upsertRecord(database, "photos", photoSchema, photo);
+}
+
+/** Cascades to the photo's analysis. Its symptoms stay, with `photoId` null. */
+export function deletePhotoRow(database: Database, photoId: string): Promise<void> {
+  return database.runStatement("DELETE FROM photos WHERE id = ?", [photoId]);
+}

@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import { AppError } from "@/types/errors";
+import type { Database, SqlValue } from "@/types/services";
+
+export const timestampColumn = z.number().transform((milliseconds) => new Date(milliseconds));
+export const booleanColumn = z.literal([0, 1]).transform((value) => value === 1);
+
+export function createJsonColumn<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
+  return z
+    .string()
+    .transform((text): unknown => JSON.parse(text))
+    .pipe(schema);
+}
+
+/** Throws `databaseUnreadable` for an invalid row, which is never skipped. */
+export function parseRow<Value>(schema: z.ZodType<Value>, row: unknown): Value {
+  try {
+    return schema.parse(row);
+  } catch (cause) {
+    throw new AppError("databaseUnreadable", "stored row does not match its schema", { cause });
+  }
+}
+
+export async function selectRecords<Value>(
+  database: Database,
+  schema: z.ZodType<Value>,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Value[]> {
+  const rows = await database.queryRows(sql, parameters);
+  return rows.map((row) => parseRow(schema, row));
+}
+
+/** Rejects with `recordMissing` when the query returns no row. */
+export async function selectRecord<Value>(
+  database: Database,
+  schema: z.ZodType<Value>,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Value> {
+  const records = await selectRecords(database, schema, sql, parameters);
+  if (records.length === 0) {
+    throw new AppError("recordMissing", `no row for parameters=${parameters.join()}: ${sql}`);
+  }
+  return records[0];
+}
+
+/**
+ * Inserts `record`, or updates the row with its primary key. Parsing with `schema` validates it and
+ * drops unknown keys, so only the schema's field names become column names.
+ */
+export function upsertRecord<Value extends object>(
+  database: Database,
+  table: string,
+  schema: z.ZodType<Value>,
+  record: Value,
+): Promise<void> {
+  const entries = Object.entries(schema.parse(record));
+  const columns = entries.map(([column]) => column);
+  return database.runStatement(
+    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => "?").join()})
+     ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+    entries.map(([, value]) => encodeValue(value)),
+  );
+}
+
+function encodeValue(value: unknown): SqlValue {
+  if (value === null || typeof value === "string" || typeof value === "number") return value;
+  if (typeof value === "boolean") return value ? 1 : 0;
+  if (value instanceof Date) return value.getTime();
+  return JSON.stringify(value);
+}

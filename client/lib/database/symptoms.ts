@@ -1,0 +1,34 @@
+import type { Database } from "@/types/services";
+import { symptomSchema, type Symptom, type SymptomKind } from "@/types/symptom";
+
+import { selectRecords, timestampColumn, upsertRecord } from "./rows";
+
+const symptomRowSchema = symptomSchema.extend({
+  loggedAt: timestampColumn,
+  clearedAt: timestampColumn.nullable(),
+});
+
+/** Oldest first. */
+export function selectSpotSymptoms(database: Database, spotId: string): Promise<Symptom[]> {
+  const sql = "SELECT * FROM symptoms WHERE spotId = ? ORDER BY loggedAt, rowid";
+  return selectRecords(database, symptomRowSchema, sql, [spotId]);
+}
+
+export function selectCurrentSymptoms(database: Database): Promise<Symptom[]> {
+  const sql = "SELECT * FROM symptoms WHERE clearedAt IS NULL";
+  return selectRecords(database, symptomRowSchema, sql);
+}
+
+export function upsertSymptom(database: Database, symptom: Symptom): Promise<void> {
+  return upsertRecord(database, "symptoms", symptomSchema, symptom);
+}
+
+export function markSymptomCleared(
+  database: Database,
+  { spotId, kind, clearedAt }: { spotId: string; kind: SymptomKind; clearedAt: Date },
+): Promise<void> {
+  return database.runStatement(
+    "UPDATE symptoms SET clearedAt = ? WHERE spotId = ? AND kind = ? AND clearedAt IS NULL",
+    [clearedAt.getTime(), spotId, kind],
+  );
+}

@@ -1,0 +1,16 @@
+import { runTransaction } from "@/lib/database/connection";
+import { deleteAllRows } from "@/lib/database/maintenance";
+import type { Services } from "@/types/services";
+
+import { deleteOrphanedFiles, eraseResidualData } from "./cleanup";
+import { enqueueWrite, runRecoverableStep } from "./writeQueue";
+
+export function deleteAllData(services: Services): Promise<void> {
+  const { database, fileStore } = services;
+  return enqueueWrite(async () => {
+    await runTransaction(database, () => deleteAllRows(database));
+    await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
+    await runRecoverableStep("clearCache", () => fileStore.clearCache());
+    await eraseResidualData(services);
+  });
+}

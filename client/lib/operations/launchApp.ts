@@ -1,0 +1,65 @@
+import { runExclusively } from "@/lib/database/connection";
+import { isDatabaseErased } from "@/lib/database/maintenance";
+import { migrateDatabase } from "@/lib/database/migrateDatabase";
+import type { Entitlement } from "@/types/entitlement";
+import { AppError } from "@/types/errors";
+import type { Services } from "@/types/services";
+import type { Settings } from "@/types/settings";
+
+import { remeasureOutdatedSpots } from "./baseline";
+import { deleteOrphanedFiles, eraseResidualData } from "./cleanup";
+import { loadEntitlement } from "./entitlement";
+import { loadSettings } from "./settings";
+import { syncReminders } from "./syncReminders";
+import { enqueueWrite, runRecoverableStep } from "./writeQueue";
+
+export interface LaunchResult {
+  wasDatabaseCreated: boolean;
+  settings: Settings;
+  entitlement: Entitlement;
+}
+
+/** Does only what the first screen needs. A database that fails to open is left untouched. */
+export async function launchApp(services: Services): Promise<LaunchResult> {
+  try {
+    const { wasCreated } = await migrateDatabase(services.database);
+    return {
+      wasDatabaseCreated: wasCreated,
+      settings: await loadSettings(services),
+      entitlement: await loadEntitlement(services),
+    };
+  } catch (cause) {
+    if (cause instanceof AppError) throw cause;
+    throw new AppError("databaseUnreadable", "the database failed to open or migrate", { cause });
+  }
+}
+
+/** Completes whatever an interrupted operation left undone. Runs behind the first screen. */
+export async function runLaunchMaintenance(
+  services: Services,
+  { wasDatabaseCreated }: Pick<LaunchResult, "wasDatabaseCreated">,
+): Promise<void> {
+  await enqueueWrite(async () => {
+    await runRecoverableStep("clearCache", () => services.fileStore.clearCache());
+    // A new database references no file, which says nothing about the files that exist.
+    if (wasDatabaseCreated) return;
+    await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
+    await runRecoverableStep("resumeErasure", () => resumeErasure(services));
+  });
+  await refreshReminders(services);
+  await runRecoverableStep("remeasureOutdatedSpots", () => remeasureOutdatedSpots(services));
+}
+
+/** Follows changes made outside the app, such as the time zone or the notification permission. */
+export function refreshReminders(services: Services): Promise<void> {
+  return enqueueWrite(() =>
+    runRecoverableStep("syncReminders", () =>
+      syncReminders(services, { canRequestPermission: false }),
+    ),
+  );
+}
+
+async function resumeErasure(services: Services): Promise<void> {
+  const isErased = await runExclusively(() => isDatabaseErased(services.database));
+  if (isErased) await eraseResidualData(services);
+}

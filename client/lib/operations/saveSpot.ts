@@ -1,0 +1,44 @@
+import { v4 as createUuid } from "uuid";
+
+import { runTransaction } from "@/lib/database/connection";
+import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import type { Services } from "@/types/services";
+import type { Spot, SpotFormValues } from "@/types/spot";
+
+import { syncRemindersAfterCommit } from "./syncReminders";
+import { enqueueWrite } from "./writeQueue";
+
+export type SpotChanges = Partial<SpotFormValues & Pick<Spot, "status">>;
+
+/** Returns the new spot's id. */
+export function createSpot({ database, clock }: Services, values: SpotFormValues): Promise<string> {
+  return enqueueWrite(async () => {
+    const now = clock.getNow();
+    const spot: Spot = {
+      ...values,
+      id: createUuid(),
+      status: "active",
+      baselinePhotoId: null,
+      locationPhoto: null,
+      createdAt: now,
+      updatedAt: now,
+    };
+    await runTransaction(database, () => upsertSpot(database, spot));
+    return spot.id;
+  });
+}
+
+export function updateSpot(
+  services: Services,
+  spotId: string,
+  changes: SpotChanges,
+): Promise<void> {
+  const { database, clock } = services;
+  return enqueueWrite(async () => {
+    await runTransaction(database, async () => {
+      const spot = await selectSpot(database, spotId);
+      await upsertSpot(database, { ...spot, ...changes, updatedAt: clock.getNow() });
+    });
+    await syncRemindersAfterCommit(services);
+  });
+}

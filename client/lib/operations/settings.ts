@@ -1,0 +1,21 @@
+import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { selectSettings, upsertSettings } from "@/lib/database/settings";
+import type { Services } from "@/types/services";
+import type { Settings } from "@/types/settings";
+
+import { syncRemindersAfterCommit } from "./syncReminders";
+import { enqueueWrite } from "./writeQueue";
+
+export function loadSettings({ database }: Services): Promise<Settings> {
+  return runExclusively(() => selectSettings(database));
+}
+
+export function updateSettings(services: Services, changes: Partial<Settings>): Promise<void> {
+  const { database } = services;
+  return enqueueWrite(async () => {
+    await runTransaction(database, async () => {
+      await upsertSettings(database, { ...(await selectSettings(database)), ...changes });
+    });
+    if (changes.reminderHour !== undefined) await syncRemindersAfterCommit(services);
+  });
+}

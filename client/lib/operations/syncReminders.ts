@@ -1,0 +1,54 @@
+import { differenceBy } from "es-toolkit";
+
+import { runExclusively } from "@/lib/database/connection";
+import { selectSettings } from "@/lib/database/settings";
+import { selectReminderSources } from "@/lib/database/spots";
+import { getNextReminderAt, selectSchedulableReminders } from "@/lib/rules/reminders";
+import type { ScheduledReminder, Services } from "@/types/services";
+
+import { runRecoverableStep } from "./writeQueue";
+
+/** Makes the scheduled notifications match the database. Must run in the write queue. */
+export async function syncReminders(
+  services: Services,
+  { canRequestPermission }: { canRequestPermission: boolean },
+): Promise<void> {
+  const { reminderScheduler } = services;
+  const expectedReminders = await listExpectedReminders(services);
+  const scheduledReminders = await reminderScheduler.listReminders();
+
+  for (const { spotId } of differenceBy(scheduledReminders, expectedReminders, getReminderKey)) {
+    await reminderScheduler.cancelReminder(spotId);
+  }
+
+  const missingReminders = differenceBy(expectedReminders, scheduledReminders, getReminderKey);
+  if (missingReminders.length === 0) return;
+
+  let permission = await reminderScheduler.getPermission();
+  if (permission === "undetermined" && canRequestPermission) {
+    permission = await reminderScheduler.requestPermission();
+  }
+  if (permission !== "granted") return;
+  for (const reminder of missingReminders) await reminderScheduler.scheduleReminder(reminder);
+}
+
+export function syncRemindersAfterCommit(services: Services): Promise<void> {
+  return runRecoverableStep("syncReminders", () =>
+    syncReminders(services, { canRequestPermission: true }),
+  );
+}
+
+function listExpectedReminders({ database, clock }: Services): Promise<ScheduledReminder[]> {
+  return runExclusively(async () => {
+    const { reminderHour } = await selectSettings(database);
+    const reminders = (await selectReminderSources(database)).flatMap((source) => {
+      const fireAt = getNextReminderAt(source, source.latestTakenAt, reminderHour);
+      return fireAt === null ? [] : [{ spotId: source.id, fireAt }];
+    });
+    return selectSchedulableReminders(reminders, clock.getNow());
+  });
+}
+
+function getReminderKey({ spotId, fireAt }: ScheduledReminder): string {
+  return `${spotId}@${fireAt.getTime()}`;
+}

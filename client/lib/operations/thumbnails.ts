@@ -1,0 +1,42 @@
+import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
+import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
+import type { ComparisonInput } from "@/types/analysis";
+import type { AnalyzedPhoto } from "@/types/photo";
+import type { Services } from "@/types/services";
+
+import type { PhotoPaths } from "./files";
+import { renderStoredJpeg } from "./images";
+import { enqueueWrite } from "./writeQueue";
+
+/** Falls back to downscaling the full-size file. Returns null when both files are missing. */
+export async function readThumbnailJpeg(
+  services: Services,
+  { filePath, thumbnailPath }: PhotoPaths,
+): Promise<Uint8Array | null> {
+  const { fileStore } = services;
+  if (await fileStore.hasFile(thumbnailPath)) return fileStore.readFile(thumbnailPath);
+  if (!(await fileStore.hasFile(filePath))) return null;
+  return renderStoredJpeg(services, filePath, THUMBNAIL_SIZE_PX);
+}
+
+export async function loadComparisonInput(
+  services: Services,
+  photo: AnalyzedPhoto,
+): Promise<ComparisonInput> {
+  const thumbnailJpeg = await readThumbnailJpeg(services, photo);
+  return {
+    image: thumbnailJpeg === null ? null : decodeJpeg(thumbnailJpeg),
+    measurement: photo.measurement,
+    sizeReference: photo.sizeReference,
+  };
+}
+
+/** Regenerates the 256 px copy. Returns false when the full-size file is missing too. */
+export function repairThumbnail(services: Services, photo: PhotoPaths): Promise<boolean> {
+  return enqueueWrite(async () => {
+    if (!(await services.fileStore.hasFile(photo.filePath))) return false;
+    const thumbnailJpeg = await renderStoredJpeg(services, photo.filePath, THUMBNAIL_SIZE_PX);
+    await services.fileStore.writeFile(photo.thumbnailPath, thumbnailJpeg);
+    return true;
+  });
+}
