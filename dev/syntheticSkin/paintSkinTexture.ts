@@ -1,10 +1,10 @@
 import { createRandom } from "./random";
 import type { Surface } from "./surface";
-import { createTexture, sampleTexture, type Texture } from "./texture";
+import { addTexture, createTexture, shiftTexture, type Texture } from "./texture";
 import { getCreaseTile } from "./tiles";
-import { visitPixelsNear } from "./viewport";
+import type { Viewport } from "./viewport";
 
-const { hypot, max, PI } = Math;
+const { abs, PI } = Math;
 
 const MELANIN_OCTAVES = [
   { featureMm: 7, amplitude: 0.018 },
@@ -18,17 +18,17 @@ const REDNESS_OCTAVES = [
 ];
 /** The distance toward the light over which a crease's slope is taken. */
 const SLOPE_STEP_MM = 0.05;
-const SLOPE_SHADING = 0.022;
-const CREASE_SHADING = 0.008;
+const SLOPE_SHADING = 0.028;
+const CREASE_SHADING = 0.011;
 
 export function paintMottling(surface: Surface, seed: number): void {
   const getRandom = createRandom("mottling", seed);
   const { mmPerPx } = surface.viewport;
   for (const octave of MELANIN_OCTAVES) {
-    addTexture(surface, surface.melanin, createTexture(getRandom, mmPerPx, octave));
+    addTexture(surface.melanin, surface.viewport, createTexture(getRandom, mmPerPx, octave));
   }
   for (const octave of REDNESS_OCTAVES) {
-    addTexture(surface, surface.redness, createTexture(getRandom, mmPerPx, octave));
+    addTexture(surface.redness, surface.viewport, createTexture(getRandom, mmPerPx, octave));
   }
 }
 
@@ -55,33 +55,35 @@ export function paintCreases(surface: Surface, seed: number): void {
   const gloss = createTexture(getRandom, mmPerPx, { featureMm: 11, amplitude: 0.4 });
   const grain = createTexture(getRandom, mmPerPx, { featureMm: 0.16, amplitude: 0.7 });
 
-  visitFrame(surface, (index, xMm, yMm) => {
-    const shiftMm = sampleTexture(warp, xMm, yMm);
-    const x = xMm + shiftMm;
-    const y = yMm - shiftMm;
-    const height = sampleTexture(cells, x, y);
-    const slope = height - sampleTexture(cells, x - SLOPE_STEP_MM, y - SLOPE_STEP_MM);
-    const roughness = sampleTexture(grain, xMm, yMm);
-    const highlight = max(0, 0.6 * slope + 0.3 * height + roughness);
-    const glossiness = max(0.15, 0.8 + sampleTexture(gloss, xMm, yMm));
-    relief[index] +=
-      SLOPE_SHADING * slope + CREASE_SHADING * (height + roughness) + sampleTexture(folds, x, y);
+  const warps = rasterizeTexture(viewport, warp);
+  const heights = rasterizeTexture(viewport, cells, warps);
+  const heightsTowardLight = rasterizeTexture(viewport, shiftTexture(cells, SLOPE_STEP_MM), warps);
+  const roughness = rasterizeTexture(viewport, grain);
+  const glossVariation = rasterizeTexture(viewport, gloss);
+  addTexture(relief, viewport, folds, warps);
+
+  for (let index = 0; index < relief.length; index++) {
+    const height = heights[index];
+    const slope = height - heightsTowardLight[index];
+    const highlight = getPositivePart(0.6 * slope + 0.3 * height + roughness[index]);
+    const glossiness = 0.15 + getPositivePart(0.65 + glossVariation[index]);
+    relief[index] += SLOPE_SHADING * slope + CREASE_SHADING * (height + roughness[index]);
     redness[index] -= CREASE_SHADING * height;
     sheen[index] += (glossiness * highlight * highlight) / (1 + 0.5 * highlight);
-  });
+  }
 }
 
-function addTexture(surface: Surface, plane: Float32Array, texture: Texture): void {
-  visitFrame(surface, (index, xMm, yMm) => {
-    plane[index] += sampleTexture(texture, xMm, yMm);
-  });
+function rasterizeTexture(
+  viewport: Viewport,
+  texture: Texture,
+  warpMm?: Float32Array,
+): Float32Array {
+  const plane = new Float32Array(viewport.width * viewport.height);
+  addTexture(plane, viewport, texture, warpMm);
+  return plane;
 }
 
-function visitFrame(
-  { viewport }: Surface,
-  visitPixel: (index: number, xMm: number, yMm: number) => void,
-): void {
-  const { width, height, originX, originY, mmPerPx } = viewport;
-  const reachMm = (width + height + hypot(originX, originY)) * mmPerPx;
-  visitPixelsNear(viewport, [0, 0], reachMm, visitPixel);
+/** Equals `max(0, value)` without a branch, which noise would mispredict at half of the pixels. */
+function getPositivePart(value: number): number {
+  return (value + abs(value)) / 2;
 }

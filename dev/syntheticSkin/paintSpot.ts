@@ -12,7 +12,7 @@ const { cos, max, sin, sqrt, PI } = Math;
 
 // Lengths are in equivalent radii, so the pigment pattern grows with the spot and the mean color
 // does not depend on the size.
-const EDGE_HALF_WIDTH = 0.085;
+const EDGE_HALF_WIDTH = 0.1;
 const HALO_WIDTH = 0.3;
 const PATCH_RADIUS = sqrt(0.12);
 const PATCH_DISTANCE = 0.35;
@@ -21,7 +21,7 @@ const PATCH_DENSITY = 1.2;
 const EDGE_INSET = 0.008;
 
 export function paintSpot(surface: Surface, scene: SkinScene, centerMm: Point): void {
-  const { viewport, melanin, redness } = surface;
+  const { viewport, melanin, redness, sheen } = surface;
   const shape = createSpotShape(scene);
   const radiusMm = shape.equivalentRadiusMm;
   const pixelSize = viewport.mmPerPx / radiusMm;
@@ -29,12 +29,12 @@ export function paintSpot(surface: Surface, scene: SkinScene, centerMm: Point): 
 
   const getRandom = createRandom("spotPigment", scene.seed);
   const density = getRandom(0.95, 1.4) * (1 + scene.darkening);
-  const centerDensity = getRandom(0.3, 0.7);
-  const blood = getRandom(0.03, 0.26);
+  const centerDensity = getRandom(0.45, 0.95);
+  const blood = getRandom(0, 0.22);
   const patchAngle = getRandom(0, 2 * PI);
   const patchX = PATCH_DISTANCE * cos(patchAngle);
   const patchY = PATCH_DISTANCE * sin(patchAngle);
-  const clouds = createTexture(getRandom, pixelSize, { featureMm: 0.75, amplitude: 0.13 });
+  const clouds = createTexture(getRandom, pixelSize, { featureMm: 0.75, amplitude: 0.16 });
   const globules = createTexture(getRandom, pixelSize, { featureMm: 0.22, amplitude: 0.075 });
   const network = createTexture(getRandom, pixelSize, { featureMm: 0.085, amplitude: 0.065 });
 
@@ -52,7 +52,7 @@ export function paintSpot(surface: Surface, scene: SkinScene, centerMm: Point): 
       depth - EDGE_INSET + 0.2 * detail,
     );
     const core = getSmoothStep(0, 0.7, depth);
-    const pigment = 0.8 + centerDensity * core + (0.5 + core) * cloud + detail;
+    const pigment = 0.74 + centerDensity * core + (0.5 + core) * cloud + detail;
     const patchDistance = sqrt((x - patchX) ** 2 + (y - patchY) ** 2) + 0.3 * (detail + cloud);
     const patch =
       scene.darkPatch * getSmoothStep(PATCH_RADIUS + 0.1, PATCH_RADIUS - 0.1, patchDistance);
@@ -60,5 +60,6 @@ export function paintSpot(surface: Surface, scene: SkinScene, centerMm: Point): 
 
     melanin[index] += coverage * (density * pigment + PATCH_DENSITY * patch) + 0.04 * halo;
     redness[index] += coverage * blood * (1 - 2 * cloud) + 0.03 * halo;
+    sheen[index] *= 1 - 0.5 * coverage;
   });
 }

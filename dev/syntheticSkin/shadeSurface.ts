@@ -1,21 +1,22 @@
 import { once } from "es-toolkit";
 
+import { clampUnit } from "./interpolation";
 import { createRandom } from "./random";
 import type { SkinScene, SkinTone } from "./scene";
 import { decodeSrgb } from "./srgb";
 import type { LinearPlanes, Rgb, Surface } from "./surface";
 
-const { cos, exp, max, min, sin, PI } = Math;
+const { cos, exp, max, sin, PI } = Math;
 
 const TONES: Record<SkinTone, { color: Rgb; sheen: number }> = {
-  veryLight: { color: [211, 175, 161], sheen: 0.034 },
+  veryLight: { color: [216, 179, 160], sheen: 0.034 },
   light: { color: [205, 162, 139], sheen: 0.034 },
   medium: { color: [192, 146, 115], sheen: 0.03 },
   tan: { color: [171, 124, 93], sheen: 0.026 },
-  brown: { color: [143, 99, 73], sheen: 0.021 },
-  deep: { color: [114, 79, 62], sheen: 0.016 },
+  brown: { color: [143, 99, 73], sheen: 0.017 },
+  deep: { color: [116, 79, 59], sheen: 0.011 },
 };
-const MELANIN_ABSORPTION: Rgb = [0.92, 1.2, 1.36];
+const MELANIN_ABSORPTION: Rgb = [0.84, 1.2, 1.52];
 const BLOOD_ABSORPTION: Rgb = [0.15, 1, 0.8];
 /** Specular reflection of the ambient light, which keeps dense pigment from looking saturated. */
 const BASE_SHEEN = 0.3;
@@ -23,12 +24,12 @@ const SHADING_GRADIENT = 0.2;
 const VIGNETTE = 0.3;
 
 const MIN_DENSITY = -1;
-const MAX_DENSITY = 7;
-const STEPS_PER_DENSITY = 512;
+const DENSITY_RANGE = 8;
+const STEP_COUNT = 4096;
 
 const getTransmittanceTable = once((): Float32Array =>
-  new Float32Array((MAX_DENSITY - MIN_DENSITY) * STEPS_PER_DENSITY + 1).map((_, index) =>
-    exp(-(MIN_DENSITY + index / STEPS_PER_DENSITY)),
+  new Float32Array(STEP_COUNT + 1).map((_, index) =>
+    exp(-(MIN_DENSITY + (DENSITY_RANGE * index) / STEP_COUNT)),
   ),
 );
 
@@ -46,8 +47,7 @@ export function shadeSurface(surface: Surface, scene: SkinScene): LinearPlanes {
     const plane = new Float32Array(shading.length);
     for (let index = 0; index < plane.length; index++) {
       const density = melanin[index] * melaninAbsorption + redness[index] * bloodAbsorption;
-      const step =
-        ((min(MAX_DENSITY, max(MIN_DENSITY, density)) - MIN_DENSITY) * STEPS_PER_DENSITY) | 0;
+      const step = (clampUnit((density - MIN_DENSITY) / DENSITY_RANGE) * STEP_COUNT) | 0;
       const diffuse = albedo * transmittance[step] * (1 + relief[index]);
       plane[index] = shading[index] * (diffuse + tone.sheen * (BASE_SHEEN + sheen[index]));
     }

@@ -5,18 +5,19 @@ import type { Point } from "@/types/geometry";
 import { createRandom } from "./random";
 import { DEFAULT_SCENE, type SkinScene } from "./scene";
 
-const { atan2, cos, exp, floor, max, sin, sqrt, PI } = Math;
+const { atan2, cos, floor, max, sin, sqrt, PI } = Math;
 
 const VERTEX_COUNT = 180;
 const ANGLE_STEP = (2 * PI) / VERTEX_COUNT;
-/** Amplitude of the log radius at `borderIrregularity` 1, by number of lobes. */
+const MIN_SQUARED_RADIUS = 0.25;
+/** Relative amplitude of the radius at `borderIrregularity` 1, by number of lobes. */
 const HARMONICS = [
   { lobeCount: 3, amplitude: 0.13 },
   { lobeCount: 4, amplitude: 0.1 },
-  { lobeCount: 5, amplitude: 0.13 },
+  { lobeCount: 5, amplitude: 0.1 },
   { lobeCount: 6, amplitude: 0.07 },
   { lobeCount: 7, amplitude: 0.09 },
-  { lobeCount: 9, amplitude: 0.04 },
+  { lobeCount: 9, amplitude: 0.055 },
   { lobeCount: 13, amplitude: 0.025 },
   { lobeCount: 19, amplitude: 0.015 },
 ];
@@ -77,14 +78,14 @@ function createRadii(seed: number, irregularity: number): number[] {
     })),
   ].map((wave) => ({ ...wave, phase: getRandom(0, 2 * PI) }));
 
-  const radii = Array.from({ length: VERTEX_COUNT }, (_, index) =>
-    exp(
-      sumBy(
-        waves,
-        (wave) => wave.amplitude * cos(wave.lobeCount * index * ANGLE_STEP + wave.phase),
-      ),
-    ),
-  );
+  // The square root rounds the lobes and sharpens the notches between them.
+  const radii = Array.from({ length: VERTEX_COUNT }, (_, index) => {
+    const deviation = sumBy(
+      waves,
+      (wave) => wave.amplitude * cos(wave.lobeCount * index * ANGLE_STEP + wave.phase),
+    );
+    return sqrt(max(MIN_SQUARED_RADIUS, 1 + 2 * deviation));
+  });
   const rootMeanSquare = sqrt(sumBy(radii, (radius) => radius * radius) / VERTEX_COUNT);
   return radii.map((radius) => radius / rootMeanSquare);
 }
