@@ -6,7 +6,7 @@ import { selectPhoto } from "@/lib/database/photos";
 import { selectSpot } from "@/lib/database/spots";
 import type { Comparison, ContourCorrection, SizeReference } from "@/types/analysis";
 import type { AnalyzedPhoto, PhotoAnalysis } from "@/types/photo";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { remeasureSpot } from "./baseline";
 import { isMeasurementOutdated } from "./reanalyzePhotos";
@@ -26,7 +26,7 @@ export interface DraftAnalysis extends PhotoAnalysis {
 
 /** Measures an unsaved photo and compares it with its spot's baseline. */
 export async function analyzePhoto(
-  services: Services,
+  services: CoreServices,
   { spotId, thumbnailJpeg, correction, sizeReference }: AnalysisRequest,
 ): Promise<DraftAnalysis> {
   const image = decodeJpeg(thumbnailJpeg);
@@ -42,7 +42,7 @@ export async function analyzePhoto(
 
 /** Compares two stored photos of one spot, with `earlier` in the baseline's role. */
 export async function comparePhotoPair(
-  services: Services,
+  services: CoreServices,
   earlier: AnalyzedPhoto,
   later: AnalyzedPhoto,
 ): Promise<Comparison> {
@@ -54,7 +54,7 @@ export async function comparePhotoPair(
 }
 
 async function readCurrentBaseline(
-  services: Services,
+  services: CoreServices,
   spotId: string,
 ): Promise<AnalyzedPhoto | null> {
   const baseline = await readBaseline(services, spotId);
@@ -63,7 +63,7 @@ async function readCurrentBaseline(
   return readBaseline(services, spotId);
 }
 
-function readBaseline({ database }: Services, spotId: string): Promise<AnalyzedPhoto | null> {
+function readBaseline({ database }: CoreServices, spotId: string): Promise<AnalyzedPhoto | null> {
   return runExclusively(async () => {
     const { baselinePhotoId } = await selectSpot(database, spotId);
     return baselinePhotoId === null ? null : selectPhoto(database, baselinePhotoId);

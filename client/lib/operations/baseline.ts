@@ -5,14 +5,14 @@ import { selectPhoto, selectSpotPhotos } from "@/lib/database/photos";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Spot } from "@/types/spot";
 
 import { isMeasurementOutdated, reanalyzePhotos } from "./reanalyzePhotos";
 import { enqueueWrite } from "./writeQueue";
 
 export function setBaseline(
-  services: Services,
+  services: CoreServices,
   photoId: string,
   onProgress?: ProgressListener,
 ): Promise<void> {
@@ -26,7 +26,7 @@ export function setBaseline(
 }
 
 /** Remeasures and compares the whole spot if an earlier `algorithmVersion` measured any photo. */
-export function remeasureSpot(services: Services, spotId: string): Promise<void> {
+export function remeasureSpot(services: CoreServices, spotId: string): Promise<void> {
   const { database, fileStore } = services;
   return enqueueWrite(async () => {
     const { spot, photos } = await readSpotWithPhotos(services, spotId);
@@ -42,7 +42,7 @@ export function remeasureSpot(services: Services, spotId: string): Promise<void>
   });
 }
 
-export async function remeasureOutdatedSpots(services: Services): Promise<void> {
+export async function remeasureOutdatedSpots(services: CoreServices): Promise<void> {
   const spotIds = await runExclusively(() =>
     selectOutdatedSpotIds(services.database, ALGORITHM_VERSION),
   );
@@ -50,7 +50,7 @@ export async function remeasureOutdatedSpots(services: Services): Promise<void> 
 }
 
 export function readSpotWithPhotos(
-  { database }: Services,
+  { database }: CoreServices,
   spotId: string,
 ): Promise<{ spot: Spot; photos: AnalyzedPhoto[] }> {
   return runExclusively(async () => ({
@@ -61,7 +61,7 @@ export function readSpotWithPhotos(
 
 /** Stores the result of `reanalyzePhotos`, which is empty for no photos. Needs a transaction. */
 export async function storeBaseline(
-  { database, clock }: Services,
+  { database, clock }: CoreServices,
   spot: Spot,
   reanalyzedPhotos: AnalyzedPhoto[],
 ): Promise<void> {

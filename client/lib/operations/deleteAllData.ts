@@ -1,11 +1,11 @@
 import { runTransaction } from "@/lib/database/connection";
 import { deleteAllRows } from "@/lib/database/maintenance";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { deleteOrphanedFiles, eraseResidualData } from "./cleanup";
 import { enqueueWrite, runRecoverableStep } from "./writeQueue";
 
-export function deleteAllData(services: Services): Promise<void> {
+export function deleteAllData(services: CoreServices): Promise<void> {
   const { database, fileStore } = services;
   return enqueueWrite(async () => {
     await runTransaction(database, () => deleteAllRows(database));

@@ -2,7 +2,7 @@ import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { deletePhotoRow, selectPhoto } from "@/lib/database/photos";
 import { deleteReportRows, selectReports } from "@/lib/database/reports";
 import type { ProgressListener } from "@/types/progress";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { readSpotWithPhotos, storeBaseline } from "./baseline";
 import { deleteUnreferencedFiles, listPhotoPaths } from "./files";
@@ -15,7 +15,7 @@ import { enqueueWrite } from "./writeQueue";
  * earliest remaining photo.
  */
 export function deletePhoto(
-  services: Services,
+  services: CoreServices,
   photoId: string,
   onProgress?: ProgressListener,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { deleteReportRows, selectReports } from "@/lib/database/reports";
 import { deleteSpotRow } from "@/lib/database/spots";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { readSpotWithPhotos } from "./baseline";
 import { deleteUnreferencedFiles, listPhotoPaths } from "./files";
@@ -9,7 +9,7 @@ import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite, runRecoverableStep } from "./writeQueue";
 
 /** Deletes the spot, its photos, symptoms and reminder, and the stored reports that contain it. */
-export function deleteSpot(services: Services, spotId: string): Promise<void> {
+export function deleteSpot(services: CoreServices, spotId: string): Promise<void> {
   const { database, fileStore, reminderScheduler } = services;
   return enqueueWrite(async () => {
     const { spot, photos } = await readSpotWithPhotos(services, spotId);

@@ -3,18 +3,18 @@ import { selectEntitlement, upsertEntitlement } from "@/lib/database/entitlement
 import { isProActive } from "@/lib/rules/tiers";
 import type { Entitlement } from "@/types/entitlement";
 import { hasErrorCode } from "@/types/errors";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { enqueueWrite } from "./writeQueue";
 
 /** Returns the cached entitlement, with `isPro` false once its grace period has ended. */
-export async function loadEntitlement({ database, clock }: Services): Promise<Entitlement> {
+export async function loadEntitlement({ database, clock }: CoreServices): Promise<Entitlement> {
   const entitlement = await runExclusively(() => selectEntitlement(database));
   return { ...entitlement, isPro: isProActive(entitlement, clock.getNow()) };
 }
 
 /** Caches the store's answer. An unreachable store leaves the cache as it is. */
-export async function refreshEntitlement(services: Services): Promise<void> {
+export async function refreshEntitlement(services: CoreServices): Promise<void> {
   try {
     await cacheEntitlement(services, await services.billing.getEntitlement());
   } catch (error) {
@@ -22,18 +22,21 @@ export async function refreshEntitlement(services: Services): Promise<void> {
   }
 }
 
-export async function purchasePlan(services: Services, productId: string): Promise<void> {
+export async function purchasePlan(services: CoreServices, productId: string): Promise<void> {
   await cacheEntitlement(services, await services.billing.purchase(productId));
 }
 
 /** Returns false when the store has no active purchase. */
-export async function restorePurchases(services: Services): Promise<boolean> {
+export async function restorePurchases(services: CoreServices): Promise<boolean> {
   const entitlement = await services.billing.restore();
   await cacheEntitlement(services, entitlement);
   return entitlement.isPro;
 }
 
-function cacheEntitlement({ database, clock }: Services, entitlement: Entitlement): Promise<void> {
+function cacheEntitlement(
+  { database, clock }: CoreServices,
+  entitlement: Entitlement,
+): Promise<void> {
   return enqueueWrite(() =>
     runTransaction(database, () =>
       upsertEntitlement(database, { ...entitlement, lastCheckedAt: clock.getNow() }),

@@ -1,5 +1,5 @@
 import { assertImportableSize, parseExifDateTime } from "@/lib/rules/photoImport";
-import type { ImageProcessor, LoadedImage, PickedPhoto, Services } from "@/types/services";
+import type { ImageProcessor, LoadedImage, PickedPhoto, CoreServices } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
 
@@ -10,7 +10,7 @@ export interface ImportedPhoto {
 }
 
 /** Opens the photo picker. Returns null on cancel; otherwise the caller owns `image`. */
-export async function importPhoto(services: Services): Promise<ImportedPhoto | null> {
+export async function importPhoto(services: CoreServices): Promise<ImportedPhoto | null> {
   const pickedPhoto = await services.photoPicker.pickPhoto();
   if (pickedPhoto === null) return null;
   try {

@@ -3,7 +3,7 @@ import { isDatabaseErased } from "@/lib/database/maintenance";
 import { migrateDatabase } from "@/lib/database/migrateDatabase";
 import type { Entitlement } from "@/types/entitlement";
 import { AppError } from "@/types/errors";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
 
 import { remeasureOutdatedSpots } from "./baseline";
@@ -20,7 +20,7 @@ export interface LaunchResult {
 }
 
 /** Does only what the first screen needs. A database that fails to open is left untouched. */
-export async function launchApp(services: Services): Promise<LaunchResult> {
+export async function launchApp(services: CoreServices): Promise<LaunchResult> {
   try {
     const { wasCreated } = await migrateDatabase(services.database);
     return {
@@ -36,7 +36,7 @@ export async function launchApp(services: Services): Promise<LaunchResult> {
 
 /** Completes whatever an interrupted operation left undone. Runs behind the first screen. */
 export async function runLaunchMaintenance(
-  services: Services,
+  services: CoreServices,
   { wasDatabaseCreated }: Pick<LaunchResult, "wasDatabaseCreated">,
 ): Promise<void> {
   await enqueueWrite(async () => {
@@ -51,15 +51,13 @@ export async function runLaunchMaintenance(
 }
 
 /** Follows changes made outside the app, such as the time zone or the notification permission. */
-export function refreshReminders(services: Services): Promise<void> {
+export function refreshReminders(services: CoreServices): Promise<void> {
   return enqueueWrite(() =>
-    runRecoverableStep("syncReminders", () =>
-      syncReminders(services, { canRequestPermission: false }),
-    ),
+    runRecoverableStep("syncReminders", () => syncReminders(services, "launch")),
   );
 }
 
-async function resumeErasure(services: Services): Promise<void> {
+async function resumeErasure(services: CoreServices): Promise<void> {
   const isErased = await runExclusively(() => isDatabaseErased(services.database));
   if (isErased) await eraseResidualData(services);
 }

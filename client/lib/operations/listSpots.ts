@@ -4,13 +4,13 @@ import { runExclusively } from "@/lib/database/connection";
 import { selectPhotoSummaries } from "@/lib/database/photos";
 import { selectSpots } from "@/lib/database/spots";
 import { selectCurrentSymptoms } from "@/lib/database/symptoms";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { buildSpotOverview, selectOverviewContext } from "./spotOverview";
 
 /** Returns active and archived spots, oldest first, with a fixed number of queries. */
-export async function listSpots(services: Services): Promise<SpotOverview[]> {
+export async function listSpots(services: CoreServices): Promise<SpotOverview[]> {
   const { database } = services;
   const { context, spots, photos, symptoms } = await runExclusively(async () => ({
     context: await selectOverviewContext(services),

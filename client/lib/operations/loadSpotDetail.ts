@@ -4,14 +4,14 @@ import { countOlderSpots, selectSpot } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
 import { limitTrendPhotos } from "@/lib/rules/tiers";
 import { isPhotoUsable } from "@/lib/rules/usability";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { buildTimeline } from "./buildTimeline";
 import { buildSpotOverview, selectOverviewContext } from "./spotOverview";
 
 /** Rejects with `recordMissing` for a deleted spot. */
-export async function loadSpotDetail(services: Services, spotId: string): Promise<SpotDetail> {
+export async function loadSpotDetail(services: CoreServices, spotId: string): Promise<SpotDetail> {
   const { database, fileStore } = services;
   const { context, ...records } = await runExclusively(async () => ({
     context: await selectOverviewContext(services),

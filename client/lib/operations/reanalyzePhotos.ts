@@ -6,7 +6,7 @@ import { measurePhoto } from "@/lib/analysis/measurePhoto";
 import type { ComparisonInput, ContourCorrection, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { loadComparisonInput } from "./thumbnails";
 
@@ -19,7 +19,7 @@ export function isMeasurementOutdated(measurement: Measurement): boolean {
  * `photos` may include `baseline`. The result starts with the baseline, and nothing is stored.
  */
 export async function reanalyzePhotos(
-  services: Services,
+  services: CoreServices,
   baseline: AnalyzedPhoto,
   photos: AnalyzedPhoto[],
   onProgress?: ProgressListener,
@@ -42,7 +42,7 @@ export async function reanalyzePhotos(
 }
 
 async function loadCurrentInput(
-  services: Services,
+  services: CoreServices,
   photo: AnalyzedPhoto,
 ): Promise<ComparisonInput> {
   const input = await loadComparisonInput(services, photo);

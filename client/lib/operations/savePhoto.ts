@@ -8,7 +8,7 @@ import { selectSpot } from "@/lib/database/spots";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
 import type { AnalyzedPhoto, EncodedPhoto, Photo } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Spot } from "@/types/spot";
 import type { SymptomKind } from "@/types/symptom";
 
@@ -30,7 +30,7 @@ export interface NewPhoto extends Omit<Photo, "id" | "filePath" | "thumbnailPath
 
 /** Returns the new photo's id. */
 export function savePhoto(
-  services: Services,
+  services: CoreServices,
   { encodedPhoto, analysis, symptomKinds, isNewBaseline, ...fields }: NewPhoto,
   onProgress?: ProgressListener,
 ): Promise<string> {
@@ -77,7 +77,7 @@ export function savePhoto(
 }
 
 async function reanalyzeWithNewPhoto(
-  services: Services,
+  services: CoreServices,
   { spot, photo, isNewBaseline }: { spot: Spot; photo: AnalyzedPhoto; isNewBaseline: boolean },
   onProgress?: ProgressListener,
 ): Promise<AnalyzedPhoto[]> {

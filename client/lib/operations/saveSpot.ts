@@ -2,7 +2,7 @@ import { v4 as createUuid } from "uuid";
 
 import { runTransaction } from "@/lib/database/connection";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Spot, SpotFormValues } from "@/types/spot";
 
 import { syncRemindersAfterCommit } from "./syncReminders";
@@ -11,7 +11,10 @@ import { enqueueWrite } from "./writeQueue";
 export type SpotChanges = Partial<SpotFormValues & Pick<Spot, "status">>;
 
 /** Returns the new spot's id. */
-export function createSpot({ database, clock }: Services, values: SpotFormValues): Promise<string> {
+export function createSpot(
+  { database, clock }: CoreServices,
+  values: SpotFormValues,
+): Promise<string> {
   return enqueueWrite(async () => {
     const now = clock.getNow();
     const spot: Spot = {
@@ -29,7 +32,7 @@ export function createSpot({ database, clock }: Services, values: SpotFormValues
 }
 
 export function updateSpot(
-  services: Services,
+  services: CoreServices,
   spotId: string,
   changes: SpotChanges,
 ): Promise<void> {

@@ -1,16 +1,16 @@
 import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { selectSettings, upsertSettings } from "@/lib/database/settings";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
 
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite } from "./writeQueue";
 
-export function loadSettings({ database }: Services): Promise<Settings> {
+export function loadSettings({ database }: CoreServices): Promise<Settings> {
   return runExclusively(() => selectSettings(database));
 }
 
-export function updateSettings(services: Services, changes: Partial<Settings>): Promise<void> {
+export function updateSettings(services: CoreServices, changes: Partial<Settings>): Promise<void> {
   const { database } = services;
   return enqueueWrite(async () => {
     await runTransaction(database, async () => {

@@ -6,7 +6,7 @@ import { getNextReminderAt, isReminderOverdue } from "@/lib/rules/reminders";
 import { getCurrentSymptomKinds } from "@/lib/rules/symptoms";
 import { getPhotoRestriction, isProActive } from "@/lib/rules/tiers";
 import type { PhotoSummary } from "@/types/photo";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Spot } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 import type { Symptom } from "@/types/symptom";
@@ -25,7 +25,7 @@ export interface SpotRecords extends OlderSpotCounts {
   symptoms: Symptom[];
 }
 
-export async function selectOverviewContext(services: Services): Promise<OverviewContext> {
+export async function selectOverviewContext(services: CoreServices): Promise<OverviewContext> {
   const now = services.clock.getNow();
   const isPro = isProActive(await selectEntitlement(services.database), now);
   const { reminderHour } = await selectSettings(services.database);

@@ -2,13 +2,13 @@ import { v4 as createUuid } from "uuid";
 
 import { runTransaction } from "@/lib/database/connection";
 import { markSymptomCleared, upsertSymptom } from "@/lib/database/symptoms";
-import type { Database, Services } from "@/types/services";
+import type { Database, CoreServices } from "@/types/services";
 import type { Symptom, SymptomKind } from "@/types/symptom";
 
 import { enqueueWrite } from "./writeQueue";
 
 export function logSymptoms(
-  { database, clock }: Services,
+  { database, clock }: CoreServices,
   spotId: string,
   kinds: SymptomKind[],
 ): Promise<void> {
@@ -21,7 +21,7 @@ export function logSymptoms(
 
 /** Ends every current entry of `kind`. The entries stay in the timeline. */
 export function clearSymptom(
-  { database, clock }: Services,
+  { database, clock }: CoreServices,
   spotId: string,
   kind: SymptomKind,
 ): Promise<void> {

@@ -4,14 +4,19 @@ import { runExclusively } from "@/lib/database/connection";
 import { selectSettings } from "@/lib/database/settings";
 import { selectReminderSources } from "@/lib/database/spots";
 import { getNextReminderAt, selectSchedulableReminders } from "@/lib/rules/reminders";
-import type { ScheduledReminder, Services } from "@/types/services";
+import type { ScheduledReminder, CoreServices } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
 
-/** Makes the scheduled notifications match the database. Must run in the write queue. */
+/**
+ * Makes the scheduled notifications match the database. Must run in the write queue.
+ *
+ * A "change" may prompt for permission. A "launch" never does, and schedules every reminder again,
+ * because Android drops the alarms of a force-stopped app while it still lists them.
+ */
 export async function syncReminders(
-  services: Services,
-  { canRequestPermission }: { canRequestPermission: boolean },
+  services: CoreServices,
+  trigger: "launch" | "change",
 ): Promise<void> {
   const { reminderScheduler } = services;
   const expectedReminders = await listExpectedReminders(services);
@@ -21,24 +26,25 @@ export async function syncReminders(
     await reminderScheduler.cancelReminder(spotId);
   }
 
-  const missingReminders = differenceBy(expectedReminders, scheduledReminders, getReminderKey);
+  const missingReminders =
+    trigger === "launch"
+      ? expectedReminders
+      : differenceBy(expectedReminders, scheduledReminders, getReminderKey);
   if (missingReminders.length === 0) return;
 
   let permission = await reminderScheduler.getPermission();
-  if (permission === "undetermined" && canRequestPermission) {
+  if (permission === "undetermined" && trigger === "change") {
     permission = await reminderScheduler.requestPermission();
   }
   if (permission !== "granted") return;
   for (const reminder of missingReminders) await reminderScheduler.scheduleReminder(reminder);
 }
 
-export function syncRemindersAfterCommit(services: Services): Promise<void> {
-  return runRecoverableStep("syncReminders", () =>
-    syncReminders(services, { canRequestPermission: true }),
-  );
+export function syncRemindersAfterCommit(services: CoreServices): Promise<void> {
+  return runRecoverableStep("syncReminders", () => syncReminders(services, "change"));
 }
 
-function listExpectedReminders({ database, clock }: Services): Promise<ScheduledReminder[]> {
+function listExpectedReminders({ database, clock }: CoreServices): Promise<ScheduledReminder[]> {
   return runExclusively(async () => {
     const { reminderHour } = await selectSettings(database);
     const reminders = (await selectReminderSources(database)).flatMap((source) => {

@@ -2,7 +2,7 @@ import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import type { ComparisonInput } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import type { PhotoPaths } from "./files";
 import { renderStoredJpeg } from "./images";
@@ -10,7 +10,7 @@ import { enqueueWrite } from "./writeQueue";
 
 /** Falls back to downscaling the full-size file. Returns null when both files are missing. */
 export async function readThumbnailJpeg(
-  services: Services,
+  services: CoreServices,
   { filePath, thumbnailPath }: PhotoPaths,
 ): Promise<Uint8Array | null> {
   const { fileStore } = services;
@@ -20,7 +20,7 @@ export async function readThumbnailJpeg(
 }
 
 export async function loadComparisonInput(
-  services: Services,
+  services: CoreServices,
   photo: AnalyzedPhoto,
 ): Promise<ComparisonInput> {
   const thumbnailJpeg = await readThumbnailJpeg(services, photo);
@@ -32,7 +32,7 @@ export async function loadComparisonInput(
 }
 
 /** Regenerates the 256 px copy. Returns false when the full-size file is missing too. */
-export function repairThumbnail(services: Services, photo: PhotoPaths): Promise<boolean> {
+export function repairThumbnail(services: CoreServices, photo: PhotoPaths): Promise<boolean> {
   return enqueueWrite(async () => {
     if (!(await services.fileStore.hasFile(photo.filePath))) return false;
     const thumbnailJpeg = await renderStoredJpeg(services, photo.filePath, THUMBNAIL_SIZE_PX);

@@ -2,7 +2,7 @@ import { runTransaction } from "@/lib/database/connection";
 import { selectPhoto, upsertPhoto } from "@/lib/database/photos";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
 import type { Photo } from "@/types/photo";
-import type { Services } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite } from "./writeQueue";
@@ -10,7 +10,7 @@ import { enqueueWrite } from "./writeQueue";
 export type PhotoChanges = Partial<Pick<Photo, "note" | "takenAt">>;
 
 export function updatePhoto(
-  services: Services,
+  services: CoreServices,
   photoId: string,
   changes: PhotoChanges,
 ): Promise<void> {

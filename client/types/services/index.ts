@@ -16,8 +16,8 @@ export type * from "./security";
 export type * from "./storage";
 export type * from "./time";
 
-/** Everything that the app needs from the phone. An entry point passes it to `App`. */
-export interface Services {
+/** The services that operations use. They need no React renderer. */
+export interface CoreServices {
   database: Database;
   fileStore: FileStore;
   documentPicker: DocumentPicker;
@@ -34,6 +34,10 @@ export interface Services {
   authenticator: Authenticator;
   screenPrivacy: ScreenPrivacy;
   clock: Clock;
+}
+
+/** Everything that the app needs from the phone. An entry point passes it to `App`. */
+export interface Services extends CoreServices {
   CameraPreview: ComponentType<CameraPreviewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   HtmlPreview: ComponentType<HtmlPreviewProps>;
