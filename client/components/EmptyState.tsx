@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { SIZES, SPACING } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import { Illustration } from "./illustrations/Illustration";
+import type { IllustrationName } from "./illustrations/illustrationShapes";
+
+const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.22;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const size = Math.min(SIZES.illustration, height * MAX_ILLUSTRATION_HEIGHT_FRACTION);
+
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} size={size} />
+      <View style={styles.column}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText variant="small" color="textMuted" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children && <View style={styles.column}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+  },
+  column: { width: "100%", maxWidth: SIZES.maxDialogWidth, gap: SPACING.sm },
+});

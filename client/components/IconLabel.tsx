@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { TYPOGRAPHY, type ColorToken, type TextVariant } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+interface IconLabelProps {
+  icon: IconName;
+  text: string;
+  variant?: TextVariant;
+  color?: ColorToken;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Static text with an icon beside its first line. */
+export function IconLabel({
+  icon,
+  text,
+  variant = "caption",
+  color = "textMuted",
+  style,
+}: IconLabelProps): ReactElement {
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+
+  return (
+    <View style={[styles.row, { gap: fontSize / 2 }, style]}>
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name={icon} size={fontSize} color={color} />
+      </View>
+      <AppText variant={variant} color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { maxWidth: "100%", flexDirection: "row" },
+  icon: { justifyContent: "center" },
+  text: { flexShrink: 1 },
+});

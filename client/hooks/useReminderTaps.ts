@@ -1,0 +1,18 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { useServices } from "@/contexts/ServicesContext";
+
+/** Opens the spot of a tapped reminder above the current screen, which keeps its unsaved work. */
+export function useReminderTaps(): void {
+  const { reminderScheduler } = useServices();
+  const navigation = useNavigation();
+
+  useEffect(
+    () =>
+      reminderScheduler.subscribeToTaps((spotId) => {
+        navigation.dispatch(StackActions.push("SpotDetail", { spotId }));
+      }),
+    [navigation, reminderScheduler],
+  );
+}

@@ -1,0 +1,49 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+
+import { IconButton } from "@/components/IconButton";
+import { COMMON_TEXT } from "@/constants/text/common";
+import { BACK_LABEL, ROUTE_TITLES } from "@/constants/text/navigation";
+import type { RootScreenProps, RootStackParamList } from "@/types/navigation";
+
+import { HeaderTitle } from "./HeaderTitle";
+
+type RouteName = keyof RootStackParamList;
+
+const MODAL_PRESENTATIONS: Partial<Record<RouteName, "modal" | "fullScreenModal">> = {
+  NewSpot: "modal",
+  EditSpot: "modal",
+  Paywall: "modal",
+  Capture: "fullScreenModal",
+  Review: "fullScreenModal",
+  SkinCheck: "fullScreenModal",
+};
+
+const HEADERLESS_ROUTES: RouteName[] = ["Disclaimer", "Tabs", "Capture"];
+
+/**
+ * Every header has the app's own left button. The native one is absent on iOS for any screen that
+ * is opened above a modal.
+ */
+export function getStackOptions({
+  route,
+  navigation,
+}: RootScreenProps<RouteName>): NativeStackNavigationOptions {
+  const presentation = MODAL_PRESENTATIONS[route.name];
+
+  return {
+    presentation,
+    title: ROUTE_TITLES[route.name],
+    headerShown: !HEADERLESS_ROUTES.includes(route.name),
+    headerTitleAlign: "center",
+    headerShadowVisible: false,
+    headerBackVisible: false,
+    headerTitle: ({ children }) => <HeaderTitle title={children} />,
+    headerLeft: () => (
+      <IconButton
+        icon={presentation ? "x" : "chevron-left"}
+        label={presentation ? COMMON_TEXT.close : BACK_LABEL}
+        onPress={() => navigation.goBack()}
+      />
+    ),
+  };
+}
