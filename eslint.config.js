@@ -2,4 +2,118 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 
-module.exports = defineConfig([{ ignores: ["**/dist", "**/.expo"] }, expoConfig, prettierConfig]);
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+const CORE_LAYERS = ["lib/database", "lib/rules", "lib/analysis", "lib/report", "lib/backup"];
+const BELOW_UI_LAYERS = ["lib/operations", ...CORE_LAYERS];
+
+/** The directories of client/ that each layer may import, besides itself, types and constants. */
+const ALLOWED_IMPORTS = {
+  navigation: ["screens", "components", "hooks", "contexts", ...BELOW_UI_LAYERS],
+  screens: ["components", "hooks", "contexts", ...BELOW_UI_LAYERS],
+  components: ["hooks", "contexts", ...BELOW_UI_LAYERS],
+  hooks: ["components", "contexts", ...BELOW_UI_LAYERS],
+  contexts: [],
+  "lib/operations": CORE_LAYERS,
+  "lib/database": [],
+  "lib/rules": [],
+  "lib/analysis": [],
+  "lib/report": ["lib/rules"],
+  "lib/backup": [],
+  "lib/device": [],
+  constants: [],
+  types: [],
+};
+
+const IMPORT_ZONES = [
+  ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
+    target: `client/${layer}`,
+    from: "client",
+    except: [...new Set([layer, "types", "constants", ...allowedLayers])],
+    message: "See ALLOWED_IMPORTS in eslint.config.js.",
+  })),
+  {
+    target: ["client/App.tsx", "client/registerApp.tsx"],
+    from: "client/lib/device",
+    message: "Only an entry point imports the device adapters.",
+  },
+  {
+    target: "client",
+    from: ["dev", "tests", "e2e", "scripts"],
+    message: "Development code must not reach the production bundle.",
+  },
+];
+
+const HERMES_MESSAGE = "Hermes lacks it, although Node and Chromium have it.";
+const ENTRY_MESSAGE = "Pass a stand-in from a dev entry point instead of branching.";
+
+const RESTRICTED_GLOBALS = [
+  ...["Buffer", "crypto", "structuredClone", "document", "localStorage"].map((name) => ({
+    name,
+    message: HERMES_MESSAGE,
+  })),
+  { name: "__DEV__", message: ENTRY_MESSAGE },
+];
+
+const RESTRICTED_PROPERTIES = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+module.exports = defineConfig([
+  { ignores: ["**/dist", "**/.expo", "android", "ios", "test-results", "playwright-report"] },
+  expoConfig,
+  prettierConfig,
+  {
+    rules: {
+      "max-lines": ["error", 250],
+      "no-empty": "error",
+      // These rules parse every imported package, and TypeScript reports the same errors.
+      "import/default": "off",
+      "import/export": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/ban-ts-comment": "error",
+      "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    files: ["{client,dev,scripts}/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: "tsconfig.json", tsconfigRootDir: __dirname } },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-floating-promises": "error",
+    },
+  },
+  {
+    files: ["client/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "import/no-nodejs-modules": "error",
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
+      "no-restricted-globals": ["error", ...RESTRICTED_GLOBALS],
+      "no-restricted-properties": ["error", ...RESTRICTED_PROPERTIES],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
+          message: ENTRY_MESSAGE,
+        },
+      ],
+    },
+  },
+]);

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 const ASSETS_DIRECTORY = path.join(__dirname, "..", "assets");
 /** A launcher shows the central 72 dp of a 108 dp adaptive icon layer. */
@@ -13,7 +13,7 @@ const markSvg = iconSvg.replace(/<rect[^>]*\/>/, "");
 const silhouetteSvg = markSvg.replace(/#[0-9A-F]{6}/gi, "#FFFFFF");
 
 /** `scale` is the side of the SVG's view box divided by the side of the output. */
-function renderSvg(svg: string, sizePx: number, scale = 1): sharp.Sharp {
+function renderSvg(svg: string, sizePx: number, scale = 1): Sharp {
   const viewBoxSize = 100 / scale;
   const origin = (100 - viewBoxSize) / 2;
   const resizedSvg = svg.replace(
