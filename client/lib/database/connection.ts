@@ -10,12 +10,16 @@ export function runExclusively<Result>(action: () => Promise<Result>): Promise<R
   return connectionQueue(action);
 }
 
-export function runTransaction(database: Database, write: () => Promise<void>): Promise<void> {
+export function runTransaction<Result>(
+  database: Database,
+  write: () => Promise<Result>,
+): Promise<Result> {
   return runExclusively(async () => {
     await database.executeScript("BEGIN IMMEDIATE");
     try {
-      await write();
+      const result = await write();
       await database.executeScript("COMMIT");
+      return result;
     } catch (error) {
       await rollBackTransaction(database);
       throw error;

@@ -52,6 +52,8 @@ const photoSummarySchema: z.ZodType<PhotoSummary> = z.preprocess(
   }),
 );
 
+const photoIdRowSchema = photoSchema.pick({ id: true }).transform(({ id }) => id);
+
 const SUMMARY_COLUMNS = [summaryPhotoSchema, summaryMeasurementSchema, summaryComparisonSchema]
   .flatMap((schema) => Object.keys(schema.shape))
   .join();
@@ -67,6 +69,20 @@ function nestAnalysisColumns(row: Record<string, unknown>): Record<string, unkno
 export function selectPhoto(database: Database, photoId: string): Promise<AnalyzedPhoto> {
   const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE id = ?`;
   return selectRecord(database, analyzedPhotoSchema, sql, [photoId]);
+}
+
+export async function findPhoto(
+  database: Database,
+  photoId: string,
+): Promise<AnalyzedPhoto | null> {
+  const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE id = ?`;
+  return (await selectRecords(database, analyzedPhotoSchema, sql, [photoId])).at(0) ?? null;
+}
+
+/** Oldest first. */
+export function selectSpotPhotoIds(database: Database, spotId: string): Promise<string[]> {
+  const sql = "SELECT id FROM photos WHERE spotId = ? ORDER BY takenAt, rowid";
+  return selectRecords(database, photoIdRowSchema, sql, [spotId]);
 }
 
 /** Oldest first. */

@@ -14,6 +14,11 @@ export function selectSpotSymptoms(database: Database, spotId: string): Promise<
   return selectRecords(database, symptomRowSchema, sql, [spotId]);
 }
 
+export async function hasSymptom(database: Database, symptomId: string): Promise<boolean> {
+  const rows = await database.queryRows("SELECT 1 FROM symptoms WHERE id = ?", [symptomId]);
+  return rows.length > 0;
+}
+
 export function selectCurrentSymptoms(database: Database): Promise<Symptom[]> {
   const sql = "SELECT * FROM symptoms WHERE clearedAt IS NULL";
   return selectRecords(database, symptomRowSchema, sql);

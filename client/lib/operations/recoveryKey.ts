@@ -1,0 +1,23 @@
+import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
+import { runTransaction } from "@/lib/database/connection";
+import { selectSettings, upsertSettings } from "@/lib/database/settings";
+import type { CoreServices } from "@/types/services";
+
+import { enqueueWrite } from "./writeQueue";
+
+/** Returns this phone's recovery key, and generates it on first use. */
+export function ensureRecoveryKey({ database, keyStore, cipher }: CoreServices): Promise<string> {
+  return enqueueWrite(async () => {
+    const storedKey = await keyStore.readRecoveryKey();
+    if (storedKey !== null) return storedKey;
+
+    // The system can lose a stored key. Its confirmation must not carry over to the new one.
+    await runTransaction(database, async () => {
+      const settings = await selectSettings(database);
+      await upsertSettings(database, { ...settings, isRecoveryKeyConfirmed: false });
+    });
+    const recoveryKey = generateRecoveryKey(cipher);
+    await keyStore.writeRecoveryKey(recoveryKey);
+    return recoveryKey;
+  });
+}

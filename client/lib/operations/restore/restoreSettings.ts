@@ -1,0 +1,44 @@
+import { isEqual } from "es-toolkit";
+
+import type { Manifest } from "@/lib/backup/recordSchemas";
+import { selectRestoredSettings } from "@/lib/backup/restoredSettings";
+import { selectSettings, upsertSettings } from "@/lib/database/settings";
+import type { RestoreSummary } from "@/types/backup";
+import type { CoreServices } from "@/types/services";
+import type { Settings } from "@/types/settings";
+
+interface SettingsRestore {
+  manifest: Manifest;
+  hasSharedSpot: boolean;
+  /** The phone had no spots, so the backup now holds everything that is on it. */
+  wasPhoneEmpty: boolean;
+  /** The backup's key becomes this phone's key. Typing it has shown that the user saved it. */
+  isKeyAdopted: boolean;
+}
+
+/** Needs a transaction. */
+export async function restoreSettings(
+  { database, authenticator }: CoreServices,
+  { manifest, hasSharedSpot, wasPhoneEmpty, isKeyAdopted }: SettingsRestore,
+): Promise<Pick<RestoreSummary, "arePreferencesRestored" | "isAppLockRestored">> {
+  const settings = await selectSettings(database);
+  const changes = selectRestoredSettings(manifest.settings, {
+    settings,
+    hasSharedSpot,
+    isDeviceSecured: await authenticator.isDeviceSecured(),
+  });
+  const newSettings: Settings = {
+    ...settings,
+    ...changes,
+    lastBackupAt: settings.lastBackupAt ?? (wasPhoneEmpty ? manifest.createdAt : null),
+    isRecoveryKeyConfirmed: settings.isRecoveryKeyConfirmed || isKeyAdopted,
+  };
+  if (!isEqual(newSettings, settings)) await upsertSettings(database, newSettings);
+
+  const { isAppLockEnabled, disclaimerAcceptedAt, backupPromptDismissedAt, ...preferences } =
+    changes;
+  return {
+    arePreferencesRestored: Object.keys(preferences).length > 0,
+    isAppLockRestored: isAppLockEnabled === true,
+  };
+}

@@ -1,0 +1,101 @@
+import { openBackupReader } from "@/lib/backup/backupReader";
+import { deriveRecordSecrets } from "@/lib/backup/header";
+import { formatRecoveryKey, parseRecoveryKey } from "@/lib/backup/recoveryKey";
+import { runTransaction } from "@/lib/database/connection";
+import { selectSpots } from "@/lib/database/spots";
+import type { PickedBackup, RestoreSummary } from "@/types/backup";
+import type { ProgressListener } from "@/types/progress";
+import type { CoreServices } from "@/types/services";
+
+import { assertNotCancelled } from "./cancellation";
+import { deleteUnreferencedFiles } from "./files";
+import { closeBackupReader } from "./pickBackup";
+import { recompareSpots } from "./restore/recompareSpots";
+import { createRestoreContext, type RestoreContext } from "./restore/restoreContext";
+import { restoreRecords } from "./restore/restoreRecords";
+import { restoreSettings } from "./restore/restoreSettings";
+import { syncRemindersAfterCommit } from "./syncReminders";
+import { enqueueWrite } from "./writeQueue";
+
+export interface RestoreRequest {
+  backup: PickedBackup;
+  recoveryKey: string;
+  signal?: AbortSignal;
+  /** Reports the second phase, which compares the spots that gained photos. */
+  onComparisonProgress?: ProgressListener;
+}
+
+/**
+ * Adds what the phone lacks and overwrites nothing, then closes `backup`. The transaction stays
+ * open while the file is read, so no record waits in memory and any failure undoes all of them.
+ */
+export function restoreBackup(
+  services: CoreServices,
+  request: RestoreRequest,
+  onProgress?: ProgressListener,
+): Promise<RestoreSummary> {
+  const { database, fileStore, keyStore } = services;
+  return enqueueWrite(async () => {
+    const context = createRestoreContext(services);
+    const isKeyAdopted = await hasNoStoredKey(services);
+    let summary: RestoreSummary;
+    try {
+      summary = await runTransaction(database, () =>
+        restoreContents(context, { ...request, isKeyAdopted }, onProgress),
+      );
+    } catch (error) {
+      await deleteUnreferencedFiles(fileStore, context.writtenPaths);
+      throw error;
+    } finally {
+      await closeBackupReader(request.backup.reader);
+    }
+
+    if (isKeyAdopted) {
+      const recoveryKey = formatRecoveryKey(parseRecoveryKey(request.recoveryKey));
+      await keyStore.writeRecoveryKey(recoveryKey).catch((error: unknown) => {
+        console.warn("writeRecoveryKey failed, so the next backup generates a new key", error);
+      });
+    }
+    await syncRemindersAfterCommit(services);
+    return summary;
+  });
+}
+
+async function restoreContents(
+  context: RestoreContext,
+  request: RestoreRequest & { isKeyAdopted: boolean },
+  onProgress?: ProgressListener,
+): Promise<RestoreSummary> {
+  const { services, counts, changedSpotIds } = context;
+  const { backup, recoveryKey, signal, isKeyAdopted, onComparisonProgress } = request;
+  const secrets = deriveRecordSecrets(backup.header, recoveryKey);
+  const reader = await openBackupReader(services.cipher, backup.reader, secrets);
+  const storedSpots = await selectSpots(services.database);
+
+  const { hasSharedSpot } = await restoreRecords(context, { reader, storedSpots }, (progress) => {
+    assertNotCancelled(signal);
+    onProgress?.(progress);
+  });
+  await recompareSpots(services, changedSpotIds, (progress) => {
+    assertNotCancelled(signal);
+    onComparisonProgress?.(progress);
+  });
+  const settingsSummary = await restoreSettings(services, {
+    manifest: reader.manifest,
+    hasSharedSpot,
+    wasPhoneEmpty: storedSpots.length === 0,
+    isKeyAdopted,
+  });
+  assertNotCancelled(signal);
+  return { backupCreatedAt: reader.manifest.createdAt, counts, ...settingsSummary };
+}
+
+/** A key that cannot be read right now may still exist, and must not be replaced. */
+async function hasNoStoredKey({ keyStore }: CoreServices): Promise<boolean> {
+  try {
+    return (await keyStore.readRecoveryKey()) === null;
+  } catch (error) {
+    console.warn("readRecoveryKey failed, so the stored key is kept", error);
+    return false;
+  }
+}

@@ -1,0 +1,22 @@
+import { addDays } from "date-fns";
+
+import type { Settings } from "@/types/settings";
+
+const BACKUP_INTERVAL_DAYS = 90;
+
+/** A dismissal silences the suggestion for as long as a backup does. */
+export function shouldSuggestBackup(
+  {
+    lastBackupAt,
+    backupPromptDismissedAt,
+  }: Pick<Settings, "lastBackupAt" | "backupPromptDismissedAt">,
+  photoDates: Date[],
+  now: Date,
+): boolean {
+  const hasNewerPhoto = photoDates.some((date) => lastBackupAt === null || date > lastBackupAt);
+  return hasNewerPhoto && !isRecent(lastBackupAt, now) && !isRecent(backupPromptDismissedAt, now);
+}
+
+function isRecent(date: Date | null, now: Date): boolean {
+  return date !== null && now < addDays(date, BACKUP_INTERVAL_DAYS);
+}
