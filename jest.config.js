@@ -1,25 +1,71 @@
-const ESM_PACKAGES = [
-  "uuid",
+const androidPreset = require("jest-expo/android/jest-preset");
+const iosPreset = require("jest-expo/ios/jest-preset");
+
+/** Name prefixes of the packages that ship ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  "@?expo",
+  "@?react-native",
+  "@react-navigation",
+  "standard-navigation",
+  "@notifee",
+  "@scure",
+  "@shopify",
+  "d3-",
+  "internmap",
   "p-limit",
   "p-timeout",
+  "react-error-boundary",
+  "uuid",
   "yocto-queue",
-  "@scure",
-  "d3-.*",
-  "internmap",
 ];
 
+const sharedConfig = {
+  modulePathIgnorePatterns: ["<rootDir>/(dev/)?(dist|\\.expo)/"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/client/$1",
+    "^@(dev|tests)/(.*)$": "<rootDir>/$1/$2",
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+  ],
+  // A global lookup through Jest's sandbox is slow enough to dominate per-pixel loops.
+  sandboxInjectedGlobals: ["Math"],
+};
+
+function createPlatformProject(platform, preset) {
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: "<rootDir>/tests/setup/skiaEnvironment.js",
+    testMatch: [
+      "<rootDir>/{client,dev,tests}/**/*.test.tsx",
+      "<rootDir>/client/lib/device/**/*.test.ts",
+    ],
+    resolver: "react-native-worklets/jest/resolver",
+    transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", { caller }] },
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/react-native-skia/jestSetup",
+      "<rootDir>/tests/setup/mockNativeModules.ts",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/tests/setup/configureRenderer.ts"],
+  };
+}
+
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: "node",
       testEnvironment: "node",
-      testMatch: ["<rootDir>/{client,dev,scripts,tests}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{client,dev,plugins,scripts,tests}/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "/client/lib/device/"],
-      moduleNameMapper: {
-        "^@/(.*)$": "<rootDir>/client/$1",
-        "^@(dev|tests)/(.*)$": "<rootDir>/$1/$2",
-      },
-      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],
     },
+    createPlatformProject("ios", iosPreset),
+    createPlatformProject("android", androidPreset),
   ],
 };

@@ -4,6 +4,8 @@ import type { PdfPrinter } from "@/types/services";
 
 import { assertFreeSpace, type FakeDisk } from "./fakeDisk";
 
+export const FAKE_PDF_HEADER = "%PDF-1.4\n";
+
 export interface FakePdfPrinter extends PdfPrinter {
   isFailing: boolean;
   printJobs: { html: string; paperSize: PaperSize }[];
@@ -18,7 +20,7 @@ export function createFakePdfPrinter(disk: FakeDisk): FakePdfPrinter {
       assertFreeSpace(disk, "printPdf");
       if (printer.isFailing) throw new AppError("printFailed", "printer has isFailing=true");
       printer.printJobs.push(printJob);
-      return new TextEncoder().encode(`%PDF-1.4\n${printJob.html}`);
+      return new TextEncoder().encode(FAKE_PDF_HEADER + printJob.html);
     },
   };
   return printer;

@@ -1,25 +1,19 @@
-import { createFakeBilling, type FakeBilling } from "@dev/fakeBilling";
-import { createFakeCamera, type FakeCamera } from "@dev/fakes/fakeCamera";
-import { createFakeClock, type FakeClock } from "@dev/fakes/fakeClock";
-import { limitDatabase, limitImageProcessor, type FakeDisk } from "@dev/fakes/fakeDisk";
-import { createFakeFileStore, type FakeFileStore } from "@dev/fakes/fakeFileStore";
-import { createFakePdfPrinter, type FakePdfPrinter } from "@dev/fakes/fakePdfPrinter";
-import {
-  createFakeReminderScheduler,
-  type FakeReminderScheduler,
-} from "@dev/fakes/fakeReminderScheduler";
+import { createFakeBilling } from "@dev/fakeBilling";
+import { createFakeCamera } from "@dev/fakes/fakeCamera";
+import { limitDatabase, limitImageProcessor } from "@dev/fakes/fakeDisk";
+import { createFakeFileStore } from "@dev/fakes/fakeFileStore";
+import { createFakePdfPrinter } from "@dev/fakes/fakePdfPrinter";
+import { createFakeReminderScheduler } from "@dev/fakes/fakeReminderScheduler";
 import {
   createFakeAuthenticator,
   createFakeKeyStore,
   createFakeScreenPrivacy,
-  type FakeAuthenticator,
-  type FakeScreenPrivacy,
 } from "@dev/fakes/fakeSecurity";
-import { createFakeShareSheet, type FakeShareSheet } from "@dev/fakes/fakeShareSheet";
-import { createFakeSpeaker, type FakeSpeaker } from "@dev/fakes/fakeSpeaker";
+import type { FakeServices } from "@dev/fakes/fakeServices";
+import { createFakeShareSheet } from "@dev/fakes/fakeShareSheet";
+import { createFakeSpeaker } from "@dev/fakes/fakeSpeaker";
 
-import type { Services } from "@/types/services";
-
+import { createFakeClock, type FakeClock } from "./fakeClock";
 import {
   createFakeDocumentPicker,
   createFakePhotoPicker,
@@ -34,29 +28,19 @@ import { createSqlJsDatabase, type TestDatabase } from "./sqlJsDatabase";
 /** March 10, 2027 at 12:00 local time. */
 export const TEST_NOW = new Date(2027, 2, 10, 12);
 
-/** Every service except the views, which `renderApp` adds, so that it also runs in plain Node. */
-export interface TestServices extends Omit<
-  Services,
-  "CameraPreview" | "DateTimePicker" | "HtmlPreview"
-> {
-  authenticator: FakeAuthenticator;
-  billing: FakeBilling;
-  camera: FakeCamera;
+export interface TestServices extends FakeServices {
   clock: FakeClock;
   database: TestDatabase;
-  disk: FakeDisk;
   documentPicker: FakeDocumentPicker;
-  fileStore: FakeFileStore;
   imageProcessor: TestImageProcessor;
-  pdfPrinter: FakePdfPrinter;
   photoPicker: FakePhotoPicker;
-  reminderScheduler: FakeReminderScheduler;
-  screenPrivacy: FakeScreenPrivacy;
-  shareSheet: FakeShareSheet;
-  speaker: FakeSpeaker;
 }
 
-/** A phone with a fresh install, whose clock is frozen at `TEST_NOW`. */
+function MissingView(): never {
+  throw new Error("createTestServices has no views; add them with addFakeViews");
+}
+
+/** A phone with a fresh install and its clock at `TEST_NOW`. Runs in plain Node. */
 export function createTestServices(): TestServices {
   const clock = createFakeClock(TEST_NOW);
   const disk = { isFull: false };
@@ -80,5 +64,8 @@ export function createTestServices(): TestServices {
     screenPrivacy: createFakeScreenPrivacy(),
     shareSheet: createFakeShareSheet(fileStore),
     speaker: createFakeSpeaker(),
+    CameraPreview: MissingView,
+    DateTimePicker: MissingView,
+    HtmlPreview: MissingView,
   };
 }

@@ -1,8 +1,9 @@
 import type { FakeFileStore } from "@dev/fakes/fakeFileStore";
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Region, type Sharp } from "sharp";
 
 import type { RgbaImage } from "@/types/analysis";
 import { AppError } from "@/types/errors";
+import type { PixelRect } from "@/types/geometry";
 import type { ImageProcessor, LoadedImage } from "@/types/services";
 
 import { DATA_DIRECTORY_URI } from "./memoryFileBackend";
@@ -17,6 +18,16 @@ export interface TestImageProcessor extends ImageProcessor {
 async function readPixels(pipeline: Sharp): Promise<RgbaImage> {
   const { data, info } = await pipeline.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, data };
+}
+
+/** Accepts fractional pixels, as the device adapter does. sharp rejects a crop outside the image. */
+function roundCrop({ x, y, width, height }: PixelRect): Region {
+  return {
+    left: Math.trunc(x),
+    top: Math.trunc(y),
+    width: Math.round(width),
+    height: Math.round(height),
+  };
 }
 
 export function openPixels({ width, height, data }: RgbaImage): Sharp {
@@ -69,10 +80,8 @@ export function createSharpImageProcessor(fileStore: FakeFileStore): TestImagePr
     async transformImage(image, { rotationDegrees, crop, outputWidth }) {
       const pipeline = openPixels(getPixels(image));
       if (rotationDegrees) pipeline.rotate(rotationDegrees);
-      if (crop) {
-        pipeline.extract({ left: crop.x, top: crop.y, width: crop.width, height: crop.height });
-      }
-      if (outputWidth) pipeline.resize({ width: outputWidth });
+      if (crop) pipeline.extract(roundCrop(crop));
+      if (outputWidth) pipeline.resize({ width: Math.ceil(outputWidth) });
       return createImage(await readPixels(pipeline));
     },
     async encodeJpeg(image, quality) {

@@ -1,0 +1,6 @@
+declare module "*.css";
+
+declare module "*.wasm" {
+  const uri: string;
+  export default uri;
+}

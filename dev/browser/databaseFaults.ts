@@ -1,0 +1,31 @@
+import { delay } from "es-toolkit";
+
+import type { Database } from "@/types/services";
+
+import { useSwitches } from "./switchStore";
+
+const SLOW_READ_DELAY_MS = 600;
+const PAUSE_POLL_INTERVAL_MS = 50;
+/** The launch reads neither table, so the `reads` switch leaves the first screen reachable. */
+const CONTENT_READ_PATTERN = /\bFROM (spots|reports)\b/;
+
+async function applyReadFault(): Promise<void> {
+  while (useSwitches.getState().reads === "paused") await delay(PAUSE_POLL_INTERVAL_MS);
+  const { reads } = useSwitches.getState();
+  if (reads === "slow") await delay(SLOW_READ_DELAY_MS);
+  if (reads === "failing") throw new Error("disk I/O error");
+}
+
+/** Applies the `database` and `reads` switches without changing the stored data. */
+export function addDatabaseFaults(database: Database): Database {
+  return {
+    ...database,
+    async queryRows(sql, parameters) {
+      const state = useSwitches.getState().database;
+      if (state === "unreadable") throw new Error("file is not a database");
+      if (state === "tooNew" && sql === "PRAGMA user_version") return [{ user_version: 9999 }];
+      if (CONTENT_READ_PATTERN.test(sql)) await applyReadFault();
+      return database.queryRows(sql, parameters);
+    },
+  };
+}

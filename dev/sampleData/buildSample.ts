@@ -1,0 +1,78 @@
+import { base64 } from "@scure/base";
+import { createTestServices, type TestServices } from "@tests/setup/createTestServices";
+import { seedSpot } from "@tests/setup/seedData";
+import { openPixels } from "@tests/setup/sharpImageProcessor";
+import { addMinutes } from "date-fns";
+
+import { selectPhoto } from "@/lib/database/photos";
+import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { createLocationPhotoPath, listPhotoPaths } from "@/lib/operations/files";
+import { launchApp } from "@/lib/operations/launchApp";
+import { updateSettings } from "@/lib/operations/settings";
+import type { LocationPhoto } from "@/types/spot";
+
+import { renderSkin } from "../syntheticSkin";
+import { dumpDatabase } from "./dumpDatabase";
+import { LARGE_SAMPLE_SPOTS } from "./largeSample";
+import type { SampleFile, SampleName } from "./sampleFile";
+import {
+  BASELINE_ONLY_SPOT,
+  EDGE_CASE_SPOTS,
+  ELEVATED_SPOT,
+  LOW_SPOT,
+  OVERDUE_MODERATE_SPOT,
+  SAMPLE_NOW,
+  type SampleSpot,
+} from "./sampleSpots";
+
+const FREE_SPOTS = [ELEVATED_SPOT, LOW_SPOT, OVERDUE_MODERATE_SPOT];
+
+const SAMPLES: Record<SampleName, { isOnboarded: boolean; isPro: boolean; spots: SampleSpot[] }> = {
+  fresh: { isOnboarded: false, isPro: false, spots: [] },
+  empty: { isOnboarded: true, isPro: false, spots: [] },
+  single: { isOnboarded: true, isPro: false, spots: [BASELINE_ONLY_SPOT] },
+  free: { isOnboarded: true, isPro: false, spots: FREE_SPOTS },
+  full: { isOnboarded: true, isPro: true, spots: [...FREE_SPOTS, ...EDGE_CASE_SPOTS] },
+  large: { isOnboarded: true, isPro: true, spots: LARGE_SAMPLE_SPOTS },
+};
+
+async function addLocationPhoto(services: TestServices, spotId: string): Promise<void> {
+  const { database, fileStore } = services;
+  const pixels = renderSkin({ frameWidthMm: 140 }, 576, 768);
+  const locationPhoto: LocationPhoto = {
+    filePath: createLocationPhotoPath(spotId),
+    aspectRatio: pixels.width / pixels.height,
+    marker: [0.5, 0.5],
+  };
+  await fileStore.writeFile(locationPhoto.filePath, await openPixels(pixels).jpeg().toBuffer());
+  await upsertSpot(database, { ...(await selectSpot(database, spotId)), locationPhoto });
+}
+
+async function addSampleSpot(services: TestServices, sampleSpot: SampleSpot): Promise<void> {
+  const { hasLocationPhoto, isBaselineFileMissing, ...seed } = sampleSpot;
+  const { spotId, photoIds } = await seedSpot(services, seed);
+  if (hasLocationPhoto) await addLocationPhoto(services, spotId);
+  if (isBaselineFileMissing) {
+    const baseline = await selectPhoto(services.database, photoIds[0]);
+    for (const path of listPhotoPaths(baseline)) await services.fileStore.deleteFile(path);
+  }
+}
+
+/** Runs in Node, through the app's own operations and analysis, so that a page only copies it. */
+export async function buildSample(name: SampleName): Promise<SampleFile> {
+  const { isOnboarded, isPro, spots } = SAMPLES[name];
+  const services = createTestServices();
+  const { clock, database, fileStore } = services;
+  await launchApp(services);
+  if (isOnboarded) await updateSettings(services, { disclaimerAcceptedAt: SAMPLE_NOW });
+  for (const [index, spot] of spots.entries()) {
+    clock.setNow(addMinutes(SAMPLE_NOW, index - spots.length));
+    await addSampleSpot(services, spot);
+  }
+
+  const files: SampleFile["files"] = {};
+  for (const path of await fileStore.listFiles()) {
+    files[path] = base64.encode(await fileStore.readFile(path));
+  }
+  return { isPro, sql: await dumpDatabase(database), files };
+}

@@ -1,0 +1,100 @@
+import { REFERENCE_ZOOM } from "@dev/fakes/fakeCamera";
+import type { SkinScene } from "@dev/syntheticSkin";
+import { subMonths } from "date-fns";
+
+import { analyzePhoto } from "@/lib/operations/analyzePhoto";
+import { refreshEntitlement } from "@/lib/operations/entitlement";
+import { consumeImage, encodePhoto } from "@/lib/operations/images";
+import { launchApp } from "@/lib/operations/launchApp";
+import { savePhoto, type NewPhoto } from "@/lib/operations/savePhoto";
+import { createSpot, updateSpot } from "@/lib/operations/saveSpot";
+import { updateSettings } from "@/lib/operations/settings";
+import type { ContourCorrection } from "@/types/analysis";
+import type { SpotFormValues, SpotStatus } from "@/types/spot";
+
+import { createTestServices, type TestServices } from "./createTestServices";
+import { renderCachedSkin } from "./skinImages";
+
+export interface PhotoSeed extends Partial<Omit<NewPhoto, "spotId" | "encodedPhoto" | "analysis">> {
+  scene?: Partial<SkinScene>;
+  renderSizePx?: number;
+  correction?: ContourCorrection;
+}
+
+export interface SpotSeed extends Partial<SpotFormValues> {
+  status?: SpotStatus;
+  /** Oldest first. Photos without `takenAt` are a month apart, and the last is a month old. */
+  photos?: PhotoSeed[];
+}
+
+/** A phone on which the app has launched and the disclaimer is accepted. */
+export async function createOnboardedServices({ isPro = false } = {}): Promise<TestServices> {
+  const services = createTestServices();
+  await launchApp(services);
+  await updateSettings(services, { disclaimerAcceptedAt: services.clock.getNow() });
+  if (isPro) {
+    services.billing.grantPro();
+    await refreshEntitlement(services);
+  }
+  return services;
+}
+
+/** Measures and saves synthetic skin through the app's operations. Returns the photo's id. */
+export async function seedPhoto(
+  services: TestServices,
+  spotId: string,
+  { scene = {}, renderSizePx, correction, ...fields }: PhotoSeed = {},
+): Promise<string> {
+  const { imageProcessor, clock } = services;
+  const encodedPhoto = await consumeImage(
+    Promise.resolve(imageProcessor.createImage(renderCachedSkin(scene, renderSizePx))),
+    (image) => encodePhoto(imageProcessor, image),
+  );
+  const sizeReference = fields.sizeReference ?? null;
+  const analysis = await analyzePhoto(services, {
+    spotId,
+    thumbnailJpeg: encodedPhoto.thumbnailJpeg,
+    correction: correction ?? null,
+    sizeReference,
+  });
+
+  return savePhoto(services, {
+    spotId,
+    encodedPhoto,
+    analysis,
+    sizeReference,
+    takenAt: clock.getNow(),
+    source: "camera",
+    note: "",
+    cameraZoom: REFERENCE_ZOOM,
+    isTorchOn: false,
+    cameraFacing: "back",
+    cropFraction: 1,
+    symptomKinds: [],
+    isNewBaseline: false,
+    ...fields,
+  });
+}
+
+export async function seedSpot(
+  services: TestServices,
+  { photos = [], status = "active", ...values }: SpotSeed = {},
+): Promise<{ spotId: string; photoIds: string[] }> {
+  const spotId = await createSpot(services, {
+    label: "Left shoulder mole",
+    bodyArea: "upperBack",
+    side: "left",
+    notes: "",
+    reminderMonths: 3,
+    pin: null,
+    ...values,
+  });
+
+  const photoIds = [];
+  for (const [index, photo] of photos.entries()) {
+    const takenAt = subMonths(services.clock.getNow(), photos.length - index);
+    photoIds.push(await seedPhoto(services, spotId, { takenAt, ...photo }));
+  }
+  if (status === "archived") await updateSpot(services, spotId, { status });
+  return { spotId, photoIds };
+}
