@@ -1,0 +1,69 @@
+import NativeDateTimePicker from "@react-native-community/datetimepicker";
+import { render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import type { DateTimePickerProps } from "@/types/services";
+
+import { DateTimePicker } from "./DateTimePicker";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
+const VALUE = new Date(2027, 2, 1);
+const MAXIMUM_DATE = new Date(2027, 2, 10);
+
+function buildProps(): DateTimePickerProps {
+  return {
+    mode: "date",
+    value: VALUE,
+    maximumDate: MAXIMUM_DATE,
+    accessibilityLabel: "Date taken",
+    onChange: jest.fn(),
+    onDismiss: jest.fn(),
+  };
+}
+
+function getNativeProps() {
+  return screen.UNSAFE_getByType(NativeDateTimePicker).props;
+}
+
+it("shows a wheel on iOS and the default dialog on Android", () => {
+  render(<DateTimePicker {...buildProps()} />);
+
+  expect(getNativeProps()).toMatchObject({
+    mode: "date",
+    value: VALUE,
+    maximumDate: MAXIMUM_DATE,
+    display: Platform.select({ ios: "spinner", android: "default" }),
+  });
+});
+
+it("passes the selected date to the latest onChange", () => {
+  const latestProps = buildProps();
+  render(<DateTimePicker {...buildProps()} />);
+  screen.rerender(<DateTimePicker {...latestProps} />);
+
+  getNativeProps().onValueChange({}, MAXIMUM_DATE);
+
+  expect(latestProps.onChange).toHaveBeenCalledWith(MAXIMUM_DATE);
+});
+
+it("calls onDismiss when the dialog is dismissed", () => {
+  const props = buildProps();
+  render(<DateTimePicker {...props} />);
+
+  getNativeProps().onDismiss();
+
+  expect(props.onDismiss).toHaveBeenCalledTimes(1);
+});
+
+it.each(["onValueChange", "onDismiss"])("keeps the identity of %s across renders", (propName) => {
+  render(<DateTimePicker {...buildProps()} />);
+  const initialCallback = getNativeProps()[propName];
+
+  screen.rerender(<DateTimePicker {...buildProps()} />);
+
+  expect(getNativeProps()[propName]).toBe(initialCallback);
+});
