@@ -1,12 +1,16 @@
 const androidPreset = require("jest-expo/android/jest-preset");
 const iosPreset = require("jest-expo/ios/jest-preset");
 
+// The reminder tests need a time zone with daylight saving time.
+process.env.TZ = "America/New_York";
+
 /** Name prefixes of the packages that ship ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
   "@?expo",
   "@?react-native",
   "@react-navigation",
   "standard-navigation",
+  "@noble",
   "@notifee",
   "@scure",
   "@shopify",

@@ -39,12 +39,12 @@ export async function createOnboardedServices({ isPro = false } = {}): Promise<T
   return services;
 }
 
-/** Measures and saves synthetic skin through the app's operations. Returns the photo's id. */
-export async function seedPhoto(
+/** Encodes and measures synthetic skin through the app's operations, and saves nothing. */
+export async function prepareNewPhoto(
   services: TestServices,
   spotId: string,
   { scene = {}, renderSizePx, correction, ...fields }: PhotoSeed = {},
-): Promise<string> {
+): Promise<NewPhoto> {
   const { imageProcessor, clock } = services;
   const encodedPhoto = await consumeImage(
     Promise.resolve(imageProcessor.createImage(renderCachedSkin(scene, renderSizePx))),
@@ -58,7 +58,7 @@ export async function seedPhoto(
     sizeReference,
   });
 
-  return savePhoto(services, {
+  return {
     spotId,
     encodedPhoto,
     analysis,
@@ -73,7 +73,16 @@ export async function seedPhoto(
     symptomKinds: [],
     isNewBaseline: false,
     ...fields,
-  });
+  };
+}
+
+/** Returns the photo's id. */
+export async function seedPhoto(
+  services: TestServices,
+  spotId: string,
+  seed?: PhotoSeed,
+): Promise<string> {
+  return savePhoto(services, await prepareNewPhoto(services, spotId, seed));
 }
 
 export async function seedSpot(
