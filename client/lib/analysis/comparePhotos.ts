@@ -1,31 +1,47 @@
+import { clamp } from "es-toolkit";
+
 import type { Comparison, ComparisonInput } from "@/types/analysis";
 
+import { compareImages } from "./comparison/compareImages";
 import { getComparability } from "./comparison/getComparability";
+import { relightColor } from "./comparison/relightColor";
+import { getDeltaE } from "./image/lab";
 
-/** Measures `followUp` against `baseline`. */
+/** Far beyond any two real photos; keeps every result finite. */
+const MAX_RATIO = 1e6;
+
+/** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
 export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInput): Comparison {
   const before = baseline.measurement;
   const after = followUp.measurement;
-  const hasImages = baseline.image !== null && followUp.image !== null;
+  const { alignment, hasLocalDarkening, hasSpread, gains } = compareImages(baseline, followUp);
+
+  // The scale never comes from the spot's own size, which would erase growth.
+  const scale = alignment?.scale ?? getReferenceScale(baseline, followUp);
   const hasContours = before.areaRatio > 0 && after.areaRatio > 0;
-  const scale = hasImages ? getReferenceScale(baseline, followUp) : null;
-  const blobRatio = hasContours ? after.areaRatio / before.areaRatio : 1;
-  const framingRatio = scale === null ? blobRatio : 1 / scale ** 2;
+  const spotAreaRatio = hasContours ? getRatio(after.areaRatio, before.areaRatio) : 1;
+  const framingRatio = scale === null ? spotAreaRatio : 1 / scale ** 2;
+  const growthRatio = scale === null ? spotAreaRatio : spotAreaRatio / framingRatio;
+
   return {
-    relativeAreaPct: hasContours ? (blobRatio * (scale ?? 1) ** 2 - 1) * 100 : null,
-    colorDeltaE: hasContours
-      ? Math.hypot(...after.meanLab.map((value, index) => value - before.meanLab[index]))
-      : null,
+    relativeAreaPct: hasContours ? (growthRatio - 1) * 100 : null,
+    colorDeltaE: hasContours ? getDeltaE(before.meanLab, relightColor(after.meanLab, gains)) : null,
     framingRatio,
     comparability: getComparability(before, after, framingRatio),
     isScaleVerified: scale !== null,
-    alignment: null,
-    hasLocalDarkening: false,
-    hasSpread: false,
+    alignment,
+    hasLocalDarkening,
+    hasSpread,
   };
 }
 
+/** The follow-up's frame width in baseline frame widths, if both photos exist and have a reference. */
 function getReferenceScale(baseline: ComparisonInput, followUp: ComparisonInput): number | null {
+  if (baseline.image === null || followUp.image === null) return null;
   if (baseline.sizeReference === null || followUp.sizeReference === null) return null;
-  return followUp.sizeReference.frameWidthMm / baseline.sizeReference.frameWidthMm;
+  return getRatio(followUp.sizeReference.frameWidthMm, baseline.sizeReference.frameWidthMm);
+}
+
+function getRatio(numerator: number, denominator: number): number {
+  return clamp(numerator / denominator, 1 / MAX_RATIO, MAX_RATIO);
 }

@@ -1,0 +1,35 @@
+import type { Affine } from "../alignment/affine";
+import { alignPhotos } from "../alignment/alignPhotos";
+import { warpMask } from "../alignment/warp";
+import { subtractMask, type Mask } from "../image/plane";
+import { intersectMasks, invertMask } from "./maskOperations";
+import type { PreparedPhoto } from "./preparePhoto";
+import { getSkinRing } from "./skinRing";
+
+/** Two aligned photos. The masks and `skinRing` are in the baseline's frame. */
+export interface RegisteredPair {
+  baseline: PreparedPhoto;
+  followUp: PreparedPhoto;
+  affine: Affine;
+  /** Inside both frames and clear of any coin. */
+  visibleMask: Mask;
+  /** Pixel indices of the skin around the spot that both photos show. */
+  skinRing: number[];
+}
+
+/** Returns null when the photos do not show the same skin around the spot. */
+export function registerPair(
+  baseline: PreparedPhoto,
+  followUp: PreparedPhoto,
+): RegisteredPair | null {
+  const affine = alignPhotos(baseline, followUp);
+  if (affine === null) return null;
+
+  const sharedSkinMask = intersectMasks(baseline.skinMask, warpMask(followUp.skinMask, affine));
+  const skinRing = getSkinRing(baseline, sharedSkinMask);
+  if (skinRing === null) return null;
+
+  const followUpVisibleMask = warpMask(invertMask(followUp.coinMask), affine);
+  const visibleMask = subtractMask(followUpVisibleMask, baseline.coinMask);
+  return { baseline, followUp, affine, visibleMask, skinRing };
+}

@@ -1,0 +1,23 @@
+import { convertLinearToLab, type Lab } from "../image/lab";
+import type { ChannelGains } from "./illumination";
+
+/** Returns `color` as it would look with each linear sRGB channel multiplied by its gain. */
+export function relightColor(color: Lab, gains: ChannelGains): Lab {
+  const [red, green, blue] = convertLabToLinear(color);
+  return convertLinearToLab(red * gains[0], green * gains[1], blue * gains[2]);
+}
+
+/** The inverse of `convertLinearToLab`. */
+function convertLabToLinear([lightness, a, b]: Lab): number[] {
+  const middle = (lightness + 16) / 116;
+  const [x, y, z] = [middle + a / 500, middle, middle - b / 200].map(invertLabTransfer);
+  return [
+    3.079944 * x - 1.53713 * y - 0.542814 * z,
+    -0.921246 * x + 1.876012 * y + 0.045234 * z,
+    0.052888 * x - 0.20405 * y + 1.151162 * z,
+  ];
+}
+
+function invertLabTransfer(value: number): number {
+  return value > 6 / 29 ? value ** 3 : (108 / 841) * (value - 4 / 29);
+}
