@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
+import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING, type TextVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
@@ -12,6 +12,7 @@ export type { Metric };
 
 /** A longer value is a phrase rather than a number, and takes a smaller size. */
 const MAX_LARGE_VALUE_LENGTH = 7;
+const MAX_LARGE_COLUMN_COUNT = 3;
 
 interface MetricCardProps {
   metrics: Metric[];
@@ -31,7 +32,7 @@ export function MetricCard({ metrics, children }: MetricCardProps): ReactElement
             <ExplainedValue metric={metric} style={styles.column}>
               <View style={styles.value}>
                 <AppText
-                  variant={metric.value.length > MAX_LARGE_VALUE_LENGTH ? "smallStrong" : "heading"}
+                  variant={getValueVariant(metric.value, metrics.length)}
                   align="center"
                   maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
@@ -48,6 +49,11 @@ export function MetricCard({ metrics, children }: MetricCardProps): ReactElement
       {children}
     </Card>
   );
+}
+
+function getValueVariant(value: string, columnCount: number): TextVariant {
+  if (value.length > MAX_LARGE_VALUE_LENGTH) return "smallStrong";
+  return columnCount > MAX_LARGE_COLUMN_COUNT ? "bodyStrong" : "heading";
 }
 
 const styles = StyleSheet.create({

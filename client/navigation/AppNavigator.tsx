@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { GUIDES } from "@/constants/text/guides";
 import { useSettings } from "@/hooks/queries/settings";
 import { useTheme } from "@/hooks/useTheme";
 import { BackupScreen } from "@/screens/BackupScreen";
@@ -58,7 +59,11 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
             <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
-            <Stack.Screen name="Guide" component={GuideScreen} />
+            <Stack.Screen
+              name="Guide"
+              component={GuideScreen}
+              options={({ route }) => ({ title: GUIDES[route.params.topic].title })}
+            />
           </>
         )}
       </Stack.Navigator>

@@ -2,37 +2,41 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { AttentionChip, getAttentionAppearance } from "@/components/AttentionChip";
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { IconLabel } from "@/components/IconLabel";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
+import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/hooks/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { getSpotRowText } from "./spotRowText";
+import { SpotStatusLine } from "./SpotStatusLine";
 
 interface SpotRowProps {
   overview: SpotOverview;
   onPress: () => void;
+  /** Adds a button for a spot that has no photos and can take one. */
+  onTakeFirstPhoto?: () => void;
 }
 
-export function SpotRow({ overview, onPress }: SpotRowProps): ReactElement {
+export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): ReactElement {
   const { colors, controlFill } = useTheme();
   const { clock } = useServices();
-  const { spot, latestPhoto, assessment, isOverdue } = overview;
+  const { spot, latestPhoto, assessment, isOverdue, photoRestriction } = overview;
   const text = getSpotRowText(overview, clock.getNow());
+  const hasButton = onTakeFirstPhoto && latestPhoto === null && photoRestriction === null;
 
   return (
-    <SpringPressable
-      aria-label={text.accessibilityLabel}
-      onPress={() => onPress()}
-      style={[styles.row, { backgroundColor: controlFill }]}
-    >
-      <View style={styles.summary}>
+    <View style={[styles.card, { backgroundColor: controlFill }]}>
+      <SpringPressable
+        aria-label={text.accessibilityLabel}
+        onPress={() => onPress()}
+        style={styles.summary}
+      >
         {latestPhoto ? (
           <StoredPhoto photo={latestPhoto} size="thumbnail" style={styles.thumbnail} />
         ) : (
@@ -40,34 +44,26 @@ export function SpotRow({ overview, onPress }: SpotRowProps): ReactElement {
             <Icon name="camera" size={SIZES.iconLarge} color="textMuted" />
           </View>
         )}
-        <View style={styles.details}>
+        <View style={[styles.details, hasButton && styles.detailsAboveButton]}>
           <AppText variant="bodyStrong">{spot.label}</AppText>
           <AppText variant="caption" color="textMuted">
             {text.subtitle}
           </AppText>
-          <View style={styles.status}>
-            {assessment && <AttentionChip attention={assessment.attention} />}
-            {text.firstPhotoPrompt && (
-              <Badge label={text.firstPhotoPrompt} icon="camera" color="onAccent" fill="accent" />
-            )}
-            {assessment?.earlierWarning && text.earlierWarning && (
-              <Badge
-                label={text.earlierWarning}
-                {...getAttentionAppearance(assessment.earlierWarning.attention)}
-              />
-            )}
-            {text.reminder && (
-              <IconLabel
-                icon="bell"
-                text={text.reminder}
-                variant={isOverdue ? "captionStrong" : "caption"}
-                color={isOverdue ? "moderate" : "textMuted"}
-                style={styles.reminder}
-              />
-            )}
-          </View>
+          {assessment && (
+            <SpotStatusLine assessment={assessment} isOverdue={isOverdue} text={text} />
+          )}
         </View>
-      </View>
+      </SpringPressable>
+      {/* A sibling of the row's button, because a screen reader cannot reach a nested one. */}
+      {hasButton && (
+        <SpringPressable
+          aria-label={SPOT_LIST_TEXT.formatTakeFirstPhotoLabel(spot.label)}
+          onPress={() => onTakeFirstPhoto()}
+          style={styles.button}
+        >
+          <Badge label={SPOT_LIST_TEXT.takeFirstPhoto} icon="plus" color="onAccent" fill="accent" />
+        </SpringPressable>
+      )}
       {text.symptomAdvice && (
         <IconLabel
           icon="alert-triangle"
@@ -77,13 +73,13 @@ export function SpotRow({ overview, onPress }: SpotRowProps): ReactElement {
           style={[styles.advice, { backgroundColor: colors.elevatedFill }]}
         />
       )}
-    </SpringPressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.row },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  card: { borderRadius: RADII.row, overflow: "hidden" },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
   thumbnail: { width: SIZES.thumbnail, height: SIZES.thumbnail, alignSelf: "flex-start" },
   emptyThumbnail: {
     alignItems: "center",
@@ -93,13 +89,15 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
   },
   details: { flex: 1, gap: SPACING.xxs },
-  status: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: SPACING.xs,
-    marginTop: SPACING.xs,
+  detailsAboveButton: { paddingBottom: SPACING.xxxl },
+  button: {
+    alignSelf: "flex-start",
+    minHeight: SIZES.input,
+    justifyContent: "center",
+    marginTop: -SIZES.input - SPACING.xs,
+    marginBottom: SPACING.xs,
+    marginLeft: SIZES.thumbnail + 2 * SPACING.md,
+    marginRight: SPACING.md,
   },
-  reminder: { marginLeft: "auto" },
-  advice: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.input },
+  advice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

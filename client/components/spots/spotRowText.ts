@@ -7,7 +7,6 @@ import type { SpotOverview } from "@/types/spotViews";
 
 export interface SpotRowText {
   subtitle: string;
-  firstPhotoPrompt: string | null;
   reminder: string | null;
   earlierWarning: string | null;
   symptomAdvice: string | null;
@@ -22,7 +21,6 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
   const subtitle = latestPhoto
     ? SPOT_LIST_TEXT.formatLastPhoto(formatShortDate(latestPhoto.takenAt, now))
     : SPOT_LIST_TEXT.noPhotos;
-  const firstPhotoPrompt = needsFirstPhoto(overview) ? SPOT_LIST_TEXT.takeFirstPhoto : null;
   const reminderDate = nextReminderAt && formatShortDate(nextReminderAt, now);
   const earlierWarning =
     warning &&
@@ -38,7 +36,7 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
   const labelParts = [
     spot.label,
     subtitle,
-    assessment ? getAttentionLabel(assessment.attention) : firstPhotoPrompt,
+    assessment && getAttentionLabel(assessment.attention),
     earlierWarning,
     isOverdue
       ? SPOT_LIST_TEXT.overdue
@@ -47,14 +45,9 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
   ];
   return {
     subtitle,
-    firstPhotoPrompt,
     reminder: isOverdue ? SPOT_LIST_TEXT.overdue : reminderDate,
     earlierWarning,
     symptomAdvice,
     accessibilityLabel: labelParts.filter(Boolean).join(", "),
   };
-}
-
-function needsFirstPhoto({ latestPhoto, photoRestriction }: SpotOverview): boolean {
-  return latestPhoto === null && photoRestriction === null;
 }

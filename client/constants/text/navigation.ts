@@ -14,7 +14,7 @@ export const ROUTE_TITLES: Record<keyof RootStackParamList, string> = {
   NewSpot: "New spot",
   EditSpot: "Edit spot",
   SpotDetail: "",
-  PhotoDetail: "Photo",
+  PhotoDetail: "",
   LocationPhoto: "Location photo",
   Capture: "",
   Review: "Review photo",

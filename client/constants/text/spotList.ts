@@ -1,10 +1,10 @@
-import type { SpotStatus } from "@/types/spot";
-
 export const SPOT_LIST_TEXT = {
   newSpot: "New spot",
   addSpot: "Add spot",
   restore: "Restore from a backup",
   filterLabel: "Show spots",
+  active: "Active",
+  archived: "Archived",
   noSpotsTitle: "No spots yet",
   noSpotsMessage: "Take a first photo today, and you will have something to compare with later.",
   noActiveTitle: "No active spots",
@@ -15,13 +15,9 @@ export const SPOT_LIST_TEXT = {
     "Archive a spot that you no longer follow. Its photos and notes are kept here.",
   noPhotos: "No photos yet",
   takeFirstPhoto: "Take first photo",
+  formatTakeFirstPhotoLabel: (label: string): string => `Take first photo of ${label}`,
   overdue: "Overdue",
   formatLastPhoto: (date: string): string => `Last photo ${date}`,
   formatNextReminder: (date: string): string => `Next reminder ${date}`,
   formatEarlierWarning: (level: string, date: string): string => `${level} on ${date}`,
 } as const;
-
-export const SPOT_STATUS_LABELS: Record<SpotStatus, string> = {
-  active: "Active",
-  archived: "Archived",
-};

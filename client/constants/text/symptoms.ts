@@ -8,7 +8,6 @@ export const SYMPTOM_TEXT = {
   clear: "Clear",
   formatClearLabel: (symptom: string): string => `Clear ${symptom.toLowerCase()}`,
   formatSince: (date: string): string => `Since ${date}`,
-  formatCleared: (symptom: string, date: string): string => `${symptom} cleared ${date}`,
   formatClearTitle: (symptom: string): string => `Clear “${symptom}”?`,
   clearMessage: "It stays in this spot's timeline, but no longer shows as current.",
 } as const;

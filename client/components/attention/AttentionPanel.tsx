@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { AttentionChip } from "@/components/AttentionChip";
+import { QualityBars } from "@/components/QualityBars";
+import { SectionCard } from "@/components/SectionCard";
+import { ATTENTION_TEXT, getReasonText } from "@/constants/text/attention";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { SPACING } from "@/constants/theme";
+import { isWarning } from "@/lib/rules/attention";
+import type { Attention } from "@/types/attention";
+import type { PhotoMetrics } from "@/types/photo";
+
+interface AttentionPanelProps {
+  attention: Attention;
+  photo: PhotoMetrics;
+  /** Shown between the reasons and the quality values. */
+  children?: ReactNode;
+}
+
+export function AttentionPanel({ attention, photo, children }: AttentionPanelProps): ReactElement {
+  return (
+    <SectionCard
+      title={SPOT_DETAIL_TEXT.attentionTitle}
+      accessory={<AttentionChip attention={attention} />}
+    >
+      <AttentionReasons attention={attention} />
+      {children}
+      <View>
+        <QualityBars
+          confidence={photo.measurement.contourConfidence}
+          comparability={photo.comparison?.comparability ?? 1}
+        />
+        <AppText variant="caption" color="textMuted">
+          {ATTENTION_TEXT.disclaimer}
+        </AppText>
+      </View>
+    </SectionCard>
+  );
+}
+
+export function AttentionReasons({ attention }: { attention: Attention }): ReactElement {
+  return (
+    <View style={styles.reasons}>
+      {attention.reasons.map((reason) => (
+        <AppText key={reason.kind} variant="small">
+          {getReasonText(reason)}
+        </AppText>
+      ))}
+      {isWarning(attention) && (
+        <AppText variant="smallStrong">{ATTENTION_TEXT.warningAdvice}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { gap: SPACING.xs } });

@@ -1,0 +1,90 @@
+import { isSameYear } from "date-fns";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { PhotoCaption } from "@/components/PhotoCaption";
+import { SpringPressable } from "@/components/SpringPressable";
+import { StoredPhoto } from "@/components/StoredPhoto";
+import { formatDate, formatMonth, formatShortDate } from "@/constants/text/formats";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
+import { useTheme } from "@/hooks/useTheme";
+import type { TimelinePhoto } from "@/types/spotViews";
+
+interface PhotoPairProps {
+  baseline: TimelinePhoto;
+  latestPhoto: TimelinePhoto;
+  onOpenPhoto: (photo: TimelinePhoto) => void;
+}
+
+export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.pair}>
+      <View style={styles.cell}>
+        <PairPhoto photo={baseline} title={SPOT_DETAIL_TEXT.baseline} onPress={onOpenPhoto} />
+      </View>
+      <View style={styles.cell}>
+        {latestPhoto.isBaseline ? (
+          <View style={[styles.placeholder, { borderColor: colors.divider }]}>
+            <Icon name="clock" size={SIZES.iconLarge} color="textMuted" />
+            <AppText
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {SPOT_DETAIL_TEXT.noFollowUp}
+            </AppText>
+          </View>
+        ) : (
+          <PairPhoto photo={latestPhoto} title={SPOT_DETAIL_TEXT.latest} onPress={onOpenPhoto} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface PairPhotoProps {
+  photo: TimelinePhoto;
+  title: string;
+  onPress: (photo: TimelinePhoto) => void;
+}
+
+function PairPhoto({ photo, title, onPress }: PairPhotoProps): ReactElement {
+  const now = useServices().clock.getNow();
+  const { takenAt } = photo;
+  const date = isSameYear(takenAt, now) ? formatShortDate(takenAt, now) : formatMonth(takenAt);
+
+  return (
+    <SpringPressable
+      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(title, formatDate(takenAt))}
+      onPress={() => onPress(photo)}
+    >
+      <StoredPhoto photo={photo} size="full" style={styles.photo}>
+        <PhotoCaption text={SPOT_DETAIL_TEXT.formatCaption(title, date)} style={styles.caption} />
+      </StoredPhoto>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: SPACING.sm },
+  cell: { flex: 1 },
+  photo: { borderRadius: RADII.row },
+  caption: { left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
+  placeholder: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADII.row,
+    borderWidth: SIZES.border,
+    borderStyle: "dashed",
+  },
+});

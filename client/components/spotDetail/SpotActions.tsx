@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { useActiveSpotGate } from "@/hooks/useActiveSpotGate";
+import { useSpotStatus } from "@/hooks/useSpotStatus";
+import type { SpotOverview } from "@/types/spotViews";
+
+export function SpotActions({ overview }: { overview: SpotOverview }): ReactElement {
+  const navigation = useNavigation();
+  const { spot, photoCount, photoRestriction } = overview;
+
+  return (
+    <ButtonRow>
+      {photoCount >= 2 && (
+        <Button
+          label={SPOT_DETAIL_TEXT.compare}
+          variant="outline"
+          onPress={() => navigation.navigate("Compare", { spotId: spot.id })}
+        />
+      )}
+      {photoRestriction === "archived" ? (
+        <UnarchiveButton spotId={spot.id} />
+      ) : (
+        <Button
+          label={photoCount === 0 ? SPOT_DETAIL_TEXT.takeFirstPhoto : SPOT_DETAIL_TEXT.addFollowUp}
+          icon={photoRestriction === null ? "camera" : "lock"}
+          isDisabled={photoRestriction !== null}
+          onPress={() => navigation.navigate("Capture", { spotId: spot.id })}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+/** A separate component, so that only an archived spot loads the spot list for the gate. */
+function UnarchiveButton({ spotId }: { spotId: string }): ReactElement {
+  const { setStatus, isPending } = useSpotStatus(spotId);
+  const { isReady, runIfSlotFree } = useActiveSpotGate();
+
+  return (
+    <Button
+      label={SPOT_DETAIL_TEXT.unarchive}
+      icon="rotate-ccw"
+      isBusy={isPending}
+      isDisabled={!isReady}
+      onPress={() => runIfSlotFree(() => setStatus("active"))}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ListRow";
+import { SectionCard } from "@/components/SectionCard";
+import { formatDate } from "@/constants/text/formats";
+import { formatLocation, REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import type { SpotOverview } from "@/types/spotViews";
+
+export function SpotFactsCard({ overview }: { overview: SpotOverview }): ReactElement {
+  const { spot } = overview;
+  const reminderMonths = spot.status === "archived" ? 0 : spot.reminderMonths;
+
+  return (
+    <SectionCard isList title={SPOT_DETAIL_TEXT.detailsTitle}>
+      <ListRow icon="map-pin" title={formatLocation(spot)} subtitle={SPOT_DETAIL_TEXT.location} />
+      <ListRow
+        icon={reminderMonths === 0 ? "bell-off" : "bell"}
+        title={REMINDER_INTERVAL_LABELS[reminderMonths]}
+        subtitle={getReminderSubtitle(overview)}
+      />
+      {spot.notes.trim() !== "" && (
+        <ListRow icon="edit-3" title={spot.notes} subtitle={SPOT_DETAIL_TEXT.notes} />
+      )}
+    </SectionCard>
+  );
+}
+
+function getReminderSubtitle({ nextReminderAt, isOverdue }: SpotOverview): string {
+  if (nextReminderAt === null) return SPOT_DETAIL_TEXT.reminder;
+  const date = formatDate(nextReminderAt);
+  return isOverdue
+    ? SPOT_DETAIL_TEXT.formatOverdue(date)
+    : SPOT_DETAIL_TEXT.formatNextReminder(date);
+}

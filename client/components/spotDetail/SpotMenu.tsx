@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
+import { IconButton } from "@/components/IconButton";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { useHeaderButton } from "@/hooks/useHeaderButton";
+import { useSpotStatus } from "@/hooks/useSpotStatus";
+import type { SpotOverview } from "@/types/spotViews";
+
+export function SpotMenu({ overview }: { overview: SpotOverview }): ReactElement {
+  const navigation = useNavigation();
+  const { spot, photoCount } = overview;
+  const { setStatus } = useSpotStatus(spot.id);
+  const [isOpen, setIsOpen] = useState(false);
+
+  useHeaderButton(
+    <IconButton
+      icon="more-horizontal"
+      label={SPOT_DETAIL_TEXT.moreActions}
+      onPress={() => setIsOpen(true)}
+    />,
+  );
+
+  const actions: (MenuAction | false)[] = [
+    {
+      label: SPOT_DETAIL_TEXT.edit,
+      icon: "edit-2",
+      onPress: () => navigation.navigate("EditSpot", { spotId: spot.id }),
+    },
+    photoCount > 0 && {
+      label: SPOT_DETAIL_TEXT.makeReport,
+      icon: "file-text",
+      onPress: () => navigation.navigate("ReportBuilder", { spotIds: [spot.id] }),
+    },
+    spot.status === "active" && {
+      label: SPOT_DETAIL_TEXT.archive,
+      icon: "archive",
+      onPress: () => setStatus("archived"),
+    },
+    {
+      label: SPOT_DETAIL_TEXT.howItWorks,
+      icon: "help-circle",
+      onPress: () => navigation.navigate("Guide", { topic: "measurements" }),
+    },
+  ];
+
+  return (
+    <ActionMenu
+      isVisible={isOpen}
+      title={spot.label}
+      actions={actions.filter((action) => action !== false)}
+      onClose={() => setIsOpen(false)}
+    />
+  );
+}

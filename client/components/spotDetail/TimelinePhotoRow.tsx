@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { AttentionChip } from "@/components/AttentionChip";
+import { Badge } from "@/components/Badge";
+import { IconLabel } from "@/components/IconLabel";
+import { SpringPressable } from "@/components/SpringPressable";
+import { StoredPhoto } from "@/components/StoredPhoto";
+import { formatSymptoms } from "@/constants/text/spot";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { PhotoEntry } from "@/lib/rules/timelineEntries";
+
+import { getTimelineRowText } from "./timelineRowText";
+
+interface TimelinePhotoRowProps {
+  entry: PhotoEntry;
+  onPress: () => void;
+}
+
+export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): ReactElement {
+  const { controlFill } = useTheme();
+  const { photo, symptomKinds } = entry;
+  const text = getTimelineRowText(entry);
+  const hasChip = !photo.isBaseline || photo.attention?.level === "unavailable";
+
+  return (
+    <SpringPressable
+      aria-label={text.accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.row, { backgroundColor: controlFill }]}
+    >
+      <StoredPhoto photo={photo} size="thumbnail" style={styles.thumbnail} />
+      <View style={styles.details}>
+        <View style={styles.heading}>
+          <AppText variant="smallStrong" style={styles.date}>
+            {text.date}
+          </AppText>
+          {text.position && (
+            <Badge label={text.position} icon={photo.isBaseline ? "flag" : "rewind"} />
+          )}
+          {hasChip && photo.attention && <AttentionChip attention={photo.attention} />}
+        </View>
+        {text.metrics.length > 0 && (
+          <View style={styles.metrics}>
+            {text.metrics.map(({ label, value }) => (
+              <View key={label}>
+                <AppText variant="smallStrong">{value}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        )}
+        {text.caveats.length > 0 && <IconLabel icon="info" text={text.caveats.join(" · ")} />}
+        {symptomKinds.length > 0 && (
+          <IconLabel icon="alert-triangle" color="elevated" text={formatSymptoms(symptomKinds)} />
+        )}
+        {photo.note !== "" && (
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {photo.note}
+          </AppText>
+        )}
+      </View>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md, borderRadius: RADII.row },
+  thumbnail: { width: SIZES.thumbnail, height: SIZES.thumbnail },
+  details: { flex: 1, justifyContent: "center", gap: SPACING.sm },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
+  date: { flexGrow: 1 },
+  metrics: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg, rowGap: SPACING.xs },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { BackupSuggestionCard } from "@/components/backup/BackupSuggestionCard";
+import { ListHeading } from "@/components/ListHeading";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { DueSpotsCard } from "@/components/skinCheck/DueSpotsCard";
+import { VirtualList } from "@/components/VirtualList";
+import { formatDecimal } from "@/constants/text/formats";
+import { BODY_AREA_LABELS } from "@/constants/text/spot";
+import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spotGroups";
+import type { SpotStatus } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
+
+import { SpotRow } from "./SpotRow";
+import { SpotsEmptyState } from "./SpotsEmptyState";
+
+const STATUS_OPTIONS = [
+  { value: "active", label: SPOT_LIST_TEXT.active },
+  { value: "archived", label: SPOT_LIST_TEXT.archived },
+] as const;
+
+interface SpotListProps {
+  overviews: SpotOverview[];
+  onAddSpot: () => void;
+}
+
+export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement {
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const [status, setStatus] = useState<SpotStatus>("active");
+  const items = groupSpotsByBodyArea(overviews.filter(({ spot }) => spot.status === status));
+
+  function renderItem(item: SpotListItem): ReactElement {
+    if (item.type === "heading") {
+      const spotCount = formatDecimal(item.spotCount, 0);
+      return <ListHeading title={BODY_AREA_LABELS[item.bodyArea]} detail={spotCount} />;
+    }
+    const spotId = item.overview.spot.id;
+    return (
+      <SpotRow
+        overview={item.overview}
+        onPress={() => navigation.navigate("SpotDetail", { spotId })}
+        onTakeFirstPhoto={() => navigation.navigate("Capture", { spotId })}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <DueSpotsCard spots={overviews} />
+      <BackupSuggestionCard spots={overviews} />
+      <SegmentedControl
+        label={SPOT_LIST_TEXT.filterLabel}
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={setStatus}
+      />
+    </>
+  );
+
+  if (items.length === 0) {
+    return (
+      <ScreenLayout>
+        {header}
+        <SpotsEmptyState status={status} hasAnySpot={overviews.length > 0} onAddSpot={onAddSpot} />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout isScrollable={false}>
+      <VirtualList
+        items={items}
+        renderItem={renderItem}
+        header={header}
+        bottomInset={bottomInset}
+      />
+    </ScreenLayout>
+  );
+}

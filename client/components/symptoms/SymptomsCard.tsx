@@ -1,0 +1,39 @@
+import { uniqBy } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { ChipButton } from "@/components/ChipButton";
+import { SectionCard } from "@/components/SectionCard";
+import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
+import type { Symptom } from "@/types/symptom";
+
+import { CurrentSymptomRow } from "./CurrentSymptomRow";
+import { LogSymptomsSheet } from "./LogSymptomsSheet";
+
+interface SymptomsCardProps {
+  spotId: string;
+  /** Current and cleared, oldest first. */
+  symptoms: Symptom[];
+}
+
+export function SymptomsCard({ spotId, symptoms }: SymptomsCardProps): ReactElement {
+  const [isLogging, setIsLogging] = useState(false);
+  const currentSymptoms = symptoms.filter(({ clearedAt }) => clearedAt === null);
+
+  return (
+    <>
+      <SectionCard title={SYMPTOM_TEXT.title}>
+        {currentSymptoms.length === 0 && (
+          <AppText variant="small" color="textMuted">
+            {SYMPTOM_TEXT.noneCurrent}
+          </AppText>
+        )}
+        {uniqBy(currentSymptoms, ({ kind }) => kind).map((symptom) => (
+          <CurrentSymptomRow key={symptom.kind} symptom={symptom} />
+        ))}
+        <ChipButton label={SYMPTOM_TEXT.log} icon="plus" onPress={() => setIsLogging(true)} />
+      </SectionCard>
+      <LogSymptomsSheet spotId={spotId} isVisible={isLogging} onClose={() => setIsLogging(false)} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ExplainedValue } from "@/components/ExplainedValue";
+import { Icon } from "@/components/Icon";
+import { formatDate } from "@/constants/text/formats";
+import { METRIC_TEXT } from "@/constants/text/metrics";
+import { SIZES, SPACING } from "@/constants/theme";
+import type { MetricKind } from "@/types/metric";
+
+import type { TrendPoint } from "./trendLayout";
+
+interface TrendReadoutProps {
+  kind: MetricKind;
+  point: TrendPoint;
+}
+
+export function TrendReadout({ kind, point }: TrendReadoutProps): ReactElement {
+  const { label, explanation, formatValue } = METRIC_TEXT[kind];
+  const value = formatValue(point.value);
+
+  return (
+    <ExplainedValue metric={{ label, value, explanation }} style={styles.readout}>
+      <AppText variant="title">{value}</AppText>
+      <AppText variant="caption" color="textMuted" style={styles.date}>
+        {formatDate(point.takenAt)}
+      </AppText>
+      <Icon name="info" size={SIZES.iconMedium} color="textMuted" />
+    </ExplainedValue>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
+  date: { flex: 1, marginTop: SPACING.xs },
+});

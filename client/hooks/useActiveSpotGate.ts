@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { canActivateSpot } from "@/lib/rules/tiers";
+
+import { useEntitlement } from "./queries/entitlement";
+import { useSpotList } from "./queries/spots";
+
+export interface ActiveSpotGate {
+  /** False until the spots are counted. `runIfSlotFree` does nothing until then. */
+  isReady: boolean;
+  /** Runs `action`, or opens the Paywall when the free tier has no active slot left. */
+  runIfSlotFree: (action: () => void) => void;
+}
+
+export function useActiveSpotGate(): ActiveSpotGate {
+  const navigation = useNavigation();
+  const { isPro } = useEntitlement();
+  const { data: overviews } = useSpotList();
+
+  function runIfSlotFree(action: () => void): void {
+    if (overviews === undefined) return;
+    const activeSpotCount = overviews.filter(({ spot }) => spot.status === "active").length;
+    if (canActivateSpot(activeSpotCount, isPro)) action();
+    else navigation.navigate("Paywall", { gate: "activeSpots" });
+  }
+
+  return { isReady: overviews !== undefined, runIfSlotFree };
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Checkbox } from "@/components/Checkbox";
+import { WarningSignsCard } from "@/components/disclaimer/WarningSignsCard";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { AppLogo } from "@/components/illustrations/AppLogo";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { DISCLAIMER_TEXT } from "@/constants/text/disclaimer";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
+import { useAcceptDisclaimer } from "@/hooks/queries/settings";
+
+export function DisclaimerScreen(): ReactElement {
+  const [isUnderstood, setIsUnderstood] = useState(false);
+  const acceptDisclaimer = useAcceptDisclaimer();
+
+  return (
+    <ScreenLayout
+      hasHeader={false}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <ErrorNotice error={acceptDisclaimer.error} />
+          <Button
+            label={DISCLAIMER_TEXT.continue}
+            isDisabled={!isUnderstood}
+            isBusy={acceptDisclaimer.isPending}
+            onPress={() => acceptDisclaimer.mutate()}
+          />
+        </>
+      }
+    >
+      <AppLogo />
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {DISCLAIMER_TEXT.headline}
+      </AppText>
+      <View style={styles.paragraphs}>
+        <AppText variant="small" color="textMuted">
+          {DISCLAIMER_TEXT.purpose}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {DISCLAIMER_TEXT.limits}
+        </AppText>
+      </View>
+      <WarningSignsCard />
+      {/* It scrolls with the text, so on a small phone it comes after the warning signs. */}
+      <View style={styles.consent}>
+        <Checkbox
+          label={DISCLAIMER_TEXT.understand}
+          isChecked={isUnderstood}
+          onChange={setIsUnderstood}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.xxl,
+    paddingBottom: 0,
+  },
+  paragraphs: { gap: SPACING.sm },
+  consent: { marginTop: "auto" },
+});
