@@ -1,17 +1,10 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { comparePhotoPair } from "@/lib/operations/analyzePhoto";
 import { setBaseline } from "@/lib/operations/baseline";
 import { deletePhoto } from "@/lib/operations/deletePhoto";
-import type { PhotoPaths } from "@/lib/operations/files";
 import { savePhoto, type NewPhoto } from "@/lib/operations/savePhoto";
-import { repairThumbnail } from "@/lib/operations/thumbnails";
 import { updatePhoto, type PhotoChanges } from "@/lib/operations/updatePhoto";
 import type { Comparison } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
@@ -44,10 +37,4 @@ export function useSetBaseline(): RecordMutation<string> {
 
 export function useDeletePhoto(): RecordMutation<string> {
   return useRecordMutation(deletePhoto);
-}
-
-/** Resolves to false when the full-size file is missing too. Changes no record. */
-export function useRepairThumbnail(): UseMutationResult<boolean, Error, PhotoPaths> {
-  const services = useServices();
-  return useMutation({ mutationFn: (photo: PhotoPaths) => repairThumbnail(services, photo) });
 }

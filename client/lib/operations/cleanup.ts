@@ -1,17 +1,28 @@
 import { difference } from "es-toolkit";
 
 import { runExclusively } from "@/lib/database/connection";
-import { compactDatabase, selectReferencedPaths } from "@/lib/database/maintenance";
+import {
+  compactDatabase,
+  isDatabaseErased,
+  selectReferencedPaths,
+} from "@/lib/database/maintenance";
 import type { CoreServices } from "@/types/services";
 
+import { selectRetainedBackupPaths } from "./backupFiles";
 import { deleteUnreferencedFiles } from "./files";
 import { runRecoverableStep } from "./writeQueue";
 
-/** Deletes nothing if either listing fails. Must run in the write queue. */
-export async function deleteOrphanedFiles({ database, fileStore }: CoreServices): Promise<void> {
+/** Deletes nothing if any read fails. Must run in the write queue. */
+export async function deleteOrphanedFiles(services: CoreServices): Promise<void> {
+  const { database, fileStore, clock } = services;
   const referencedPaths = await runExclusively(() => selectReferencedPaths(database));
+  const isErased = await runExclusively(() => isDatabaseErased(database));
   const storedPaths = await fileStore.listFiles();
-  await deleteUnreferencedFiles(fileStore, difference(storedPaths, referencedPaths));
+  const backupPaths = isErased ? [] : selectRetainedBackupPaths(storedPaths, clock.getNow());
+  await deleteUnreferencedFiles(
+    fileStore,
+    difference(storedPaths, [...referencedPaths, ...backupPaths]),
+  );
 }
 
 /** Erases what "Delete all data" leaves outside the tables and the data directory. */

@@ -1,0 +1,149 @@
+import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
+import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
+
+import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
+import { upsertReport } from "@/lib/database/reports";
+import { setBaseline } from "@/lib/operations/baseline";
+import { createBackup } from "@/lib/operations/createBackup";
+import { deleteAllData } from "@/lib/operations/deleteAllData";
+import { deletePhoto } from "@/lib/operations/deletePhoto";
+import { deleteSpot } from "@/lib/operations/deleteSpot";
+import { launchApp, runLaunchMaintenance } from "@/lib/operations/launchApp";
+import { pickBackup } from "@/lib/operations/pickBackup";
+import { restoreBackup } from "@/lib/operations/restoreBackup";
+import { savePhoto } from "@/lib/operations/savePhoto";
+
+import { injectFault } from "./faultInjection";
+import { clonePhone, maskNewIds, readPhoneState } from "./phoneState";
+
+jest.setTimeout(300_000);
+
+/** One spot with two photos, a symptom, a reminder and a stored report, and a recovery key. */
+async function createFixture() {
+  const phone = await createOnboardedServices();
+  const { spotId, photoIds } = await seedSpot(phone, {
+    photos: [{}, { scene: { areaGrowthPct: 15 }, symptomKinds: ["itchy"] }],
+  });
+  const filePath = "reports/report.pdf";
+  await phone.fileStore.writeFile(filePath, new Uint8Array(8));
+  await upsertReport(phone.database, {
+    id: "00000000-0000-4000-8000-000000000000",
+    createdAt: TEST_NOW,
+    spotIds: [spotId],
+    photoIds,
+    includeMeasurements: false,
+    includeTrends: false,
+    isSummaryOnly: true,
+    filePath,
+  });
+  const recoveryKey = generateRecoveryKey(phone.cipher);
+  await phone.keyStore.writeRecoveryKey(recoveryKey);
+  const newPhoto = await prepareNewPhoto(phone, spotId, { symptomKinds: ["bleeding"] });
+
+  // The backup adds a photo to the existing spot, and a second spot.
+  const otherPhone = await clonePhone(phone);
+  await savePhoto(otherPhone, newPhoto);
+  await seedSpot(otherPhone, { label: "Second spot", photos: [{}] });
+  const { path } = await createBackup(otherPhone, { recoveryKey });
+  const backupBytes = await otherPhone.fileStore.readFile(path);
+
+  return { phone, spotId, photoIds, newPhoto, backupBytes, recoveryKey };
+}
+
+async function completeLaunch(services) {
+  await runLaunchMaintenance(services, await launchApp(services));
+}
+
+/** Runs `operation` on a copy of `phone` with one fault, then relaunches. */
+async function runWithFault(phone, operation, mode, failingCallIndex) {
+  const services = await clonePhone(phone);
+  const faultyPhone = injectFault(services, mode, failingCallIndex);
+  const [{ status }] = await Promise.allSettled([operation(faultyPhone.services)]);
+  // A relaunch opens a new connection, which rolls back a transaction that was left open.
+  services.database.importBytes(await services.database.exportBytes());
+  await completeLaunch(services);
+  return {
+    isResolved: status === "fulfilled",
+    callCount: faultyPhone.getCallCount(),
+    state: maskNewIds(await readPhoneState(services), await readPhoneState(phone)),
+  };
+}
+
+let fixture;
+beforeAll(async () => {
+  fixture = await createFixture();
+  jest.spyOn(console, "warn").mockImplementation();
+});
+
+const OPERATIONS = {
+  savePhoto: (services) => savePhoto(services, fixture.newPhoto),
+  "savePhoto as the new baseline": (services) =>
+    savePhoto(services, { ...fixture.newPhoto, isNewBaseline: true }),
+  setBaseline: (services) => setBaseline(services, fixture.photoIds[1]),
+  "deletePhoto of the baseline": (services) => deletePhoto(services, fixture.photoIds[0]),
+  "deletePhoto of the latest": (services) => deletePhoto(services, fixture.photoIds[1]),
+  deleteSpot: (services) => deleteSpot(services, fixture.spotId),
+  deleteAllData,
+  restoreBackup: async (services) => {
+    services.documentPicker.queueFile(fixture.backupBytes);
+    const backup = await pickBackup(services);
+    return restoreBackup(services, { backup, recoveryKey: fixture.recoveryKey });
+  },
+};
+
+describe.each(["error", "crash"])("with a fault of mode=%s in each call in turn", (mode) => {
+  it.each(Object.keys(OPERATIONS))("%s takes full effect or none", async (operationName) => {
+    const operation = OPERATIONS[operationName];
+    const stateBefore = await readPhoneState(fixture.phone);
+    const faultFreeRun = await runWithFault(fixture.phone, operation, mode, Infinity);
+    expect(faultFreeRun.state).not.toEqual(stateBefore);
+
+    for (let callIndex = 0; callIndex < faultFreeRun.callCount; callIndex++) {
+      const { isResolved, state } = await runWithFault(fixture.phone, operation, mode, callIndex);
+      const expectedState = isResolved ? faultFreeRun.state : stateBefore;
+      expect({ callIndex, state }).toEqual({ callIndex, state: expectedState });
+    }
+  });
+
+  it("the migration completes at the next launch", async () => {
+    const newPhone = createTestServices();
+    const faultFreeRun = await runWithFault(newPhone, launchApp, mode, Infinity);
+    expect(faultFreeRun.state).toContain("table spots");
+
+    for (let callIndex = 0; callIndex < faultFreeRun.callCount; callIndex++) {
+      const { state } = await runWithFault(newPhone, launchApp, mode, callIndex);
+      expect({ callIndex, state }).toEqual({ callIndex, state: faultFreeRun.state });
+    }
+  });
+
+  it("the launch cleanup changes no stored data", async () => {
+    const stateBefore = await readPhoneState(fixture.phone);
+    const { callCount } = await runWithFault(fixture.phone, completeLaunch, mode, Infinity);
+
+    for (let callIndex = 0; callIndex < callCount; callIndex++) {
+      const { state } = await runWithFault(fixture.phone, completeLaunch, mode, callIndex);
+      expect({ callIndex, state }).toEqual({ callIndex, state: stateBefore });
+    }
+  });
+});
+
+it("keeps a photo that is saved during the launch cleanup", async () => {
+  const expectedRun = await runWithFault(fixture.phone, OPERATIONS.savePhoto, "error", Infinity);
+
+  const { state } = await runWithFault(fixture.phone, saveDuringCleanup, "error", Infinity);
+
+  expect(state).toEqual(expectedRun.state);
+});
+
+/** Starts the save after the cleanup has read the referenced paths and before it lists the files. */
+async function saveDuringCleanup(services) {
+  const { listFiles } = services.fileStore;
+  let pendingSave;
+  services.fileStore.listFiles = async () => {
+    pendingSave = OPERATIONS.savePhoto(services);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return listFiles();
+  };
+  await completeLaunch(services);
+  await pendingSave;
+}
