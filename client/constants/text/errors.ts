@@ -12,7 +12,7 @@ export interface ErrorText {
 
 const NOTHING_RESTORED = "Nothing on this phone was changed.";
 
-const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
+export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
   storageFull: {
     title: "Not enough space",
     message: "Free up some space on your phone, then try again. Nothing was lost.",

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { CheckIndicator } from "@/components/CheckIndicator";
+import { Skeleton } from "@/components/Skeleton";
+import { SpringPressable } from "@/components/SpringPressable";
+import { COMMON_TEXT } from "@/constants/text/common";
+import { PAYWALL_TEXT, PLAN_TEXT } from "@/constants/text/paywall";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useTheme } from "@/hooks/useTheme";
+import type { Plan } from "@/types/entitlement";
+
+const PLAN_HEIGHT = 76;
+
+interface PlanListProps {
+  plans: Plan[];
+  selectedPlan: Plan | undefined;
+  isDisabled: boolean;
+  onSelect: (plan: Plan) => void;
+}
+
+export function PlanList({
+  plans,
+  selectedPlan,
+  isDisabled,
+  onSelect,
+}: PlanListProps): ReactElement {
+  const { colors } = useTheme();
+  const { playSelection } = useHaptics();
+
+  return (
+    <View role="radiogroup" aria-label={PAYWALL_TEXT.plansLabel} style={styles.list}>
+      {plans.map((plan) => {
+        const { title, subtitle } = PLAN_TEXT[plan.kind];
+        const isSelected = plan.productId === selectedPlan?.productId;
+        const borderColor = isSelected ? colors.accent : colors.transparent;
+        return (
+          <SpringPressable
+            key={plan.productId}
+            role="radio"
+            aria-label={`${title}, ${plan.priceText}, ${subtitle}`}
+            aria-checked={isSelected}
+            isDisabled={isDisabled}
+            onPress={() => {
+              playSelection();
+              onSelect(plan);
+            }}
+            style={[styles.plan, { backgroundColor: colors.surface, borderColor }]}
+          >
+            <CheckIndicator isChecked={isSelected} />
+            <View style={styles.planText}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {subtitle}
+              </AppText>
+            </View>
+            <AppText variant="bodyStrong" align="right" style={styles.price}>
+              {plan.priceText}
+            </AppText>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function PlanListSkeleton(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label={COMMON_TEXT.loading} style={styles.list}>
+      <Skeleton style={styles.skeleton} />
+      <Skeleton style={styles.skeleton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  plan: {
+    minHeight: PLAN_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.row,
+    borderWidth: SIZES.border,
+  },
+  planText: { flex: 1, gap: SPACING.xxs },
+  price: { maxWidth: "45%" },
+  skeleton: { height: PLAN_HEIGHT, borderRadius: RADII.row },
+});

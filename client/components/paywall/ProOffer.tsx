@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { PAYWALL_TEXT, TIER_GATE_TEXT } from "@/constants/text/paywall";
+import { usePlans } from "@/hooks/queries/entitlement";
+import type { PurchaseFlow } from "@/hooks/usePurchaseFlow";
+import type { Plan, TierGate } from "@/types/entitlement";
+
+import { BenefitList } from "./BenefitList";
+import { PlanList, PlanListSkeleton } from "./PlanList";
+import { StoreUnavailableNotice } from "./StoreUnavailableNotice";
+
+interface ProOfferProps {
+  /** The limit that led here. */
+  gate: TierGate | undefined;
+  flow: PurchaseFlow;
+}
+
+export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
+  const plansQuery = usePlans();
+  const [chosenPlan, setChosenPlan] = useState<Plan>();
+  const selectedPlan = chosenPlan ?? plansQuery.data?.at(0);
+
+  const footer = (
+    <>
+      {flow.notice && <Notice {...flow.notice} />}
+      <Button
+        label={PAYWALL_TEXT.purchase}
+        isBusy={flow.isPurchasing}
+        isDisabled={!plansQuery.isSuccess || flow.isRestoring}
+        onPress={() => selectedPlan && flow.startPurchase(selectedPlan)}
+      />
+      <Button
+        label={PAYWALL_TEXT.restore}
+        variant="text"
+        isCompact
+        isBusy={flow.isRestoring}
+        isDisabled={flow.isPurchasing}
+        onPress={flow.startRestore}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout footer={footer}>
+      <AppText role="heading" variant="display">
+        {PAYWALL_TEXT.title}
+      </AppText>
+      <AppText variant="small" color="textMuted">
+        {gate ? TIER_GATE_TEXT[gate].explanation : PAYWALL_TEXT.tagline}
+      </AppText>
+      <BenefitList hasFreeLimits />
+      {plansQuery.isPending && <PlanListSkeleton />}
+      {plansQuery.isError && <StoreUnavailableNotice onRetry={() => void plansQuery.refetch()} />}
+      {plansQuery.isSuccess && (
+        <PlanList
+          plans={plansQuery.data}
+          selectedPlan={selectedPlan}
+          isDisabled={flow.isPurchasing}
+          onSelect={setChosenPlan}
+        />
+      )}
+      <AppText variant="caption" color="textMuted" align="center">
+        {PAYWALL_TEXT.dataPromise}
+      </AppText>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,36 @@
+export const SETTINGS_TEXT = {
+  proSection: "Dapple Pro",
+  proActive: "Pro is active",
+  freeVersion: "Free version",
+  formatSpotUsage: (activeCount: number, limit: number): string =>
+    activeCount > limit
+      ? `${activeCount} active spots, ${limit} take new photos`
+      : `${activeCount} of ${limit} active spots used`,
+  remindersSection: "Reminders",
+  reminderTime: "Time of day",
+  notificationsOff: "Notifications are off",
+  notificationsOffSubtitle:
+    "Due spots still show in Dapple. Turn them on in your phone's settings.",
+  cameraSection: "Camera",
+  liveHints: "Live hints",
+  liveHintsSubtitle: "Turn off if your phone makes a shutter sound while you aim",
+  aboutSection: "About",
+  version: "Version",
+} as const;
+
+export const DELETE_ALL_TEXT = {
+  heading: "This cannot be undone",
+  message: "Dapple has no account and no server, so nobody can bring this data back.",
+  listTitle: "What is deleted",
+  allRecords: "Every spot and photo",
+  formatRecords: (spots: string, photos: string): string => `${spots} and ${photos}`,
+  details: "Notes and measurements",
+  reports: "Reports and reminders",
+  settings: "Settings and recovery key",
+  keptMessage:
+    "Backups and reports that you saved elsewhere stay there, and so does a Pro purchase. To open a backup later, you need your own copy of the recovery key.",
+  backUpFirst: "Back up first",
+  confirmationWord: "DELETE",
+  fieldLabel: "Type DELETE to confirm",
+  action: "Delete all data",
+} as const;

@@ -1,0 +1,75 @@
+import { sumBy } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { ListRow } from "@/components/ListRow";
+import { Notice } from "@/components/Notice";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { SectionCard } from "@/components/SectionCard";
+import { TextField } from "@/components/TextField";
+import { getErrorText } from "@/constants/text/errors";
+import { formatCount } from "@/constants/text/formats";
+import { DELETE_ALL_TEXT } from "@/constants/text/settings";
+import { useDeleteAllData } from "@/hooks/queries/settings";
+import { useSpotList } from "@/hooks/queries/spots";
+import type { RootScreenProps } from "@/types/navigation";
+
+export function DeleteAllDataScreen({
+  navigation,
+}: RootScreenProps<"DeleteAllData">): ReactElement {
+  const overviews = useSpotList().data;
+  const deletion = useDeleteAllData();
+  const [typedText, setTypedText] = useState("");
+  const isConfirmed = typedText.trim().toUpperCase() === DELETE_ALL_TEXT.confirmationWord;
+  const recordsText =
+    overviews === undefined
+      ? DELETE_ALL_TEXT.allRecords
+      : DELETE_ALL_TEXT.formatRecords(
+          formatCount(overviews.length, "spot"),
+          formatCount(
+            sumBy(overviews, ({ photoCount }) => photoCount),
+            "photo",
+          ),
+        );
+
+  const footer = (
+    <>
+      {deletion.isError && <Notice tone="error" {...getErrorText(deletion.error)} />}
+      <Button
+        label={DELETE_ALL_TEXT.action}
+        variant="destructive"
+        icon="trash-2"
+        isDisabled={!isConfirmed}
+        isBusy={deletion.isPending}
+        onPress={() => deletion.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout footer={footer}>
+      <Notice
+        tone="warning"
+        title={DELETE_ALL_TEXT.heading}
+        message={DELETE_ALL_TEXT.message}
+        actions={[
+          { label: DELETE_ALL_TEXT.backUpFirst, onPress: () => navigation.navigate("Backup") },
+        ]}
+      />
+      <SectionCard title={DELETE_ALL_TEXT.listTitle} isList>
+        <ListRow icon="image" title={recordsText} />
+        <ListRow icon="edit-3" title={DELETE_ALL_TEXT.details} />
+        <ListRow icon="file-text" title={DELETE_ALL_TEXT.reports} />
+        <ListRow icon="key" title={DELETE_ALL_TEXT.settings} />
+      </SectionCard>
+      <TextField
+        label={DELETE_ALL_TEXT.fieldLabel}
+        hint={DELETE_ALL_TEXT.keptMessage}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,24 @@
+import { useLayoutEffect, type ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { SectionCard } from "@/components/SectionCard";
+import { GUIDES } from "@/constants/text/guides";
+import type { RootScreenProps } from "@/types/navigation";
+
+export function GuideScreen({ navigation, route }: RootScreenProps<"Guide">): ReactElement {
+  const { title, introduction, sections } = GUIDES[route.params.topic];
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <ScreenLayout>
+      <AppText color="textMuted">{introduction}</AppText>
+      {sections.map((section) => (
+        <SectionCard key={section.title} title={section.title}>
+          <AppText variant="small">{section.body}</AppText>
+        </SectionCard>
+      ))}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+
+import { ProOffer } from "@/components/paywall/ProOffer";
+import { ProStatus } from "@/components/paywall/ProStatus";
+import { useEntitlement } from "@/hooks/queries/entitlement";
+import { usePurchaseFlow } from "@/hooks/usePurchaseFlow";
+import type { RootScreenProps } from "@/types/navigation";
+
+export function PaywallScreen({ navigation, route }: RootScreenProps<"Paywall">): ReactElement {
+  const entitlement = useEntitlement();
+  const flow = usePurchaseFlow();
+
+  return entitlement.isPro ? (
+    <ProStatus entitlement={entitlement} onDone={() => navigation.goBack()} />
+  ) : (
+    <ProOffer gate={route.params?.gate} flow={flow} />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { PrivacySection } from "@/components/backup/PrivacySection";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { AboutSection } from "@/components/settings/AboutSection";
+import { CameraSection } from "@/components/settings/CameraSection";
+import { ProSection } from "@/components/settings/ProSection";
+import { ReminderSection } from "@/components/settings/ReminderSection";
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <ScreenLayout>
+      <ProSection />
+      <ReminderSection />
+      <PrivacySection />
+      <CameraSection />
+      <AboutSection />
+    </ScreenLayout>
+  );
+}
