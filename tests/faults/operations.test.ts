@@ -59,8 +59,8 @@ async function runWithFault(phone, operation, mode, failingCallIndex) {
   const services = await clonePhone(phone);
   const faultyPhone = injectFault(services, mode, failingCallIndex);
   const [{ status }] = await Promise.allSettled([operation(faultyPhone.services)]);
-  // A relaunch opens a new connection, which rolls back a transaction that was left open.
-  services.database.importBytes(await services.database.exportBytes());
+  // A process exit rolls back the open transaction. ROLLBACK rejects when there is none.
+  await Promise.allSettled([services.database.executeScript("ROLLBACK")]);
   await completeLaunch(services);
   return {
     isResolved: status === "fulfilled",
