@@ -1,6 +1,3 @@
-const androidPreset = require("jest-expo/android/jest-preset");
-const iosPreset = require("jest-expo/ios/jest-preset");
-
 // The reminder tests need a time zone with daylight saving time.
 process.env.TZ = "America/New_York";
 
@@ -23,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   "yocto-queue",
 ];
 
+const SCRIPT_PATTERN = "\\.(mjs|[jt]sx?)$";
+
 const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/(dev/)?(dist|\\.expo)/"],
   moduleNameMapper: {
@@ -37,7 +36,7 @@ const sharedConfig = {
   sandboxInjectedGlobals: ["Math"],
 };
 
-function createPlatformProject(platform, preset) {
+function createPlatformProject(platform) {
   const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     ...sharedConfig,
@@ -49,7 +48,7 @@ function createPlatformProject(platform, preset) {
       "<rootDir>/client/lib/device/**/*.test.ts",
     ],
     resolver: "react-native-worklets/jest/resolver",
-    transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", { caller }] },
+    transform: { [SCRIPT_PATTERN]: ["babel-jest", { caller }] },
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "@shopify/react-native-skia/jestSetup",
@@ -66,10 +65,11 @@ module.exports = {
       ...sharedConfig,
       displayName: "node",
       testEnvironment: "node",
+      transform: { [SCRIPT_PATTERN]: "babel-jest" },
       testMatch: ["<rootDir>/{client,dev,plugins,scripts,tests}/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "/client/lib/device/"],
     },
-    createPlatformProject("ios", iosPreset),
-    createPlatformProject("android", androidPreset),
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
   ],
 };

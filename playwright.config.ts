@@ -30,7 +30,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 2 : 1,
     locale: "en-US",
-    permissions: ["clipboard-read", "clipboard-write"],
+    permissions: ["camera", "clipboard-read", "clipboard-write"],
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },
   },

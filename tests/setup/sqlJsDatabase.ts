@@ -8,7 +8,7 @@ const loadSqlJs = once(() => initSqlJs());
 export interface TestDatabase extends Database {
   /** Every statement that ran, in order. */
   executedSql: string[];
-  /** Returns the database file. Like a process exit, this rolls back an open transaction. */
+  /** Returns the database file. No transaction may be open. */
   exportBytes(): Promise<Uint8Array>;
   /** Replaces the database file, which need not be valid. */
   importBytes(bytes: Uint8Array): void;
