@@ -14,7 +14,7 @@ jest.mock("expo-camera", () => {
   const { Component } = jest.requireActual("react");
   const { View } = jest.requireActual("react-native");
   return {
-    CameraView: class extends Component {
+    CameraView: class CameraView extends Component {
       takePictureAsync = mockTakePicture;
       render = () => <View testID="cameraView" {...this.props} />;
     },
