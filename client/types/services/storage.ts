@@ -27,7 +27,7 @@ export interface FileReader {
 
 /**
  * The app's private files. Paths are relative to the data directory, such as `photos/<id>.jpg`.
- * Writes create parent directories, replace atomically and reject with `storageFull`.
+ * Writes create parent directories, never leave a partial file, and reject with `storageFull`.
  */
 export interface FileStore {
   /** A URI for image views, the image processor and the share sheet. Performs no I/O. */
