@@ -9,7 +9,7 @@ import { sampleLogPolar } from "./logPolar";
 import type { SkinTexture } from "./skinTexture";
 import { createAlignment } from "./transform";
 
-/** Photos of different people peak near 4.6, and stayed under 5.9 in thousands of pairs. */
+/** Photos of different people peak near 4.5; none of about 2,000 such pairs reached this. */
 const MIN_Z_SCORE = 6.5;
 /** No other center can give a different answer than a peak this high, so the search ends. */
 const CONCLUSIVE_Z_SCORE = 9;

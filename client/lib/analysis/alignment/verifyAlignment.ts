@@ -31,8 +31,7 @@ export function verifyAlignment(
 
   const expected = at(skin.detail, outerIndices);
   const actual = at(sampleFollowUp(skin, followUp, affine), outerIndices);
-  const correlation =
-    getDotProduct(expected, actual) /
-    Math.sqrt(getDotProduct(expected, expected) * getDotProduct(actual, actual));
-  return correlation * Math.sqrt(outerIndices.length) >= MIN_OUTER_SIGNIFICANCE;
+  // The detail has unit variance where it has any, so skin without texture adds no evidence.
+  const significance = getDotProduct(expected, actual) / Math.sqrt(outerIndices.length);
+  return significance >= MIN_OUTER_SIGNIFICANCE;
 }

@@ -5,12 +5,15 @@ import { applyGaussianBlur } from "../image/blur";
 import { SRGB_TO_LINEAR } from "../image/lab";
 import { closePlane, erodePlane } from "../image/morphology";
 import type { Plane } from "../image/plane";
-import { getMaskedValues, getMedian } from "../image/statistics";
-import { fitLightSurface, renderLightSurface } from "./lightSurface";
+import { getMaskedValues, getMean, getMedian } from "../image/statistics";
+import { fitLightSurface, subtractLightSurface } from "./lightSurface";
 import type { RegisteredPair } from "./registerPair";
 
-/** Linear luminance that is added before the logarithm, so that noise in black stays small. */
-const BLACK_LEVEL = 0.01;
+/**
+ * Added before the logarithm, so that noise and glare in a black spot stay small. It is a fraction
+ * of the photo's mean luminance, because a fixed level would hide changes on darker skin.
+ */
+const BLACK_LEVEL_FRACTION = 0.025;
 /** In spot radii: glints and pores differ between photos, and a real patch is larger. */
 const BLUR_RADII = 0.1;
 /** Dark lines up to twice this wide are hairs, which move between photos. */
@@ -39,7 +42,7 @@ export function getDarkeningMap(pair: RegisteredPair): DarkeningMap {
 
   const skinChanges = skinRing.map((index) => after.data[index] - before.data[index]);
   const lightChange = fitLightSurface(baseline, skinRing, skinChanges);
-  const relitAfter = subtractPlane(after, renderLightSurface(baseline, lightChange));
+  const relitAfter = subtractLightSurface(after, baseline, lightChange);
 
   const skinLevel = getMedian(skinRing.map((index) => before.data[index]));
   const spotChanges = getMaskedValues(subtractPlane(before, relitAfter), baseline.spotMask);
@@ -55,13 +58,13 @@ export function getDarkeningMap(pair: RegisteredPair): DarkeningMap {
 function getLogLuminance({ width, height, data }: RgbaImage): Plane {
   const values = new Float32Array(width * height);
   for (let index = 0, offset = 0; index < values.length; index++, offset += 4) {
-    const luminance =
+    values[index] =
       0.2126 * SRGB_TO_LINEAR[data[offset]] +
       0.7152 * SRGB_TO_LINEAR[data[offset + 1]] +
       0.0722 * SRGB_TO_LINEAR[data[offset + 2]];
-    values[index] = Math.log(luminance + BLACK_LEVEL);
   }
-  return { width, height, data: values };
+  const blackLevel = BLACK_LEVEL_FRACTION * getMean(values);
+  return { width, height, data: values.map((value) => Math.log(value + blackLevel)) };
 }
 
 function subtractPlane(plane: Plane, { data }: Plane): Plane {

@@ -1,4 +1,4 @@
-import { createPlane, type Plane } from "../image/plane";
+import type { Plane } from "../image/plane";
 import { getMedian } from "../image/statistics";
 import { getDotProduct, getNormalMatrix, solveLinearSystem } from "../math/leastSquares";
 import type { PreparedPhoto } from "./preparePhoto";
@@ -24,16 +24,16 @@ export interface LightSurface {
   noise: number;
 }
 
-/** Fits `values`, which were sampled at the pixel indices `ring` of `photo`. */
+/** Fits `values`, which were sampled at the pixel `indices` of `photo`. */
 export function fitLightSurface(
   photo: SpotGeometry,
-  ring: number[],
+  indices: number[],
   values: number[],
 ): LightSurface {
   const { width } = photo.spotMask;
   const [columnOffsets, rowOffsets] = getAxes(photo);
-  const x = ring.map((index) => columnOffsets[index % width]);
-  const y = ring.map((index) => rowOffsets[Math.floor(index / width)]);
+  const x = indices.map((index) => columnOffsets[index % width]);
+  const y = indices.map((index) => rowOffsets[Math.floor(index / width)]);
   const terms = [x.map(() => 1), x, y, multiply(x, x), multiply(x, y), multiply(y, y)];
 
   let weights = terms[0];
@@ -54,16 +54,19 @@ export function getValueAtSpot({ coefficients }: LightSurface): number {
   return coefficients[0];
 }
 
-/** Evaluates `surface` at every pixel of `photo`. */
-export function renderLightSurface(photo: SpotGeometry, surface: LightSurface): Plane {
+/** `plane` has the size of `photo`. */
+export function subtractLightSurface(
+  plane: Plane,
+  photo: SpotGeometry,
+  { coefficients }: LightSurface,
+): Plane {
   const [columnOffsets, rowOffsets] = getAxes(photo);
-  const plane = createPlane(columnOffsets.length, rowOffsets.length);
+  const data = plane.data.slice();
   let index = 0;
   for (const y of rowOffsets) {
-    for (const x of columnOffsets)
-      plane.data[index++] = evaluateQuadratic(surface.coefficients, x, y);
+    for (const x of columnOffsets) data[index++] -= evaluateQuadratic(coefficients, x, y);
   }
-  return plane;
+  return { ...plane, data };
 }
 
 /** The surface's x of each column and y of each row. */

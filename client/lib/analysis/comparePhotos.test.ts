@@ -1,0 +1,101 @@
+import { renderSkin } from "@dev/syntheticSkin";
+import { buildDetectedPhoto } from "@tests/builders/skinPhotos";
+import sharp from "sharp";
+
+import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
+import { getPhotoAttention } from "@/lib/rules/attention";
+
+import { comparePhotos } from "./comparePhotos";
+import { decodeJpeg } from "./decodeJpeg";
+
+/** From this distance, a spot with 25% more area looks the same size as at 20 mm. */
+const COMPENSATING_WIDTH_MM = 20 * Math.sqrt(1.25);
+
+/** The decoder ignores `colorProfile`, as it does on a phone. */
+async function takePhoto(scene, colorProfile = "srgb") {
+  const { width, height, data } = renderSkin(scene, THUMBNAIL_SIZE_PX);
+  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+    .withIccProfile(colorProfile)
+    .jpeg({ quality: 92 })
+    .toBuffer();
+  return buildDetectedPhoto(decodeJpeg(jpeg));
+}
+
+function assessPair(baseline, followUp) {
+  const comparison = comparePhotos(baseline, followUp);
+  const attention = getPhotoAttention({
+    photo: { measurement: followUp.measurement, comparison },
+    baseline: { measurement: baseline.measurement, comparison: null },
+    borderTrend: "insufficient",
+  });
+  return { ...comparison, ...attention };
+}
+
+describe.each(["light", "deep"])("on %s skin", (tone) => {
+  async function assessChange(change, sharedScene = {}) {
+    const scene = { tone, ...sharedScene };
+    const followUp = await takePhoto({ ...scene, ...change, noiseSeed: 2 });
+    return assessPair(await takePhoto(scene), followUp);
+  }
+
+  it("is low 12% closer under warmer light", async () => {
+    const result = await assessChange({ frameWidthMm: 20 * 0.88, warmth: 0.7 });
+
+    expect(result).toMatchObject({ level: "low", isSizeUnchecked: false });
+  });
+
+  it("reads 25% growth at equal distance as about +25", async () => {
+    const { relativeAreaPct } = await assessChange({ areaGrowthPct: 25 });
+
+    expect(Math.abs(relativeAreaPct - 25)).toBeLessThan(3);
+  });
+
+  it("is elevated when distance hides 25% growth", async () => {
+    const result = await assessChange({ areaGrowthPct: 25, frameWidthMm: COMPENSATING_WIDTH_MM });
+
+    expect(result).toMatchObject({ level: "elevated", isScaleVerified: true });
+  });
+
+  it("leaves the size unchecked when that happens on featureless skin", async () => {
+    const result = await assessChange(
+      { areaGrowthPct: 25, frameWidthMm: COMPENSATING_WIDTH_MM },
+      { hasSkinFeatures: false },
+    );
+
+    expect(result).toMatchObject({ alignment: null, level: "low", isSizeUnchecked: true });
+  });
+
+  it.each([true, false])(
+    "is elevated for a doubled spot with hasSkinFeatures=%s",
+    async (hasSkinFeatures) => {
+      const result = await assessChange({ areaGrowthPct: 100 }, { hasSkinFeatures });
+
+      expect(result.level).toBe("elevated");
+    },
+  );
+
+  it("keeps the color change of a darker spot under dimmer light", async () => {
+    const { colorDeltaE } = await assessChange({ darkening: 0.8, exposure: 0.8 });
+
+    expect(colorDeltaE).toBeGreaterThan(5);
+  });
+
+  it("is unavailable when the follow-up is too dark", async () => {
+    const { comparability, level } = await assessChange({ exposure: 0.08 });
+
+    expect([comparability < 0.5, level]).toEqual([true, "unavailable"]);
+  });
+
+  it("is low for a Display P3 follow-up of an sRGB baseline", async () => {
+    const followUp = await takePhoto({ tone, noiseSeed: 2 }, "p3");
+
+    expect(assessPair(await takePhoto({ tone }), followUp).level).toBe("low");
+  });
+
+  it("does not verify the scale against different skin", async () => {
+    expect(await assessChange({ seed: 2 })).toMatchObject({
+      alignment: null,
+      isScaleVerified: false,
+    });
+  });
+});

@@ -1,0 +1,39 @@
+import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
+
+import { getDistance } from "../geometry/polygon";
+import { getDarkeningMap } from "./darkeningMap";
+import { detectLocalDarkening } from "./detectLocalDarkening";
+
+describe.each(["light", "deep"])("on %s skin", (tone) => {
+  const baseline = buildTracedPhoto({ tone });
+  const retake = buildTracedPhoto({ tone, noiseSeed: 2 });
+
+  function hasLocalDarkening(followUp) {
+    const pair = buildRegisteredPair(baseline, followUp);
+    return detectLocalDarkening(pair, getDarkeningMap(pair));
+  }
+
+  it("detects a dark patch in a rotated retake", () => {
+    const followUp = buildTracedPhoto({ tone, darkPatch: 1, rotationRadians: 1, noiseSeed: 2 });
+
+    expect(hasLocalDarkening(followUp)).toBe(true);
+  });
+
+  it("detects a patch over most of the spot", () => {
+    const followUp = shadeRegion(retake, 0.65, (point) => getDistance(point, [0.5, 0.5]) < 0.11);
+
+    expect(hasLocalDarkening(followUp)).toBe(true);
+  });
+
+  it("ignores dimmer light from another distance", () => {
+    const followUp = buildTracedPhoto({ tone, exposure: 0.6, frameWidthMm: 16, noiseSeed: 2 });
+
+    expect(hasLocalDarkening(followUp)).toBe(false);
+  });
+
+  it("ignores a new hair across the spot", () => {
+    expect(hasLocalDarkening(shadeRegion(retake, 0.2, ([x]) => Math.abs(x - 0.5) < 0.006))).toBe(
+      false,
+    );
+  });
+});
