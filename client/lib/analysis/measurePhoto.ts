@@ -4,7 +4,7 @@ import type { ContourCorrection, Measurement, RgbaImage } from "@/types/analysis
 import type { Circle, Point } from "@/types/geometry";
 
 import { ALGORITHM_VERSION } from "./algorithmVersion";
-import { detectSpot } from "./contour/detectSpot";
+import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
 import { getIrregularity } from "./contour/irregularity";
 import { getCentroid, getDistance, getPolygonArea, resamplePolygon } from "./geometry/polygon";
 import { rasterizePolygon } from "./geometry/rasterize";
@@ -25,7 +25,10 @@ export function measurePhoto(image: RgbaImage, { correction, coin }: MeasureOpti
   const detection =
     correction?.kind === "trace"
       ? { contour: correction.contour, confidence: 1 }
-      : detectSpot(image, seedPoint, coin);
+      : (detectSpot(image, { schedule: ACCURATE_SCHEDULE, seedPoint, coin }) ?? {
+          contour: [],
+          confidence: 0,
+        });
   const contour = resamplePolygon(detection.contour, 96).map(([x, y]): Point => [
     round(x, 4),
     round(y, 4),

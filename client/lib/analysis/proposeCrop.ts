@@ -3,7 +3,7 @@ import { clamp } from "es-toolkit";
 import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
-import { detectSpot } from "./contour/detectSpot";
+import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
 import { getCentroid, getPolygonArea } from "./geometry/polygon";
 
 export interface CropProposal {
@@ -14,7 +14,7 @@ export interface CropProposal {
 
 /** A square window around the central spot of an uncropped shot; null when no spot is found. */
 export function proposeCrop(image: RgbaImage): CropProposal | null {
-  const { contour } = detectSpot(image, null, null);
+  const contour = detectSpot(image, { schedule: ACCURATE_SCHEDULE })?.contour ?? [];
   if (contour.length === 0) return null;
   const area = getPolygonArea(contour);
   const fraction = area >= 0.03 ? 1 : Math.sqrt(area / 0.07);

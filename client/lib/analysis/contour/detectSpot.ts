@@ -1,45 +1,58 @@
-import { maxBy, sumBy } from "es-toolkit";
-
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { traceIsoline } from "../geometry/traceIsoline";
-import { applyBoxBlur } from "../image/blur";
-import { findComponents } from "../image/components";
-import { downsampleImage } from "../image/downsample";
-import { convertToLabPlanes } from "../image/lab";
-import { createPlane, thresholdPlane } from "../image/plane";
-import { getMedian, getPercentile } from "../image/statistics";
+import { createRadialPolygon } from "../geometry/radialProfile";
+import { buildPyramid } from "../image/pyramid";
+import { findBlobs } from "./findBlobs";
+import { maskCoin } from "./maskCoin";
+import { refineContour, type Detection, type Scene } from "./refineContour";
+import { selectBlobs, selectCentralSpot, selectTappedSpot } from "./selectSpot";
 
-export interface Detection {
-  contour: Point[];
-  confidence: number;
+/** Covers the coin's shadow and the error of its fitted circle. */
+const COIN_MARGIN_FACTOR = 1.1;
+
+/** The number of rays in each pass. Cost grows with its square. */
+export interface PassSchedule {
+  /** Run from every candidate blob. */
+  search: number[];
+  /** Run on the selected contour. */
+  finish: number[];
 }
 
-export function detectSpot(image: RgbaImage, seed: Point | null, coin: Circle | null): Detection {
-  const planes = convertToLabPlanes(downsampleImage(image, 128));
-  const { width, height } = planes[0];
-  const skin = planes.map((plane) => getMedian(plane.data));
-  const raw = createPlane(width, height);
-  raw.data.forEach((_, index) => {
-    const x = (index % width) / width;
-    const y = index / width / height;
-    if (coin && Math.hypot(x - coin.center[0], y - coin.center[1]) < coin.radius * 1.1) return;
-    const [lightness, a, b] = planes.map((plane, channel) => plane.data[index] - skin[channel]);
-    raw.data[index] = Math.hypot(Math.min(lightness, 0), a, b);
-  });
-  const score = applyBoxBlur(raw, 1);
-  const peak = getPercentile(score.data, 0.998);
-  const level = Math.max(3, peak * 0.45);
-  const [focusX, focusY] = seed ?? [0.5, 0.5];
-  const spot = maxBy(findComponents(thresholdPlane(score, level)), (component) =>
-    sumBy(component, (index) =>
-      Math.exp(
-        -40 * (((index % width) / width - focusX) ** 2 + (index / width / height - focusY) ** 2),
-      ),
-    ),
+export const ACCURATE_SCHEDULE: PassSchedule = { search: [32, 48], finish: [64, 96] };
+export const FAST_SCHEDULE: PassSchedule = { search: [24], finish: [32] };
+
+export interface DetectOptions {
+  schedule: PassSchedule;
+  /** Selects the spot at this point instead of the central one. */
+  seedPoint?: Point | null;
+  coin?: Circle | null;
+}
+
+function runPasses(scene: Scene, start: Detection | null, rayCounts: number[]): Detection | null {
+  return rayCounts.reduce(
+    (detection, rayCount) => detection && refineContour(scene, detection.contour, rayCount),
+    start,
   );
-  if (!spot) return { contour: [], confidence: 0 };
-  const noise = getMedian(score.data) * 4 + 1;
-  return { contour: traceIsoline(score, level, spot[0]), confidence: peak / (peak + noise) };
+}
+
+/** Finds the spot's contour; null when nothing differs from the skin. */
+export function detectSpot(image: RgbaImage, options: DetectOptions): Detection | null {
+  const { schedule, seedPoint = null } = options;
+  const coin = options.coin
+    ? { ...options.coin, radius: options.coin.radius * COIN_MARGIN_FACTOR }
+    : null;
+  const scene: Scene = { pyramid: buildPyramid(image), coin };
+
+  const coarsest = scene.pyramid[scene.pyramid.length - 1];
+  const blobs = findBlobs(coin ? maskCoin(coarsest, coin) : coarsest, seedPoint);
+  // A tap follows a wrong result, so every size is tried.
+  const candidates = (seedPoint ? blobs : selectBlobs(blobs)).flatMap(({ center, radius }) => {
+    const circle = createRadialPolygon(center, new Array<number>(schedule.search[0]).fill(radius));
+    return runPasses(scene, { contour: circle, confidence: 0 }, schedule.search) ?? [];
+  });
+  const selected = seedPoint
+    ? selectTappedSpot(candidates, seedPoint)
+    : selectCentralSpot(candidates);
+  return runPasses(scene, selected, schedule.finish);
 }

@@ -75,3 +75,22 @@ export function resamplePolygon(contour: Point[], pointCount: number): Point[] {
   });
   return points;
 }
+
+/** Distance from `point` to the nearest edge of `contour`; 0 inside it, Infinity when it is empty. */
+export function getDistanceToPolygon(point: Point, contour: Point[]): number {
+  const [x, y] = point;
+  let isInside = false;
+  let distance = Infinity;
+  contour.forEach(([startX, startY], index) => {
+    const [endX, endY] = contour[(index + 1) % contour.length];
+    const edgeX = endX - startX;
+    const edgeY = endY - startY;
+    if (startY > y !== endY > y && x < startX + (edgeX * (y - startY)) / edgeY)
+      isInside = !isInside;
+    const projection = (x - startX) * edgeX + (y - startY) * edgeY;
+    const fraction = projection <= 0 ? 0 : Math.min(1, projection / (edgeX ** 2 + edgeY ** 2));
+    const nearest: Point = [startX + fraction * edgeX, startY + fraction * edgeY];
+    distance = Math.min(distance, getDistance(point, nearest));
+  });
+  return isInside ? 0 : distance;
+}

@@ -1,0 +1,56 @@
+import type { PolarGrid } from "./polarGrid";
+import type { SkinDistance } from "./skinDistance";
+
+/** A sample belongs to the spot from this fraction of the way from the skin's level to the spot's. */
+const THRESHOLD_FRACTION = 0.3;
+/** Share of the skin's noise that is added to the threshold, so that a faint spot does not leak. */
+const THRESHOLD_NOISE_SHARE = 0.1;
+/** Membership goes from −1 to 1 within this fraction of the threshold on either side. */
+const MEMBERSHIP_SOFTNESS = 0.5;
+
+/** Weights of the enclosed membership, of the drop in distance and of any change in color. */
+const REGION_WEIGHT = 3;
+const DROP_WEIGHT = 0.8;
+const COLOR_EDGE_WEIGHT = 0.5;
+/** Edges are measured between samples this far inside and outside, in log radius. */
+const EDGE_HALF_WIDTH = 0.13;
+/** In units of the spot's contrast. It keeps a dark core's edge from outweighing the outer one. */
+const EDGE_SATURATION = 2.5;
+
+/** For each sample, the evidence that the spot's boundary crosses its ray there. */
+export function getBoundaryScores(grid: PolarGrid, skinDistance: SkinDistance): Float32Array {
+  const { rayCount, ringCount, ringStep } = grid;
+  const { whitened, distances, spotLevel, skinLevel, noiseLevel } = skinDistance;
+  const [firsts, seconds, thirds] = whitened;
+  const contrast = spotLevel - skinLevel;
+  const threshold =
+    THRESHOLD_FRACTION * contrast + THRESHOLD_NOISE_SHARE * (noiseLevel - skinLevel);
+  const edgeRings = Math.max(1, Math.round(EDGE_HALF_WIDTH / ringStep));
+  const saturation = EDGE_SATURATION * contrast;
+  const gain = 1 + EDGE_SATURATION;
+  const saturated = distances.map((distance) => (gain * distance) / (distance + saturation));
+
+  const scores = new Float32Array(distances.length);
+  for (let ray = 0; ray < rayCount; ray++) {
+    const first = ray * ringCount;
+    const last = first + ringCount - 1;
+    let enclosed = 0;
+    for (let index = first; index <= last; index++) {
+      const excess = ((distances[index] - skinLevel) / threshold - 1) / MEMBERSHIP_SOFTNESS;
+      const membership = excess > 1 ? 1 : excess < -1 ? -1 : excess;
+      const inner = index - edgeRings < first ? first : index - edgeRings;
+      const outer = index + edgeRings > last ? last : index + edgeRings;
+      const colorChange = Math.hypot(
+        firsts[inner] - firsts[outer],
+        seconds[inner] - seconds[outer],
+        thirds[inner] - thirds[outer],
+      );
+      scores[index] =
+        REGION_WEIGHT * ringStep * (enclosed + membership / 2) +
+        DROP_WEIGHT * (saturated[inner] - saturated[outer]) +
+        (COLOR_EDGE_WEIGHT * gain * colorChange) / (colorChange + saturation);
+      enclosed += membership;
+    }
+  }
+  return scores;
+}

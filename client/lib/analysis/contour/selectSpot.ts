@@ -1,0 +1,62 @@
+import { maxBy, uniq } from "es-toolkit";
+
+import type { Point } from "@/types/geometry";
+
+import {
+  getCentroid,
+  getDistance,
+  getEquivalentRadius,
+  getDistanceToPolygon,
+} from "../geometry/polygon";
+import { getCenterWeight, TAP_TOLERANCE, type Blob } from "./findBlobs";
+import type { Detection } from "./refineContour";
+
+/** Beyond this radius (a tenth of the frame) a larger blob is as likely to be shading as a spot. */
+const SATURATION_RADIUS = 0.2;
+/** Ranks by area, which finds the whole of a spot that has a darker core. */
+const WHOLE_SPOT_EXPONENT = 2;
+/** Ranks mostly by contrast, which finds a small spot on unevenly lit skin. */
+const SMALL_SPOT_EXPONENT = 0.5;
+/** Of two equally clear and central contours the larger wins, as a spot does over a freckle. */
+const SELECTION_SIZE_EXPONENT = 0.6;
+const SELECTION_CENTER_EXPONENT = 0.7;
+
+function getSizeWeight(radius: number): number {
+  return radius / Math.cbrt(1 + (radius / SATURATION_RADIUS) ** 3);
+}
+
+/** The one or two of `blobs` from which a contour search is worth its cost. */
+export function selectBlobs(blobs: Blob[]): Blob[] {
+  const selected = [WHOLE_SPOT_EXPONENT, SMALL_SPOT_EXPONENT].flatMap(
+    (exponent) => maxBy(blobs, (blob) => blob.score * getSizeWeight(blob.radius) ** exponent) ?? [],
+  );
+  return uniq(selected);
+}
+
+export function getCenterOffset(contour: Point[]): number {
+  return getDistance(getCentroid(contour), [0.5, 0.5]);
+}
+
+/** The detection that the user most likely aimed at. */
+export function selectCentralSpot(detections: Detection[]): Detection | null {
+  const best = maxBy(
+    detections,
+    ({ contour, confidence }) =>
+      confidence *
+      getSizeWeight(getEquivalentRadius(contour)) ** SELECTION_SIZE_EXPONENT *
+      getCenterWeight(getCenterOffset(contour)) ** SELECTION_CENTER_EXPONENT,
+  );
+  return best ?? null;
+}
+
+/** The clearest detection under `seedPoint`; null when none is within a finger's error. */
+export function selectTappedSpot(detections: Detection[], seedPoint: Point): Detection | null {
+  const candidates = detections
+    .map((detection) => ({ detection, miss: getDistanceToPolygon(seedPoint, detection.contour) }))
+    .filter(({ miss }) => miss < TAP_TOLERANCE);
+  const best = maxBy(
+    candidates,
+    ({ detection, miss }) => detection.confidence * (1 - miss / TAP_TOLERANCE),
+  );
+  return best?.detection ?? null;
+}
