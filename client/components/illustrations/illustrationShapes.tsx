@@ -3,6 +3,8 @@ import { Circle, Path, Rect } from "react-native-svg";
 
 import type { ThemeColors } from "@/constants/theme";
 
+import { BACKUP_SHAPES } from "./backupShapes";
+
 // Each shape is drawn in a 200 × 200 view box and inherits its stroke from `Illustration`.
 interface ShapeProps {
   colors: ThemeColors;
@@ -86,6 +88,7 @@ export const ILLUSTRATION_SHAPES = {
   camera: CameraShape,
   lock: LockShape,
   error: ErrorShape,
+  ...BACKUP_SHAPES,
 };
 
 export type IllustrationName = keyof typeof ILLUSTRATION_SHAPES;
