@@ -1,10 +1,16 @@
 import { clamp } from "es-toolkit";
 
+import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
 import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
 import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
 import { getCentroid, getPolygonArea } from "./geometry/polygon";
+
+/** Leaves skin to align on, and room for the spot to triple before the "Move back" limit. */
+const TARGET_AREA_RATIO = 0.07;
+/** A spot that fills this much of the frame is measured well without a crop. */
+const MIN_UNCROPPED_AREA_RATIO = 0.03;
 
 export interface CropProposal {
   center: Point;
@@ -12,12 +18,15 @@ export interface CropProposal {
   fraction: number;
 }
 
-/** A square window around the central spot of an uncropped shot; null when no spot is found. */
+/** A square window around the central spot of an uncropped shot; null when no spot is clear. */
 export function proposeCrop(image: RgbaImage): CropProposal | null {
-  const contour = detectSpot(image, { schedule: ACCURATE_SCHEDULE })?.contour ?? [];
-  if (contour.length === 0) return null;
-  const area = getPolygonArea(contour);
-  const fraction = area >= 0.03 ? 1 : Math.sqrt(area / 0.07);
-  const [x, y] = getCentroid(contour).map((value) => clamp(value, fraction / 2, 1 - fraction / 2));
+  const detection = detectSpot(image, { schedule: ACCURATE_SCHEDULE });
+  if (detection === null || detection.confidence < MIN_CONTOUR_CONFIDENCE) return null;
+  const areaRatio = getPolygonArea(detection.contour);
+  const fraction =
+    areaRatio >= MIN_UNCROPPED_AREA_RATIO ? 1 : Math.sqrt(areaRatio / TARGET_AREA_RATIO);
+  const [x, y] = getCentroid(detection.contour).map((value) =>
+    clamp(value, fraction / 2, 1 - fraction / 2),
+  );
   return { center: [x, y], fraction };
 }

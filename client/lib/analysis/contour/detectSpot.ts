@@ -3,6 +3,7 @@ import type { Circle, Point } from "@/types/geometry";
 
 import { createRadialPolygon } from "../geometry/radialProfile";
 import { buildPyramid } from "../image/pyramid";
+import { getSuspectedCoin, isSpotBesideCoin } from "./coinHeuristic";
 import { findBlobs } from "./findBlobs";
 import { maskCoin } from "./maskCoin";
 import { refineContour, type Detection, type Scene } from "./refineContour";
@@ -36,16 +37,17 @@ function runPasses(scene: Scene, start: Detection | null, rayCounts: number[]): 
   );
 }
 
-/** Finds the spot's contour; null when nothing differs from the skin. */
-export function detectSpot(image: RgbaImage, options: DetectOptions): Detection | null {
-  const { schedule, seedPoint = null } = options;
-  const coin = options.coin
-    ? { ...options.coin, radius: options.coin.radius * COIN_MARGIN_FACTOR }
-    : null;
-  const scene: Scene = { pyramid: buildPyramid(image), coin };
+function createScene(pyramid: RgbaImage[], coin: Circle | null): Scene {
+  return { pyramid, coin: coin && { ...coin, radius: coin.radius * COIN_MARGIN_FACTOR } };
+}
 
+function searchScene(
+  scene: Scene,
+  schedule: PassSchedule,
+  seedPoint: Point | null,
+): Detection | null {
   const coarsest = scene.pyramid[scene.pyramid.length - 1];
-  const blobs = findBlobs(coin ? maskCoin(coarsest, coin) : coarsest, seedPoint);
+  const blobs = findBlobs(scene.coin ? maskCoin(coarsest, scene.coin) : coarsest, seedPoint);
   // A tap follows a wrong result, so every size is tried.
   const candidates = (seedPoint ? blobs : selectBlobs(blobs)).flatMap(({ center, radius }) => {
     const circle = createRadialPolygon(center, new Array<number>(schedule.search[0]).fill(radius));
@@ -55,4 +57,18 @@ export function detectSpot(image: RgbaImage, options: DetectOptions): Detection 
     ? selectTappedSpot(candidates, seedPoint)
     : selectCentralSpot(candidates);
   return runPasses(scene, selected, schedule.finish);
+}
+
+/** Finds the spot's contour; null when nothing differs from the skin. */
+export function detectSpot(image: RgbaImage, options: DetectOptions): Detection | null {
+  const { schedule, seedPoint = null, coin = null } = options;
+  const pyramid = buildPyramid(image);
+  const detection = searchScene(createScene(pyramid, coin), schedule, seedPoint);
+  if (detection === null || seedPoint !== null || coin !== null) return detection;
+
+  // A coin that the user has not marked yet is larger and clearer than the spot beside it.
+  const suspectedCoin = getSuspectedCoin(detection.contour);
+  if (suspectedCoin === null) return detection;
+  const spot = searchScene(createScene(pyramid, suspectedCoin), schedule, null);
+  return spot !== null && isSpotBesideCoin(spot, suspectedCoin) ? spot : detection;
 }

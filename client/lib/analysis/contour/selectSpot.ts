@@ -2,12 +2,7 @@ import { maxBy, uniq } from "es-toolkit";
 
 import type { Point } from "@/types/geometry";
 
-import {
-  getCentroid,
-  getDistance,
-  getEquivalentRadius,
-  getDistanceToPolygon,
-} from "../geometry/polygon";
+import { getCenterOffset, getDistanceToPolygon, getEquivalentRadius } from "../geometry/polygon";
 import { getCenterWeight, TAP_TOLERANCE, type Blob } from "./findBlobs";
 import type { Detection } from "./refineContour";
 
@@ -19,6 +14,7 @@ const WHOLE_SPOT_EXPONENT = 2;
 const SMALL_SPOT_EXPONENT = 0.5;
 /** Of two equally clear and central contours the larger wins, as a spot does over a freckle. */
 const SELECTION_SIZE_EXPONENT = 0.6;
+const SELECTION_CONFIDENCE_EXPONENT = 2;
 const SELECTION_CENTER_EXPONENT = 0.7;
 
 function getSizeWeight(radius: number): number {
@@ -33,16 +29,12 @@ export function selectBlobs(blobs: Blob[]): Blob[] {
   return uniq(selected);
 }
 
-export function getCenterOffset(contour: Point[]): number {
-  return getDistance(getCentroid(contour), [0.5, 0.5]);
-}
-
 /** The detection that the user most likely aimed at. */
 export function selectCentralSpot(detections: Detection[]): Detection | null {
   const best = maxBy(
     detections,
     ({ contour, confidence }) =>
-      confidence *
+      confidence ** SELECTION_CONFIDENCE_EXPONENT *
       getSizeWeight(getEquivalentRadius(contour)) ** SELECTION_SIZE_EXPONENT *
       getCenterWeight(getCenterOffset(contour)) ** SELECTION_CENTER_EXPONENT,
   );

@@ -45,6 +45,11 @@ export function getCentroid(contour: Point[]): Point {
   return [sumX / (6 * area), sumY / (6 * area)];
 }
 
+/** Distance from the centroid to the frame's center; 0 for an empty `contour`. */
+export function getCenterOffset(contour: Point[]): number {
+  return getDistance(getCentroid(contour), [0.5, 0.5]);
+}
+
 /** Largest distance between two points of `contour`, in its own units. */
 export function getLongestDiameter(contour: Point[]): number {
   let diameter = 0;

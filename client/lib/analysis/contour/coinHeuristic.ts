@@ -1,0 +1,35 @@
+import type { Circle, Point } from "@/types/geometry";
+
+import {
+  getCenterOffset,
+  getCentroid,
+  getEquivalentRadius,
+  getLongestDiameter,
+} from "../geometry/polygon";
+import type { Detection } from "./refineContour";
+
+/** Equivalent diameter over longest diameter. A coin tilted by 35° still reaches it. */
+const MIN_ROUNDNESS = 0.9;
+/** In its own radii. A disc that is closer to the frame's center is what the user aimed at. */
+const MIN_OFFSET_RADII = 0.75;
+/** A spot's radius relative to the coin's: about 3 mm beside 24 mm. Freckles are smaller. */
+const MIN_SPOT_RADIUS_RATIO = 0.12;
+const MIN_SPOT_CONFIDENCE = 0.6;
+
+/** The circle of `contour` when it is round and off center, as a coin beside a spot is. */
+export function getSuspectedCoin(contour: Point[]): Circle | null {
+  const radius = getEquivalentRadius(contour);
+  if (getCenterOffset(contour) < MIN_OFFSET_RADII * radius) return null;
+  const longestRadius = getLongestDiameter(contour) / 2;
+  if (radius < MIN_ROUNDNESS * longestRadius) return null;
+  return { center: getCentroid(contour), radius: longestRadius };
+}
+
+/** Whether `spot` is clear, and more central than the suspected `coin`. */
+export function isSpotBesideCoin({ contour, confidence }: Detection, coin: Circle): boolean {
+  return (
+    confidence >= MIN_SPOT_CONFIDENCE &&
+    getEquivalentRadius(contour) >= MIN_SPOT_RADIUS_RATIO * coin.radius &&
+    getCenterOffset(contour) < Math.hypot(coin.center[0] - 0.5, coin.center[1] - 0.5)
+  );
+}
