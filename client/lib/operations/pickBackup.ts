@@ -1,13 +1,19 @@
+import { once } from "es-toolkit";
+
 import { isMatchingKey, readHeader } from "@/lib/backup/header";
 import type { PickedBackup } from "@/types/backup";
 import type { CoreServices, FileReader } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
 
-/** Resolves to null on cancel. Pass the result to `restoreBackup` or `closeBackupReader`. */
+/**
+ * Resolves to null on cancel. Pass the result to `restoreBackup` or `closeBackupReader`. Closing it
+ * again has no effect.
+ */
 export async function pickBackup({ documentPicker }: CoreServices): Promise<PickedBackup | null> {
-  const reader = await documentPicker.pickFile();
-  if (reader === null) return null;
+  const file = await documentPicker.pickFile();
+  if (file === null) return null;
+  const reader = { ...file, closeFile: once(() => file.closeFile()) };
   try {
     return { reader, header: await readHeader(reader) };
   } catch (error) {

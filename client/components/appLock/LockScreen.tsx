@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { BackHandler, StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { AppLogo } from "@/components/illustrations/AppLogo";
+import { Overlay } from "@/components/Overlay";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { APP_LOCK_TEXT } from "@/constants/text/appLock";
+import type { AppLock } from "@/hooks/appLock/useAppLock";
+
+/** Shows only the logo while the app is covered but not locked. */
+export function LockScreen({ lock }: { lock: AppLock }): ReactElement {
+  const message = lock.hasUnlockFailed ? APP_LOCK_TEXT.failedMessage : APP_LOCK_TEXT.message;
+
+  return (
+    <Overlay label={APP_LOCK_TEXT.title} onRequestClose={() => BackHandler.exitApp()}>
+      {lock.isLocked ? (
+        <ScreenLayout
+          hasHeader={false}
+          footer={
+            <Button label={APP_LOCK_TEXT.unlock} icon="unlock" onPress={lock.requestUnlock} />
+          }
+        >
+          <EmptyState illustration="lock" title={APP_LOCK_TEXT.title} message={message} />
+        </ScreenLayout>
+      ) : (
+        <ScreenLayout hasHeader={false} isScrollable={false} contentStyle={styles.cover}>
+          <AppLogo />
+        </ScreenLayout>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { alignItems: "center", justifyContent: "center" } });

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { AppLockRow } from "@/components/appLock/AppLockRow";
+import { ListRow } from "@/components/ListRow";
+import { SectionCard } from "@/components/SectionCard";
+import { PRIVACY_TEXT } from "@/constants/text/backup";
+import { useServices } from "@/contexts/ServicesContext";
+import { useSettings } from "@/hooks/queries/settings";
+
+export function PrivacySection(): ReactElement {
+  const { clock } = useServices();
+  const navigation = useNavigation();
+  const { lastBackupAt, isRecoveryKeyConfirmed } = useSettings();
+
+  return (
+    <SectionCard title={PRIVACY_TEXT.title} isList>
+      <AppLockRow />
+      <ListRow
+        icon="upload"
+        title={PRIVACY_TEXT.backUp}
+        subtitle={PRIVACY_TEXT.formatLastBackup(lastBackupAt, clock.getNow())}
+        onPress={() => navigation.navigate("Backup")}
+      />
+      <ListRow
+        icon="download"
+        title={PRIVACY_TEXT.restore}
+        onPress={() => navigation.navigate("Restore")}
+      />
+      {isRecoveryKeyConfirmed && (
+        <ListRow
+          icon="key"
+          title={PRIVACY_TEXT.recoveryKey}
+          onPress={() => navigation.navigate("RecoveryKey")}
+        />
+      )}
+      <ListRow
+        icon="trash-2"
+        title={PRIVACY_TEXT.deleteAll}
+        isDestructive
+        onPress={() => navigation.navigate("DeleteAllData")}
+      />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { ListRow } from "@/components/ListRow";
+import { Notice } from "@/components/Notice";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { SectionCard } from "@/components/SectionCard";
+import { BACKUP_TEXT } from "@/constants/text/backup";
+import { useBackupSharing } from "@/hooks/backup/useBackupSharing";
+import type { BackupFile } from "@/types/backup";
+
+import { ErrorNotice } from "./ErrorNotice";
+import { StepHeading } from "./StepHeading";
+
+export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
+  const { wasShared, isConfirming, error, shareFile, confirmSaved } = useBackupSharing(file);
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      {wasShared ? (
+        <>
+          <Button label={BACKUP_TEXT.confirmSaved} isBusy={isConfirming} onPress={confirmSaved} />
+          <Button label={BACKUP_TEXT.shareAgain} variant="text" onPress={shareFile} />
+        </>
+      ) : (
+        <Button label={BACKUP_TEXT.share} icon="share" onPress={shareFile} />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout footer={footer}>
+      <StepHeading
+        illustration="backup"
+        title={wasShared ? BACKUP_TEXT.askTitle : BACKUP_TEXT.readyTitle}
+        message={wasShared ? BACKUP_TEXT.askMessage : BACKUP_TEXT.readyMessage}
+      />
+      <SectionCard title={BACKUP_TEXT.formatFileTitle(file.createdAt)} isList>
+        <ListRow icon="image" title={BACKUP_TEXT.formatContents(file.spotCount, file.photoCount)} />
+        <ListRow icon="lock" title={BACKUP_TEXT.formatFileSize(file.byteCount)} />
+      </SectionCard>
+      {file.missingFileCount > 0 && (
+        <Notice
+          tone="warning"
+          title={BACKUP_TEXT.missingTitle}
+          message={BACKUP_TEXT.formatMissingMessage(file.missingFileCount)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,131 @@
+import { formatCount, formatDate, formatDecimal, formatShortDate } from "./formats";
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export const PRIVACY_TEXT = {
+  title: "Privacy and data",
+  backUp: "Back up",
+  restore: "Restore from a backup",
+  recoveryKey: "Recovery key",
+  deleteAll: "Delete all data",
+  formatLastBackup: (lastBackupAt: Date | null, now: Date): string =>
+    lastBackupAt === null ? "No backup yet" : `Last backup ${formatShortDate(lastBackupAt, now)}`,
+} as const;
+
+export const BACKUP_SUGGESTION_TEXT = {
+  firstTitle: "Your photos are only on this phone",
+  firstMessage: "A backup brings them back if it is lost or replaced.",
+  laterTitle: "Time for a new backup",
+  formatLaterMessage: (lastBackupAt: Date): string =>
+    `Photos taken since ${formatDate(lastBackupAt)} are only on this phone.`,
+  action: "Back up",
+  dismiss: "Not now",
+} as const;
+
+export const RECOVERY_KEY_TEXT = {
+  firstTitle: "First, save your recovery key",
+  title: "Your recovery key",
+  message: "It opens your backups on another phone. Keep it in a password manager, or on paper.",
+  copy: "Copy key",
+  copied: "Recovery key copied",
+  warningTitle: "Nobody can reset this key",
+  warningMessage:
+    "Without it, your backups stay locked for good. Keep it apart from the backup file.",
+  confirmation: "I saved my recovery key",
+  continue: "Continue",
+  formatGroupLabel: (groupNumber: number, group: string): string =>
+    `Group ${groupNumber}: ${[...group].join(" ")}`,
+} as const;
+
+export const BACKUP_TEXT = {
+  title: "Keep a copy of your history",
+  message:
+    "Dapple stays out of your phone's cloud backup. It makes one encrypted file instead, and you choose where it goes.",
+  contentsTitle: "In this backup",
+  details: "Notes, symptoms and settings",
+  exclusions: "PDF reports and Pro are not included",
+  lockedWithKey: "Locked with your key",
+  showKey: "See your recovery key",
+  create: "Create backup",
+  emptyTitle: "Nothing to back up yet",
+  emptyMessage: "Once you add a spot, you can save it with its photos in one encrypted file.",
+  addSpot: "Add spot",
+  creatingTitle: "Creating your backup",
+  keepOpen: "Keep Dapple open.",
+  readyTitle: "Your backup is ready",
+  readyMessage:
+    "Save it somewhere other than this phone, such as a cloud drive or your computer. Only your recovery key opens it.",
+  share: "Save backup file",
+  shareTitle: "Save your Dapple backup",
+  askTitle: "Did you save the file?",
+  askMessage: "Dapple cannot see where it went, so the backup counts only once you confirm.",
+  confirmSaved: "Yes, I saved it",
+  shareAgain: "No, try again",
+  saved: "Backup saved",
+  missingTitle: "Some photos were already missing",
+  formatMissingMessage: (fileCount: number): string =>
+    `This phone no longer has the picture of ${formatCount(fileCount, "photo")}. Keep your older backups, which may still have ${fileCount === 1 ? "it" : "them"}.`,
+  formatContents: (spotCount: number, photoCount: number): string =>
+    `${formatCount(spotCount, "spot")}, ${formatCount(photoCount, "photo")}`,
+  formatFileTitle: (createdAt: Date): string => `Backup of ${formatDate(createdAt)}`,
+  formatFileSize: (byteCount: number): string =>
+    `Encrypted, ${formatDecimal(Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1), 1)} MB`,
+  formatProgress: (completedCount: number, totalCount: number): string =>
+    `${formatDecimal(completedCount, 0)} of ${formatCount(totalCount, "photo")}. Keep Dapple open.`,
+} as const;
+
+export const UNSAVED_BACKUP_TEXT = {
+  title: "Leave without a saved backup?",
+  message: "It counts only once you have saved the file and confirmed it here.",
+  confirmLabel: "Leave",
+  cancelLabel: "Stay",
+} as const;
+
+export const RESTORE_TEXT = {
+  title: "Bring your history back",
+  message: "Restoring adds what is missing. Nothing on this phone is replaced or deleted.",
+  requirementsTitle: "What you need",
+  file: "Your backup file",
+  fileDetail: "Its name ends in .dapple",
+  key: "Your recovery key",
+  keyDetail: "Unless this phone already has it",
+  choose: "Choose backup file",
+  chooseAnother: "Choose another file",
+  keyTitle: "Enter your recovery key",
+  keyMessage: "You saved it when you made your first backup.",
+  keyLabel: "Recovery key",
+  keyPlaceholder: "XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX",
+  keyHint: "Capitals, spaces and dashes do not matter.",
+  storedKeyTitle: "Ready to restore",
+  storedKeyMessage:
+    "This phone's recovery key opens this backup. Anything in it that you have deleted since will come back.",
+  restore: "Restore",
+  restoringTitle: "Restoring your backup",
+  comparingTitle: "Comparing photos",
+  cancelled: "Restore cancelled. Nothing was changed.",
+  doneTitle: "Backup restored",
+  unchangedTitle: "Nothing was missing",
+  addedTitle: "Added to this phone",
+  preferences: "Your settings",
+  appLock: "App lock, turned on",
+  formatDoneMessage: (createdAt: Date): string => `From your backup of ${formatDate(createdAt)}.`,
+  formatUnchangedMessage: (createdAt: Date): string =>
+    `This phone already has everything in your backup of ${formatDate(createdAt)}.`,
+} as const;
+
+export const RESTORE_COUNT_NOUNS = {
+  spotCount: "spot",
+  photoCount: "photo",
+  repairedPhotoCount: "missing picture",
+  locationPhotoCount: "location photo",
+  pinCount: "body map pin",
+  symptomCount: "symptom",
+} as const;
+
+export const KEY_PROBLEM_TEXT = {
+  tooShort: "This is too short. A key has 8 groups of 4 characters.",
+  tooLong: "This is too long. A key has 8 groups of 4 characters.",
+  mistyped: "There is a typo. Check each group against the key that you saved.",
+  wrongKey:
+    "This key belongs to a different backup. Use the one from the phone that made this file.",
+} as const;

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { BACKUP_TEXT, UNSAVED_BACKUP_TEXT } from "@/constants/text/backup";
+import { useServices } from "@/contexts/ServicesContext";
+import { useUpdateSettings } from "@/hooks/queries/settings";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useToast } from "@/hooks/useToast";
+import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
+import type { BackupFile } from "@/types/backup";
+
+export interface BackupSharing {
+  /** The share sheet has closed at least once, which says nothing about where the file went. */
+  wasShared: boolean;
+  isConfirming: boolean;
+  error: unknown;
+  shareFile: () => void;
+  confirmSaved: () => void;
+}
+
+export function useBackupSharing(file: BackupFile): BackupSharing {
+  const { shareSheet, fileStore } = useServices();
+  const navigation = useNavigation();
+  const settingsUpdate = useUpdateSettings();
+  const { showToast } = useToast();
+  const { playSuccess } = useHaptics();
+  const { allowLeaving } = useUnsavedWorkGuard(true, UNSAVED_BACKUP_TEXT);
+  const [wasShared, setWasShared] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+
+  const shareFile = useExclusiveAction(async () => {
+    setError(null);
+    const uri = fileStore.getUri(file.path);
+    try {
+      await shareSheet.shareFile({ uri, kind: "backup", title: BACKUP_TEXT.shareTitle });
+      setWasShared(true);
+    } catch (shareError) {
+      setError(shareError);
+    }
+  });
+
+  const confirmSaved = useExclusiveAction(async () => {
+    setError(null);
+    try {
+      await settingsUpdate.mutateAsync({ lastBackupAt: file.createdAt });
+      playSuccess();
+      showToast(BACKUP_TEXT.saved);
+      allowLeaving();
+      navigation.goBack();
+    } catch (updateError) {
+      setError(updateError);
+    }
+  });
+
+  return { wasShared, isConfirming: settingsUpdate.isPending, error, shareFile, confirmSaved };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { BackupSteps } from "@/components/backup/BackupSteps";
+import { EmptyState } from "@/components/EmptyState";
+import { Button } from "@/components/Button";
+import { QueryState } from "@/components/QueryState";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { CardsSkeleton } from "@/components/Skeleton";
+import { BACKUP_TEXT } from "@/constants/text/backup";
+import { useSpotList } from "@/hooks/queries/spots";
+import type { RootScreenProps } from "@/types/navigation";
+
+export function BackupScreen({ navigation }: RootScreenProps<"Backup">): ReactElement {
+  const spotsQuery = useSpotList();
+
+  return (
+    <QueryState query={spotsQuery} skeleton={<CardsSkeleton cardCount={2} />}>
+      {(spots) =>
+        spots.length > 0 ? (
+          <BackupSteps spots={spots} />
+        ) : (
+          <ScreenLayout>
+            <EmptyState
+              illustration="backup"
+              title={BACKUP_TEXT.emptyTitle}
+              message={BACKUP_TEXT.emptyMessage}
+            >
+              <Button
+                label={BACKUP_TEXT.addSpot}
+                icon="plus"
+                onPress={() => navigation.replace("NewSpot")}
+              />
+            </EmptyState>
+          </ScreenLayout>
+        )
+      }
+    </QueryState>
+  );
+}
