@@ -18,7 +18,7 @@ const ALPHABET_PATTERN = /^[0-9A-TV-Z]*$/;
 
 /** Whitespace, Unicode dashes and minus signs, and the invisible marks that pasted text carries. */
 const IGNORED_CHARACTERS =
-  /[\s\-\u00ad\u058a\u05be\u1806\u200b-\u2015\u2043\u2053\u2060\u207b\u208b\u2212\u2500\u2e17\u2e1a\u2e3a\u2e3b\u2e40\u301c\u30a0\u30fc\ufe31\ufe32\ufe58\ufe63\uff0d]/g;
+  /[\s\-\u00ad\u058a\u05be\u1400\u1806\u200b-\u2015\u2043\u2053\u2060\u207b\u208b\u2212\u2500\u2e17\u2e1a\u2e3a\u2e3b\u2e40\u2e5d\u301c\u3030\u30a0\u30fc\ufe31\ufe32\ufe58\ufe63\uff0d]/g;
 
 export type RecoveryKeyProblem = "tooShort" | "tooLong" | "mistyped";
 

@@ -1,0 +1,49 @@
+import { DEFAULT_SETTINGS, settingsSchema } from "@/types/settings";
+
+import { manifestSchema } from "./recordSchemas";
+import { selectRestoredSettings } from "./restoredSettings";
+
+const NEW_PHONE = { settings: DEFAULT_SETTINGS, hasSharedSpot: false, isDeviceSecured: true };
+
+it("covers every setting except the two that a restore derives", () => {
+  const backedUpNames = Object.keys(manifestSchema.shape.settings.shape);
+
+  expect([...backedUpNames, "isRecoveryKeyConfirmed", "lastBackupAt"].sort()).toEqual(
+    Object.keys(settingsSchema.shape).sort(),
+  );
+});
+
+it("replaces a default value", () => {
+  const changes = selectRestoredSettings({ ...DEFAULT_SETTINGS, reminderHour: 8 }, NEW_PHONE);
+
+  expect(changes).toEqual({ reminderHour: 8 });
+});
+
+it("keeps a value that the user changed", () => {
+  const target = { ...NEW_PHONE, settings: { ...DEFAULT_SETTINGS, reminderHour: 6 } };
+
+  expect(selectRestoredSettings({ ...DEFAULT_SETTINGS, reminderHour: 8 }, target)).toEqual({});
+});
+
+it("keeps a default value on a phone that shares a spot with the backup", () => {
+  const target = { ...NEW_PHONE, hasSharedSpot: true };
+
+  expect(selectRestoredSettings({ ...DEFAULT_SETTINGS, overlayGhost: true }, target)).toEqual({});
+});
+
+it("never disables the app lock", () => {
+  const target = { ...NEW_PHONE, settings: { ...DEFAULT_SETTINGS, isAppLockEnabled: true } };
+
+  expect(selectRestoredSettings(DEFAULT_SETTINGS, target)).toEqual({});
+});
+
+it.each([
+  [true, { isAppLockEnabled: true }],
+  [false, {}],
+])("with isDeviceSecured=%p restores the app lock as %p", (isDeviceSecured, expectedChanges) => {
+  const backupSettings = { ...DEFAULT_SETTINGS, isAppLockEnabled: true };
+
+  expect(selectRestoredSettings(backupSettings, { ...NEW_PHONE, isDeviceSecured })).toEqual(
+    expectedChanges,
+  );
+});

@@ -1,0 +1,131 @@
+import { exportBackup, importBackup, readSnapshot } from "@tests/builders/backup";
+import { flipBits, splitBackup } from "@tests/builders/backupBytes";
+import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpots";
+import { nodeCipher } from "@tests/setup/nodeCipher";
+import { createOnboardedServices } from "@tests/setup/seedData";
+import fc from "fast-check";
+import { v4 as createUuid } from "uuid";
+
+import type { Cipher } from "@/types/services";
+
+import { logSymptoms } from "../symptoms";
+
+const FILE_ERROR_CODES = [
+  "backupNotRecognized",
+  "backupTooNew",
+  "backupTruncated",
+  "backupAltered",
+  "backupRecordTooLarge",
+];
+
+async function preparePhones() {
+  const oldPhone = await createOnboardedServices();
+  const { spot } = await insertStubSpot(oldPhone);
+  await insertStubLocationPhoto(oldPhone, spot.id);
+  await logSymptoms(oldPhone, spot.id, ["itchy"]);
+  await insertStubSpot(oldPhone);
+  const newPhone = await createOnboardedServices();
+  const ownSpot = await insertStubSpot(newPhone);
+  return { oldPhone, newPhone, ownSpot };
+}
+
+function createDamageArbitrary(bytes: Uint8Array, otherBytes: Uint8Array) {
+  const parts = splitBackup(bytes);
+  const otherParts = splitBackup(otherBytes);
+  const offset = fc.nat(bytes.length - 1);
+  const partIndex = fc.nat(parts.length - 1);
+  const mask = fc.integer({ min: 1, max: 255 });
+
+  return fc
+    .oneof(
+      offset.map((length) => bytes.subarray(0, length)),
+      fc.tuple(offset, mask).map(([index, bits]) => flipBits(bytes, index, bits)),
+      fc
+        .tuple(fc.nat(bytes.length), fc.nat(64), fc.uint8Array({ maxLength: 64 }))
+        .map(([start, removedCount, inserted]) =>
+          Buffer.concat([bytes.subarray(0, start), inserted, bytes.subarray(start + removedCount)]),
+        ),
+      // A change within the first 5 bytes of a record hits its length or its flag.
+      fc
+        .tuple(partIndex, fc.nat(4), mask)
+        .map(([index, byteIndex, bits]) =>
+          Buffer.concat(parts.with(index, Buffer.from(flipBits(parts[index], byteIndex, bits)))),
+        ),
+      partIndex.map((count) => Buffer.concat(parts.slice(0, count))),
+      partIndex.map((index) => Buffer.concat(parts.toSpliced(index, 1))),
+      partIndex.map((index) => Buffer.concat(parts.with(index, otherParts[index]))),
+      fc
+        .tuple(partIndex, partIndex)
+        .map(([first, second]) =>
+          Buffer.concat(parts.with(first, parts[second]).with(second, parts[first])),
+        ),
+    )
+    .filter((damaged) => Buffer.compare(damaged, bytes) !== 0);
+}
+
+it("rejects every truncated or altered file with its cause, and changes nothing", async () => {
+  const { oldPhone, newPhone } = await preparePhones();
+  const { bytes, recoveryKey } = await exportBackup(oldPhone);
+  const otherBackup = await exportBackup(oldPhone);
+  const expectedSnapshot = await readSnapshot(newPhone);
+
+  await fc.assert(
+    fc.asyncProperty(createDamageArbitrary(bytes, otherBackup.bytes), async (damagedBytes) => {
+      const error = await importBackup(newPhone, { bytes: damagedBytes, recoveryKey }).catch(
+        (cause) => cause,
+      );
+
+      expect(FILE_ERROR_CODES).toContain(error.code);
+      expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+    }),
+    { seed: 6, numRuns: 400 },
+  );
+});
+
+describe("a correctly encrypted file", () => {
+  /** Replaces each match of `pattern` in the plaintext before it is encrypted. */
+  function createEditingCipher(pattern: RegExp, replacement: string): Cipher {
+    return {
+      ...nodeCipher,
+      encryptMessage(key, plaintext, aad) {
+        const text = Buffer.from(plaintext).toString().replace(pattern, replacement);
+        return nodeCipher.encryptMessage(key, Buffer.from(text), aad);
+      },
+    };
+  }
+
+  it.each([
+    ["a path as a photo's id", /"photo":\{"id":"[^"]+"/, '"photo":{"id":"../../database/dapple"'],
+    ["a path as a location photo's id", /"fileId":"[^"]+"/, '"fileId":"../outside"'],
+    [
+      "a baseline that the spot lacks",
+      /"baselinePhotoId":"[^"]+"/,
+      `"baselinePhotoId":"${createUuid()}"`,
+    ],
+    ["photos without a baseline", /"baselinePhotoId":"[^"]+"/, '"baselinePhotoId":null'],
+    ["a symptom of a photo that the spot lacks", /"photoId":null/, `"photoId":"${createUuid()}"`],
+    ["two spots with one id", /"spot":\{"id":"[^"]+"/, `"spot":{"id":"${createUuid()}"`],
+    ["a date out of range", /"takenAt":\d+/, '"takenAt":9000000000000000'],
+  ])("with %s is rejected and changes nothing", async (_, pattern, replacement) => {
+    const { oldPhone, newPhone } = await preparePhones();
+    const backup = await exportBackup({
+      ...oldPhone,
+      cipher: createEditingCipher(pattern, replacement),
+    });
+    const expectedSnapshot = await readSnapshot(newPhone);
+
+    await expect(importBackup(newPhone, backup)).rejects.toMatchObject({ code: "backupAltered" });
+    expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+  });
+
+  it("with a filePath field cannot replace that file", async () => {
+    const { oldPhone, newPhone, ownSpot } = await preparePhones();
+    const { filePath } = ownSpot.photos[0];
+    const cipher = createEditingCipher(/"photo":\{/, `"photo":{"filePath":"${filePath}",`);
+    const expectedHash = (await readSnapshot(newPhone)).files[filePath];
+
+    await importBackup(newPhone, await exportBackup({ ...oldPhone, cipher }));
+
+    expect((await readSnapshot(newPhone)).files[filePath]).toBe(expectedHash);
+  });
+});

@@ -1,0 +1,167 @@
+import { exportBackup, importBackup, readSnapshot, readSpotRecords } from "@tests/builders/backup";
+import { insertStubLocationPhoto, insertStubSpot, updateSpotRow } from "@tests/builders/stubSpots";
+import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
+
+import type { BodyPin } from "@/types/spot";
+
+import { deletePhoto } from "../deletePhoto";
+import { updateSpot } from "../saveSpot";
+import { clearSymptom, logSymptoms } from "../symptoms";
+import { updatePhoto } from "../updatePhoto";
+
+const PIN: BodyPin = { view: "back", position: [0.4, 0.25] };
+
+async function prepareStubPhone() {
+  const services = await createOnboardedServices();
+  const { spot, photos } = await insertStubSpot(services, { pin: PIN });
+  const locationPhoto = await insertStubLocationPhoto(services, spot.id);
+  await logSymptoms(services, spot.id, ["itchy"]);
+  return { services, spotId: spot.id, photos, locationPhoto, backup: await exportBackup(services) };
+}
+
+async function prepareMeasuredPhone() {
+  const services = await createOnboardedServices();
+  const seeded = await seedSpot(services, { photos: [{}, { scene: { areaGrowthPct: 25 } }] });
+  const [{ photos }] = await readSpotRecords(services);
+  return { services, ...seeded, photos, backup: await exportBackup(services) };
+}
+
+it("keeps every edit that was made after the backup", async () => {
+  const { services, spotId, photos, backup } = await prepareStubPhone();
+  await updateSpot(services, spotId, {
+    label: "Renamed",
+    status: "archived",
+    pin: { ...PIN, position: [0.3, 0.3] },
+  });
+  await updatePhoto(services, photos[1].id, { note: "Edited" });
+  await clearSymptom(services, spotId, "itchy");
+  const expectedSnapshot = await readSnapshot(services);
+
+  await importBackup(services, backup);
+
+  expect(await readSnapshot(services)).toEqual(expectedSnapshot);
+});
+
+describe("photos", () => {
+  it("compares a returning photo with the phone's baseline", async () => {
+    const { services, photoIds, backup } = await prepareMeasuredPhone();
+    await deletePhoto(services, photoIds[0]);
+
+    await importBackup(services, backup);
+
+    const [{ spot, photos }] = await readSpotRecords(services);
+    expect(spot.baselinePhotoId).toBe(photoIds[1]);
+    expect(photos[0].comparison?.relativeAreaPct).toBeCloseTo(-20, -1);
+    expect(photos[1].comparison).toBeNull();
+  });
+
+  it("gives a spot without photos the backup's baseline", async () => {
+    const { services, photoIds, photos, backup } = await prepareMeasuredPhone();
+    for (const photoId of photoIds) await deletePhoto(services, photoId);
+
+    await importBackup(services, backup);
+
+    expect(await readSpotRecords(services)).toMatchObject([
+      { spot: { baselinePhotoId: photoIds[0] }, photos },
+    ]);
+  });
+
+  it("puts back a missing file", async () => {
+    const { services, photos, backup } = await prepareMeasuredPhone();
+    const expectedBytes = await services.fileStore.readFile(photos[1].filePath);
+    await services.fileStore.deleteFile(photos[1].filePath);
+
+    const { counts } = await importBackup(services, backup);
+
+    const [record] = await readSpotRecords(services);
+    const bytes = await services.fileStore.readFile(record.photos[1].filePath);
+    expect(Buffer.compare(bytes, expectedBytes)).toBe(0);
+    expect(counts).toMatchObject({ photoCount: 0, repairedPhotoCount: 1 });
+  });
+
+  it("verifies a follow-up's scale once the baseline's file is back", async () => {
+    const { services, spotId, photos, backup } = await prepareMeasuredPhone();
+    await services.fileStore.deleteFile(photos[0].filePath);
+    await services.fileStore.deleteFile(photos[0].thumbnailPath);
+    await seedPhoto(services, spotId);
+    const [before] = await readSpotRecords(services);
+
+    await importBackup(services, backup);
+
+    const [after] = await readSpotRecords(services);
+    expect(before.photos[2].comparison?.isScaleVerified).toBe(false);
+    expect(after.photos[2].comparison?.isScaleVerified).toBe(true);
+  });
+
+  it("changes nothing when cancelled while comparing", async () => {
+    const { services, photoIds, photos, backup } = await prepareMeasuredPhone();
+    await deletePhoto(services, photoIds[1]);
+    await services.fileStore.deleteFile(photos[0].filePath);
+    const expectedSnapshot = await readSnapshot(services);
+    const controller = new AbortController();
+
+    const restore = importBackup(services, {
+      ...backup,
+      signal: controller.signal,
+      onComparisonProgress: () => controller.abort(),
+    });
+
+    await expect(restore).rejects.toMatchObject({ code: "cancelled" });
+    expect(await readSnapshot(services)).toEqual(expectedSnapshot);
+  });
+});
+
+describe("pins", () => {
+  it.each([
+    { bodyArea: "upperBack", expectedPin: PIN },
+    { bodyArea: "leg", expectedPin: null },
+  ] as const)(
+    "gives an unpinned spot on $bodyArea the pin $expectedPin",
+    async ({ bodyArea, expectedPin }) => {
+      const { services, spotId, backup } = await prepareStubPhone();
+      await updateSpot(services, spotId, { pin: null, bodyArea });
+
+      await importBackup(services, backup);
+
+      expect((await readSpotRecords(services))[0].spot.pin).toEqual(expectedPin);
+    },
+  );
+});
+
+describe("location photos", () => {
+  it("adds one to a spot that has none", async () => {
+    const { services, spotId, locationPhoto, backup } = await prepareStubPhone();
+    const expectedSnapshot = await readSnapshot(services);
+    await updateSpotRow(services, spotId, { locationPhoto: null });
+    await services.fileStore.deleteFile(locationPhoto.filePath);
+
+    await importBackup(services, backup);
+
+    const { records, files } = await readSnapshot(services);
+    expect(records).toEqual(expectedSnapshot.records);
+    expect(files).toEqual(expectedSnapshot.files);
+  });
+
+  it("keeps a newer one", async () => {
+    const { services, spotId, backup } = await prepareStubPhone();
+    const newerPhoto = await insertStubLocationPhoto(services, spotId);
+
+    await importBackup(services, backup);
+
+    expect((await readSpotRecords(services))[0].spot.locationPhoto).toEqual(newerPhoto);
+  });
+
+  it("puts back a missing file and keeps the phone's marker", async () => {
+    const { services, spotId, locationPhoto, backup } = await prepareStubPhone();
+    await updateSpotRow(services, spotId, {
+      locationPhoto: { ...locationPhoto, marker: [0.1, 0.1] },
+    });
+    await services.fileStore.deleteFile(locationPhoto.filePath);
+
+    await importBackup(services, backup);
+
+    const { records, files } = await readSnapshot(services);
+    expect(records[0].spot.locationPhoto?.marker).toEqual([0.1, 0.1]);
+    expect(Object.keys(files)).toContain(records[0].spot.locationPhoto?.filePath);
+  });
+});

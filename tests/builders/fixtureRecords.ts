@@ -1,0 +1,91 @@
+import { getGroundTruth, renderSkin } from "@dev/syntheticSkin";
+import type { TestServices } from "@tests/setup/createTestServices";
+import { seedSpot } from "@tests/setup/seedData";
+import { openPixels } from "@tests/setup/sharpImageProcessor";
+import sharp from "sharp";
+import { v4 as createUuid } from "uuid";
+
+import { runTransaction } from "@/lib/database/connection";
+import { upsertReport } from "@/lib/database/reports";
+import { createReportPath } from "@/lib/operations/reports";
+import { clearSymptom, logSymptoms } from "@/lib/operations/symptoms";
+
+import { insertStubLocationPhoto } from "./stubSpots";
+
+/** Keeps the committed files small. The photos are measured before they are recompressed. */
+const JPEG_OPTIONS = { quality: 30 };
+const TRACED_POINT_INTERVAL = 8;
+
+/** Stores synthetic spots, photos, symptoms and a report that give every column a value. */
+export async function insertFixtureRecords(services: TestServices): Promise<void> {
+  const tracedContour = getGroundTruth({ seed: 2 }).contour.filter(
+    (_, index) => index % TRACED_POINT_INTERVAL === 0,
+  );
+  const { spotId, photoIds } = await seedSpot(services, {
+    notes: "Épaule gauche 肩\nSecond line",
+    pin: { view: "back", position: [0.38, 0.22] },
+    photos: [
+      { sizeReference: { frameWidthMm: 20, coin: { center: [1.5, 0.5], radius: 0.6 } } },
+      {
+        scene: { areaGrowthPct: 40, darkPatch: 1, rotationRadians: 0.2, offset: [0.03, -0.02] },
+        correction: { kind: "tap", seedPoint: [0.53, 0.48] },
+        note: "After the summer",
+        symptomKinds: ["itchy"],
+        isTorchOn: true,
+        cameraFacing: "front",
+        cropFraction: 0.5,
+      },
+    ],
+  });
+  await clearSymptom(services, spotId, "itchy");
+  await logSymptoms(services, spotId, ["changing"]);
+  const locationPixels = openPixels(renderSkin({ frameWidthMm: 120 }, 240, 320));
+  await insertStubLocationPhoto(services, spotId, await locationPixels.jpeg().toBuffer());
+
+  await seedSpot(services, {
+    label: "Neck freckle",
+    bodyArea: "neck",
+    side: "none",
+    reminderMonths: 0,
+    status: "archived",
+    photos: [
+      {
+        scene: { seed: 2 },
+        source: "library",
+        correction: { kind: "trace", contour: tracedContour },
+        sizeReference: { frameWidthMm: 20, coin: null },
+      },
+    ],
+  });
+  await seedSpot(services, { label: "Right hand", bodyArea: "hand", side: "right" });
+
+  await recompressPhotos(services);
+  await insertReport(services, spotId, photoIds);
+}
+
+async function recompressPhotos({ fileStore }: TestServices): Promise<void> {
+  for (const path of await fileStore.listFiles()) {
+    const jpeg = await sharp(await fileStore.readFile(path))
+      .jpeg(JPEG_OPTIONS)
+      .toBuffer();
+    await fileStore.writeFile(path, jpeg);
+  }
+}
+
+async function insertReport(services: TestServices, spotId: string, photoIds: string[]) {
+  const { database, fileStore, pdfPrinter, clock } = services;
+  const identity = { id: createUuid(), createdAt: clock.getNow() };
+  const filePath = createReportPath(identity);
+  await fileStore.writeFile(filePath, await pdfPrinter.printPdf({ html: "", paperSize: "a4" }));
+  await runTransaction(database, () =>
+    upsertReport(database, {
+      ...identity,
+      filePath,
+      spotIds: [spotId],
+      photoIds,
+      includeMeasurements: true,
+      includeTrends: true,
+      isSummaryOnly: false,
+    }),
+  );
+}
