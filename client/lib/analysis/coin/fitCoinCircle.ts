@@ -1,0 +1,49 @@
+import type { RgbaImage } from "@/types/analysis";
+import type { Circle, Point } from "@/types/geometry";
+
+import { getDistance } from "../geometry/polygon";
+import { alignRays } from "./alignRays";
+import { convertToLogPlanes } from "./convertToLogPlanes";
+import { estimateRadius } from "./estimateRadius";
+import { findEdgePoints } from "./findEdgePoints";
+import { findOuterEdge } from "./findOuterEdge";
+import { sampleRays } from "./sampleRays";
+import { voteForCenters, type SearchArea } from "./voteForCenters";
+
+/** Bounds of the coin's radius, as fractions of the image's short side. A smaller one is too coarse. */
+const MIN_RADIUS = 0.05;
+const MAX_RADIUS = 0.45;
+/** A tap on the very edge may land slightly outside the coin. */
+const MAX_TAP_DISTANCE_RADII = 1.1;
+
+/**
+ * Fits the outer edge of the coin under `tapPoint`, or returns null when there is none. `image` is
+ * about 512 px on its long side. `tapPoint` and the result are in image widths on both axes.
+ */
+export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null {
+  const { width, height } = image;
+  const shortSide = Math.min(width, height);
+  const area: SearchArea = {
+    width,
+    height,
+    tap: [tapPoint[0] * width - 0.5, tapPoint[1] * width - 0.5],
+    minRadius: MIN_RADIUS * shortSide,
+    maxRadius: MAX_RADIUS * shortSide,
+  };
+  const planes = convertToLogPlanes(image);
+  const edgePoints = findEdgePoints(planes);
+
+  for (const center of voteForCenters(edgePoints, area)) {
+    const estimate = { center, radius: estimateRadius(edgePoints, center, area) };
+    const edge = findOuterEdge(alignRays(sampleRays(planes, estimate), estimate.radius));
+    if (edge && isPlausibleCoin(edge, area)) {
+      const [x, y] = edge.center;
+      return { center: [(x + 0.5) / width, (y + 0.5) / width], radius: edge.radius / width };
+    }
+  }
+  return null;
+}
+
+function isPlausibleCoin({ center, radius }: Circle, { tap, minRadius }: SearchArea): boolean {
+  return radius >= minRadius && getDistance(center, tap) <= MAX_TAP_DISTANCE_RADII * radius;
+}
