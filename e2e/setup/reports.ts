@@ -2,6 +2,9 @@ import type { FrameLocator, Locator, Page } from "@playwright/test";
 
 import type { Database } from "@/types/services";
 
+/** A browser resizes and encodes each photo on its main thread. */
+const BUILD_TIMEOUT_MS = 120_000;
+
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole("button", { name, exact: true });
 }
@@ -13,6 +16,12 @@ export async function openReportBuilder(page: Page): Promise<void> {
 
 export function getReportFrame(page: Page): FrameLocator {
   return page.getByTitle("Report preview").contentFrame();
+}
+
+export function waitForReport(page: Page): Promise<void> {
+  return getReportFrame(page)
+    .getByRole("heading", { level: 1 })
+    .waitFor({ timeout: BUILD_TIMEOUT_MS });
 }
 
 /** Forwards each call to the database of the app in `page`. */

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { REPORT_LIST_TEXT } from "@/constants/text/reports";
+
+export function NoReports({ hasSpots }: { hasSpots: boolean }): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <ScreenLayout>
+      <EmptyState
+        illustration="reports"
+        title={REPORT_LIST_TEXT.emptyTitle}
+        message={hasSpots ? REPORT_LIST_TEXT.emptyMessage : REPORT_LIST_TEXT.noSpotsMessage}
+      >
+        <Button
+          label={hasSpots ? REPORT_LIST_TEXT.newReport : REPORT_LIST_TEXT.addSpot}
+          icon="plus"
+          onPress={() => navigation.navigate(hasSpots ? "ReportBuilder" : "NewSpot")}
+        />
+      </EmptyState>
+    </ScreenLayout>
+  );
+}

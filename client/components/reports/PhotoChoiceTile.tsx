@@ -1,0 +1,72 @@
+import { compact } from "es-toolkit";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { CheckIndicator } from "@/components/CheckIndicator";
+import { SpringPressable } from "@/components/SpringPressable";
+import { StoredPhoto } from "@/components/StoredPhoto";
+import { formatDate } from "@/constants/text/formats";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useTheme } from "@/hooks/useTheme";
+import type { TimelinePhoto } from "@/types/spotViews";
+
+interface PhotoChoiceTileProps {
+  photo: TimelinePhoto;
+  /** "Baseline", for example. */
+  caption: string | null;
+  isChecked: boolean;
+  isDisabled: boolean;
+  onToggle: () => void;
+}
+
+export function PhotoChoiceTile({
+  photo,
+  caption,
+  isChecked,
+  isDisabled,
+  onToggle,
+}: PhotoChoiceTileProps): ReactElement {
+  const { colors } = useTheme();
+  const { playSelection } = useHaptics();
+  const date = formatDate(photo.takenAt);
+
+  return (
+    <SpringPressable
+      role="checkbox"
+      aria-label={compact([date, caption]).join(", ")}
+      aria-checked={isChecked}
+      isDisabled={isDisabled}
+      onPress={() => {
+        playSelection();
+        onToggle();
+      }}
+      style={styles.tile}
+    >
+      <StoredPhoto photo={photo} size="thumbnail" style={styles.photo}>
+        <View style={[styles.indicator, { backgroundColor: colors.background }]}>
+          <CheckIndicator isChecked={isChecked} />
+        </View>
+      </StoredPhoto>
+      <AppText variant="captionStrong">{date}</AppText>
+      {caption !== null && (
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      )}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: `${100 / 3}%`, paddingHorizontal: SPACING.xs },
+  photo: { marginBottom: SPACING.xs },
+  indicator: {
+    position: "absolute",
+    top: SPACING.sm,
+    right: SPACING.sm,
+    padding: SIZES.border,
+    borderRadius: RADII.small + SIZES.border,
+  },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { formatReportSize, REPORT_BUILDER_TEXT } from "@/constants/text/reports";
+import { isReportTooLarge } from "@/lib/rules/reportPhotos";
+
+interface ReportBuilderFooterProps {
+  spotCount: number;
+  photoCount: number;
+  onPreview: () => void;
+}
+
+export function ReportBuilderFooter({
+  spotCount,
+  photoCount,
+  onPreview,
+}: ReportBuilderFooterProps): ReactElement {
+  const isTooLarge = isReportTooLarge(photoCount);
+
+  return (
+    <>
+      {isTooLarge ? (
+        <Notice tone="error" message={REPORT_BUILDER_TEXT.formatTooManyPhotos(photoCount)} />
+      ) : (
+        <AppText variant="caption" color="textMuted" align="center" aria-live="polite">
+          {spotCount === 0
+            ? REPORT_BUILDER_TEXT.nothingSelected
+            : formatReportSize(spotCount, photoCount)}
+        </AppText>
+      )}
+      <Button
+        label={REPORT_BUILDER_TEXT.preview}
+        isDisabled={spotCount === 0 || isTooLarge}
+        onPress={onPreview}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { REPORT_LIST_TEXT } from "@/constants/text/reports";
+import { SPACING } from "@/constants/theme";
+import { useReportActions } from "@/hooks/useReportActions";
+import type { StoredReport } from "@/lib/operations/reports";
+import type { SpotOverview } from "@/types/spotViews";
+
+import { ReportRow } from "./ReportRow";
+
+interface ReportListProps {
+  reports: StoredReport[];
+  spots: SpotOverview[];
+}
+
+export function ReportList({ reports, spots }: ReportListProps): ReactElement {
+  const navigation = useNavigation();
+  const { exportReport, requestDeletion } = useReportActions();
+  const labelsById = new Map(spots.map(({ spot }) => [spot.id, spot.label]));
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      footer={
+        <Button
+          label={REPORT_LIST_TEXT.newReport}
+          icon="plus"
+          onPress={() => navigation.navigate("ReportBuilder")}
+        />
+      }
+    >
+      <FlashList
+        data={reports}
+        keyExtractor={({ id }) => id}
+        // A new report is inserted at the top, and must scroll into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        renderItem={({ item: report }) => (
+          <ReportRow
+            report={report}
+            spotLabels={report.spotIds.flatMap((spotId) => labelsById.get(spotId) ?? [])}
+            onExport={() => exportReport(report)}
+            onMakeAgain={() => navigation.navigate("ReportBuilder", { spotIds: report.spotIds })}
+            onDelete={() => requestDeletion(report)}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,101 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { COMMON_TEXT } from "@/constants/text/common";
+import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
+import { SPACING } from "@/constants/theme";
+import type { ReportSelection } from "@/hooks/useReportSelection";
+
+import { PhotoChoiceGrid } from "./PhotoChoiceGrid";
+import { SpotChoiceRow } from "./SpotChoiceRow";
+
+interface SpotChoiceListProps {
+  selection: ReportSelection;
+  canChoosePhotos: boolean;
+  /** Scrolls with the list, above it. */
+  children: ReactNode;
+}
+
+export function SpotChoiceList({
+  selection,
+  canChoosePhotos,
+  children,
+}: SpotChoiceListProps): ReactElement {
+  // The spot outlives `isVisible`, so that the sheet keeps its content while it slides out.
+  const [sheet, setSheet] = useState({ spotId: "", isVisible: false });
+  const sheetChoice = selection.choices.find(({ overview }) => overview.spot.id === sheet.spotId);
+  const hasSelection = selection.spotIds.length > 0;
+
+  function closeSheet(): void {
+    setSheet({ ...sheet, isVisible: false });
+  }
+
+  return (
+    <>
+      <FlashList
+        data={selection.choices}
+        keyExtractor={({ overview }) => overview.spot.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="bodyStrong">
+                {REPORT_BUILDER_TEXT.spots}
+              </AppText>
+              <Button
+                label={
+                  hasSelection ? REPORT_BUILDER_TEXT.selectNone : REPORT_BUILDER_TEXT.selectAll
+                }
+                variant="text"
+                isCompact
+                onPress={() => selection.setAllSelected(!hasSelection)}
+              />
+            </View>
+          </View>
+        }
+        renderItem={({ item: choice }) => (
+          <SpotChoiceRow
+            choice={choice}
+            canChoosePhotos={canChoosePhotos}
+            onToggle={() => selection.toggleSpot(choice.overview.spot.id)}
+            onChoosePhotos={() => setSheet({ spotId: choice.overview.spot.id, isVisible: true })}
+          />
+        )}
+      />
+      {sheetChoice && (
+        <BottomSheet
+          isVisible={sheet.isVisible}
+          title={sheetChoice.overview.spot.label}
+          onClose={closeSheet}
+          footer={<Button label={COMMON_TEXT.done} onPress={closeSheet} />}
+        >
+          <PhotoChoiceGrid
+            choice={sheetChoice}
+            onChange={(photoIds) => selection.setPhotoIds(sheet.spotId, photoIds)}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  header: { gap: SPACING.md },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginRight: -SPACING.md,
+    paddingLeft: SPACING.xs,
+  },
+});

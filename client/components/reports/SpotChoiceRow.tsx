@@ -1,0 +1,99 @@
+import { compact } from "es-toolkit";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { AttentionChip } from "@/components/AttentionChip";
+import { CheckIndicator } from "@/components/CheckIndicator";
+import { Icon } from "@/components/Icon";
+import { SpringPressable } from "@/components/SpringPressable";
+import { StoredPhoto } from "@/components/StoredPhoto";
+import { getAttentionLabel } from "@/constants/text/attention";
+import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
+import { formatLocation } from "@/constants/text/spot";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useHaptics } from "@/hooks/useHaptics";
+import type { SpotChoice } from "@/hooks/useReportSelection";
+import { useTheme } from "@/hooks/useTheme";
+
+import { ChoosePhotosButton } from "./ChoosePhotosButton";
+
+const THUMBNAIL_SIZE = 64;
+
+interface SpotChoiceRowProps {
+  choice: SpotChoice;
+  canChoosePhotos: boolean;
+  onToggle: () => void;
+  onChoosePhotos: () => void;
+}
+
+export function SpotChoiceRow({
+  choice,
+  canChoosePhotos,
+  onToggle,
+  onChoosePhotos,
+}: SpotChoiceRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { playSelection } = useHaptics();
+  const { spot, latestPhoto, assessment } = choice.overview;
+  const subtitle = compact([
+    formatLocation(spot),
+    spot.status === "archived" && REPORT_BUILDER_TEXT.archived,
+    latestPhoto === null && REPORT_BUILDER_TEXT.noPhotos,
+  ]).join(" · ");
+  const level = assessment && getAttentionLabel(assessment.attention);
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      <SpringPressable
+        role="checkbox"
+        aria-label={compact([spot.label, subtitle, level]).join(", ")}
+        aria-checked={choice.isSelected}
+        onPress={() => {
+          playSelection();
+          onToggle();
+        }}
+        style={styles.summary}
+      >
+        {latestPhoto ? (
+          <StoredPhoto photo={latestPhoto} size="thumbnail" style={styles.thumbnail} />
+        ) : (
+          <View style={[styles.thumbnail, { backgroundColor: colors.surfaceRaised }]}>
+            <Icon name="camera" color="textMuted" />
+          </View>
+        )}
+        <View style={styles.details}>
+          <AppText variant="bodyStrong">{spot.label}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+          {assessment && <AttentionChip attention={assessment.attention} />}
+        </View>
+        <CheckIndicator isChecked={choice.isSelected} />
+      </SpringPressable>
+      {canChoosePhotos && choice.isSelected && latestPhoto !== null && (
+        <ChoosePhotosButton choice={choice} onPress={onChoosePhotos} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm, borderRadius: RADII.row },
+  summary: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingRight: SPACING.lg,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.thumbnail,
+  },
+  details: { flex: 1, gap: SPACING.xxs },
+});

@@ -1,0 +1,104 @@
+import { compact } from "es-toolkit";
+
+import type { AttentionReason } from "@/types/attention";
+
+import { getReasonText } from "./attention";
+import { formatCount, formatDate } from "./formats";
+
+/** The text of the PDF, which a clinician reads. */
+export const DOCUMENT_TEXT = {
+  title: "Skin spot report",
+  disclaimer:
+    "Dapple measures photos for personal tracking. It is not a diagnosis and does not replace medical care. Distance, lighting, focus, angle and image quality can affect results.",
+  freeVersion: "Free version",
+  formatPageNumber: (pageNumber: number, pageCount: number): string =>
+    `Page ${pageNumber} of ${pageCount}`,
+  formatFileName: (isoDate: string): string => `Dapple report ${isoDate}.pdf`,
+
+  withSymptoms: "With symptoms",
+  formatEarlierLevel: (level: string): string => `${level} earlier`,
+  front: "Front",
+  back: "Back",
+  personLeft: "Person's left",
+  personRight: "Person's right",
+  formatBodyMapLabel: (view: string, spotNumbers: number[]): string =>
+    `${view} of the body. Spots: ${spotNumbers.length > 0 ? spotNumbers.join(", ") : "none"}`,
+  formatBodyMapCaption: (mapNumber: number, mapCount: number, unpinnedCount: number): string =>
+    compact([
+      mapCount > 1 && `Body map ${mapNumber} of ${mapCount}.`,
+      mapNumber < mapCount && "The next one follows the list of spots.",
+      unpinnedCount > 0 && `Not on the map: ${formatCount(unpinnedCount, "spot")} without a pin.`,
+    ]).join(" "),
+  spotColumn: "Spot, most urgent first",
+  levelColumn: "Level",
+  reasonColumn: "Reason",
+  pageColumn: "Page",
+
+  continued: "continued",
+  archived: "Archived",
+  baselineOnly: "Baseline only",
+  noPhotos: "No photos",
+  noPhotosReason: "No photo has been taken yet.",
+  formatCurrentSymptoms: (symptoms: string): string => `Symptoms: ${symptoms}.`,
+  formatEarlierWarning: (level: string, takenAt: Date): string =>
+    `${level} on ${formatDate(takenAt)}, in the last usable photo.`,
+  formatPhotosBeforeBaseline: (photoCount: number, earliestTakenAt: Date): string =>
+    `${formatCount(photoCount, "photo")} taken before the baseline. Change before the baseline does not count toward the level. The earliest, from ${formatDate(earliestTakenAt)}, is included below.`,
+
+  baseline: "Baseline",
+  latest: "Latest",
+  earliest: "Earliest",
+  noFollowUp: "No follow-up photo yet",
+  photoLeftOut: "Not included in this report",
+  morePhotos: "More photos",
+  location: "Location",
+  locationPhoto: "The spot is circled",
+
+  longestDiameter: "Longest diameter",
+  notMeasured: "Not measured",
+  formatDiameterOn: (takenAt: Date): string => `Longest diameter on ${formatDate(takenAt)}`,
+  interval: "Baseline to latest",
+  distance: "Camera distance",
+  distanceChecked: "Checked",
+  distanceUnchecked: "Not checked",
+
+  symptoms: "Symptoms",
+  formatSymptomPeriod: (symptom: string, loggedAt: Date, clearedAt: Date | null): string =>
+    clearedAt === null
+      ? `${symptom} since ${formatDate(loggedAt)}`
+      : `${symptom} from ${formatDate(loggedAt)}, cleared ${formatDate(clearedAt)}`,
+  notes: "Notes",
+  formatPhotoNoteTitle: (takenAt: Date): string => `Note on the photo of ${formatDate(takenAt)}`,
+
+  measurements: "Measurements",
+  measurementsExplanation:
+    "Area and color (CIE76 ΔE) are compared with the baseline. Border is 1.00 for a circle and rises with irregularity.",
+  beforeBaseline: "Before baseline",
+  columns: {
+    date: "Date",
+    level: "Level",
+    size: "Size",
+    area: "Area",
+    color: "Color",
+    border: "Border",
+    confidence: "Confidence",
+    comparability: "Comparability",
+    distance: "Distance",
+  },
+
+  trends: "Trends",
+  trendsUnavailable: "A trend needs at least two usable photos.",
+  formatBorderTrend: (trend: string): string => `Border trend: ${trend.toLowerCase()}.`,
+  hollowPointExplanation: "A hollow point means that the distance could not be checked.",
+  areaChart: "Area change",
+  colorChart: "Color difference",
+  borderChart: "Border irregularity",
+  sizeChart: "Diameter, mm",
+} as const;
+
+/** The summary has no room for the advice on how to retake the photo. */
+export function getSummaryReasonText(reason: AttentionReason): string {
+  if (reason.kind === "sizeUnchecked") return "Size could not be compared.";
+  if (reason.kind === "distanceUnchecked") return "Distance could not be checked.";
+  return getReasonText(reason);
+}

@@ -1,0 +1,102 @@
+import { ATTENTION_TEXT } from "@/constants/text/attention";
+import {
+  formatAreaChange,
+  formatColorDifference,
+  formatDate,
+  formatFraction,
+  formatIrregularity,
+  formatMillimeters,
+  MISSING_VALUE,
+} from "@/constants/text/formats";
+import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
+
+import { CHIP_COLUMN_WIDTH, createChip, getAttentionStatus } from "../chips";
+import { createTextBlock, stackBlocks, type Block } from "../layout/blocks";
+import { ROW_PADDING, RULE_WIDTH, TEXT_STYLES } from "../layout/metrics";
+import { addSectionTitle, type Section } from "../layout/sections";
+import { markup } from "../markup";
+import { formatDistanceCheck } from "./facts";
+
+type Column = keyof typeof DOCUMENT_TEXT.columns;
+
+/** They add up to `CONTENT_WIDTH`. */
+const COLUMN_WIDTHS: Record<Column, number> = {
+  date: 96,
+  level: CHIP_COLUMN_WIDTH,
+  size: 58,
+  area: 56,
+  color: 48,
+  border: 52,
+  confidence: 72,
+  comparability: 86,
+  distance: 92,
+};
+const COLUMNS = Object.keys(COLUMN_WIDTHS) as Column[];
+export const CELL_PADDING = 3;
+
+const TABLE_HEAD = markup`<thead><tr>${COLUMNS.map(
+  (column) =>
+    markup`<th scope="col" class="caption" style="width:${COLUMN_WIDTHS[column]}px">${DOCUMENT_TEXT.columns[column]}</th>`,
+)}</tr></thead>`;
+
+/** One row for each photo of the spot, whether or not the report shows that photo. */
+export function createMeasurementTable({ photos, trendPhotos }: SpotDetail): Section {
+  const explanation = createTextBlock(DOCUMENT_TEXT.measurementsExplanation, "caption");
+  return addSectionTitle(DOCUMENT_TEXT.measurements, {
+    rows: photos.map((photo) => createRow(photo, trendPhotos.includes(photo))),
+    frameHeight: TEXT_STYLES.caption.lineHeight + 2 * ROW_PADDING + explanation.height,
+    renderFrame: (rows) =>
+      markup`<table>${TABLE_HEAD}<tbody>${rows}</tbody></table>${explanation.content}`,
+  });
+}
+
+function createRow(photo: TimelinePhoto, isUsable: boolean): Block {
+  const values = formatValues(photo, isUsable);
+  const cells = COLUMNS.map((column) => {
+    if (column === "level") return createLevelCell(photo);
+    if (column === "date") return createDateCell(photo);
+    return createTextBlock(values[column], "body", COLUMN_WIDTHS[column]);
+  });
+  return {
+    content: markup`<tr>${cells.map(
+      ({ content }, index) =>
+        markup`<td data-title="${DOCUMENT_TEXT.columns[COLUMNS[index]]}">${content}</td>`,
+    )}</tr>`,
+    height: Math.max(...cells.map(({ height }) => height)) + 2 * CELL_PADDING + RULE_WIDTH,
+  };
+}
+
+function createDateCell({ takenAt, measurement }: TimelinePhoto): Block {
+  return stackBlocks([
+    createTextBlock(formatDate(takenAt), "body", COLUMN_WIDTHS.date),
+    measurement.isTraced && createTextBlock(ATTENTION_TEXT.traced, "caption", COLUMN_WIDTHS.date),
+  ]);
+}
+
+function createLevelCell({ attention, isBaseline }: TimelinePhoto): Block {
+  if (attention === null) {
+    return createTextBlock(DOCUMENT_TEXT.beforeBaseline, "body", COLUMN_WIDTHS.level);
+  }
+  return isBaseline && attention.level === "low"
+    ? createTextBlock(DOCUMENT_TEXT.baseline, "strong", COLUMN_WIDTHS.level)
+    : createChip(getAttentionStatus(attention));
+}
+
+/** The area, color and border of an unusable photo are withheld, because they are not valid. */
+function formatValues(
+  photo: TimelinePhoto,
+  isUsable: boolean,
+): Record<Exclude<Column, "date" | "level">, string> {
+  const { measurement, comparison } = photo;
+  const validComparison = isUsable ? comparison : null;
+  return {
+    size: formatMillimeters(photo.longestDiameterMm),
+    area: formatAreaChange(validComparison?.relativeAreaPct ?? null),
+    color: formatColorDifference(validComparison?.colorDeltaE ?? null),
+    border: formatIrregularity(isUsable ? measurement.irregularity : null),
+    confidence: formatFraction(measurement.contourConfidence),
+    comparability: comparison === null ? MISSING_VALUE : formatFraction(comparison.comparability),
+    distance: formatDistanceCheck(photo),
+  };
+}

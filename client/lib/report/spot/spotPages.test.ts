@@ -1,0 +1,178 @@
+import { buildReportContent } from "@tests/builders/reportContent";
+import { extractText, splitPages } from "@tests/setup/reportText";
+import { range } from "es-toolkit";
+
+import { renderReport } from "../renderReport";
+
+const SCALED = { sizeReference: { frameWidthMm: 20, coin: null } };
+const GROWN = { comparison: { relativeAreaPct: 24 } };
+const TOO_DARK = { measurement: { luminance: 20 }, comparison: { relativeAreaPct: 77 } };
+
+/** The pages after the summary. */
+function renderSpotHtml(spot, overrides = {}) {
+  return splitPages(renderReport(buildReportContent([spot], overrides)).html)
+    .slice(1)
+    .join("");
+}
+
+function renderSpotText(spot, overrides = {}) {
+  return extractText(renderSpotHtml(spot, overrides));
+}
+
+describe("findings", () => {
+  it("marks a spot with one photo as Baseline only", () => {
+    expect(renderSpotText({ photos: [{}] })).toContain("Baseline only");
+  });
+
+  it("never shows a bare Low for an unverified scale", () => {
+    const text = renderSpotText({ photos: [{}, { comparison: { isScaleVerified: false } }] });
+
+    expect(new Set(text.match(/Low(, size unchecked)?/g))).toEqual(
+      new Set(["Low, size unchecked"]),
+    );
+  });
+
+  it.each([
+    [true, "Checked Camera distance"],
+    [false, "Not checked Camera distance"],
+  ])("states the distance check for isScaleVerified=%s", (isScaleVerified, expectedText) => {
+    expect(renderSpotText({ photos: [{}, { comparison: { isScaleVerified } }] })).toContain(
+      expectedText,
+    );
+  });
+
+  it("shows the earlier warning when the latest photo is unusable", () => {
+    expect(renderSpotText({ photos: [{}, GROWN, TOO_DARK] })).toContain(
+      "Elevated on Feb 8, 2026, in the last usable photo. The area is 24% larger",
+    );
+  });
+
+  it("shows current symptoms with the advice", () => {
+    expect(renderSpotText({ symptomKinds: ["bleeding", "itchy"] })).toContain(
+      "Symptoms: bleeding, itchy. See a clinician about this",
+    );
+  });
+
+  it("states that photos precede the baseline", () => {
+    expect(renderSpotText({ photos: [{}, {}, {}], baselineIndex: 2 })).toContain(
+      "2 photos taken before the baseline.",
+    );
+  });
+
+  it("says so when a spot has no photos", () => {
+    expect(renderSpotText({ photos: [] })).toContain("No photo has been taken yet.");
+  });
+});
+
+describe("photos", () => {
+  it("captions the baseline and the latest with their dates and sizes", () => {
+    expect(renderSpotText({ photos: [SCALED, {}] })).toMatch(
+      /Baseline · Jan 8, 2026 · 6.0 mm .* Latest · Feb 8, 2026 · 6.0 mm/,
+    );
+  });
+
+  it("draws a 5 mm scale bar across a quarter of a 20 mm frame", () => {
+    expect(renderSpotHtml({ photos: [SCALED] })).toContain('style="width:25%"><span>5 mm');
+  });
+
+  it("draws no scale bar when the scale is unknown", () => {
+    expect(renderSpotHtml({})).not.toContain("scale-bar");
+  });
+
+  it("dates a size that comes from an earlier photo", () => {
+    expect(renderSpotText({ photos: [SCALED, TOO_DARK] })).toContain(
+      "6.0 mm Longest diameter on Jan 8, 2026",
+    );
+  });
+
+  it("shows each photo once", () => {
+    expect(renderSpotHtml({ photos: range(7).map(() => ({})) }).match(/<img /g)).toHaveLength(7);
+  });
+
+  it("shows a placeholder for a missing file", () => {
+    expect(renderSpotText({ photos: [{}], isImageMissing: true })).toContain("Photo missing");
+  });
+
+  it("places the marker on the location photo", () => {
+    const locationPhoto = { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] };
+
+    expect(renderSpotHtml({ locationPhoto })).toContain('class="marker" style="left:30%;top:40%"');
+  });
+});
+
+describe("notes", () => {
+  it("dates the note of a photo", () => {
+    expect(renderSpotText({ photos: [{ note: "After the beach" }] })).toContain(
+      "Note on the photo of Jan 8, 2026 After the beach",
+    );
+  });
+
+  it("keeps all 500 lines of a note across pages", () => {
+    expect(renderSpotHtml({ notes: "§\n".repeat(500) }).match(/§/g)).toHaveLength(500);
+  });
+
+  it("collapses consecutive blank lines to one", () => {
+    expect(renderSpotHtml({ notes: `first${"\r\n".repeat(400)}last` })).toContain("first\n\nlast");
+  });
+});
+
+describe("measurements", () => {
+  it("has a row with the values of a follow-up", () => {
+    expect(renderSpotText({ photos: [SCALED, GROWN] })).toContain(
+      "Feb 8, 2026 Elevated 6.0 mm +24% 1.0 1.10 90% 90% Checked",
+    );
+  });
+
+  it("withholds the size, area, color and border of an unusable photo", () => {
+    expect(renderSpotText({ photos: [SCALED, TOO_DARK] })).toContain("Unavailable – – – – 90%");
+  });
+
+  it("repeats the column titles on each page that the table reaches", () => {
+    const pages = splitPages(
+      renderReport(buildReportContent([{ photos: range(60).map(() => ({})) }])).html,
+    );
+
+    const tablePages = pages.filter((page) => page.includes("<td"));
+
+    expect(tablePages.length).toBeGreaterThan(1);
+    expect(tablePages.filter((page) => !page.includes("<thead>"))).toEqual([]);
+  });
+
+  it("omits the table when includeMeasurements is false", () => {
+    expect(renderSpotHtml({}, { includeMeasurements: false })).not.toContain("<table");
+  });
+});
+
+describe("trends", () => {
+  it("spaces the points by date", () => {
+    const photos = [1, 2, 11].map((day) => ({ takenAt: new Date(2026, 0, day) }));
+
+    const [firstX, secondX, lastX] = [
+      ...renderSpotHtml({ photos }).matchAll(/class="solid" cx="([\d.]+)"/g),
+    ].map(([, x]) => Number(x));
+
+    expect((secondX - firstX) / (lastX - firstX)).toBeCloseTo(0.1);
+  });
+
+  it("has finite coordinates when all photos share one time", () => {
+    const photo = { takenAt: new Date(2026, 0, 1) };
+
+    expect(renderSpotHtml({ photos: [photo, photo] })).not.toContain("NaN");
+  });
+
+  it("draws a hollow area point for an unverified scale", () => {
+    const html = renderSpotHtml({ photos: [{}, { comparison: { isScaleVerified: false } }] });
+
+    expect(html.match(/class="hollow"/g)).toHaveLength(1);
+  });
+
+  it("explains why there is no chart for one usable photo", () => {
+    expect(renderSpotText({ photos: [{}, TOO_DARK] })).toContain(
+      "A trend needs at least two usable photos.",
+    );
+  });
+
+  it("omits the charts when includeTrends is false", () => {
+    expect(renderSpotHtml({}, { includeTrends: false })).not.toContain("<polyline");
+  });
+});

@@ -1,0 +1,57 @@
+import { scaleLinear, scaleTime } from "d3-scale";
+
+import { formatDate } from "@/constants/text/formats";
+
+import { markup, type Markup } from "../markup";
+
+export const CHART_HEIGHT = 88;
+const MARGIN = { top: 8, right: 6, bottom: 18, left: 34 };
+const LABEL_OFFSET = 6;
+const POINT_RADIUS = 3;
+const Y_TICK_COUNT = 3;
+
+export interface TrendPoint {
+  takenAt: Date;
+  value: number;
+  isHollow: boolean;
+}
+
+export interface TrendSeries {
+  title: string;
+  /** At least two, oldest first. */
+  points: TrendPoint[];
+  /** The y axis covers at least this range, so that noise does not look like change. */
+  minDomain: [number, number];
+  formatValue: (value: number) => string;
+}
+
+export function renderTrendChart(series: TrendSeries, width: number): Markup {
+  const { title, points, minDomain, formatValue } = series;
+  const [left, right] = [MARGIN.left, width - MARGIN.right];
+  const [firstDate, lastDate] = [points[0].takenAt, points[points.length - 1].takenAt];
+  const values = [...minDomain, ...points.map(({ value }) => value)];
+  const getX = scaleTime([firstDate, lastDate], [left, right]);
+  const getY = scaleLinear(
+    [Math.min(...values), Math.max(...values)],
+    [CHART_HEIGHT - MARGIN.bottom, MARGIN.top],
+  ).nice(Y_TICK_COUNT);
+
+  const gridLines = getY
+    .ticks(Y_TICK_COUNT)
+    .map(
+      (tick) =>
+        markup`<path class="grid-line" d="M${left} ${getY(tick)}H${right}"/><text x="${left - LABEL_OFFSET}" y="${getY(tick)}" dy="0.35em" text-anchor="end">${formatValue(tick)}</text>`,
+    );
+  const dateY = CHART_HEIGHT - LABEL_OFFSET / 2;
+  const dateLabels = markup`<text x="${left}" y="${dateY}">${formatDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatDate(lastDate)}</text>`;
+  const vertices = points.map(({ takenAt, value }) => markup`${getX(takenAt)},${getY(value)} `);
+  const circles = points.map(
+    ({ takenAt, value, isHollow }) =>
+      markup`<circle class="${isHollow ? "hollow" : "solid"}" cx="${getX(takenAt)}" cy="${getY(value)}" r="${POINT_RADIUS}"/>`,
+  );
+  const description = points
+    .map(({ takenAt, value }) => `${formatDate(takenAt)}: ${formatValue(value)}`)
+    .join("; ");
+
+  return markup`<svg class="chart" viewBox="0 0 ${width} ${CHART_HEIGHT}" role="img" aria-label="${title}. ${description}">${gridLines}${dateLabels}<polyline points="${vertices}"/>${circles}</svg>`;
+}

@@ -1,0 +1,87 @@
+import { sortBy } from "es-toolkit";
+
+import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import type { Point } from "@/types/geometry";
+import type { BodyView } from "@/types/spot";
+
+import type { Tone } from "../chips";
+import { renderIcon } from "../icons";
+import { getColumnWidth } from "../layout/metrics";
+import { markup, type Markup } from "../markup";
+import { placeCallouts } from "./placeCallouts";
+import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "./tempFigure";
+
+export const VIEW_HEIGHT = 320;
+const VIEW_WIDTH = getColumnWidth(2);
+const CENTER_X = VIEW_WIDTH / 2;
+const TITLE = { y: 22, inset: 18 };
+const FIGURE = { top: 30, height: 282 };
+const FIGURE_SCALE = FIGURE.height / BODY_VIEW_BOX.height;
+const FIGURE_WIDTH = BODY_VIEW_BOX.width * FIGURE_SCALE;
+
+const PIN_RADIUS = 3.5;
+/** `offset` is the distance from the figure's center line to the callout's inner edge. */
+const CALLOUT = { width: 42, height: 16, offset: 96 };
+const CALLOUT_RANGE = { minY: 42, maxY: VIEW_HEIGHT - 20, spacing: 18 };
+export const MAX_CALLOUTS_PER_HALF =
+  Math.floor((CALLOUT_RANGE.maxY - CALLOUT_RANGE.minY) / CALLOUT_RANGE.spacing) + 1;
+
+export interface MapPin {
+  spotNumber: number;
+  tone: Tone;
+  view: BodyView;
+  position: Point;
+}
+
+/** −1 for the left half of the drawing, and 1 for the right half. */
+export function getPinHalf({ position: [x] }: MapPin): -1 | 1 {
+  return x < 0.5 ? -1 : 1;
+}
+
+/** Each dot stays at its true position, and a line leads to its number beside the figure. */
+export function renderBodyView(view: BodyView, allPins: MapPin[]): Markup {
+  const pins = allPins.filter((pin) => pin.view === view);
+  const title = DOCUMENT_TEXT[view];
+  const { personLeft, personRight } = DOCUMENT_TEXT;
+  const [leftText, rightText] =
+    view === "front" ? [personRight, personLeft] : [personLeft, personRight];
+  const callouts = [-1, 1].map((half) =>
+    renderCallouts(pins.filter((pin) => getPinHalf(pin) === half)),
+  );
+  const label = DOCUMENT_TEXT.formatBodyMapLabel(
+    title,
+    pins.map(({ spotNumber }) => spotNumber),
+  );
+
+  return markup`<svg class="body-view" viewBox="0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}" role="img" aria-label="${label}">
+<text class="caption" x="${TITLE.inset}" y="${TITLE.y}">${leftText}</text>
+<text class="strong" x="${CENTER_X}" y="${TITLE.y}" text-anchor="middle">${title}</text>
+<text class="caption" x="${VIEW_WIDTH - TITLE.inset}" y="${TITLE.y}" text-anchor="end">${rightText}</text>
+<svg x="${CENTER_X - FIGURE_WIDTH / 2}" y="${FIGURE.top}" width="${FIGURE_WIDTH}" height="${FIGURE.height}" viewBox="0 0 ${BODY_VIEW_BOX.width} ${BODY_VIEW_BOX.height}">
+<path class="body-outline" d="${BODY_OUTLINE_PATH}"/><path class="body-detail" d="${BODY_DETAIL_PATHS[view]}"/>
+</svg>${callouts}</svg>`;
+}
+
+function renderCallouts(pins: MapPin[]): Markup[] {
+  const sortedPins = sortBy(pins, [({ position: [, y] }) => y]);
+  const calloutYs = placeCallouts(
+    sortedPins.map((pin) => getPinPoint(pin)[1]),
+    CALLOUT_RANGE,
+  );
+  return sortedPins.map((pin, index) => renderCallout(pin, calloutYs[index]));
+}
+
+function getPinPoint({ position: [x, y] }: MapPin): Point {
+  return [CENTER_X + (x - 0.5) * FIGURE_WIDTH, FIGURE.top + y * FIGURE.height];
+}
+
+function renderCallout(pin: MapPin, y: number): Markup {
+  const [pinX, pinY] = getPinPoint(pin);
+  const innerX = CENTER_X + getPinHalf(pin) * CALLOUT.offset;
+  const left = getPinHalf(pin) === 1 ? innerX : innerX - CALLOUT.width;
+  return markup`<g class="callout ${pin.tone}">
+<line x1="${pinX}" y1="${pinY}" x2="${innerX}" y2="${y}"/><circle cx="${pinX}" cy="${pinY}" r="${PIN_RADIUS}"/>
+<rect x="${left}" y="${y - CALLOUT.height / 2}" width="${CALLOUT.width}" height="${CALLOUT.height}" rx="${CALLOUT.height / 2}"/>
+<g transform="translate(${left + 27} ${y - 5})">${renderIcon(pin.tone, 10)}</g>
+<text x="${left + 15}" y="${y}" dy="0.35em" text-anchor="middle">${pin.spotNumber}</text></g>`;
+}

@@ -1,0 +1,119 @@
+import { cloneOldestSpot } from "@tests/setup/cloneSpot";
+
+import { expect, test } from "../setup/fixtures";
+import {
+  getButton,
+  getPreviewDatabase,
+  getReportFrame,
+  openReportBuilder,
+  waitForReport,
+} from "../setup/reports";
+
+test("reports tab while loading, failing and empty", async ({
+  page,
+  openApp,
+  setSwitches,
+  captureScreen,
+}) => {
+  await openApp();
+  await expect(page.getByText("No spots yet")).toBeVisible();
+  await setSwitches({ reads: "paused" });
+  await page.getByRole("tab", { name: "Reports" }).click();
+  await captureScreen("reports-loading");
+
+  await setSwitches({ reads: "failing" });
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen("reports-error");
+
+  await setSwitches({ reads: "normal" });
+  await getButton(page, "Retry").click();
+  await expect(page.getByText("No reports yet")).toBeVisible();
+  await captureScreen("reports-no-spots");
+});
+
+test("Pro report from the builder to the list", async ({
+  page,
+  openApp,
+  setSwitches,
+  captureScreen,
+}) => {
+  await openApp({ sample: "full" });
+  await page.getByRole("tab", { name: "Reports" }).click();
+  await expect(page.getByText("No reports yet")).toBeVisible();
+  await captureScreen("reports-empty");
+
+  await getButton(page, "New report").click();
+  await page.getByLabel("Your name (optional)").fill("Alex Morgan");
+  await captureScreen("report-builder", { isDense: true });
+
+  await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
+  await expect(page.getByRole("checkbox", { name: /Baseline/ })).toBeChecked();
+  await captureScreen("report-builder-photos", { isDense: true });
+  await getButton(page, "Done").click();
+
+  await setSwitches({ reads: "paused" });
+  await getButton(page, "Preview").click();
+  await expect(page.getByText("Making your report")).toBeVisible();
+  await captureScreen("report-preview-building");
+
+  await setSwitches({ reads: "failing" });
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreen("report-preview-error");
+
+  await setSwitches({ reads: "normal", output: "printFailing" });
+  await getButton(page, "Retry").click();
+  await waitForReport(page);
+  await captureScreen("report-preview", { isDense: true });
+
+  await getButton(page, "Export").click();
+  await expect(page.getByText("The PDF could not be made")).toBeVisible();
+  await captureScreen("report-preview-print-failed");
+
+  await setSwitches({ output: "working" });
+  await getButton(page, "Export").click();
+  await expect(page.getByText("A copy is saved in Reports.")).toBeVisible();
+  await getReportFrame(page)
+    .locator(".page")
+    .nth(1)
+    .evaluate((spotPage) => spotPage.scrollIntoView());
+  await captureScreen("report-preview-exported", { isDense: true });
+
+  await getButton(page, "Done").click();
+  await expect(page.getByRole("button", { name: /^Export again/ })).toBeVisible();
+  await captureScreen("reports-list", { isDense: true });
+
+  await page.getByRole("button", { name: /^Delete, report of/ }).click();
+  await expect(page.getByText("Delete this report?")).toBeVisible();
+  await captureScreen("reports-delete-confirmation");
+  await getButton(page, "Cancel").click();
+
+  await page.evaluate(async () => {
+    const { fileStore, shareSheet } = window.preview!.services;
+    await fileStore.deleteFile(shareSheet.sharedFiles[0].path);
+  });
+  await page.getByRole("button", { name: /^Export again/ }).click();
+  await expect(page.getByText("This PDF is no longer on your phone.")).toBeVisible();
+  await captureScreen("reports-file-missing");
+});
+
+test("free report", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "free" });
+  await openReportBuilder(page);
+  await expect(page.getByText("Free reports are summaries")).toBeVisible();
+  await captureScreen("report-builder-free", { isDense: true });
+
+  await getButton(page, "Select none").click();
+  await expect(page.getByText("Choose at least one spot.")).toBeVisible();
+  await captureScreen("report-builder-nothing-selected");
+});
+
+test("too many photos for one report", async ({ page, openApp, reloadApp, captureScreen }) => {
+  await openApp({ sample: "full" });
+  await expect(page.getByText("Left shoulder mole")).toBeVisible();
+  await cloneOldestSpot(getPreviewDatabase(page), 100);
+  await reloadApp({ sample: "keep" });
+
+  await openReportBuilder(page);
+  await expect(page.getByText(/a report holds up to 200/)).toBeVisible();
+  await captureScreen("report-builder-too-many-photos", { isDense: true });
+});
