@@ -82,7 +82,10 @@ export const EDGE_CASE_SPOTS: SampleSpot[] = [
     label: "Collarbone",
     bodyArea: "chest",
     pin: { view: "front", position: [0.6, 0.2] },
-    photos: buildSeries({ seed: 4, hasSkinFeatures: false }, [{ ageDays: 110 }, { ageDays: 18 }]),
+    photos: buildSeries({ seed: 4, hasSkinFeatures: false, frameWidthMm: 20 }, [
+      { ageDays: 110 },
+      { ageDays: 18 },
+    ]),
   },
   {
     label: "Left calf",

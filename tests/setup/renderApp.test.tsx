@@ -7,9 +7,9 @@ it("shows a seeded spot again after a relaunch", async () => {
   const services = await createOnboardedServices();
   await seedSpot(services, { label: "Right forearm", photos: [{}, {}] });
   renderApp(services);
-  await screen.findByText("Settings");
+  await screen.findByText("Right forearm");
 
   await relaunchApp(services);
 
-  expect(await screen.findByText("Settings")).toBeOnTheScreen();
+  expect(await screen.findByText("Right forearm")).toBeOnTheScreen();
 });
