@@ -10,11 +10,14 @@ import { getDeltaE } from "./image/lab";
 /** Far beyond any two real photos; keeps every result finite. */
 const MAX_RATIO = 1e6;
 
-/** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
+/** Measures `followUp` alightCurvest `baseline`, at the baseline's scale and in its light. */
 export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInput): Comparison {
   const before = baseline.measurement;
   const after = followUp.measurement;
-  const { alignment, hasLocalDarkening, hasSpread, gains } = compareImages(baseline, followUp);
+  const { alignment, hasLocalDarkening, hasSpread, lightCurves } = compareImages(
+    baseline,
+    followUp,
+  );
 
   // The scale never comes from the spot's own size, which would erase growth.
   const scale = alignment?.scale ?? getReferenceScale(baseline, followUp);
@@ -25,7 +28,9 @@ export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInp
 
   return {
     relativeAreaPct: hasContours ? (growthRatio - 1) * 100 : null,
-    colorDeltaE: hasContours ? getDeltaE(before.meanLab, relightColor(after.meanLab, gains)) : null,
+    colorDeltaE: hasContours
+      ? getDeltaE(before.meanLab, relightColor(after.meanLab, lightCurves))
+      : null,
     framingRatio,
     comparability: getComparability(before, after, framingRatio),
     isScaleVerified: scale !== null,

@@ -5,17 +5,17 @@ import { getDarkeningMap } from "./darkeningMap";
 import { detectLocalDarkening } from "./detectLocalDarkening";
 import { detectSpread } from "./detectSpread";
 import {
-  getRegisteredGains,
-  getUnregisteredGains,
-  UNIT_GAINS,
-  type ChannelGains,
+  getRegisteredCurves,
+  getUnregisteredCurves,
+  IDENTITY_CURVES,
+  type ChannelCurve,
 } from "./illumination";
 import { preparePhoto } from "./preparePhoto";
 import { registerPair } from "./registerPair";
 
 /** What only the pixels of two photos can tell. */
 export type ImageComparison = Pick<Comparison, "alignment" | "hasLocalDarkening" | "hasSpread"> & {
-  gains: ChannelGains;
+  lightCurves: ChannelCurve[];
 };
 
 const UNALIGNED = { alignment: null, hasLocalDarkening: false, hasSpread: false };
@@ -26,16 +26,17 @@ export function compareImages(
 ): ImageComparison {
   const baseline = preparePhoto(baselineInput);
   const followUp = preparePhoto(followUpInput);
-  if (baseline === null || followUp === null) return { ...UNALIGNED, gains: UNIT_GAINS };
+  if (baseline === null || followUp === null) return { ...UNALIGNED, lightCurves: IDENTITY_CURVES };
 
   const pair = registerPair(baseline, followUp);
-  if (pair === null) return { ...UNALIGNED, gains: getUnregisteredGains(baseline, followUp) };
+  if (pair === null)
+    return { ...UNALIGNED, lightCurves: getUnregisteredCurves(baseline, followUp) };
 
   const darkeningMap = getDarkeningMap(pair);
   return {
     alignment: convertToAlignment(pair.affine, baseline.spotCenter),
     hasLocalDarkening: detectLocalDarkening(pair, darkeningMap),
     hasSpread: detectSpread(pair, darkeningMap),
-    gains: getRegisteredGains(pair),
+    lightCurves: getRegisteredCurves(pair),
   };
 }

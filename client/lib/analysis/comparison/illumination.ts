@@ -4,40 +4,53 @@ import { warpPlane } from "../alignment/warp";
 import { SRGB_TO_LINEAR } from "../image/lab";
 import type { Plane } from "../image/plane";
 import { getMedian } from "../image/statistics";
+import { getContrastExponent } from "./contrastExponent";
 import { fitLightSurface, getValueAtSpot } from "./lightSurface";
 import type { PreparedPhoto } from "./preparePhoto";
 import type { RegisteredPair } from "./registerPair";
 import { getSkinRing } from "./skinRing";
 
-/** Factors for linear red, green and blue that bring the follow-up into the baseline's light. */
-export type ChannelGains = number[];
-
-export const UNIT_GAINS: ChannelGains = [1, 1, 1];
+/** Maps a linear value `v` of the follow-up to `gain · v^exponent` in the baseline's light. */
+export interface ChannelCurve {
+  gain: number;
+  exponent: number;
+}
 
 const CHANNELS = [0, 1, 2];
+
+/** For red, green and blue. */
+export const IDENTITY_CURVES: ChannelCurve[] = CHANNELS.map(() => ({ gain: 1, exponent: 1 }));
+
 /** Level 0 counts as level 1, so that a gain is always finite. */
 const LOG_LINEAR = SRGB_TO_LINEAR.map((value) => Math.log(Math.max(value, SRGB_TO_LINEAR[1])));
 
 /** Compares each piece of skin with itself, and interpolates the ratio to the spot's position. */
-export function getRegisteredGains(pair: RegisteredPair): ChannelGains {
-  const { baseline, followUp, affine, skinRing } = pair;
+export function getRegisteredCurves(pair: RegisteredPair): ChannelCurve[] {
+  const { baseline, followUp, affine, skinMask, skinRing } = pair;
   return CHANNELS.map((channel) => {
-    const before = getLogChannel(baseline.image, channel).data;
-    const after = warpPlane(getLogChannel(followUp.image, channel), affine).data;
-    const logRatios = skinRing.map((index) => before[index] - after[index]);
-    return Math.exp(getValueAtSpot(fitLightSurface(baseline, skinRing, logRatios)));
+    const before = getLogChannel(baseline.image, channel);
+    const after = warpPlane(getLogChannel(followUp.image, channel), affine);
+    const logRatios = skinRing.map((index) => before.data[index] - after.data[index]);
+    const logRatio = getValueAtSpot(fitLightSurface(baseline, skinRing, logRatios));
+    const logSkin = getMedian(skinRing.map((index) => after.data[index]));
+    const exponent = getContrastExponent(before, after, skinMask);
+    // The exponent pivots about the skin's color, which the ratio alone already matches.
+    return { gain: Math.exp(logRatio + (1 - exponent) * logSkin), exponent };
   });
 }
 
 /** Without alignment, compares the median skin color around each photo's own spot. */
-export function getUnregisteredGains(
+export function getUnregisteredCurves(
   baseline: PreparedPhoto,
   followUp: PreparedPhoto,
-): ChannelGains {
+): ChannelCurve[] {
   const before = getLogSkinColor(baseline);
   const after = getLogSkinColor(followUp);
-  if (before === null || after === null) return UNIT_GAINS;
-  return CHANNELS.map((channel) => Math.exp(before[channel] - after[channel]));
+  if (before === null || after === null) return IDENTITY_CURVES;
+  return CHANNELS.map((channel) => ({
+    gain: Math.exp(before[channel] - after[channel]),
+    exponent: 1,
+  }));
 }
 
 function getLogSkinColor(photo: PreparedPhoto): number[] | null {

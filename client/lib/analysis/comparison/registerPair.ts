@@ -13,7 +13,9 @@ export interface RegisteredPair {
   affine: Affine;
   /** Inside both frames and clear of any coin. */
   visibleMask: Mask;
-  /** Pixel indices of the skin around the spot that both photos show. */
+  /** Skin in both photos. */
+  skinMask: Mask;
+  /** Pixel indices of `skinMask` around the spot. */
   skinRing: number[];
 }
 
@@ -25,11 +27,11 @@ export function registerPair(
   const affine = alignPhotos(baseline, followUp);
   if (affine === null) return null;
 
-  const sharedSkinMask = intersectMasks(baseline.skinMask, warpMask(followUp.skinMask, affine));
-  const skinRing = getSkinRing(baseline, sharedSkinMask);
+  const skinMask = intersectMasks(baseline.skinMask, warpMask(followUp.skinMask, affine));
+  const skinRing = getSkinRing(baseline, skinMask);
   if (skinRing === null) return null;
 
   const followUpVisibleMask = warpMask(invertMask(followUp.coinMask), affine);
   const visibleMask = subtractMask(followUpVisibleMask, baseline.coinMask);
-  return { baseline, followUp, affine, visibleMask, skinRing };
+  return { baseline, followUp, affine, visibleMask, skinMask, skinRing };
 }

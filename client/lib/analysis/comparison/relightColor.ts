@@ -1,10 +1,14 @@
 import { convertLinearToLab, type Lab } from "../image/lab";
-import type { ChannelGains } from "./illumination";
+import type { ChannelCurve } from "./illumination";
 
-/** Returns `color` as it would look with each linear sRGB channel multiplied by its gain. */
-export function relightColor(color: Lab, gains: ChannelGains): Lab {
-  const [red, green, blue] = convertLabToLinear(color);
-  return convertLinearToLab(red * gains[0], green * gains[1], blue * gains[2]);
+/** Returns `color` with one of `curves` applied to each linear sRGB channel. */
+export function relightColor(color: Lab, curves: ChannelCurve[]): Lab {
+  const [red, green, blue] = convertLabToLinear(color).map((value, channel) => {
+    const { gain, exponent } = curves[channel];
+    // A mean taken in Lab can lie just outside the sRGB gamut.
+    return gain * Math.sign(value) * Math.abs(value) ** exponent;
+  });
+  return convertLinearToLab(red, green, blue);
 }
 
 /** The inverse of `convertLinearToLab`. */
