@@ -1,0 +1,83 @@
+import { useRef, useState, type ReactElement } from "react";
+
+import { IconButton } from "@/components/IconButton";
+import { CAPTURE_TEXT } from "@/constants/text/capture";
+import { useCameraSession } from "@/hooks/capture/useCameraSession";
+import type { PhotoSource } from "@/hooks/capture/usePhotoSource";
+import { useSettings } from "@/hooks/queries/settings";
+import type { CameraHandle } from "@/types/services";
+import type { SpotDetail } from "@/types/spotViews";
+
+import { CameraOptions } from "./CameraOptions";
+import { CaptureLayout } from "./CaptureLayout";
+import { HintBanner } from "./HintBanner";
+import { LocationSheet, LocationThumbnail } from "./LocationReminder";
+import { ShutterBar } from "./ShutterBar";
+import { TimerSheet } from "./TimerSheet";
+import { Viewfinder } from "./Viewfinder";
+
+interface LiveCameraProps {
+  detail: SpotDetail;
+  photoSource: PhotoSource;
+}
+
+export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactElement {
+  const { spot, baseline } = detail;
+  const { overlayGhost } = useSettings();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [openSheet, setOpenSheet] = useState<"timer" | "location" | null>(null);
+  const isCovered = openSheet !== null;
+  const session = useCameraSession({ cameraRef, baseline, photoSource, isCovered });
+  const { settings, changeSettings } = session;
+  const baselinePath = baseline === null || baseline.isFileMissing ? null : baseline.filePath;
+
+  const torchButton = settings.cameraFacing === "back" && (
+    <IconButton
+      icon="zap"
+      label={CAPTURE_TEXT.torch}
+      color={settings.isTorchOn ? "onCameraAccent" : "cameraText"}
+      fill={settings.isTorchOn ? "cameraAccent" : "transparent"}
+      isChecked={settings.isTorchOn}
+      onPress={() => changeSettings({ isTorchOn: !settings.isTorchOn })}
+    />
+  );
+
+  return (
+    <CaptureLayout title={spot.label} headerButton={torchButton} isScrollable={false}>
+      <Viewfinder
+        cameraRef={cameraRef}
+        session={session}
+        ghostPath={overlayGhost ? baselinePath : null}
+      >
+        {spot.locationPhoto && (
+          <LocationThumbnail
+            locationPhoto={spot.locationPhoto}
+            onPress={() => setOpenSheet("location")}
+          />
+        )}
+      </Viewfinder>
+      <HintBanner
+        status={session.hintStatus}
+        settings={settings}
+        isHidden={
+          session.cameraStatus !== "ready" || photoSource.pendingSource !== null || isCovered
+        }
+      />
+      <CameraOptions
+        cameraZoom={settings.cameraZoom}
+        onChangeZoom={(cameraZoom) => changeSettings({ cameraZoom })}
+        hasGhost={baselinePath !== null}
+        onOpenTimer={() => setOpenSheet("timer")}
+      />
+      <ShutterBar session={session} photoSource={photoSource} />
+      <TimerSheet isVisible={openSheet === "timer"} onClose={() => setOpenSheet(null)} />
+      {spot.locationPhoto && (
+        <LocationSheet
+          locationPhoto={spot.locationPhoto}
+          isVisible={openSheet === "location"}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </CaptureLayout>
+  );
+}

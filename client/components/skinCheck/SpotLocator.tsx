@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LocationPhotoView } from "@/components/location/LocationPhotoView";
+import { PhotoCaption } from "@/components/PhotoCaption";
+import { Skeleton } from "@/components/Skeleton";
+import { StoredPhoto } from "@/components/StoredPhoto";
+import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
+import { RADII } from "@/constants/theme";
+import { useSpotDetail } from "@/hooks/queries/spots";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import type { Spot } from "@/types/spot";
+
+const MIN_HEIGHT = 160;
+
+/** Fills the free height with the best aid to finding the spot: location photo, pin or baseline. */
+export function SpotLocator({ spot }: { spot: Spot }): ReactElement {
+  const { width, height, onLayout } = useLayoutSize();
+
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      <View style={styles.content}>
+        {width > 0 && <LocatorImage spot={spot} width={width} height={height} />}
+      </View>
+    </View>
+  );
+}
+
+interface LocatorImageProps {
+  spot: Spot;
+  width: number;
+  height: number;
+}
+
+function LocatorImage({ spot, width, height }: LocatorImageProps): ReactElement {
+  const { locationPhoto } = spot;
+  if (locationPhoto !== null) {
+    const style = { width: Math.min(width, height * locationPhoto.aspectRatio) };
+    return <LocationPhotoView locationPhoto={locationPhoto} style={style} />;
+  }
+  return <BaselinePhoto spotId={spot.id} side={Math.min(width, height)} />;
+}
+
+function BaselinePhoto({ spotId, side }: { spotId: string; side: number }): ReactElement | null {
+  const { data: detail, isPending } = useSpotDetail(spotId);
+  if (isPending)
+    return <Skeleton style={{ width: side, height: side, borderRadius: RADII.card }} />;
+  if (!detail?.baseline) return null;
+
+  return (
+    <StoredPhoto
+      photo={detail.baseline}
+      size="full"
+      label={SKIN_CHECK_TEXT.baseline}
+      style={{ width: side }}
+    >
+      <PhotoCaption text={SKIN_CHECK_TEXT.baseline} />
+    </StoredPhoto>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  // Absolute, so that the image's size does not feed back into the container's measured size.
+  content: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+});

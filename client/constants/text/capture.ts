@@ -1,0 +1,72 @@
+import type { CaptureHint } from "@/types/analysis";
+
+import { formatCount } from "./formats";
+
+export const CAPTURE_TEXT = {
+  takePhoto: "Take photo",
+  chooseFromPhotos: "Choose from photos",
+  torch: "Torch",
+  useFrontCamera: "Use the front camera",
+  useBackCamera: "Use the back camera",
+  starting: "Starting the camera",
+  photoTaken: "Photo taken",
+
+  zoom: "Zoom",
+  zoomSteps: { wide: "Wide", close: "Close", closest: "Closest" },
+  formatZoomLabel: (step: string): string => `${step} zoom`,
+  cropWindow: "Framed like the baseline",
+
+  ghost: "Ghost",
+  ghostImage: "Ghost of the baseline photo",
+  ghostTip: "Match the skin around the spot, not the spot's size",
+  showLocation: "Show where this spot is",
+  locationTitle: "Where this spot is",
+
+  voice: "Voice",
+  timer: "Timer",
+  timerTitle: "Hands-free",
+  timerIntro: "For a spot that is hard to reach, prop up the phone and turn on Voice.",
+  timerOff: "Off",
+  auto: "Auto",
+  autoShutter: "Automatic shutter",
+  autoShutterSubtitle: "Takes the photo once the hints stay clear",
+  autoShutterNeedsHints: "Needs live hints, which are off in Settings",
+  cancelCountdown: "Cancel the countdown",
+  formatSeconds: (seconds: number): string => `${seconds} s`,
+  formatCountdownLabel: (seconds: number): string => `Photo in ${formatCount(seconds, "second")}`,
+
+  permissionTitle: "Dapple needs the camera",
+  permissionMessage:
+    "It uses the camera only to photograph your spots. The photos stay on this phone, and are not added to your photo library.",
+  deniedTitle: "Camera access is off",
+  deniedMessage:
+    "Dapple needs the camera to photograph your spots, and the photos stay on this phone. Allow it in Settings, or choose a photo that you already have.",
+  continue: "Continue",
+  openSettings: "Open Settings",
+} as const;
+
+export interface HintText {
+  label: string;
+  advice: string;
+}
+
+export const HINT_TEXT = {
+  tooDark: { label: "Too dark", advice: "Turn on the torch, or go near a window" },
+  tooBright: { label: "Too bright", advice: "Turn away from direct light" },
+  holdStill: { label: "Hold still", advice: "If it stays blurred, move back a little" },
+  centerSpot: { label: "Center the spot", advice: "Put it in the middle of the circle" },
+  moveCloser: { label: "Move closer", advice: "Or zoom in, if the picture starts to blur" },
+  moveBack: { label: "Move back", advice: "Or choose a wider zoom" },
+  ready: { label: "Ready", advice: "" },
+  checking: { label: "Checking", advice: "" },
+  off: { label: "Hints are off", advice: "Center the spot in even light" },
+  failed: { label: "Hints paused", advice: "You can still take the photo" },
+  storageFull: { label: "Hints paused", advice: "Not enough space. The shutter still works" },
+} satisfies Record<CaptureHint, HintText> & Record<string, HintText>;
+
+/** These replace advice that names a control which cannot help. */
+export const FALLBACK_ADVICE = {
+  tooDark: "Go near a window or a lamp",
+  moveCloser: "Or take the photo, and crop it next",
+  moveBack: "Leave some skin around the spot",
+} as const;

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState, type RefObject } from "react";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { useSettings } from "@/hooks/queries/settings";
+import { analyzeCameraFrame, type ExpectedFraming } from "@/lib/operations/analyzeCameraFrame";
+import type { HintStatus } from "@/types/capture";
+import { hasErrorCode } from "@/types/errors";
+import type { CameraHandle } from "@/types/services";
+
+/** From the end of one frame to the start of the next, so that frames never overlap. */
+export const HINT_DELAY_MS = 700;
+
+/** Analyzes about one frame a second while `isLive`. A failed frame does not end the loop. */
+export function useCaptureHints(
+  cameraRef: RefObject<CameraHandle | null>,
+  framing: ExpectedFraming,
+  isLive: boolean,
+): HintStatus {
+  const { imageProcessor } = useServices();
+  const { isLiveHintsEnabled } = useSettings();
+  const [status, setStatus] = useState<HintStatus>("checking");
+  const isRunning = isLive && isLiveHintsEnabled;
+
+  const readStatus = useEffectEvent(async (): Promise<HintStatus> => {
+    if (cameraRef.current === null) return "checking";
+    return analyzeCameraFrame(imageProcessor, cameraRef.current, framing).then(
+      (hints) => hints.at(0) ?? "ready",
+      (error) => (hasErrorCode(error, "storageFull") ? "storageFull" : "failed"),
+    );
+  });
+
+  useEffect(() => {
+    if (!isRunning) return;
+    let isStopped = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    async function updateStatus(): Promise<void> {
+      const nextStatus = await readStatus();
+      if (isStopped) return;
+      setStatus(nextStatus);
+      timer = setTimeout(updateStatus, HINT_DELAY_MS);
+    }
+
+    void updateStatus();
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      setStatus("checking");
+    };
+  }, [isRunning]);
+
+  return isLiveHintsEnabled ? status : "off";
+}

@@ -1,0 +1,79 @@
+import type { Page } from "@playwright/test";
+
+import { expect, test } from "../setup/fixtures";
+
+async function openCapture(page: Page, label: string): Promise<void> {
+  await page.getByRole("button", { name: new RegExp(`^${label}, `) }).click();
+  await page.getByRole("button", { name: /^(Add follow-up|Take first photo)$/ }).click();
+}
+
+test("live hints", async ({ page, openApp, setSwitches, captureScreen }) => {
+  await openApp({ sample: "single" });
+  await openCapture(page, "Left shoulder mole");
+  await expect(page.getByText("Ready")).toBeVisible();
+  await captureScreen("capture-ready", { isDense: true });
+
+  await setSwitches({ light: 0.08 });
+  await expect(page.getByText("Too dark")).toBeVisible();
+  await captureScreen("capture-too-dark");
+
+  await setSwitches({ light: 1, distanceMm: 40 });
+  await page.getByRole("switch", { name: "Torch" }).click();
+  await expect(page.getByText("Move closer")).toBeVisible();
+  await captureScreen("capture-move-closer", { isDense: true });
+
+  await setSwitches({ storage: "full" });
+  await page.getByRole("switch", { name: "Ghost" }).click();
+  await expect(page.getByText("Not enough space", { exact: true })).toBeVisible();
+  await captureScreen("capture-storage-full");
+});
+
+test("ghost and location photo", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "free", offset: 0.15 });
+  await openCapture(page, "Left shoulder mole");
+  await page.getByRole("switch", { name: "Ghost" }).click();
+  await expect(page.getByRole("img", { name: "Ghost of the baseline photo" })).toBeVisible();
+  await expect(page.getByText("Center the spot")).toBeVisible();
+  await captureScreen("capture-ghost", { isDense: true });
+
+  await page.getByRole("button", { name: "Show where this spot is" }).click();
+  await expect(page.getByRole("heading", { name: "Where this spot is" })).toBeVisible();
+  await captureScreen("capture-location", { isDense: true });
+});
+
+test("hands-free", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "single" });
+  await openCapture(page, "Left shoulder mole");
+  await page.getByRole("switch", { name: "Voice" }).click();
+  await page.getByRole("button", { name: "Use the front camera" }).click();
+  await page.getByRole("button", { name: "Timer, Off" }).click();
+  await page.getByRole("tab", { name: "10 s" }).click();
+  await captureScreen("capture-timer", { isDense: true });
+
+  await page.getByRole("button", { name: "Done" }).click();
+  // The countdown would finish during the screenshots.
+  await page.clock.install();
+  await page.getByRole("button", { name: "Take photo" }).click();
+  await expect(page.getByRole("timer")).toBeVisible();
+  await captureScreen("capture-countdown");
+});
+
+test("camera unavailable", async ({ page, openApp, setSwitches, captureScreen }) => {
+  await openApp({ sample: "full", cameraPermission: "denied" });
+  await openCapture(page, "Behind the right ear, under the hairline");
+  await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
+  await captureScreen("capture-denied", { isDense: true });
+
+  const pendingChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose from photos" }).click();
+  const damagedFile = { name: "a.jpg", mimeType: "image/jpeg", buffer: Buffer.from("damaged") };
+  await (await pendingChooser).setFiles(damagedFile);
+  await expect(page.getByText("This image did not open")).toBeVisible();
+  await captureScreen("capture-import-failed");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await setSwitches({ cameraPermission: "granted", camera: "failing" });
+  await page.getByRole("button", { name: "Add follow-up" }).click();
+  await expect(page.getByText("The camera did not respond")).toBeVisible();
+  await captureScreen("capture-failed", { isDense: true });
+});
