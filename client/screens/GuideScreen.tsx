@@ -1,15 +1,15 @@
-import { useLayoutEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SectionCard } from "@/components/SectionCard";
 import { GUIDES } from "@/constants/text/guides";
+import { useHeaderTitle } from "@/hooks/useHeaderTitle";
 import type { RootScreenProps } from "@/types/navigation";
 
-export function GuideScreen({ navigation, route }: RootScreenProps<"Guide">): ReactElement {
+export function GuideScreen({ route }: RootScreenProps<"Guide">): ReactElement {
   const { title, introduction, sections } = GUIDES[route.params.topic];
-
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useHeaderTitle(title);
 
   return (
     <ScreenLayout>

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { ContourOverlay, type ContourLayer } from "@/components/ContourOverlay";
+import { PhotoCaption } from "@/components/PhotoCaption";
+import { ScaleBar } from "@/components/ScaleBar";
+import { ZoomView } from "@/components/ZoomView";
+import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
+import { formatDate } from "@/constants/text/formats";
+import { useZoom } from "@/hooks/useZoom";
+
+import { ComparedPhoto } from "./ComparedPhoto";
+import { mapEarlierContour } from "./pairGeometry";
+import type { PairViewProps } from "./SideBySideView";
+
+export function OutlinesView({ pair, alignment }: PairViewProps): ReactElement {
+  const zoom = useZoom();
+  const { earlier, later } = pair;
+  const laterName = getComparedPhotoName(later, pair);
+  const contours: ContourLayer[] = [
+    { points: later.measurement.contour },
+    { points: mapEarlierContour(pair, alignment), color: "contourSecondary", isDashed: true },
+  ];
+
+  const overlay = (
+    <>
+      <ContourOverlay contours={contours} label={COMPARE_TEXT.outlinesLabel} zoom={zoom} />
+      {later.frameWidthMm !== null && <ScaleBar frameWidthMm={later.frameWidthMm} zoom={zoom} />}
+      <PhotoCaption
+        text={COMPARE_TEXT.formatOutlineLegend(getComparedPhotoName(earlier, pair), laterName)}
+      />
+    </>
+  );
+
+  return (
+    <ZoomView
+      zoom={zoom}
+      label={COMPARE_TEXT.formatPhotoLabel(laterName, formatDate(later.takenAt))}
+      overlay={overlay}
+    >
+      <ComparedPhoto photo={later} />
+    </ZoomView>
+  );
+}

@@ -1,0 +1,8 @@
+import type { TimelinePhoto } from "./spotViews";
+
+/** Two different photos of one spot, in date order. */
+export interface ComparedPair {
+  earlier: TimelinePhoto;
+  later: TimelinePhoto;
+  isLaterLatest: boolean;
+}

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderApp } from "@tests/setup/renderApp";
+import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { openSpot, pressButton } from "@tests/setup/spotScreens";
+
+async function openCompare(...scenes) {
+  const services = await createOnboardedServices();
+  await seedSpot(services, { photos: scenes.map((scene) => ({ scene })) });
+  renderApp(services);
+  await openSpot();
+  await pressButton("Compare");
+}
+
+async function selectView(name) {
+  fireEvent.press(await screen.findByRole("tab", { name }));
+}
+
+it("says that distance was matched for an aligned pair", async () => {
+  await openCompare({}, { frameWidthMm: 17, rotationRadians: 0.5 });
+
+  expect(await screen.findByText(/^Distance and light were matched/)).toBeOnTheScreen();
+});
+
+it("says that distance was not checked on featureless skin", async () => {
+  await openCompare({ hasSkinFeatures: false }, { hasSkinFeatures: false, noiseSeed: 2 });
+
+  expect(await screen.findByText(/^Distance could not be checked, so/)).toBeOnTheScreen();
+});
+
+it("shows no area change for a photo that is too dark", async () => {
+  await openCompare({}, { exposure: 0.08, areaGrowthPct: 30 });
+
+  await screen.findByText(/too unclear or too different/);
+
+  expect(screen.getByRole("button", { name: /^Area, –/ })).toBeOnTheScreen();
+});
+
+it("moves the slider with a screen reader", async () => {
+  await openCompare({}, {});
+  await selectView("Slider");
+
+  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+
+  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 75 });
+});
+
+it("draws both outlines on the later photo", async () => {
+  await openCompare({}, { areaGrowthPct: 30 });
+
+  await selectView("Outlines");
+
+  expect(screen.getByLabelText("Both outlines, drawn on the later photo")).toBeOnTheScreen();
+});
