@@ -59,10 +59,11 @@ export function Notice({
                 onPress={() => onPress()}
                 style={styles.action}
               >
-                <AppText variant="smallStrong" color={color} style={styles.actionLabel}>
-                  {label}
-                </AppText>
-                <Icon name="chevron-right" size={SIZES.iconSmall} color={color} />
+                <View style={[styles.actionPill, { borderColor: colors[color] }]}>
+                  <AppText variant="smallStrong" color={color} align="center">
+                    {label}
+                  </AppText>
+                </View>
               </SpringPressable>
             ))}
           </View>
@@ -78,15 +79,15 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: SPACING.xl,
-    marginBottom: -SPACING.md,
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.xs,
   },
-  action: {
-    minHeight: SIZES.touchTarget,
-    maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xxs,
+  action: { minHeight: SIZES.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  actionPill: {
+    paddingHorizontal: SPACING.md + SPACING.xxs,
+    paddingVertical: SPACING.xs + SPACING.xxs,
+    borderRadius: RADII.row,
+    borderWidth: 1,
   },
-  actionLabel: { flexShrink: 1 },
 });

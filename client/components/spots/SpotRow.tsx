@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { getAttentionAppearance } from "@/components/AttentionChip";
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
-import { IconLabel } from "@/components/IconLabel";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
@@ -13,6 +13,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/hooks/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
+import { SpotRowBanner } from "./SpotRowBanner";
 import { getSpotRowText } from "./spotRowText";
 import { SpotStatusLine } from "./SpotStatusLine";
 
@@ -50,7 +51,11 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
             {text.subtitle}
           </AppText>
           {assessment && (
-            <SpotStatusLine assessment={assessment} isOverdue={isOverdue} text={text} />
+            <SpotStatusLine
+              attention={assessment.attention}
+              isOverdue={isOverdue}
+              reminderText={text.reminder}
+            />
           )}
         </View>
       </SpringPressable>
@@ -64,15 +69,23 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
           <Badge label={SPOT_LIST_TEXT.takeFirstPhoto} icon="plus" color="onAccent" fill="accent" />
         </SpringPressable>
       )}
-      {text.symptomAdvice && (
-        <IconLabel
-          icon="alert-triangle"
-          text={text.symptomAdvice}
-          variant="captionStrong"
-          color="elevated"
-          style={[styles.advice, { backgroundColor: colors.elevatedFill }]}
-        />
-      )}
+      {/* The label of the row's button already includes the banners. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onPress()}>
+        {assessment?.earlierWarning && text.earlierWarning && (
+          <SpotRowBanner
+            text={text.earlierWarning}
+            {...getAttentionAppearance(assessment.earlierWarning.attention)}
+          />
+        )}
+        {text.symptomAdvice && (
+          <SpotRowBanner
+            text={text.symptomAdvice}
+            icon="alert-triangle"
+            color="elevated"
+            fill="elevatedFill"
+          />
+        )}
+      </Pressable>
     </View>
   );
 }
@@ -99,5 +112,4 @@ const styles = StyleSheet.create({
     marginLeft: SIZES.thumbnail + 2 * SPACING.md,
     marginRight: SPACING.md,
   },
-  advice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

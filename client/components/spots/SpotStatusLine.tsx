@@ -1,34 +1,29 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AttentionChip, getAttentionAppearance } from "@/components/AttentionChip";
-import { Badge } from "@/components/Badge";
+import { AttentionChip } from "@/components/AttentionChip";
 import { IconLabel } from "@/components/IconLabel";
 import { SPACING } from "@/constants/theme";
-import type { SpotAssessment } from "@/types/attention";
-
-import type { SpotRowText } from "./spotRowText";
+import type { Attention } from "@/types/attention";
 
 interface SpotStatusLineProps {
-  assessment: SpotAssessment;
+  attention: Attention;
   isOverdue: boolean;
-  text: SpotRowText;
+  reminderText: string | null;
 }
 
-export function SpotStatusLine({ assessment, isOverdue, text }: SpotStatusLineProps): ReactElement {
+export function SpotStatusLine({
+  attention,
+  isOverdue,
+  reminderText,
+}: SpotStatusLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <AttentionChip attention={assessment.attention} />
-      {assessment.earlierWarning && text.earlierWarning && (
-        <Badge
-          label={text.earlierWarning}
-          {...getAttentionAppearance(assessment.earlierWarning.attention)}
-        />
-      )}
-      {text.reminder && (
+      <AttentionChip attention={attention} />
+      {reminderText && (
         <IconLabel
           icon="bell"
-          text={text.reminder}
+          text={reminderText}
           variant={isOverdue ? "captionStrong" : "caption"}
           color={isOverdue ? "moderate" : "textMuted"}
           style={styles.reminder}

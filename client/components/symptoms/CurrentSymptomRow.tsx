@@ -25,7 +25,7 @@ export function CurrentSymptomRow({ symptom }: { symptom: Symptom }): ReactEleme
     const isConfirmed = await requestConfirmation({
       title: SYMPTOM_TEXT.formatClearTitle(label),
       message: SYMPTOM_TEXT.clearMessage,
-      confirmLabel: SYMPTOM_TEXT.clear,
+      confirmLabel: SYMPTOM_TEXT.clearConfirm,
     });
     if (isConfirmed) clearSymptom.mutate(symptom.kind, { onError: showError });
   }

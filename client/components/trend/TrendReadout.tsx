@@ -6,6 +6,7 @@ import { ExplainedValue } from "@/components/ExplainedValue";
 import { Icon } from "@/components/Icon";
 import { formatDate } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SIZES, SPACING } from "@/constants/theme";
 import type { MetricKind } from "@/types/metric";
 
@@ -22,9 +23,12 @@ export function TrendReadout({ kind, point }: TrendReadoutProps): ReactElement {
 
   return (
     <ExplainedValue metric={{ label, value, explanation }} style={styles.readout}>
-      <AppText variant="title">{value}</AppText>
+      <AppText variant="title" color={point.isUnverified ? "textMuted" : "textPrimary"}>
+        {value}
+      </AppText>
       <AppText variant="caption" color="textMuted" style={styles.date}>
         {formatDate(point.takenAt)}
+        {point.isUnverified && `\n${SPOT_DETAIL_TEXT.distanceUnchecked}`}
       </AppText>
       <Icon name="info" size={SIZES.iconMedium} color="textMuted" />
     </ExplainedValue>
@@ -39,5 +43,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: -SPACING.sm,
   },
-  date: { flex: 1, marginTop: SPACING.xs },
+  date: { flex: 1 },
 });

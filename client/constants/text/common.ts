@@ -21,7 +21,7 @@ export const COMMON_TEXT = {
 
 export const UNSAVED_WORK_TEXT = {
   title: "Discard your changes?",
-  message: "What you entered here has not been saved.",
+  message: "They have not been saved.",
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
 } as const;

@@ -17,7 +17,7 @@ export const SPOT_DETAIL_TEXT = {
   latest: "Latest",
   formatCaption: (role: string, date: string): string => `${role} · ${date}`,
   formatPhotoLabel: (role: string, date: string): string => `${role} photo, ${date}`,
-  noFollowUp: "Your next photo will show here",
+  noFollowUp: "No follow-up yet",
   noPhotosTitle: "No photos yet",
   noPhotosMessage: "The first photo becomes the baseline that later ones are compared with.",
 

@@ -2,7 +2,7 @@ import { formatCount } from "./formats";
 
 export const SPOT_FORM_TEXT = {
   label: "Name",
-  labelPlaceholder: "Left shoulder mole",
+  labelPlaceholder: "For example, left shoulder mole",
   bodyArea: "Body area",
   bodyAreaPlaceholder: "Choose an area",
   side: "Side",
@@ -10,7 +10,7 @@ export const SPOT_FORM_TEXT = {
   reminder: "Reminder",
   reminderHint: "Counted from the latest photo.",
   notes: "Notes",
-  notesPlaceholder: "When you first noticed it, or how to find it",
+  notesPlaceholder: "Anything worth remembering",
   pinClearedTitle: "Pin removed",
   pinClearedMessage: "It was in a different place from the area and side that you chose.",
   undo: "Undo",

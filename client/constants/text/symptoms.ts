@@ -9,5 +9,6 @@ export const SYMPTOM_TEXT = {
   formatClearLabel: (symptom: string): string => `Clear ${symptom.toLowerCase()}`,
   formatSince: (date: string): string => `Since ${date}`,
   formatClearTitle: (symptom: string): string => `Clear “${symptom}”?`,
+  clearConfirm: "Clear symptom",
   clearMessage: "It stays in this spot's timeline, but no longer shows as current.",
 } as const;

@@ -1,0 +1,28 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { escapeRegExp } from "es-toolkit";
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false, busy: false }));
+}
+
+export function findSpotRow(label = "Left shoulder mole"): Promise<Element> {
+  return screen.findByRole("button", { name: new RegExp(`^${escapeRegExp(label)}, `) });
+}
+
+/** Opens Spot detail from the Spots tab. */
+export async function openSpot(label?: string): Promise<void> {
+  fireEvent.press(await findSpotRow(label));
+  await screen.findByRole("button", { name: "More actions" });
+}
+
+export async function chooseMenuAction(label: string): Promise<void> {
+  await pressButton("More actions");
+  await pressButton(label);
+}
+
+/** The photo rows of the timeline, newest first. */
+export function getTimelinePhotos(): Element[] {
+  return screen.queryAllByRole("button", { name: /^Photo of / });
+}
