@@ -17,6 +17,8 @@ async function waitForPaint(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.evaluate(async () => {
     await document.fonts.ready;
+    // decode() never settles for a lazy image that is off screen.
+    for (const image of document.images) image.loading = "eager";
     await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
   });
 }
