@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+
+import { IconLabel } from "@/components/IconLabel";
+import { MetricCard, type Metric } from "@/components/MetricCard";
+import { QualityBars } from "@/components/QualityBars";
+import { ATTENTION_TEXT, BORDER_TREND_LABELS } from "@/constants/text/attention";
+import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
+import { REVIEW_TEXT } from "@/constants/text/review";
+import type { DraftPreview } from "@/lib/operations/previewDraft";
+import { getMetricValues } from "@/lib/rules/metricValues";
+import type { Comparison } from "@/types/analysis";
+import type { MetricKind } from "@/types/metric";
+
+export function ReviewMetrics({ preview }: { preview: DraftPreview }): ReactElement {
+  const { measurement, comparison } = preview.photo;
+  const hasAreaChange = getMetricValues(preview.photo).area !== null;
+
+  return (
+    <MetricCard metrics={getMetrics(preview)}>
+      <QualityBars
+        confidence={measurement.contourConfidence}
+        comparability={comparison?.comparability ?? null}
+      />
+      {measurement.isTraced && <IconLabel icon="edit-3" text={ATTENTION_TEXT.traced} />}
+      {comparison !== null && hasAreaChange && (
+        <IconLabel icon="info" text={getDistanceNote(comparison)} />
+      )}
+    </MetricCard>
+  );
+}
+
+function getMetrics({ photo, borderTrend }: DraftPreview): Metric[] {
+  const values = getMetricValues(photo);
+
+  function createMetric(kind: MetricKind): Metric {
+    return { ...METRIC_TEXT[kind], value: METRIC_TEXT[kind].formatValue(values[kind]) };
+  }
+
+  if (photo.isBaseline) return [createMetric("border"), createMetric("size")];
+
+  const isInBorderTrend =
+    borderTrend !== "insufficient" && values.border !== null && !photo.measurement.isTraced;
+  const borderTrendMetric = {
+    label: METRIC_TEXT.border.label,
+    value: BORDER_TREND_LABELS[borderTrend],
+    explanation: REVIEW_TEXT.borderTrendExplanation,
+  };
+  return [
+    createMetric("area"),
+    createMetric("color"),
+    isInBorderTrend ? borderTrendMetric : createMetric("border"),
+    ...(values.size === null ? [] : [createMetric("size")]),
+  ];
+}
+
+function getDistanceNote({ isScaleVerified, alignment }: Comparison): string {
+  if (!isScaleVerified) return DISTANCE_UNCHECKED_NOTE;
+  return alignment === null ? REVIEW_TEXT.distanceCheckedByScale : REVIEW_TEXT.distanceChecked;
+}

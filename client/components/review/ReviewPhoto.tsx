@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+
+import { ContourOverlay } from "@/components/ContourOverlay";
+import { PhotoCaption } from "@/components/PhotoCaption";
+import { ScaleBar } from "@/components/ScaleBar";
+import { formatPhotoDate } from "@/constants/text/formats";
+import { REVIEW_TEXT } from "@/constants/text/review";
+import { RADII } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
+import type { Review } from "@/hooks/review/useReview";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useTheme } from "@/hooks/useTheme";
+
+import { BusyCaption } from "./BusyCaption";
+import { ShotImage } from "./ShotImage";
+
+/** Draws the shot from memory, so that it shows before it is encoded and when the disk is full. */
+export function ReviewPhoto({ review }: { review: Review }): ReactElement {
+  const { clock } = useServices();
+  const { colors } = useTheme();
+  const { width, onLayout } = useLayoutSize();
+  const { crop } = review.edits;
+  const sharedCrop = useDerivedValue(() => crop);
+  const { takenAt } = review.form.values;
+  const photo = review.preview?.photo;
+
+  return (
+    <View onLayout={onLayout} style={[styles.frame, { backgroundColor: colors.surfaceRaised }]}>
+      <ShotImage
+        shot={review.target.shot}
+        crop={sharedCrop}
+        cropSide={width}
+        label={REVIEW_TEXT.photoLabel}
+      />
+      {photo && (
+        <ContourOverlay
+          contours={[{ points: photo.measurement.contour }]}
+          label={REVIEW_TEXT.outlineLabel}
+        />
+      )}
+      {photo && photo.frameWidthMm !== null && <ScaleBar frameWidthMm={photo.frameWidthMm} />}
+      {!photo && review.measurementError === null && <BusyCaption text={REVIEW_TEXT.measuring} />}
+      {takenAt && <PhotoCaption text={formatPhotoDate(takenAt, clock.getNow())} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden" },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Notice } from "@/components/Notice";
+import { Skeleton } from "@/components/Skeleton";
+import { REVIEW_TEXT } from "@/constants/text/review";
+import { RADII, SIZES } from "@/constants/theme";
+import type { Review } from "@/hooks/review/useReview";
+import { getCropCorrection } from "@/lib/rules/photoEdits";
+
+import { BaselineOffer } from "./BaselineOffer";
+import { ReviewLevel } from "./ReviewLevel";
+import { ReviewMetrics } from "./ReviewMetrics";
+
+export function ReviewResults({ review }: { review: Review }): ReactElement | null {
+  const { preview, edits, baselineOfferCause } = review;
+  if (review.measurementError !== null) return null;
+  if (preview === null) return <Skeleton style={styles.skeleton} />;
+
+  const { photo } = preview;
+  const isCorrectionCroppedOut = edits.correction !== null && getCropCorrection(edits) === null;
+
+  return (
+    <>
+      {isCorrectionCroppedOut && (
+        <Notice tone="warning" message={REVIEW_TEXT.correctionOutsideCrop} />
+      )}
+      {baselineOfferCause !== null && (
+        <BaselineOffer cause={baselineOfferCause} photo={photo} control={review.form.control} />
+      )}
+      <ReviewLevel attention={photo.attention} />
+      <ReviewMetrics preview={preview} />
+      {review.isFirstPhoto && (
+        <Notice
+          icon="flag"
+          title={REVIEW_TEXT.firstPhotoTitle}
+          message={REVIEW_TEXT.firstPhotoMessage}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: SIZES.chartHeight, borderRadius: RADII.card },
+});

@@ -1,0 +1,52 @@
+export const REVIEW_TEXT = {
+  photoLabel: "Your new photo",
+  outlineLabel: "Outline of the spot",
+  measuring: "Measuring…",
+  crop: "Crop",
+  outline: "Outline",
+  addScale: "Add scale",
+  editScale: "Edit scale",
+  retake: "Retake",
+
+  firstPhotoTitle: "First photo, nothing to compare yet",
+  firstPhotoMessage: "It becomes the baseline that later photos are measured against.",
+  distanceChecked: "Distance and light were matched using the skin around the spot.",
+  distanceCheckedByScale: "Distance was matched using the scale in both photos.",
+  borderTrendExplanation:
+    "Whether the outline is getting more or less irregular across this spot's photos.",
+  correctionOutsideCrop: "Your outline is outside this crop, so the automatic one is used.",
+
+  date: "Date taken",
+  dateQuestion: "When was this photo taken?",
+  datePlaceholder: "Choose a date",
+  dateMissingHint: "This file has no date. It decides where the photo goes in the timeline.",
+  dateRequired: "Choose the date this photo was taken.",
+  note: "Note",
+  notePlaceholder: "Add a note",
+  symptomsTitle: "Noticed anything?",
+  comparing: "Comparing photos again",
+} as const;
+
+export const BASELINE_OFFER_TEXT = {
+  accept: "Use as the new baseline",
+  olderPhoto: {
+    title: "Older than the baseline",
+    message:
+      "As the baseline, it lets change be measured from further back. Otherwise it is kept, but does not count toward the level.",
+  },
+  unusable: {
+    title: "The baseline is too unclear",
+    message: "This photo can replace it. Change from before this photo then stops counting.",
+  },
+  fileMissing: {
+    title: "The baseline's file is missing",
+    message: "This photo can replace it. Change from before this photo then stops counting.",
+  },
+} as const;
+
+export const DISCARD_PHOTO_TEXT = {
+  title: "Discard this photo?",
+  message: "It has not been saved. Anything you added to it is discarded too.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+} as const;

@@ -1,0 +1,60 @@
+import { useState } from "react";
+
+import { useMeasuredDraft, useProposedCrop, type DraftTarget } from "@/hooks/queries/draft";
+import type { PhotoDraft } from "@/hooks/usePhotoDraft";
+import type { MeasuredDraft } from "@/lib/operations/measureDraft";
+import {
+  clampCrop,
+  createCenteredCrop,
+  getCropLimits,
+  getFollowUpCropFraction,
+} from "@/lib/rules/crop";
+import type { Photo } from "@/types/photo";
+import type { Crop, PhotoEdits } from "@/types/photoEdits";
+
+export interface PhotoEditing {
+  edits: PhotoEdits;
+  /** The crop before the user changed it. */
+  initialCrop: Crop;
+  hasChanges: boolean;
+  changeEdits: (changes: Partial<PhotoEdits>) => void;
+  /** For the current `edits`. Null while it is being measured, and after an error. */
+  measuredDraft: MeasuredDraft | null;
+  measurementError: Error | null;
+  retryMeasurement: () => void;
+}
+
+export function usePhotoEdits(
+  target: DraftTarget,
+  draft: PhotoDraft,
+  baseline: Photo | null,
+): PhotoEditing {
+  const [changes, setChanges] = useState<Partial<PhotoEdits>>({});
+  const proposal = useProposedCrop(target, baseline === null);
+  const initialCrop = proposal.data ?? getCenteredCrop(draft, baseline);
+  const edits = { crop: initialCrop, correction: null, scaleMark: null, ...changes };
+
+  const isProposalAwaited = baseline === null && !proposal.isSuccess && !changes.crop;
+  const measurement = useMeasuredDraft(target, isProposalAwaited ? null : edits);
+  const currentQuery = isProposalAwaited ? proposal : measurement;
+
+  return {
+    edits,
+    initialCrop,
+    hasChanges: Object.keys(changes).length > 0,
+    changeEdits: (newChanges) => setChanges((current) => ({ ...current, ...newChanges })),
+    measuredDraft: measurement.data ?? null,
+    measurementError: currentQuery.error,
+    retryMeasurement: () => void currentQuery.refetch(),
+  };
+}
+
+function getCenteredCrop(
+  { image, source, captureSettings }: PhotoDraft,
+  baseline: Photo | null,
+): Crop {
+  const { cropFraction } = captureSettings;
+  const fraction =
+    baseline === null ? 1 : getFollowUpCropFraction({ source, cropFraction }, baseline.source);
+  return clampCrop(createCenteredCrop(fraction), getCropLimits(image));
+}

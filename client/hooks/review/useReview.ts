@@ -1,0 +1,98 @@
+import { noop } from "es-toolkit";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { useDraftTarget, type DraftTarget } from "@/hooks/queries/draft";
+import { useEntitlement } from "@/hooks/queries/entitlement";
+import { useSavePhoto } from "@/hooks/queries/photos";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useHaptics } from "@/hooks/useHaptics";
+import type { PhotoDraft } from "@/hooks/usePhotoDraft";
+import { previewDraft, type DraftPreview } from "@/lib/operations/previewDraft";
+import type { NewPhoto } from "@/lib/operations/savePhoto";
+import { getBaselineOfferCause, type BaselineOfferCause } from "@/lib/rules/baselineOffer";
+import type { Progress } from "@/types/progress";
+import type { SpotDetail } from "@/types/spotViews";
+
+import { usePhotoEdits, type PhotoEditing } from "./usePhotoEdits";
+import { useReviewForm, type ReviewForm } from "./useReviewForm";
+import { useReviewNavigation } from "./useReviewNavigation";
+
+export type EditorKind = "crop" | "outline" | "scale";
+
+export interface Review extends PhotoEditing {
+  target: DraftTarget;
+  form: ReviewForm;
+  /** Null while the summary shows. */
+  editorKind: EditorKind | null;
+  setEditorKind: (editorKind: EditorKind | null) => void;
+  isFirstPhoto: boolean;
+  /** Null until the photo is measured. */
+  preview: DraftPreview | null;
+  baselineOfferCause: BaselineOfferCause | null;
+  isSaving: boolean;
+  saveProgress: Progress | null;
+  saveError: Error | null;
+  savePhoto: () => void;
+  retakePhoto: () => void;
+}
+
+export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review {
+  // A save refetches the spot before Review closes, and the draft must not be compared with itself.
+  const [detail] = useState(currentDetail);
+  const [editorKind, setEditorKind] = useState<EditorKind | null>(null);
+  const { clock } = useServices();
+  const { isPro } = useEntitlement();
+  const { playSuccess } = useHaptics();
+  const target = useDraftTarget(detail.spot.id, draft.image);
+  const editing = usePhotoEdits(target, draft, detail.baseline);
+  const form = useReviewForm(draft.takenAt);
+  const { returnToCapture, leaveAfterSave } = useReviewNavigation(editorKind === null);
+  const saveMutation = useSavePhoto();
+
+  const { measuredDraft } = editing;
+  const { note, symptomKinds, isBaselineOfferAccepted } = form.values;
+  // The form refuses to save a photo without a date; until then it previews as the latest.
+  const takenAt = form.values.takenAt ?? clock.getNow();
+  const baselineOfferCause =
+    measuredDraft &&
+    getBaselineOfferCause(detail, { takenAt, measurement: measuredDraft.analysis.measurement });
+  const newPhoto: NewPhoto | null = measuredDraft && {
+    ...draft.captureSettings,
+    ...measuredDraft,
+    spotId: detail.spot.id,
+    source: draft.source,
+    takenAt,
+    note,
+    symptomKinds,
+    isNewBaseline: baselineOfferCause !== null && isBaselineOfferAccepted,
+  };
+
+  async function storePhoto(): Promise<void> {
+    if (newPhoto === null) return;
+    Keyboard.dismiss();
+    await saveMutation.mutateAsync(newPhoto);
+    playSuccess();
+    leaveAfterSave();
+  }
+
+  // A failure shows through `saveError`.
+  const savePhoto = useExclusiveAction(() => form.submitForm(storePhoto).catch(noop));
+
+  return {
+    ...editing,
+    target,
+    form,
+    editorKind,
+    setEditorKind,
+    isFirstPhoto: detail.baseline === null,
+    preview: newPhoto && previewDraft(detail, newPhoto, isPro),
+    baselineOfferCause,
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    saveProgress: saveMutation.progress,
+    saveError: saveMutation.error,
+    savePhoto,
+    retakePhoto: () => returnToCapture(form.isDirty || editing.hasChanges),
+  };
+}
