@@ -51,8 +51,7 @@ test("hands-free", async ({ page, openApp, captureScreen }) => {
   await captureScreen("capture-timer", { isDense: true });
 
   await page.getByRole("button", { name: "Done" }).click();
-  // The countdown would finish during the screenshots.
-  await page.clock.install();
+  await expect(page.getByText("Ready")).toBeVisible();
   await page.getByRole("button", { name: "Take photo" }).click();
   await expect(page.getByRole("timer")).toBeVisible();
   await captureScreen("capture-countdown");
@@ -71,7 +70,7 @@ test("camera unavailable", async ({ page, openApp, setSwitches, captureScreen })
   await expect(page.getByText("This image did not open")).toBeVisible();
   await captureScreen("capture-import-failed");
 
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Close the camera" }).click();
   await setSwitches({ cameraPermission: "granted", camera: "failing" });
   await page.getByRole("button", { name: "Add follow-up" }).click();
   await expect(page.getByText("The camera did not respond")).toBeVisible();

@@ -1,5 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import type { FakeCamera } from "@dev/fakes/fakeCamera";
+import type { SkinScene } from "@dev/syntheticSkin";
+import { expect } from "@jest/globals";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { updateSettings } from "@/lib/operations/settings";
+import type { Settings } from "@/types/settings";
+
+import type { TestServices } from "./createTestServices";
+import { renderApp } from "./renderApp";
+import { createOnboardedServices, seedSpot, type SpotSeed } from "./seedData";
 import { openSpot, pressButton } from "./spotScreens";
 
 /** Opens Capture from the Spots tab, through Spot detail. */
@@ -24,4 +33,36 @@ export async function takeAndSavePhoto(): Promise<void> {
   await pressShutter();
   await waitForReview();
   await pressButton("Save");
+}
+
+export async function toggleSwitch(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("switch", { name }));
+}
+
+/** The captures that the shutter made, without the live hints' frames. */
+export function getShots({ camera }: TestServices): FakeCamera["captures"] {
+  return camera.captures.filter(({ isSilent }) => !isSilent);
+}
+
+/** Resolves once the live hints have taken `frameCount` more frames. */
+export async function waitForFrames({ camera }: TestServices, frameCount: number): Promise<void> {
+  const expectedCount = camera.captures.length + frameCount;
+  await waitFor(() => expect(camera.captures.length).toBeGreaterThanOrEqual(expectedCount));
+}
+
+interface CaptureSetup {
+  spot?: SpotSeed;
+  scene?: Partial<SkinScene>;
+  settings?: Partial<Settings>;
+}
+
+/** Starts the app with one spot, by default without photos, and opens its Capture. */
+export async function launchCapture({ spot, scene = {}, settings = {} }: CaptureSetup = {}) {
+  const services = await createOnboardedServices();
+  const { spotId } = await seedSpot(services, spot);
+  await updateSettings(services, settings);
+  services.camera.scene = scene;
+  renderApp(services);
+  await openCapture(spot?.label);
+  return { services, spotId };
 }

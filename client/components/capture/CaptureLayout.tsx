@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { COMMON_TEXT } from "@/constants/text/common";
+import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -35,7 +35,7 @@ export function CaptureLayout({
       <View style={styles.header}>
         <IconButton
           icon="x"
-          label={COMMON_TEXT.close}
+          label={CAPTURE_TEXT.closeCamera}
           color="cameraText"
           onPress={() => navigation.goBack()}
         />
@@ -67,7 +67,12 @@ export function CaptureLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { flexDirection: "row", alignItems: "center", padding: SPACING.xs, gap: SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   title: { flex: 1 },
   headerButton: { width: SIZES.touchTarget },
   scrollContent: {

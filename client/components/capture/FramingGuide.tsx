@@ -13,9 +13,10 @@ const CORNER_LENGTH = 0.1;
 const CORNER_RADIUS = 0.05;
 
 const CORNER_STROKE_WIDTH = 3;
-const TARGET_STROKE_WIDTH = 1.25;
+const TARGET_STROKE_WIDTH = 1.5;
 /** A dark edge keeps the white lines visible on very light skin. */
 const SHADOW_STROKE_WIDTH = 1.5;
+const SHADOW_OPACITY = 0.4;
 const QUARTER_TURNS_DEGREES = [0, 90, 180, 270];
 
 interface FramingGuideProps {
@@ -34,7 +35,9 @@ export function FramingGuide({ frameSide, cropWindow }: FramingGuideProps): Reac
       <Svg width={frameSide} height={frameSide}>
         <Path d={maskPath} fill={colors.photoMask} fillRule="evenodd" />
         <G transform={`translate(${x + side / 2} ${y + side / 2})`}>
-          <GuideLines side={side} color={colors.contourShadow} extraWidth={SHADOW_STROKE_WIDTH} />
+          <G opacity={SHADOW_OPACITY}>
+            <GuideLines side={side} color={colors.contourShadow} extraWidth={SHADOW_STROKE_WIDTH} />
+          </G>
           <GuideLines side={side} color={colors.onPhoto} extraWidth={0} />
         </G>
       </Svg>

@@ -54,6 +54,5 @@ export function ViewfinderOverlays({
 }
 
 const styles = StyleSheet.create({
-  // Between the two lower corner marks.
-  caption: { left: "18%", right: "18%", alignItems: "center" },
+  caption: { alignItems: "center" },
 });

@@ -3,6 +3,7 @@ import type { CaptureHint } from "@/types/analysis";
 import { formatCount } from "./formats";
 
 export const CAPTURE_TEXT = {
+  closeCamera: "Close the camera",
   takePhoto: "Take photo",
   chooseFromPhotos: "Choose from photos",
   torch: "Torch",
@@ -18,7 +19,7 @@ export const CAPTURE_TEXT = {
 
   ghost: "Ghost",
   ghostImage: "Ghost of the baseline photo",
-  ghostTip: "Match the skin around the spot, not the spot's size",
+  ghostTip: "Match the surrounding skin,\nnot the spot's size",
   showLocation: "Show where this spot is",
   locationTitle: "Where this spot is",
 
