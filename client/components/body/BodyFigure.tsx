@@ -1,0 +1,59 @@
+import { Canvas, Group, Path } from "@shopify/react-native-skia";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+
+import {
+  BODY_BOUNDARY_PATH,
+  BODY_DETAIL_PATHS,
+  BODY_OUTLINE_PATH,
+  BODY_VIEW_BOX,
+} from "@/constants/bodyFigure";
+import { OPACITY } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { Zoom } from "@/hooks/useZoom";
+import type { BodyView } from "@/types/spot";
+
+import { getFigureScale, type FrameSize } from "./figureLayout";
+
+const STROKE_WIDTH = 1.4;
+
+interface BodyFigureProps {
+  view: BodyView;
+  frame: FrameSize;
+  /** Scaling the paths instead of the canvas keeps them sharp. */
+  zoom?: Zoom;
+}
+
+/** The figure, centered in `frame`. Ignores touches. */
+export function BodyFigure({ view, frame, zoom }: BodyFigureProps): ReactElement {
+  const { colors } = useTheme();
+  const { width, height } = frame;
+  const figureScale = getFigureScale(frame);
+  const transform = useDerivedValue(() => [
+    { translateX: (0.5 + (zoom?.translateX.get() ?? 0)) * width },
+    { translateY: (0.5 + (zoom?.translateY.get() ?? 0)) * height },
+    { scale: figureScale * (zoom?.scale.get() ?? 1) },
+    { translateX: -BODY_VIEW_BOX.width / 2 },
+    { translateY: -BODY_VIEW_BOX.height / 2 },
+  ]);
+  const strokeWidth = useDerivedValue(() => STROKE_WIDTH / Math.sqrt(zoom?.scale.get() ?? 1));
+
+  return (
+    <View style={styles.layer}>
+      <Canvas style={{ width, height }}>
+        <Group transform={transform}>
+          <Path path={BODY_OUTLINE_PATH} color={colors.accentMuted} />
+          <Group style="stroke" strokeCap="round" strokeJoin="round" strokeWidth={strokeWidth}>
+            <Path path={BODY_DETAIL_PATHS[view]} color={colors.accent} opacity={OPACITY.ghost} />
+            <Path path={BODY_BOUNDARY_PATH} blendMode="clear" />
+          </Group>
+        </Group>
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

@@ -1,0 +1,56 @@
+import { chunk, minBy, range } from "es-toolkit";
+
+import { BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import type { Point } from "@/types/geometry";
+
+const VERTICES_PER_CURVE = 12;
+const OUTLINE_VERTICES = flattenPath(BODY_OUTLINE_PATH);
+
+/**
+ * Returns `position` when it is on the body. Within `tolerance` view box units of the body it
+ * returns the nearest point of the outline, because a wrist is thinner than a fingertip.
+ */
+export function snapToBody(position: Point, tolerance: number): Point | null {
+  const { width, height } = BODY_VIEW_BOX;
+  const point: Point = [position[0] * width, position[1] * height];
+  if (isInsideOutline(point)) return position;
+
+  const nearest = minBy(OUTLINE_VERTICES, (vertex) => getDistance(vertex, point));
+  if (nearest === undefined || getDistance(nearest, point) > tolerance) return null;
+  return [nearest[0] / width, nearest[1] / height];
+}
+
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first[0] - second[0], first[1] - second[1]);
+}
+
+/** The even-odd rule. */
+function isInsideOutline([x, y]: Point): boolean {
+  const crossings = OUTLINE_VERTICES.filter(([startX, startY], index) => {
+    const [endX, endY] = OUTLINE_VERTICES[(index + 1) % OUTLINE_VERTICES.length];
+    if (startY > y === endY > y) return false;
+    return x < startX + ((endX - startX) * (y - startY)) / (endY - startY);
+  });
+  return crossings.length % 2 === 1;
+}
+
+function flattenPath(path: string): Point[] {
+  const coordinates = path
+    .split(/[MCZ, ]/)
+    .filter(Boolean)
+    .map(Number);
+  const points = chunk(coordinates, 2).map(([x, y]): Point => [x, y]);
+  return range(0, points.length - 1, 3).flatMap((startIndex) =>
+    range(VERTICES_PER_CURVE).map((step) =>
+      evaluateCubicBezier(points.slice(startIndex, startIndex + 4), step / VERTICES_PER_CURVE),
+    ),
+  );
+}
+
+function evaluateCubicBezier(controlPoints: Point[], t: number): Point {
+  const weights = [(1 - t) ** 3, 3 * (1 - t) ** 2 * t, 3 * (1 - t) * t ** 2, t ** 3];
+  return controlPoints.reduce<Point>(
+    ([sumX, sumY], [x, y], index) => [sumX + weights[index] * x, sumY + weights[index] * y],
+    [0, 0],
+  );
+}
