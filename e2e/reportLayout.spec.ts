@@ -51,7 +51,7 @@ function countPdfPages(pdf: Buffer): number {
 for (const paperSize of PAPER_SIZES) {
   for (const [tier, tierOptions] of Object.entries(TIER_OPTIONS)) {
     for (const spotCount of [1, 40]) {
-      test(`${tier} report of ${spotCount} spots prints on ${paperSize} without overflow`, async ({
+      test(`${tier} report prints on ${paperSize} without overflow for spotCount=${spotCount}`, async ({
         page,
       }, testInfo) => {
         const { html, pageCount } = renderReport(

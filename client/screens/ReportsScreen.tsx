@@ -1,14 +1,28 @@
 import type { ReactElement } from "react";
 
+import { IconButton } from "@/components/IconButton";
 import { QueryState } from "@/components/QueryState";
 import { NoReports } from "@/components/reports/NoReports";
 import { ReportList } from "@/components/reports/ReportList";
+import { REPORT_LIST_TEXT } from "@/constants/text/reports";
 import { useReportList } from "@/hooks/queries/reports";
 import { useSpotList } from "@/hooks/queries/spots";
+import { useHeaderButton } from "@/hooks/useHeaderButton";
+import type { TabScreenProps } from "@/types/navigation";
 
-export function ReportsScreen(): ReactElement {
+export function ReportsScreen({ navigation }: TabScreenProps<"Reports">): ReactElement {
   const reportsQuery = useReportList();
   const spotsQuery = useSpotList();
+  const hasReports = reportsQuery.data !== undefined && reportsQuery.data.length > 0;
+  useHeaderButton(
+    hasReports && (
+      <IconButton
+        icon="plus"
+        label={REPORT_LIST_TEXT.newReport}
+        onPress={() => navigation.navigate("ReportBuilder")}
+      />
+    ),
+  );
 
   return (
     <QueryState query={reportsQuery}>

@@ -73,8 +73,8 @@ test("Pro report from the builder to the list", async ({
   await getButton(page, "Export").click();
   await expect(page.getByText("A copy is saved in Reports.")).toBeVisible();
   await getReportFrame(page)
-    .locator(".page")
-    .nth(1)
+    .locator(".page:has(.spot-header)")
+    .first()
     .evaluate((spotPage) => spotPage.scrollIntoView());
   await captureScreen("report-preview-exported", { isDense: true });
 

@@ -3,10 +3,9 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/Button";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { REPORT_LIST_TEXT } from "@/constants/text/reports";
 import { SPACING } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
 import { useReportActions } from "@/hooks/useReportActions";
 import type { StoredReport } from "@/lib/operations/reports";
 import type { SpotOverview } from "@/types/spotViews";
@@ -21,25 +20,17 @@ interface ReportListProps {
 export function ReportList({ reports, spots }: ReportListProps): ReactElement {
   const navigation = useNavigation();
   const { exportReport, requestDeletion } = useReportActions();
+  const paddingBottom = useBottomInset();
   const labelsById = new Map(spots.map(({ spot }) => [spot.id, spot.label]));
 
   return (
-    <ScreenLayout
-      isScrollable={false}
-      footer={
-        <Button
-          label={REPORT_LIST_TEXT.newReport}
-          icon="plus"
-          onPress={() => navigation.navigate("ReportBuilder")}
-        />
-      }
-    >
+    <ScreenLayout isScrollable={false}>
       <FlashList
         data={reports}
         keyExtractor={({ id }) => id}
         // A new report is inserted at the top, and must scroll into view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
         renderItem={({ item: report }) => (
           <ReportRow
             report={report}

@@ -3,15 +3,18 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { AttentionChip } from "@/components/AttentionChip";
+import { AttentionChip, getAttentionAppearance } from "@/components/AttentionChip";
+import { Badge } from "@/components/Badge";
 import { CheckIndicator } from "@/components/CheckIndicator";
 import { Icon } from "@/components/Icon";
+import { getSpotRowText } from "@/components/spots/spotRowText";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { getAttentionLabel } from "@/constants/text/attention";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { formatLocation } from "@/constants/text/spot";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
 import { useHaptics } from "@/hooks/useHaptics";
 import type { SpotChoice } from "@/hooks/useReportSelection";
 import { useTheme } from "@/hooks/useTheme";
@@ -35,6 +38,7 @@ export function SpotChoiceRow({
 }: SpotChoiceRowProps): ReactElement {
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
+  const { clock } = useServices();
   const { spot, latestPhoto, assessment } = choice.overview;
   const subtitle = compact([
     formatLocation(spot),
@@ -42,12 +46,13 @@ export function SpotChoiceRow({
     latestPhoto === null && REPORT_BUILDER_TEXT.noPhotos,
   ]).join(" · ");
   const level = assessment && getAttentionLabel(assessment.attention);
+  const { earlierWarning } = getSpotRowText(choice.overview, clock.getNow());
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       <SpringPressable
         role="checkbox"
-        aria-label={compact([spot.label, subtitle, level]).join(", ")}
+        aria-label={compact([spot.label, subtitle, level, earlierWarning]).join(", ")}
         aria-checked={choice.isSelected}
         onPress={() => {
           playSelection();
@@ -67,7 +72,15 @@ export function SpotChoiceRow({
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
-          {assessment && <AttentionChip attention={assessment.attention} />}
+          <View style={styles.levels}>
+            {assessment && <AttentionChip attention={assessment.attention} />}
+            {assessment?.earlierWarning && earlierWarning && (
+              <Badge
+                label={earlierWarning}
+                {...getAttentionAppearance(assessment.earlierWarning.attention)}
+              />
+            )}
+          </View>
         </View>
         <CheckIndicator isChecked={choice.isSelected} />
       </SpringPressable>
@@ -95,5 +108,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADII.thumbnail,
   },
+  levels: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xxs },
   details: { flex: 1, gap: SPACING.xxs },
 });

@@ -90,10 +90,12 @@ export const DOCUMENT_TEXT = {
   trendsUnavailable: "A trend needs at least two usable photos.",
   formatBorderTrend: (trend: string): string => `Border trend: ${trend.toLowerCase()}.`,
   hollowPointExplanation: "A hollow point means that the distance could not be checked.",
-  areaChart: "Area change",
-  colorChart: "Color difference",
-  borderChart: "Border irregularity",
-  sizeChart: "Diameter, mm",
+  chartTitles: {
+    area: "Area change",
+    color: "Color difference",
+    border: "Border irregularity",
+    size: "Diameter, mm",
+  },
 } as const;
 
 /** The summary has no room for the advice on how to retake the photo. */

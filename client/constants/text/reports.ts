@@ -93,5 +93,7 @@ export function formatSpotLabels(labels: string[]): string {
     .slice(0, MAX_LISTED_LABEL_COUNT)
     .map((label) => `\u2068${label}\u2069`);
   const remainingCount = labels.length - listedLabels.length;
-  return listedLabels.join(", ") + (remainingCount > 0 ? ` and ${remainingCount} more` : "");
+  return (
+    listedLabels.join(", ") + (remainingCount > 0 ? ` and\u00a0${remainingCount}\u00a0more` : "")
+  );
 }

@@ -9,6 +9,7 @@ import {
   MISSING_VALUE,
 } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { getMetricValues } from "@/lib/rules/metricValues";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { CHIP_COLUMN_WIDTH, createChip, getAttentionStatus } from "../chips";
@@ -41,18 +42,18 @@ const TABLE_HEAD = markup`<thead><tr>${COLUMNS.map(
 )}</tr></thead>`;
 
 /** One row for each photo of the spot, whether or not the report shows that photo. */
-export function createMeasurementTable({ photos, trendPhotos }: SpotDetail): Section {
+export function createMeasurementTable({ photos }: SpotDetail): Section {
   const explanation = createTextBlock(DOCUMENT_TEXT.measurementsExplanation, "caption");
   return addSectionTitle(DOCUMENT_TEXT.measurements, {
-    rows: photos.map((photo) => createRow(photo, trendPhotos.includes(photo))),
+    rows: photos.map(createRow),
     frameHeight: TEXT_STYLES.caption.lineHeight + 2 * ROW_PADDING + explanation.height,
     renderFrame: (rows) =>
       markup`<table>${TABLE_HEAD}<tbody>${rows}</tbody></table>${explanation.content}`,
   });
 }
 
-function createRow(photo: TimelinePhoto, isUsable: boolean): Block {
-  const values = formatValues(photo, isUsable);
+function createRow(photo: TimelinePhoto): Block {
+  const values = formatValues(photo);
   const cells = COLUMNS.map((column) => {
     if (column === "level") return createLevelCell(photo);
     if (column === "date") return createDateCell(photo);
@@ -83,18 +84,14 @@ function createLevelCell({ attention, isBaseline }: TimelinePhoto): Block {
     : createChip(getAttentionStatus(attention));
 }
 
-/** The area, color and border of an unusable photo are withheld, because they are not valid. */
-function formatValues(
-  photo: TimelinePhoto,
-  isUsable: boolean,
-): Record<Exclude<Column, "date" | "level">, string> {
+function formatValues(photo: TimelinePhoto): Record<Exclude<Column, "date" | "level">, string> {
   const { measurement, comparison } = photo;
-  const validComparison = isUsable ? comparison : null;
+  const { size, area, color, border } = getMetricValues(photo);
   return {
-    size: formatMillimeters(photo.longestDiameterMm),
-    area: formatAreaChange(validComparison?.relativeAreaPct ?? null),
-    color: formatColorDifference(validComparison?.colorDeltaE ?? null),
-    border: formatIrregularity(isUsable ? measurement.irregularity : null),
+    size: formatMillimeters(size),
+    area: comparison === null ? MISSING_VALUE : formatAreaChange(area),
+    color: comparison === null ? MISSING_VALUE : formatColorDifference(color),
+    border: formatIrregularity(border),
     confidence: formatFraction(measurement.contourConfidence),
     comparability: comparison === null ? MISSING_VALUE : formatFraction(comparison.comparability),
     distance: formatDistanceCheck(photo),

@@ -1,6 +1,9 @@
 import { scaleLinear, scaleTime } from "d3-scale";
 
 import { formatDate } from "@/constants/text/formats";
+import { METRIC_TEXT } from "@/constants/text/metrics";
+import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import type { MetricKind } from "@/types/metric";
 
 import { markup, type Markup } from "../markup";
 
@@ -17,16 +20,16 @@ export interface TrendPoint {
 }
 
 export interface TrendSeries {
-  title: string;
+  kind: MetricKind;
   /** At least two, oldest first. */
   points: TrendPoint[];
   /** The y axis covers at least this range, so that noise does not look like change. */
   minDomain: [number, number];
-  formatValue: (value: number) => string;
+  formatTick: (value: number) => string;
 }
 
 export function renderTrendChart(series: TrendSeries, width: number): Markup {
-  const { title, points, minDomain, formatValue } = series;
+  const { kind, points, minDomain, formatTick } = series;
   const [left, right] = [MARGIN.left, width - MARGIN.right];
   const [firstDate, lastDate] = [points[0].takenAt, points[points.length - 1].takenAt];
   const values = [...minDomain, ...points.map(({ value }) => value)];
@@ -40,7 +43,7 @@ export function renderTrendChart(series: TrendSeries, width: number): Markup {
     .ticks(Y_TICK_COUNT)
     .map(
       (tick) =>
-        markup`<path class="grid-line" d="M${left} ${getY(tick)}H${right}"/><text x="${left - LABEL_OFFSET}" y="${getY(tick)}" dy="0.35em" text-anchor="end">${formatValue(tick)}</text>`,
+        markup`<path class="grid-line" d="M${left} ${getY(tick)}H${right}"/><text x="${left - LABEL_OFFSET}" y="${getY(tick)}" dy="0.35em" text-anchor="end">${formatTick(tick)}</text>`,
     );
   const dateY = CHART_HEIGHT - LABEL_OFFSET / 2;
   const dateLabels = markup`<text x="${left}" y="${dateY}">${formatDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatDate(lastDate)}</text>`;
@@ -50,8 +53,8 @@ export function renderTrendChart(series: TrendSeries, width: number): Markup {
       markup`<circle class="${isHollow ? "hollow" : "solid"}" cx="${getX(takenAt)}" cy="${getY(value)}" r="${POINT_RADIUS}"/>`,
   );
   const description = points
-    .map(({ takenAt, value }) => `${formatDate(takenAt)}: ${formatValue(value)}`)
+    .map(({ takenAt, value }) => `${formatDate(takenAt)}: ${METRIC_TEXT[kind].formatValue(value)}`)
     .join("; ");
 
-  return markup`<svg class="chart" viewBox="0 0 ${width} ${CHART_HEIGHT}" role="img" aria-label="${title}. ${description}">${gridLines}${dateLabels}<polyline points="${vertices}"/>${circles}</svg>`;
+  return markup`<svg class="chart" viewBox="0 0 ${width} ${CHART_HEIGHT}" role="img" aria-label="${DOCUMENT_TEXT.chartTitles[kind]}. ${description}">${gridLines}${dateLabels}<polyline points="${vertices}"/>${circles}</svg>`;
 }

@@ -3,6 +3,8 @@ import { compact } from "es-toolkit";
 import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { formatAreaChange, formatDecimal } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
+import type { MetricKind } from "@/types/metric";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { createTextBlock, joinBlocks, stackBlocks, type Block } from "../layout/blocks";
@@ -12,38 +14,11 @@ import { CHART_HEIGHT, renderTrendChart, type TrendPoint, type TrendSeries } fro
 
 const MIN_POINT_COUNT = 2;
 
-interface TrendMetric extends Omit<TrendSeries, "points"> {
-  getValue: (photo: TimelinePhoto) => number | null;
-  dependsOnDistance?: boolean;
-}
-
-const TREND_METRICS: TrendMetric[] = [
-  {
-    title: DOCUMENT_TEXT.areaChart,
-    minDomain: [0, 20],
-    getValue: ({ comparison }) => (comparison === null ? 0 : comparison.relativeAreaPct),
-    formatValue: formatAreaChange,
-    dependsOnDistance: true,
-  },
-  {
-    title: DOCUMENT_TEXT.colorChart,
-    minDomain: [0, 10],
-    getValue: ({ comparison }) => (comparison === null ? 0 : comparison.colorDeltaE),
-    formatValue: (value) => formatDecimal(value, 0),
-  },
-  {
-    title: DOCUMENT_TEXT.borderChart,
-    minDomain: [1, 1.4],
-    // A traced contour's irregularity reflects the finger, so the border trend omits it too.
-    getValue: ({ measurement }) => (measurement.isTraced ? null : measurement.irregularity),
-    formatValue: (value) => formatDecimal(value, 1),
-  },
-  {
-    title: DOCUMENT_TEXT.sizeChart,
-    minDomain: [0, 6],
-    getValue: ({ longestDiameterMm }) => longestDiameterMm,
-    formatValue: (value) => formatDecimal(value, 0),
-  },
+const TREND_METRICS: Omit<TrendSeries, "points">[] = [
+  { kind: "area", minDomain: [0, 20], formatTick: formatAreaChange },
+  { kind: "color", minDomain: [0, 10], formatTick: (value) => formatDecimal(value, 0) },
+  { kind: "border", minDomain: [1, 1.4], formatTick: (value) => formatDecimal(value, 1) },
+  { kind: "size", minDomain: [0, 4], formatTick: (value) => formatDecimal(value, 0) },
 ];
 
 /** Has no rows for a spot with fewer than two photos. */
@@ -55,7 +30,7 @@ export function createTrends(detail: SpotDetail): Section {
 function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
   const allSeries = TREND_METRICS.map((metric) => ({
     ...metric,
-    points: getPoints(trendPhotos, metric),
+    points: getPoints(trendPhotos, metric.kind),
   })).filter(({ points }) => points.length >= MIN_POINT_COUNT);
   if (allSeries.length === 0 || assessment === null) {
     return createTextBlock(DOCUMENT_TEXT.trendsUnavailable, "body");
@@ -64,7 +39,7 @@ function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
   const width = getColumnWidth(allSeries.length);
   const charts = allSeries.map((series) =>
     stackBlocks([
-      createTextBlock(series.title, "strong", width),
+      createTextBlock(DOCUMENT_TEXT.chartTitles[series.kind], "strong", width),
       { content: renderTrendChart(series, width), height: CHART_HEIGHT },
     ]),
   );
@@ -79,11 +54,10 @@ function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
   );
 }
 
-function getPoints(photos: TimelinePhoto[], metric: TrendMetric): TrendPoint[] {
+function getPoints(photos: TimelinePhoto[], kind: MetricKind): TrendPoint[] {
   return photos.flatMap((photo) => {
-    const value = metric.getValue(photo);
-    const isHollow =
-      metric.dependsOnDistance === true && photo.comparison?.isScaleVerified === false;
+    const value = getMetricValues(photo)[kind];
+    const isHollow = kind === "area" && isAreaUnverified(photo);
     return value === null ? [] : [{ takenAt: photo.takenAt, value, isHollow }];
   });
 }

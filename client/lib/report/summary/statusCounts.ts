@@ -33,7 +33,7 @@ export function createStatusCounts(spots: SpotOverview[]): Block {
 
 function listStatuses(spot: SpotOverview): Status[] {
   const earlierAttention = spot.assessment?.earlierWarning?.attention;
-  return compact<Status>([
+  return compact<Status | false | undefined>([
     spot.currentSymptoms.length > 0 && { tone: "symptom", label: DOCUMENT_TEXT.withSymptoms },
     earlierAttention && {
       tone: earlierAttention.level,
