@@ -7,7 +7,7 @@ test("paywall from the free limit to a purchase", async ({
   captureScreen,
 }) => {
   await openApp({ sample: "free", billing: "unavailable" });
-  await page.getByRole("button", { name: "Add spot" }).click();
+  await page.getByRole("button", { name: "New spot" }).click();
   await expect(page.getByText("Store unavailable, try again later")).toBeVisible();
   await captureScreen("paywall-unavailable");
 
@@ -36,7 +36,7 @@ test("paywall from the free limit to a purchase", async ({
   await captureScreen("paywall-pro");
 
   await page.getByRole("button", { name: "Done" }).click();
-  await page.getByRole("button", { name: "Add spot" }).click();
+  await page.getByRole("button", { name: "New spot" }).click();
   await expect(page.getByRole("heading", { name: "New spot" })).toBeVisible();
 });
 
@@ -49,7 +49,7 @@ test("paywall while the store is slow", async ({ page, openApp, captureScreen })
       new Promise((resolve) => (window.resumePlans = () => resolve(getPlans())));
     billing.purchase = () => new Promise(() => {});
   });
-  await page.getByRole("button", { name: "Add spot" }).click();
+  await page.getByRole("button", { name: "New spot" }).click();
   await expect(page.getByRole("progressbar")).toBeVisible();
   await captureScreen("paywall-loading");
 

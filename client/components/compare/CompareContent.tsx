@@ -62,16 +62,6 @@ export function CompareContent({ photos }: { photos: TimelinePhoto[] }): ReactEl
       {isPending && <CardsSkeleton cardCount={1} />}
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {comparison && <PairMetrics pair={pair} comparison={comparison} />}
-      {canShowOriginals && (
-        <Card style={styles.switchCard}>
-          <ListRow
-            title={COMPARE_TEXT.showOriginals}
-            subtitle={COMPARE_TEXT.showOriginalsSubtitle}
-            isChecked={areOriginalsShown}
-            onPress={() => setAreOriginalsShown(!areOriginalsShown)}
-          />
-        </Card>
-      )}
       {isLocked && (
         <Notice
           icon="lock"
@@ -83,6 +73,16 @@ export function CompareContent({ photos }: { photos: TimelinePhoto[] }): ReactEl
             },
           ]}
         />
+      )}
+      {canShowOriginals && (
+        <Card style={styles.switchCard}>
+          <ListRow
+            title={COMPARE_TEXT.showOriginals}
+            subtitle={COMPARE_TEXT.showOriginalsSubtitle}
+            isChecked={areOriginalsShown}
+            onPress={() => setAreOriginalsShown(!areOriginalsShown)}
+          />
+        </Card>
       )}
     </ScreenLayout>
   );

@@ -13,7 +13,7 @@ export const COMPARE_TEXT = {
     `Dashed: ${earlierName.toLowerCase()} · Solid: ${laterName.toLowerCase()}`,
   outlinesLabel: "Both outlines, drawn on the later photo",
   showOriginals: "Show originals",
-  showOriginalsSubtitle: "Without turning or resizing the earlier photo",
+  showOriginalsSubtitle: "Not turned or resized",
   choosePhoto: "Choose a photo",
   lockedSuffix: "locked in the free version",
   seePro: "See Dapple Pro",

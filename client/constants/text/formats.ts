@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, differenceInMonths, isSameDay, isSameYear } from "date-fns";
+import { differenceInCalendarDays, isSameDay, isSameYear } from "date-fns";
+import { daysInYear, monthsInYear } from "date-fns/constants";
 
 /** Shown in place of a value that could not be measured. */
 export const MISSING_VALUE = "–";
@@ -51,9 +52,9 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** "Same day", "12 days apart", "14 months apart" */
 export function formatInterval(earlier: Date, later: Date): string {
-  const monthCount = differenceInMonths(later, earlier);
-  if (monthCount >= 2) return `${formatCount(monthCount, "month")} apart`;
   const dayCount = differenceInCalendarDays(later, earlier);
+  const monthCount = Math.round((dayCount * monthsInYear) / daysInYear);
+  if (monthCount >= 2) return `${formatCount(monthCount, "month")} apart`;
   return dayCount === 0 ? "Same day" : `${formatCount(dayCount, "day")} apart`;
 }
 
