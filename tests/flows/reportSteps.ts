@@ -1,5 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { cloneOldestSpot } from "@tests/setup/cloneSpot";
+import type { TestServices } from "@tests/setup/createTestServices";
+import { renderApp } from "@tests/setup/renderApp";
+import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotScreens";
+
+interface BuilderSetup {
+  isPro?: boolean;
+  spots?: SpotSeed[];
+  /** Copies of the first spot. */
+  copyCount?: number;
+}
 
 export async function openReportsTab(): Promise<void> {
   fireEvent.press(await screen.findByLabelText("Reports"));
@@ -19,4 +30,17 @@ export async function openReportPreview(): Promise<string> {
 
 export async function toggleControl(role: "checkbox" | "switch", name: RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function setUpBuilder({
+  isPro = true,
+  spots = [{ photos: [{}] }],
+  copyCount = 0,
+}: BuilderSetup = {}): Promise<TestServices> {
+  const services = await createOnboardedServices({ isPro });
+  for (const spot of spots) await seedSpot(services, spot);
+  await cloneOldestSpot(services.database, copyCount);
+  renderApp(services);
+  await openReportBuilder();
+  return services;
 }

@@ -1,22 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { cloneOldestSpot } from "@tests/setup/cloneSpot";
 import { renderApp, waitForWrites } from "@tests/setup/renderApp";
-import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotScreens";
 import { delay } from "es-toolkit";
 
 import { listReports } from "@/lib/operations/reports";
 
-import { openReportBuilder, openReportPreview, openReportsTab, toggleControl } from "./reportSteps";
-
-async function setUpBuilder({ isPro = true, spots = [{ photos: [{}] }], copyCount = 0 } = {}) {
-  const services = await createOnboardedServices({ isPro });
-  for (const spot of spots) await seedSpot(services, spot);
-  await cloneOldestSpot(services.database, copyCount);
-  renderApp(services);
-  await openReportBuilder();
-  return services;
-}
+import { openReportPreview, openReportsTab, setUpBuilder } from "./reportSteps";
 
 async function setUpPreview() {
   const services = await setUpBuilder();
@@ -43,110 +33,6 @@ function pauseNextCall(object, method) {
     .mockImplementationOnce((...values) => resumed.then(() => callOriginal(...values)));
   return resumeCall;
 }
-
-describe("builder", () => {
-  it("starts with the baseline and the latest photo selected", async () => {
-    await setUpBuilder({ spots: [{ photos: [{}, {}, {}] }] });
-
-    await pressButton(/^Choose photos of Left shoulder mole/);
-
-    expect(await screen.findByRole("checkbox", { name: "Dec 10, 2026, Baseline" })).toBeChecked();
-    expect(screen.getByRole("checkbox", { name: "Jan 10, 2027" })).not.toBeChecked();
-    expect(screen.getByRole("checkbox", { name: "Feb 10, 2027, Latest" })).toBeChecked();
-  });
-
-  it("adds a chosen photo to the report", async () => {
-    await setUpBuilder({ spots: [{ photos: [{}, {}, {}] }] });
-
-    await pressButton(/^Choose photos/);
-    await toggleControl("checkbox", /^Jan 10, 2027/);
-    await pressButton("Done");
-
-    expect(await openReportPreview()).toContain('alt="Jan 10, 2027"');
-  });
-
-  it("locks the earliest photo when it precedes the baseline", async () => {
-    await setUpBuilder({ spots: [{ photos: [{}, { isNewBaseline: true }] }] });
-
-    await pressButton(/^Choose photos/);
-
-    expect(await screen.findByRole("checkbox", { name: /Earliest/, checked: true })).toBeDisabled();
-  });
-
-  it("leaves out a spot that was unchecked", async () => {
-    await setUpBuilder({ spots: [{ label: "Shoulder" }, { label: "Ankle" }] });
-
-    await toggleControl("checkbox", /^Ankle/);
-
-    expect(await openReportPreview()).not.toContain("Ankle");
-  });
-
-  it("starts with archived spots unchecked", async () => {
-    await setUpBuilder({ spots: [{}, { label: "Ankle", status: "archived" }] });
-
-    expect(await screen.findByRole("checkbox", { name: /^Ankle/ })).not.toBeChecked();
-  });
-
-  it("puts the name in the report", async () => {
-    await setUpBuilder();
-
-    fireEvent.changeText(screen.getByLabelText("Your name (optional)"), "Alex Morgan");
-
-    expect(await openReportPreview()).toContain("Alex Morgan");
-  });
-
-  it.each([
-    [/^Measurement tables/, "<table"],
-    [/^Trend charts/, "<polyline"],
-  ])("leaves out %s when its switch is off", async (name, tag) => {
-    await setUpBuilder({ spots: [{ photos: [{}, {}] }] });
-
-    await toggleControl("switch", name);
-
-    expect(await openReportPreview()).not.toContain(tag);
-  });
-
-  it("disables Preview when no spot is selected", async () => {
-    await setUpBuilder();
-
-    await pressButton("Select none");
-
-    expect(screen.getByRole("button", { name: "Preview" })).toBeDisabled();
-  });
-
-  it("refuses 201 photos", async () => {
-    await setUpBuilder({ copyCount: 200 });
-
-    expect(
-      screen.getByText(/You chose 201 photos, and a report holds up to 200/),
-    ).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Preview" })).toBeDisabled();
-  });
-
-  it("mounts only the visible rows of 400 spots", async () => {
-    await setUpBuilder({ copyCount: 399 });
-
-    expect((await screen.findAllByRole("checkbox")).length).toBeLessThan(30);
-  });
-});
-
-describe("free tier", () => {
-  it("previews a summary", async () => {
-    await setUpBuilder({ isPro: false });
-
-    expect(await openReportPreview()).toContain("Free version");
-  });
-
-  it("unlocks the options after a purchase from the gate", async () => {
-    await setUpBuilder({ isPro: false });
-
-    await pressButton("See Dapple Pro");
-    await pressButton("Purchase");
-    await pressButton("Done");
-
-    expect(await screen.findByRole("switch", { name: /^Measurement tables/ })).toBeChecked();
-  });
-});
 
 describe("preview", () => {
   it("shows progress while it builds", async () => {

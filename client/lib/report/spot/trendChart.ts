@@ -1,10 +1,11 @@
 import { scaleLinear, scaleTime } from "d3-scale";
 
-import { formatDate } from "@/constants/text/formats";
+import { formatDate, formatMonth } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import type { MetricKind } from "@/types/metric";
 
+import { measureTextWidth } from "../layout/textWidth";
 import { markup, type Markup } from "../markup";
 
 export const CHART_HEIGHT = 88;
@@ -46,7 +47,9 @@ export function renderTrendChart(series: TrendSeries, width: number): Markup {
         markup`<path class="grid-line" d="M${left} ${getY(tick)}H${right}"/><text x="${left - LABEL_OFFSET}" y="${getY(tick)}" dy="0.35em" text-anchor="end">${formatTick(tick)}</text>`,
     );
   const dateY = CHART_HEIGHT - LABEL_OFFSET / 2;
-  const dateLabels = markup`<text x="${left}" y="${dateY}">${formatDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatDate(lastDate)}</text>`;
+  const fullDatesWidth = measureTextWidth(formatDate(firstDate) + formatDate(lastDate), "caption");
+  const formatAxisDate = fullDatesWidth <= width - left ? formatDate : formatMonth;
+  const dateLabels = markup`<text x="${left}" y="${dateY}">${formatAxisDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatAxisDate(lastDate)}</text>`;
   const vertices = points.map(({ takenAt, value }) => markup`${getX(takenAt)},${getY(value)} `);
   const circles = points.map(
     ({ takenAt, value, isHollow }) =>

@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit";
 
+import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
@@ -9,7 +10,6 @@ import { renderIcon } from "../icons";
 import { getColumnWidth } from "../layout/metrics";
 import { markup, type Markup } from "../markup";
 import { placeCallouts } from "./placeCallouts";
-import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "./tempFigure";
 
 export const VIEW_HEIGHT = 320;
 const VIEW_WIDTH = getColumnWidth(2);
