@@ -79,11 +79,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: SIZES.border,
   },
-  compact: { minHeight: SIZES.touchTarget },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Illustration } from "./illustrations/Illustration";
 import type { IllustrationName } from "./illustrations/illustrationShapes";
 
-const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.22;
+const MIN_REGULAR_WINDOW_HEIGHT = 650;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -24,7 +24,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
-  const size = Math.min(SIZES.illustration, height * MAX_ILLUSTRATION_HEIGHT_FRACTION);
+  const size = height < MIN_REGULAR_WINDOW_HEIGHT ? SIZES.illustrationSmall : SIZES.illustration;
 
   return (
     <View style={styles.container}>
@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xl,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   column: { width: "100%", maxWidth: SIZES.maxDialogWidth, gap: SPACING.sm },
 });

@@ -6,12 +6,9 @@ import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTheme } from "@/hooks/useTheme";
 import { useZoomScale, type Zoom } from "@/hooks/useZoom";
+import { getScaleBarLengthMm } from "@/lib/rules/scaleBar";
 
 import { AppText } from "./AppText";
-
-/** In descending order. */
-const BAR_LENGTHS_MM = [100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
-const MAX_BAR_FRACTION = 0.3;
 
 interface ScaleBarProps {
   /** Width of the parent photo on the skin, when not zoomed. */
@@ -24,8 +21,8 @@ export function ScaleBar({ frameWidthMm, zoom }: ScaleBarProps): ReactElement | 
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
   const visibleWidthMm = frameWidthMm / useZoomScale(zoom);
-  const lengthMm = BAR_LENGTHS_MM.find((length) => length <= visibleWidthMm * MAX_BAR_FRACTION);
-  if (lengthMm === undefined) return null;
+  const lengthMm = getScaleBarLengthMm(visibleWidthMm);
+  if (lengthMm === null) return null;
   const lengthText = COMMON_TEXT.formatScaleBarLength(lengthMm);
 
   return (

@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     borderWidth: SIZES.border,
   },
   picker: { minHeight: SIZES.touchTarget, borderWidth: 0 },
+  // The Android picker reads its font from assets/fonts, where the expo-font plugin copies it.
   font: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: TYPOGRAPHY.body.fontSize },
 });

@@ -12,9 +12,6 @@ import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-/** Clears the header, so that its buttons stay visible. */
-const TOP_OFFSET = 64;
-
 interface ToastProps {
   message: ToastMessage;
   isVisible: boolean;
@@ -32,7 +29,7 @@ export function Toast({ message, isVisible }: ToastProps): ReactElement | null {
 
   const backgroundColor = message.isError ? colors.destructive : colors.textPrimary;
   const toast = (
-    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
       <Animated.View style={[styles.toast, { backgroundColor }, entranceStyle]}>
         <Icon name={message.isError ? "alert-circle" : "info"} color="background" />
         <View style={styles.text}>

@@ -20,6 +20,15 @@ const MODAL_PRESENTATIONS: Partial<Record<RouteName, "modal" | "fullScreenModal"
 
 const HEADERLESS_ROUTES: RouteName[] = ["Disclaimer", "Tabs", "Capture"];
 
+/** iOS 26 starts the back swipe anywhere on the screen, which conflicts with a horizontal drag. */
+const EDGE_SWIPE_ROUTES: RouteName[] = [
+  "SpotDetail",
+  "PhotoDetail",
+  "LocationPhoto",
+  "Review",
+  "Compare",
+];
+
 /**
  * Every header has the app's own left button. The native one is absent on iOS for any screen that
  * is opened above a modal.
@@ -32,6 +41,7 @@ export function getStackOptions({
 
   return {
     presentation,
+    fullScreenGestureEnabled: EDGE_SWIPE_ROUTES.includes(route.name) ? false : undefined,
     title: ROUTE_TITLES[route.name],
     headerShown: !HEADERLESS_ROUTES.includes(route.name),
     headerTitleAlign: "center",

@@ -129,9 +129,11 @@ test("spot detail", async ({ page, openApp, captureScreen }) => {
   await openSpot(page, "Left shoulder mole");
   await captureScreen("spot-detail", { isDense: true });
 
-  await scrollBy(page, 560);
+  await scrollBy(page, 500);
   await expect(page.getByRole("img", { name: /^Area chart/ })).toBeInViewport();
   await captureScreen("spot-detail-trend-area", { isDense: true });
+  await page.getByRole("img", { name: /^Area chart/ }).click({ position: { x: 60, y: 60 } });
+  await expect(getButton(page, /^Area, /)).toContainText("Jul 2, 2026");
   for (const metric of ["Color", "Border", "Size"]) {
     await page.getByRole("tab", { name: metric }).click();
     await expect(page.getByRole("img", { name: `${metric} chart` })).toBeVisible();

@@ -17,7 +17,7 @@ it("acceptance 11: deleting a spot removes its records, files and reminder", asy
   await pressButton("Delete");
 
   expect(await screen.findByText("No spots yet")).toBeOnTheScreen();
-  for (const table of ["spots", "photos", "analyses", "symptoms"]) {
+  for (const table of ["spots", "photos", "measurements", "comparisons", "symptoms"]) {
     expect(await database.queryRows(`SELECT * FROM ${table}`)).toEqual([]);
   }
   expect(await fileStore.listFiles()).toEqual([]);

@@ -40,17 +40,9 @@ export function PhotoDetailContent({ detail, photo }: PhotoDetailContentProps): 
       />
     </>
   );
-  const baselineFooter = !photo.isBaseline && !photo.isFileMissing && (
-    <Button
-      label={PHOTO_DETAIL_TEXT.setBaseline}
-      icon="flag"
-      variant="outline"
-      onPress={actions.confirmBaseline}
-    />
-  );
 
   return (
-    <ScreenLayout footer={saveFooter || baselineFooter}>
+    <ScreenLayout footer={saveFooter}>
       <PhotoViewer photo={photo} spotLabel={detail.spot.label} />
       {photo.isFileMissing && (
         <Notice
@@ -62,6 +54,14 @@ export function PhotoDetailContent({ detail, photo }: PhotoDetailContentProps): 
       )}
       <PhotoMeasurements photo={photo} />
       <PhotoFields control={form.control} />
+      {!photo.isFileMissing && !photo.isBaseline && (
+        <Button
+          label={PHOTO_DETAIL_TEXT.setBaseline}
+          icon="flag"
+          variant="outline"
+          onPress={actions.confirmBaseline}
+        />
+      )}
       {!photo.isFileMissing && (
         <Button
           label={PHOTO_DETAIL_TEXT.deletePhoto}

@@ -14,7 +14,11 @@ import type { TimelinePhoto } from "@/types/spotViews";
 
 export function PhotoMeasurements({ photo }: { photo: TimelinePhoto }): ReactElement {
   const { measurement, comparison, attention } = photo;
-  const values = getMetricValues(photo);
+  // For the baseline, "0%" would read as a measured absence of change.
+  const values = {
+    ...getMetricValues(photo),
+    ...(photo.isBaseline && { area: null, color: null }),
+  };
   const metrics = METRIC_KINDS.filter((kind) => kind !== "size" || values.size !== null).map(
     (kind) => ({ ...METRIC_TEXT[kind], value: METRIC_TEXT[kind].formatValue(values[kind]) }),
   );

@@ -11,6 +11,7 @@ import { formatDate, formatMonth, formatShortDate } from "@/constants/text/forma
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useTheme } from "@/hooks/useTheme";
 import type { TimelinePhoto } from "@/types/spotViews";
 
@@ -57,6 +58,7 @@ interface PairPhotoProps {
 
 function PairPhoto({ photo, title, onPress }: PairPhotoProps): ReactElement {
   const now = useServices().clock.getNow();
+  const isNarrow = useIsNarrow();
   const { takenAt } = photo;
   const date = isSameYear(takenAt, now) ? formatShortDate(takenAt, now) : formatMonth(takenAt);
 
@@ -66,7 +68,11 @@ function PairPhoto({ photo, title, onPress }: PairPhotoProps): ReactElement {
       onPress={() => onPress(photo)}
     >
       <StoredPhoto photo={photo} size="full" style={styles.photo}>
-        <PhotoCaption text={SPOT_DETAIL_TEXT.formatCaption(title, date)} style={styles.caption} />
+        {isNarrow && <PhotoCaption text={title} corner="topLeft" style={styles.topCaption} />}
+        <PhotoCaption
+          text={isNarrow ? date : SPOT_DETAIL_TEXT.formatCaption(title, date)}
+          style={styles.caption}
+        />
       </StoredPhoto>
     </SpringPressable>
   );
@@ -77,6 +83,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
   photo: { borderRadius: RADII.row },
   caption: { left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
+  topCaption: { left: SPACING.sm, top: SPACING.sm },
   placeholder: {
     flex: 1,
     alignItems: "center",

@@ -8,8 +8,9 @@ import { IconLabel } from "@/components/IconLabel";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { formatSymptoms } from "@/constants/text/spot";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { useThumbnailSize } from "@/hooks/useThumbnailSize";
 import type { PhotoEntry } from "@/lib/rules/timelineEntries";
 
 import { getTimelineRowText } from "./timelineRowText";
@@ -21,6 +22,7 @@ interface TimelinePhotoRowProps {
 
 export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): ReactElement {
   const { controlFill } = useTheme();
+  const thumbnailSize = useThumbnailSize();
   const { photo, symptomKinds } = entry;
   const text = getTimelineRowText(entry);
   const hasChip = !photo.isBaseline || photo.attention?.level === "unavailable";
@@ -31,7 +33,11 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
       onPress={() => onPress()}
       style={[styles.row, { backgroundColor: controlFill }]}
     >
-      <StoredPhoto photo={photo} size="thumbnail" style={styles.thumbnail} />
+      <StoredPhoto
+        photo={photo}
+        size="thumbnail"
+        style={{ width: thumbnailSize, height: thumbnailSize }}
+      />
       <View style={styles.details}>
         <View style={styles.heading}>
           <AppText variant="smallStrong" style={styles.date}>
@@ -70,9 +76,8 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md, borderRadius: RADII.row },
-  thumbnail: { width: SIZES.thumbnail, height: SIZES.thumbnail },
   details: { flex: 1, justifyContent: "center", gap: SPACING.sm },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
   date: { flexGrow: 1 },
-  metrics: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg, rowGap: SPACING.xs },
+  metrics: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.xs },
 });

@@ -9,16 +9,18 @@ import { formatSymptoms } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { useThumbnailSize } from "@/hooks/useThumbnailSize";
 import type { SymptomEntry } from "@/lib/rules/timelineEntries";
 
 export function TimelineSymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   const { colors } = useTheme();
+  const thumbnailSize = useThumbnailSize();
   const isCleared = entry.type === "symptomsCleared";
   const formatTitle = isCleared ? SPOT_DETAIL_TEXT.formatCleared : SPOT_DETAIL_TEXT.formatLogged;
 
   return (
     <View accessible style={styles.row}>
-      <View style={styles.iconColumn}>
+      <View style={[styles.iconColumn, { width: thumbnailSize }]}>
         <View
           style={[
             styles.icon,
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
-  iconColumn: { width: SIZES.thumbnail, alignItems: "center" },
+  iconColumn: { alignItems: "center" },
   icon: {
     width: SIZES.thumbnailSmall,
     height: SIZES.thumbnailSmall,

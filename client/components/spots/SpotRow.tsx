@@ -11,6 +11,7 @@ import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/hooks/useTheme";
+import { useThumbnailSize } from "@/hooks/useThumbnailSize";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { SpotRowBanner } from "./SpotRowBanner";
@@ -26,6 +27,7 @@ interface SpotRowProps {
 
 export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): ReactElement {
   const { colors, controlFill } = useTheme();
+  const thumbnailSize = useThumbnailSize();
   const { clock } = useServices();
   const { spot, latestPhoto, assessment, isOverdue, photoRestriction } = overview;
   const text = getSpotRowText(overview, clock.getNow());
@@ -39,9 +41,19 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
         style={styles.summary}
       >
         {latestPhoto ? (
-          <StoredPhoto photo={latestPhoto} size="thumbnail" style={styles.thumbnail} />
+          <StoredPhoto
+            photo={latestPhoto}
+            size="thumbnail"
+            style={[styles.thumbnail, { width: thumbnailSize }]}
+          />
         ) : (
-          <View style={[styles.thumbnail, styles.emptyThumbnail, { borderColor: colors.divider }]}>
+          <View
+            style={[
+              styles.thumbnail,
+              styles.emptyThumbnail,
+              { width: thumbnailSize, borderColor: colors.divider },
+            ]}
+          >
             <Icon name="camera" size={SIZES.iconLarge} color="textMuted" />
           </View>
         )}
@@ -64,7 +76,7 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
         <SpringPressable
           aria-label={SPOT_LIST_TEXT.formatTakeFirstPhotoLabel(spot.label)}
           onPress={() => onTakeFirstPhoto()}
-          style={styles.button}
+          style={[styles.button, { marginLeft: thumbnailSize + 2 * SPACING.md }]}
         >
           <Badge label={SPOT_LIST_TEXT.takeFirstPhoto} icon="plus" color="onAccent" fill="accent" />
         </SpringPressable>
@@ -93,7 +105,7 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.row, overflow: "hidden" },
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  thumbnail: { width: SIZES.thumbnail, height: SIZES.thumbnail, alignSelf: "flex-start" },
+  thumbnail: { aspectRatio: 1, alignSelf: "flex-start" },
   emptyThumbnail: {
     alignItems: "center",
     justifyContent: "center",
@@ -109,7 +121,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     marginTop: -SIZES.input - SPACING.xs,
     marginBottom: SPACING.xs,
-    marginLeft: SIZES.thumbnail + 2 * SPACING.md,
     marginRight: SPACING.md,
   },
 });

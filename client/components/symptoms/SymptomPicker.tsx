@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ChipButton } from "@/components/ChipButton";
 import { SYMPTOM_LABELS } from "@/constants/text/spot";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import { SPACING } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { SYMPTOM_KINDS, type SymptomKind } from "@/types/symptom";
 
 import { SYMPTOM_ICONS } from "./symptomIcons";
+
+const MIN_THREE_COLUMN_WIDTH = 340;
 
 interface SymptomPickerProps {
   value: SymptomKind[];
@@ -16,6 +19,10 @@ interface SymptomPickerProps {
 }
 
 export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { width, onLayout } = useLayoutSize();
+  const minWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? "31%" : "48%";
+
   function toggleKind(toggledKind: SymptomKind): void {
     onChange(
       SYMPTOM_KINDS.filter((kind) =>
@@ -25,7 +32,12 @@ export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactEle
   }
 
   return (
-    <View role="group" aria-label={SYMPTOM_TEXT.pickerLabel} style={styles.chips}>
+    <View
+      role="group"
+      aria-label={SYMPTOM_TEXT.pickerLabel}
+      onLayout={onLayout}
+      style={styles.chips}
+    >
       {SYMPTOM_KINDS.map((kind) => (
         <ChipButton
           key={kind}
@@ -33,7 +45,7 @@ export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactEle
           icon={SYMPTOM_ICONS[kind]}
           isSelected={value.includes(kind)}
           onPress={() => toggleKind(kind)}
-          style={styles.chip}
+          style={[styles.chip, { minWidth }]}
         />
       ))}
     </View>
@@ -42,5 +54,5 @@ export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactEle
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: "30%", paddingHorizontal: SPACING.md },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -15,7 +15,7 @@ import { DateAxis } from "./DateAxis";
 import { SELECTION_RADIUS, TrendCanvas } from "./TrendCanvas";
 import { getTrendLayout, type TrendPoint } from "./trendLayout";
 
-const VALUE_AXIS_WIDTH = 54;
+const VALUE_AXIS_WIDTHS: Record<MetricKind, number> = { area: 50, color: 36, border: 36, size: 64 };
 const PLOT_HEIGHT = SIZES.chartHeight - SPACING.xxl;
 const SCRUB_ACTIVATION_DISTANCE = 6;
 
@@ -34,8 +34,9 @@ export function TrendChart({
   onSelect,
 }: TrendChartProps): ReactElement {
   const { width, onLayout } = useLayoutSize();
+  const axisWidth = VALUE_AXIS_WIDTHS[kind];
   const bounds = {
-    left: VALUE_AXIS_WIDTH + SELECTION_RADIUS,
+    left: axisWidth + SELECTION_RADIUS,
     right: width - SELECTION_RADIUS,
     top: SELECTION_RADIUS,
     bottom: PLOT_HEIGHT - SELECTION_RADIUS,
@@ -79,7 +80,10 @@ export function TrendChart({
                 color="textMuted"
                 align="right"
                 maxFontSizeMultiplier={1}
-                style={[styles.valueLabel, { top: y - TYPOGRAPHY.caption.lineHeight / 2 }]}
+                style={[
+                  styles.valueLabel,
+                  { width: axisWidth - SPACING.sm, top: y - TYPOGRAPHY.caption.lineHeight / 2 },
+                ]}
               >
                 {METRIC_TEXT[kind].formatValue(value)}
               </AppText>
@@ -87,7 +91,7 @@ export function TrendChart({
             <DateAxis
               start={points[0].takenAt}
               end={points[points.length - 1].takenAt}
-              width={width - VALUE_AXIS_WIDTH}
+              width={width - axisWidth}
             />
           </>
         )}
@@ -108,5 +112,5 @@ function getChartLabel(points: TrendPoint[], kind: MetricKind): string {
 
 const styles = StyleSheet.create({
   chart: { minHeight: SIZES.chartHeight, justifyContent: "space-between" },
-  valueLabel: { position: "absolute", left: 0, width: VALUE_AXIS_WIDTH - SPACING.sm },
+  valueLabel: { position: "absolute", left: 0 },
 });

@@ -6,13 +6,9 @@ import type { TimelinePhoto } from "@/types/spotViews";
 
 const VALUE_TICK_COUNT = 3;
 
-/** The axis always spans these values, so that measurement noise does not look like a large change. */
-const MINIMUM_DOMAINS: Record<MetricKind, [number, number]> = {
-  area: [0, 20],
-  color: [0, 10],
-  border: [1, 1.4],
-  size: [0, 4],
-};
+/** An axis always spans these values, so that measurement noise does not look like a large change. */
+const MINIMUM_DOMAINS = { area: [0, 20], color: [0, 10], border: [1, 1.4] };
+const SIZE_MARGIN_MM = 1;
 
 export interface TrendPoint {
   takenAt: Date;
@@ -30,7 +26,7 @@ export interface PlotBounds {
 export interface TrendLayout {
   points: (TrendPoint & { x: number; y: number })[];
   valueTicks: { value: number; y: number }[];
-  /** The y of the value that means no change, to which the area under the line is filled. */
+  /** The y to which the area under the line is filled. */
   originY: number;
 }
 
@@ -49,8 +45,9 @@ export function getTrendLayout(
   kind: MetricKind,
   bounds: PlotBounds,
 ): TrendLayout {
-  const [origin] = MINIMUM_DOMAINS[kind];
-  const values = [...MINIMUM_DOMAINS[kind], ...points.map(({ value }) => value)];
+  const pointValues = points.map(({ value }) => value);
+  const minimumDomain = kind === "size" ? getSizeDomain(pointValues) : MINIMUM_DOMAINS[kind];
+  const values = [...minimumDomain, ...pointValues];
   const getX = scaleTime()
     .domain([points[0].takenAt, points[points.length - 1].takenAt])
     .range([bounds.left, bounds.right]);
@@ -61,6 +58,13 @@ export function getTrendLayout(
   return {
     points: points.map((point) => ({ ...point, x: getX(point.takenAt), y: getY(point.value) })),
     valueTicks: getY.ticks(VALUE_TICK_COUNT).map((value) => ({ value, y: getY(value) })),
-    originY: getY(origin),
+    originY: getY(minimumDomain[0]),
   };
+}
+
+function getSizeDomain(sizesMm: number[]): number[] {
+  return [
+    Math.max(Math.round(Math.min(...sizesMm) - SIZE_MARGIN_MM), 0),
+    Math.round(Math.max(...sizesMm) + SIZE_MARGIN_MM),
+  ];
 }

@@ -25,7 +25,8 @@ export const METRIC_TEXT: Record<MetricKind, MetricText> = {
   color: {
     label: "Color diff.",
     shortLabel: "Color",
-    explanation: "How far the spot's average color is from the baseline, where 0 is no difference.",
+    explanation:
+      "How far the spot's average color has moved from the baseline; a tan can both cause and hide a difference.",
     formatValue: formatColorDifference,
   },
   border: {
