@@ -25,3 +25,7 @@ export const MAX_NOTE_LENGTH = 1000;
 export const MIN_IMPORT_SIDE_PX = 200;
 export const MAX_IMPORT_MEGAPIXELS = 210;
 export const MAX_REPORT_PHOTO_COUNT = 200;
+
+/** From a ruler's smallest mark to its usual full length. */
+export const MIN_RULER_LENGTH_MM = 1;
+export const MAX_RULER_LENGTH_MM = 300;
