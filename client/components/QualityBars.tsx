@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatFraction } from "@/constants/text/formats";
 import { SIZES, SPACING } from "@/constants/theme";
@@ -8,6 +9,7 @@ import { MIN_COMPARABILITY, MIN_CONTOUR_CONFIDENCE } from "@/constants/threshold
 
 import { AppText } from "./AppText";
 import { ExplainedValue } from "./ExplainedValue";
+import { IconLabel } from "./IconLabel";
 import { ProgressBar } from "./ProgressBar";
 
 interface QualityBarsProps {
@@ -15,17 +17,34 @@ interface QualityBarsProps {
   confidence: number;
   /** Null hides the bar. */
   comparability: number | null;
+  /** The user drew the contour, so it has no confidence to show. */
+  isTraced: boolean;
 }
 
-export function QualityBars({ confidence, comparability }: QualityBarsProps): ReactElement {
+export function QualityBars({
+  confidence,
+  comparability,
+  isTraced,
+}: QualityBarsProps): ReactElement {
   return (
     <View style={styles.bars}>
-      <QualityBar
-        label={COMMON_TEXT.confidence}
-        explanation={COMMON_TEXT.confidenceExplanation}
-        fraction={confidence}
-        minimum={MIN_CONTOUR_CONFIDENCE}
-      />
+      {isTraced ? (
+        <View style={styles.bar}>
+          <IconLabel
+            icon="edit-3"
+            text={ATTENTION_TEXT.traced}
+            variant="captionStrong"
+            color="textPrimary"
+          />
+        </View>
+      ) : (
+        <QualityBar
+          label={COMMON_TEXT.confidence}
+          explanation={COMMON_TEXT.confidenceExplanation}
+          fraction={confidence}
+          minimum={MIN_CONTOUR_CONFIDENCE}
+        />
+      )}
       {comparability !== null && (
         <QualityBar
           label={COMMON_TEXT.comparability}

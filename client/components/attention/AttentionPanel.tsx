@@ -31,6 +31,7 @@ export function AttentionPanel({ attention, photo, children }: AttentionPanelPro
         <QualityBars
           confidence={photo.measurement.contourConfidence}
           comparability={photo.comparison?.comparability ?? 1}
+          isTraced={photo.measurement.isTraced}
         />
         <AppText variant="caption" color="textMuted">
           {ATTENTION_TEXT.disclaimer}

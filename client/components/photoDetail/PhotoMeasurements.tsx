@@ -5,7 +5,6 @@ import { IconLabel } from "@/components/IconLabel";
 import { MetricCard } from "@/components/MetricCard";
 import { Notice } from "@/components/Notice";
 import { QualityBars } from "@/components/QualityBars";
-import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
@@ -29,11 +28,11 @@ export function PhotoMeasurements({ photo }: { photo: TimelinePhoto }): ReactEle
         {values.area !== null && isAreaUnverified(photo) && (
           <IconLabel icon="info" text={DISTANCE_UNCHECKED_NOTE} />
         )}
-        {measurement.isTraced && <IconLabel icon="edit-3" text={ATTENTION_TEXT.traced} />}
         {attention === null && (
           <QualityBars
             confidence={measurement.contourConfidence}
             comparability={comparison?.comparability ?? null}
+            isTraced={measurement.isTraced}
           />
         )}
       </MetricCard>

@@ -2,8 +2,12 @@ import type { ReactElement } from "react";
 
 import { useReview } from "@/hooks/review/useReview";
 import type { PhotoDraft } from "@/hooks/usePhotoDraft";
+import type { PhotoEdits } from "@/types/photoEdits";
 import type { SpotDetail } from "@/types/spotViews";
 
+import { CropEditor } from "./editors/CropEditor";
+import { OutlineEditor } from "./editors/OutlineEditor";
+import { ScaleEditor } from "./editors/ScaleEditor";
 import { ReviewSummary } from "./ReviewSummary";
 
 interface ReviewContentProps {
@@ -14,5 +18,26 @@ interface ReviewContentProps {
 export function ReviewContent({ draft, detail }: ReviewContentProps): ReactElement {
   const review = useReview(draft, detail);
 
-  return <ReviewSummary review={review} isDateRequested={draft.takenAt === null} />;
+  function closeEditor(): void {
+    review.setEditorKind(null);
+  }
+
+  function applyChanges(changes: Partial<PhotoEdits>): void {
+    review.changeEdits(changes);
+    closeEditor();
+  }
+
+  const { target, edits, initialCrop, isFirstPhoto } = review;
+  const editorProps = { target, edits, onApply: applyChanges, onCancel: closeEditor };
+
+  switch (review.editorKind) {
+    case "crop":
+      return <CropEditor {...editorProps} initialCrop={initialCrop} isFirstPhoto={isFirstPhoto} />;
+    case "outline":
+      return <OutlineEditor {...editorProps} />;
+    case "scale":
+      return <ScaleEditor {...editorProps} />;
+    case null:
+      return <ReviewSummary review={review} isDateRequested={draft.takenAt === null} />;
+  }
 }

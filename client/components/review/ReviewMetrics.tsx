@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { IconLabel } from "@/components/IconLabel";
 import { MetricCard, type Metric } from "@/components/MetricCard";
 import { QualityBars } from "@/components/QualityBars";
-import { ATTENTION_TEXT, BORDER_TREND_LABELS } from "@/constants/text/attention";
+import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import type { DraftPreview } from "@/lib/operations/previewDraft";
@@ -20,8 +20,8 @@ export function ReviewMetrics({ preview }: { preview: DraftPreview }): ReactElem
       <QualityBars
         confidence={measurement.contourConfidence}
         comparability={comparison?.comparability ?? null}
+        isTraced={measurement.isTraced}
       />
-      {measurement.isTraced && <IconLabel icon="edit-3" text={ATTENTION_TEXT.traced} />}
       {comparison !== null && hasAreaChange && (
         <IconLabel icon="info" text={getDistanceNote(comparison)} />
       )}

@@ -15,6 +15,7 @@ import { ReviewDateField } from "./ReviewDateField";
 import { ReviewNoteField, ReviewSymptomsField } from "./ReviewFields";
 import { ReviewPhoto } from "./ReviewPhoto";
 import { ReviewResults } from "./ReviewResults";
+import { ReviewTools } from "./ReviewTools";
 
 interface ReviewSummaryProps {
   review: Review;
@@ -66,6 +67,7 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
   return (
     <ScreenLayout footer={footer}>
       <ReviewPhoto review={review} />
+      <ReviewTools review={review} />
       {isDateRequested && dateField}
       <ReviewResults review={review} />
       <ReviewNoteField control={control} />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
-import { getCropLimits } from "@/lib/rules/crop";
+import { getShotExtent } from "@/lib/rules/crop";
 import type { Crop } from "@/types/photoEdits";
 import type { LoadedImage } from "@/types/services";
 
@@ -18,7 +18,7 @@ interface ShotImageProps {
 
 /** Fills its parent, and places the uncropped shot so that `crop` is at the center. */
 export function ShotImage({ shot, crop, cropSide, label }: ShotImageProps): ReactElement {
-  const [width, height] = getCropLimits(shot).extent;
+  const [width, height] = getShotExtent(shot);
   const cropStyle = useAnimatedStyle(() => {
     const { center, fraction, rotationDegrees } = crop.get();
     return {

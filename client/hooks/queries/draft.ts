@@ -1,8 +1,20 @@
-import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useId } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { measureDraft, proposeFirstCrop, type MeasuredDraft } from "@/lib/operations/measureDraft";
+import {
+  findCoinCircle,
+  measureDraft,
+  proposeFirstCrop,
+  type MeasuredDraft,
+} from "@/lib/operations/measureDraft";
+import type { Circle, Point } from "@/types/geometry";
 import type { Crop, PhotoEdits } from "@/types/photoEdits";
 import type { LoadedImage } from "@/types/services";
 
@@ -44,4 +56,9 @@ export function useMeasuredDraft(
     queryKey: ["draft", shotKey, "measurement", edits],
     queryFn: edits === null ? skipToken : () => measureDraft(services, { spotId, shot, edits }),
   });
+}
+
+export function useFindCoin(shot: LoadedImage): UseMutationResult<Circle | null, Error, Point> {
+  const services = useServices();
+  return useMutation({ mutationFn: (tapPoint: Point) => findCoinCircle(services, shot, tapPoint) });
 }

@@ -16,6 +16,8 @@ export interface PhotoEditing {
   edits: PhotoEdits;
   /** The crop before the user changed it. */
   initialCrop: Crop;
+  /** False while a first photo waits for its proposed crop. */
+  isCropKnown: boolean;
   hasChanges: boolean;
   changeEdits: (changes: Partial<PhotoEdits>) => void;
   /** For the current `edits`. Null while it is being measured, and after an error. */
@@ -34,13 +36,14 @@ export function usePhotoEdits(
   const initialCrop = proposal.data ?? getCenteredCrop(draft, baseline);
   const edits = { crop: initialCrop, correction: null, scaleMark: null, ...changes };
 
-  const isProposalAwaited = baseline === null && !proposal.isSuccess && !changes.crop;
+  const isProposalAwaited = baseline === null && !proposal.isSuccess;
   const measurement = useMeasuredDraft(target, isProposalAwaited ? null : edits);
   const currentQuery = isProposalAwaited ? proposal : measurement;
 
   return {
     edits,
     initialCrop,
+    isCropKnown: !isProposalAwaited,
     hasChanges: Object.keys(changes).length > 0,
     changeEdits: (newChanges) => setChanges((current) => ({ ...current, ...newChanges })),
     measuredDraft: measurement.data ?? null,

@@ -2,7 +2,13 @@ import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { fitCoinCircle } from "@/lib/analysis/coin/fitCoinCircle";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import { proposeCrop } from "@/lib/analysis/proposeCrop";
-import { clampCrop, createCenteredCrop, getCropLimits, getCropRect } from "@/lib/rules/crop";
+import {
+  clampCrop,
+  createCenteredCrop,
+  getCropLimits,
+  getCropRect,
+  getShotExtent,
+} from "@/lib/rules/crop";
 import { getCropCorrection, getSizeReference } from "@/lib/rules/photoEdits";
 import { convertToShotPoint } from "@/lib/rules/shotCoordinates";
 import type { SizeReference } from "@/types/analysis";
@@ -67,7 +73,7 @@ export async function findCoinCircle(
   shot: LoadedImage,
   tapPoint: Point,
 ): Promise<Circle | null> {
-  const [width, height] = getCropLimits(shot).extent;
+  const [width, height] = getShotExtent(shot);
   const outputWidth = (COIN_IMAGE_SIZE_PX * width) / Math.max(width, height);
   const image = decodeJpeg(await renderJpeg(imageProcessor, shot, { outputWidth }));
 

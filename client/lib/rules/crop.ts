@@ -12,8 +12,13 @@ import {
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
+/** How far an editor magnifies, relative to its widest view. */
+const MAX_EDITOR_ZOOM = 8;
+
+/** The rectangle that a crop stays inside, in shot coordinates, and the range of its size. */
 export interface CropLimits {
-  /** The shot's width and height, in short sides. */
+  center: Point;
+  /** Width and height. */
   extent: Point;
   minFraction: number;
   maxFraction: number;
@@ -28,28 +33,39 @@ export function createCenteredCrop(fraction: number): Crop {
   return { center: [0, 0], fraction, rotationDegrees: 0 };
 }
 
-/** A stored crop lies inside the shot, and has as many pixels as the smallest accepted import. */
-export function getCropLimits({ width, height }: ShotSize): CropLimits {
+/** The shot's width and height, in short sides. */
+export function getShotExtent({ width, height }: ShotSize): Point {
   const shortSide = Math.min(width, height);
-  return {
-    extent: [width / shortSide, height / shortSide],
-    minFraction: Math.min(1, MIN_IMPORT_SIDE_PX / shortSide),
-    maxFraction: 1,
-  };
+  return [width / shortSide, height / shortSide];
 }
 
-/** Moves `point` into the shot, at least `margin` from its edges where the shot is wide enough. */
-export function clampToShot([x, y]: Point, { extent }: CropLimits, margin: number): Point {
+/** A stored crop lies inside the shot, and has as many pixels as the smallest accepted import. */
+export function getCropLimits(shot: ShotSize): CropLimits {
+  const minFraction = Math.min(1, MIN_IMPORT_SIDE_PX / Math.min(shot.width, shot.height));
+  return { center: [0, 0], extent: getShotExtent(shot), minFraction, maxFraction: 1 };
+}
+
+/** For a view that zooms out until all of the given rectangle shows. */
+export function getViewportLimits(center: Point, extent: Point): CropLimits {
+  const maxFraction = Math.max(...extent);
+  return { center, extent, minFraction: maxFraction / MAX_EDITOR_ZOOM, maxFraction };
+}
+
+/** Keeps `point` at least `margin` inside the rectangle, or centered on an axis that is too short. */
+export function clampPoint(point: Point, { center, extent }: CropLimits, margin: number): Point {
   "worklet";
-  const limitX = Math.max(0, extent[0] / 2 - margin);
-  const limitY = Math.max(0, extent[1] / 2 - margin);
-  return [clampValue(x, -limitX, limitX), clampValue(y, -limitY, limitY)];
+  const rangeX = Math.max(0, extent[0] / 2 - margin);
+  const rangeY = Math.max(0, extent[1] / 2 - margin);
+  return [
+    clampValue(point[0], center[0] - rangeX, center[0] + rangeX),
+    clampValue(point[1], center[1] - rangeY, center[1] + rangeY),
+  ];
 }
 
 export function clampCrop(crop: Crop, limits: CropLimits): Crop {
   "worklet";
   const fraction = clampValue(crop.fraction, limits.minFraction, limits.maxFraction);
-  return { ...crop, fraction, center: clampToShot(crop.center, limits, fraction / 2) };
+  return { ...crop, fraction, center: clampPoint(crop.center, limits, fraction / 2) };
 }
 
 /** Moves the shot beneath the crop by `offset`, in crop widths. */

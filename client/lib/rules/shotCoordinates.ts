@@ -16,6 +16,10 @@ export function translatePoint([x, y]: Point, [offsetX, offsetY]: Point): Point 
   return [x + offsetX, y + offsetY];
 }
 
+export function scalePoint([x, y]: Point, [originX, originY]: Point, factor: number): Point {
+  return [originX + (x - originX) * factor, originY + (y - originY) * factor];
+}
+
 export function getPointDistance(first: Point, second: Point): number {
   "worklet";
   return Math.hypot(first[0] - second[0], first[1] - second[1]);

@@ -1,0 +1,46 @@
+import { usePreventRemove } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+
+import { Button } from "@/components/Button";
+import { ButtonRow } from "@/components/ButtonRow";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { COMMON_TEXT } from "@/constants/text/common";
+import type { DraftTarget } from "@/hooks/queries/draft";
+import { useHeaderTitle } from "@/hooks/useHeaderTitle";
+import type { PhotoEdits } from "@/types/photoEdits";
+
+export interface EditorProps {
+  target: DraftTarget;
+  edits: PhotoEdits;
+  onApply: (changes: Partial<PhotoEdits>) => void;
+  onCancel: () => void;
+}
+
+interface EditorLayoutProps {
+  title: string;
+  isDoneDisabled?: boolean;
+  onDone: () => void;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+export function EditorLayout({
+  title,
+  isDoneDisabled,
+  onDone,
+  onCancel,
+  children,
+}: EditorLayoutProps): ReactElement {
+  useHeaderTitle(title);
+  // The header's Close button and Android's back button cancel the editor and keep Review open.
+  usePreventRemove(true, onCancel);
+
+  const footer = (
+    <ButtonRow>
+      <Button label={COMMON_TEXT.cancel} variant="outline" onPress={onCancel} />
+      <Button label={COMMON_TEXT.done} isDisabled={isDoneDisabled} onPress={onDone} />
+    </ButtonRow>
+  );
+
+  return <ScreenLayout footer={footer}>{children}</ScreenLayout>;
+}

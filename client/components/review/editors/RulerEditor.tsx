@@ -1,0 +1,115 @@
+import { round } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+
+import { Button } from "@/components/Button";
+import { ChipButton } from "@/components/ChipButton";
+import { TextField } from "@/components/TextField";
+import { RULER_PROBLEM_TEXT, RULER_TEXT, SCALE_TEXT } from "@/constants/text/reviewEditors";
+import { SPACING } from "@/constants/theme";
+import { useRulerPoints } from "@/hooks/review/useRulerPoints";
+import { createRulerMark } from "@/lib/rules/scaleMarks";
+import type { RulerMark } from "@/types/photoEdits";
+
+import { AdjustmentControls } from "./AdjustmentControls";
+import { EditorFrame } from "./EditorFrame";
+import { EditorInstruction } from "./EditorInstruction";
+import { EditorLayout } from "./EditorLayout";
+import { MarkOverlay } from "./MarkOverlay";
+import { buildEndpointPath, buildLinePath, EMPTY_PATH } from "./markPaths";
+import type { ScaleMethodProps } from "./scaleMethodProps";
+
+export function RulerEditor({
+  shot,
+  viewport,
+  initialMark,
+  methodControl,
+  removeButton,
+  onDone,
+  onCancel,
+}: ScaleMethodProps<RulerMark>): ReactElement {
+  const [lengthText, setLengthText] = useState(
+    initialMark === null ? "" : String(round(initialMark.lengthMm, 2)),
+  );
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const editor = useRulerPoints(viewport, initialMark?.endpoints ?? []);
+  const { points, livePoints, selectedIndex } = editor;
+  const { crop, cropSide } = viewport;
+  const path = useDerivedValue(() => {
+    const view = { crop: crop.get(), cropSide };
+    const endpointPaths = livePoints.get().map((point) => buildEndpointPath(point, view));
+    return buildLinePath(livePoints.get(), view) + endpointPaths.join("");
+  });
+  const highlightPath = useDerivedValue(() => {
+    const point = livePoints.get().at(selectedIndex);
+    return point ? buildEndpointPath(point, { crop: crop.get(), cropSide }) : EMPTY_PATH;
+  });
+  const result = points.length === 2 ? createRulerMark([points[0], points[1]], lengthText) : null;
+  const problem = isSubmitted && result !== null && "problem" in result ? result.problem : null;
+
+  function submitMark(): void {
+    setIsSubmitted(true);
+    if (result !== null && "mark" in result) onDone(result.mark);
+  }
+
+  return (
+    <EditorLayout
+      title={SCALE_TEXT.title}
+      isDoneDisabled={result === null}
+      onDone={submitMark}
+      onCancel={onCancel}
+    >
+      {methodControl}
+      <TextField
+        inputMode="decimal"
+        returnKeyType="done"
+        label={RULER_TEXT.length}
+        placeholder={RULER_TEXT.lengthPlaceholder}
+        error={problem === null ? undefined : RULER_PROBLEM_TEXT[problem]}
+        value={lengthText}
+        onChangeText={setLengthText}
+      />
+      <EditorFrame
+        shot={shot}
+        label={SCALE_TEXT.photoLabel}
+        viewport={viewport}
+        gesture={editor.gesture}
+      >
+        <MarkOverlay
+          path={path}
+          highlightPath={highlightPath}
+          side={cropSide}
+          label={points.length > 0 ? RULER_TEXT.pointsLabel : null}
+        />
+      </EditorFrame>
+      <EditorInstruction text={RULER_TEXT.instructions[points.length]} />
+      {result === null ? (
+        <Button
+          isCompact
+          variant="text"
+          label={RULER_TEXT.placeByHand}
+          onPress={editor.placePoints}
+        />
+      ) : (
+        <AdjustmentControls onMove={editor.moveSelectedPoint}>
+          <View role="radiogroup" aria-label={RULER_TEXT.pointChoiceLabel} style={styles.choices}>
+            {points.map((_point, index) => (
+              <ChipButton
+                key={index}
+                role="radio"
+                label={String(index + 1)}
+                aria-label={RULER_TEXT.formatPointLabel(index + 1)}
+                isSelected={index === selectedIndex}
+                onPress={() => editor.setSelectedIndex(index)}
+              />
+            ))}
+          </View>
+        </AdjustmentControls>
+      )}
+      {removeButton}
+    </EditorLayout>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { flexDirection: "row", gap: SPACING.xs } });

@@ -1,0 +1,84 @@
+import { MAX_RULER_LENGTH_MM, MIN_RULER_LENGTH_MM } from "@/constants/thresholds";
+
+export const MOVE_TEXT = {
+  left: "Move left",
+  up: "Move up",
+  down: "Move down",
+  right: "Move right",
+} as const;
+
+export const CROP_TEXT = {
+  title: "Crop",
+  instruction: "Drag and pinch to center the spot. Keep plenty of skin around it.",
+  followUpInstruction:
+    "Drag and pinch to show the same skin as in the baseline, whatever the spot's size.",
+  rotate: "Rotate",
+  reset: "Reset",
+} as const;
+
+export const OUTLINE_TEXT = {
+  title: "Outline",
+  instruction: "Tap the right spot, or trace around its edge with a finger. Pinch to zoom.",
+  automatic: "Found automatically",
+  tapped: "Found where you tapped",
+  formatStatus: (origin: string, confidence: string): string =>
+    `${origin}, confidence ${confidence}`,
+  noSpot: "No spot was found",
+  noSpotAtTap: "No spot was found there. Tap again, or trace it.",
+  emptyTrace: "That line does not go around anything. Trace all the way around the spot.",
+  smaller: "Smaller outline",
+  larger: "Larger outline",
+  backToAutomatic: "Back to automatic",
+} as const;
+
+export const SCALE_TEXT = {
+  title: "Scale",
+  methodLabel: "Measure with",
+  coin: "Coin",
+  ruler: "Ruler",
+  photoLabel: "The whole photo, before cropping",
+  remove: "Remove scale",
+} as const;
+
+export const COIN_TEXT = {
+  currency: "Currency",
+  coin: "Which coin",
+  coinPlaceholder: "Choose",
+  coinRequired: "Choose the coin in the photo.",
+  tapInstruction: "Tap the coin. It should lie flat on the skin, next to the spot.",
+  adjustInstruction: "Check that the circle follows the coin's edge. Drag to move or resize it.",
+  notFound: "No coin's edge was found there. Drag the circle to fit the coin, or tap again.",
+  finding: "Finding the coin…",
+  placeByHand: "Place the circle myself",
+  circleLabel: "Circle around the coin",
+  smaller: "Smaller circle",
+  larger: "Larger circle",
+} as const;
+
+export const RULER_TEXT = {
+  length: "Length between the points (mm)",
+  lengthPlaceholder: "For example, 20",
+  /** By the number of points placed. */
+  instructions: [
+    "Tap a mark on the ruler. It should lie flat on the skin, next to the spot.",
+    "Now tap a second mark, as far from the first as you can.",
+    "Drag each point onto its mark. Pinch to zoom.",
+  ],
+  placeByHand: "Place both points",
+  pointsLabel: "Points on the ruler",
+  pointChoiceLabel: "Point to move",
+  formatPointLabel: (pointNumber: number): string => `Point ${pointNumber}`,
+} as const;
+
+export const RULER_PROBLEM_TEXT = {
+  empty: "Type the length between the two points.",
+  notANumber: "Type one number, such as 20 or 12.5.",
+  unknownUnit: "Use millimeters, centimeters or inches.",
+  tooShort: `That is too short to measure. Use at least ${MIN_RULER_LENGTH_MM} mm.`,
+  tooLong: `That is longer than a ruler. Use ${MAX_RULER_LENGTH_MM} mm or less.`,
+  pointsTooClose: "The points are too close together. Choose marks that are farther apart.",
+  shotTooNarrow:
+    "That would make the whole photo only a few millimeters wide. Check that the length is in millimeters.",
+  shotTooWide:
+    "That would make the photo wider than a person's back. Check the length and the points.",
+} as const;
