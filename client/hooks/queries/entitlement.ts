@@ -30,8 +30,10 @@ export function usePlans(): UseQueryResult<Plan[]> {
   return useQuery({ queryKey: ["plans"], queryFn: () => billing.getPlans(), gcTime: 0 });
 }
 
-export function useRefreshEntitlement(): RecordMutation<void> {
-  return useRecordMutation(refreshEntitlement);
+export function useRefreshEntitlement(): RecordMutation<void, boolean> {
+  return useRecordMutation(refreshEntitlement, (hasTierChanged) =>
+    hasTierChanged ? [RECORDS_KEY] : ENTITLEMENT_KEY,
+  );
 }
 
 export function usePurchasePlan(): RecordMutation<string> {

@@ -2,6 +2,7 @@ import { focusManager, useQuery, useQueryClient, type UseQueryResult } from "@ta
 import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { remeasureOutdatedSpots } from "@/lib/operations/baseline";
 import {
   launchApp,
   refreshReminders,
@@ -11,7 +12,7 @@ import {
 
 import { ENTITLEMENT_KEY, useRefreshEntitlement } from "./entitlement";
 import { SETTINGS_KEY, useSettings } from "./settings";
-import { useRecordMutation } from "./useRecordMutation";
+import { RECORDS_KEY, useRecordMutation } from "./useRecordMutation";
 
 /** Opens the database. Screens mount only after this query succeeds; `refetch` retries. */
 export function useLaunch(): UseQueryResult<LaunchResult> {
@@ -34,10 +35,14 @@ export function useLaunch(): UseQueryResult<LaunchResult> {
 export function useBackgroundWork(launch: LaunchResult): void {
   const services = useServices();
   const isDisclaimerAccepted = useSettings().disclaimerAcceptedAt !== null;
-  const { mutate: startMaintenance } = useRecordMutation(runLaunchMaintenance);
+  const { mutate: startRemeasurement } = useRecordMutation(remeasureOutdatedSpots, (spotCount) =>
+    spotCount > 0 ? [RECORDS_KEY] : null,
+  );
   const { mutate: startEntitlementRefresh } = useRefreshEntitlement();
 
-  useEffect(() => startMaintenance(launch), [startMaintenance, launch]);
+  useEffect(() => {
+    void runLaunchMaintenance(services, launch).then(() => startRemeasurement());
+  }, [services, launch, startRemeasurement]);
 
   // "Delete all data" erases the cached entitlement, so acceptance triggers a refresh as well.
   useEffect(() => {

@@ -23,7 +23,9 @@ export function useSettings(): Settings {
 }
 
 export function useUpdateSettings(): RecordMutation<Partial<Settings>> {
-  return useRecordMutation(updateSettings);
+  return useRecordMutation(updateSettings, (_result, changes) =>
+    changes.reminderHour === undefined ? SETTINGS_KEY : [RECORDS_KEY],
+  );
 }
 
 export function useAcceptDisclaimer(): RecordMutation<void> {

@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQueryClient,
+  type QueryKey,
+  type UseMutationResult,
+} from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
@@ -18,8 +23,9 @@ export type RecordMutation<Variables, Result = void> = UseMutationResult<
 };
 
 /**
- * Runs a writing operation and then refetches the record queries, because derived values depend on
- * several tables. The mutation stays pending until the visible queries are current.
+ * Runs a writing operation, and stays pending until the mounted queries are current again. Derived
+ * values depend on several tables, so all record queries refetch unless `getStaleKey` returns a
+ * narrower key, or null for none.
  */
 export function useRecordMutation<Variables = void, Result = void>(
   operation: (
@@ -27,13 +33,17 @@ export function useRecordMutation<Variables = void, Result = void>(
     variables: Variables,
     onProgress: ProgressListener,
   ) => Promise<Result>,
+  getStaleKey: (result: Result, variables: Variables) => QueryKey | null = () => [RECORDS_KEY],
 ): RecordMutation<Variables, Result> {
   const services = useServices();
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState<Progress | null>(null);
   const mutation = useMutation({
     mutationFn: (variables: Variables) => operation(services, variables, setProgress),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] }),
+    onSuccess: async (result, variables) => {
+      const queryKey = getStaleKey(result, variables);
+      if (queryKey !== null) await queryClient.invalidateQueries({ queryKey });
+    },
     onSettled: () => setProgress(null),
   });
   return { ...mutation, progress };

@@ -42,11 +42,13 @@ export function remeasureSpot(services: CoreServices, spotId: string): Promise<v
   });
 }
 
-export async function remeasureOutdatedSpots(services: CoreServices): Promise<void> {
+/** Returns the number of outdated spots. */
+export async function remeasureOutdatedSpots(services: CoreServices): Promise<number> {
   const spotIds = await runExclusively(() =>
     selectOutdatedSpotIds(services.database, ALGORITHM_VERSION),
   );
   for (const spotId of spotIds) await remeasureSpot(services, spotId);
+  return spotIds.length;
 }
 
 export function readSpotWithPhotos(

@@ -13,13 +13,15 @@ export async function loadEntitlement({ database, clock }: CoreServices): Promis
   return { ...entitlement, isPro: isProActive(entitlement, clock.getNow()) };
 }
 
-/** Caches the store's answer. An unreachable store leaves the cache as it is. */
-export async function refreshEntitlement(services: CoreServices): Promise<void> {
+/** Caches the store's answer, unless it is unreachable. Returns whether `isPro` changed. */
+export async function refreshEntitlement(services: CoreServices): Promise<boolean> {
+  const { isPro: wasPro } = await loadEntitlement(services);
   try {
     await cacheEntitlement(services, await services.billing.getEntitlement());
   } catch (error) {
     if (!hasErrorCode(error, "storeUnavailable")) throw error;
   }
+  return (await loadEntitlement(services)).isPro !== wasPro;
 }
 
 export async function purchasePlan(services: CoreServices, productId: string): Promise<void> {

@@ -6,7 +6,6 @@ import { AppError } from "@/types/errors";
 import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
 
-import { remeasureOutdatedSpots } from "./baseline";
 import { deleteOrphanedFiles, eraseResidualData } from "./cleanup";
 import { loadEntitlement } from "./entitlement";
 import { loadSettings } from "./settings";
@@ -47,7 +46,6 @@ export async function runLaunchMaintenance(
     await runRecoverableStep("resumeErasure", () => resumeErasure(services));
   });
   await refreshReminders(services);
-  await runRecoverableStep("remeasureOutdatedSpots", () => remeasureOutdatedSpots(services));
 }
 
 /** Follows changes made outside the app, such as the time zone or the notification permission. */
