@@ -17,7 +17,7 @@ export const BILLING_MODES = [
 export const SUBSCRIPTION_PLAN: Plan = {
   productId: "dapple.pro.yearly",
   kind: "subscription",
-  priceText: "$19.99",
+  priceText: "$19.99/yr",
 };
 export const LIFETIME_PLAN: Plan = {
   productId: "dapple.pro.lifetime",

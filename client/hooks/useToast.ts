@@ -4,7 +4,7 @@ import { getErrorText } from "@/constants/text/errors";
 import { ToastContext } from "@/contexts/ToastContext";
 
 export interface ToastControls {
-  showToast: (text: string) => void;
+  showToast: (text: string, detail?: string) => void;
   showError: (error: unknown) => void;
 }
 
@@ -12,7 +12,7 @@ export function useToast(): ToastControls {
   const showMessage = use(ToastContext);
   if (showMessage === null) throw new Error("useToast was called outside ToastProvider");
   return {
-    showToast: (text) => showMessage({ text, isError: false }),
+    showToast: (text, detail) => showMessage({ text, detail, isError: false }),
     showError: (error) => {
       const { title, message } = getErrorText(error);
       showMessage({ text: title, detail: message, isError: true });

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Notice } from "@/components/Notice";
 import { ScreenLayout } from "@/components/ScreenLayout";
-import { PAYWALL_TEXT, TIER_GATE_TEXT } from "@/constants/text/paywall";
+import { formatPlanTerms, PAYWALL_TEXT, TIER_GATE_TEXT } from "@/constants/text/paywall";
 import { usePlans } from "@/hooks/queries/entitlement";
 import type { PurchaseFlow } from "@/hooks/usePurchaseFlow";
 import type { Plan, TierGate } from "@/types/entitlement";
@@ -26,7 +25,11 @@ export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
 
   const footer = (
     <>
-      {flow.notice && <Notice {...flow.notice} />}
+      {selectedPlan && (
+        <AppText variant="caption" color="textMuted" align="center">
+          {formatPlanTerms(selectedPlan)}
+        </AppText>
+      )}
       <Button
         label={PAYWALL_TEXT.purchase}
         isBusy={flow.isPurchasing}
@@ -63,9 +66,6 @@ export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
           onSelect={setChosenPlan}
         />
       )}
-      <AppText variant="caption" color="textMuted" align="center">
-        {PAYWALL_TEXT.dataPromise}
-      </AppText>
     </ScreenLayout>
   );
 }

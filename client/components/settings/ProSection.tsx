@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
 import { SectionCard } from "@/components/SectionCard";
 import { formatEntitlement, PAYWALL_TEXT } from "@/constants/text/paywall";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
@@ -14,7 +13,7 @@ import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/tiers";
 export function ProSection(): ReactElement {
   const navigation = useNavigation();
   const entitlement = useEntitlement();
-  const { isRestoring, notice, startRestore } = usePurchaseFlow();
+  const { isRestoring, startRestore } = usePurchaseFlow();
   const activeSpots = useSpotList().data?.filter(({ spot }) => spot.status === "active");
   const spotUsage =
     activeSpots && SETTINGS_TEXT.formatSpotUsage(activeSpots.length, FREE_ACTIVE_SPOT_LIMIT);
@@ -33,7 +32,6 @@ export function ProSection(): ReactElement {
         isBusy={isRestoring}
         onPress={startRestore}
       />
-      {notice && <Notice {...notice} />}
     </SectionCard>
   );
 }

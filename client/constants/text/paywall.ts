@@ -8,7 +8,6 @@ export const PAYWALL_TEXT = {
   plansLabel: "Plans",
   purchase: "Purchase",
   restore: "Restore purchases",
-  dataPromise: "Your photos and records stay yours, with or without Pro.",
   activeTitle: "You have Dapple Pro",
   restored: "Dapple Pro is restored",
   nothingToRestoreTitle: "No purchases to restore",
@@ -46,6 +45,11 @@ export const PLAN_TEXT: Record<Plan["kind"], { title: string; subtitle: string }
   subscription: { title: "Subscription", subtitle: "Renews until you cancel" },
   lifetime: { title: "Lifetime", subtitle: "Pay once" },
 };
+
+/** "$49.99 · Pay once". Shown beside Purchase, because the plans may be scrolled out of view. */
+export function formatPlanTerms({ kind, priceText }: Plan): string {
+  return `${priceText} · ${PLAN_TEXT[kind].subtitle}`;
+}
 
 /** "Lifetime", or "Subscription, paid until Jan 8, 2028" */
 export function formatEntitlement({ expiresAt }: Entitlement): string {
