@@ -5,12 +5,10 @@ import { Icon } from "@/components/Icon";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SectionCard } from "@/components/SectionCard";
 import { GUIDES } from "@/constants/text/guides";
-import { useHeaderTitle } from "@/hooks/useHeaderTitle";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function GuideScreen({ route }: RootScreenProps<"Guide">): ReactElement {
-  const { title, introduction, sections } = GUIDES[route.params.topic];
-  useHeaderTitle(title);
+  const { introduction, sections } = GUIDES[route.params.topic];
 
   return (
     <ScreenLayout>
