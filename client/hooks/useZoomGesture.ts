@@ -4,6 +4,8 @@ import { clamp, withTiming } from "react-native-reanimated";
 import { useZoomScale, type Zoom } from "./useZoom";
 
 const DOUBLE_TAP_SCALE = 2.5;
+/** Two taps that are further apart in screen points or in time are single taps. */
+const DOUBLE_TAP_LIMITS = { distance: 24, delayMs: 250 };
 
 /** Keeps the scaled content covering the view. */
 function clampTranslation(translation: number, scale: number): number {
@@ -62,6 +64,8 @@ export function useZoomGesture({
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDistance(DOUBLE_TAP_LIMITS.distance)
+    .maxDelay(DOUBLE_TAP_LIMITS.delayMs)
     .onStart((event) => {
       setZoomScale(zoom, zoom.scale.get() > 1 ? 1 : Math.min(DOUBLE_TAP_SCALE, maxScale), {
         focalX: event.x / width - 0.5,

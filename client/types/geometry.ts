@@ -13,3 +13,9 @@ export interface PixelRect {
   width: number;
   height: number;
 }
+
+/** The size of a view, in screen points. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}

@@ -12,9 +12,9 @@ import {
 import { OPACITY } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import type { Zoom } from "@/hooks/useZoom";
+import { getFigureScale } from "@/lib/rules/figureLayout";
+import type { FrameSize } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
-
-import { getFigureScale, type FrameSize } from "./figureLayout";
 
 const STROKE_WIDTH = 1.4;
 

@@ -7,10 +7,10 @@ import { PIN_TEXT } from "@/constants/text/body";
 import { formatLocation } from "@/constants/text/spot";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { getBodyRegion } from "@/lib/rules/bodyRegions";
+import { convertToFramePoint } from "@/lib/rules/figureLayout";
 import type { BodyPin } from "@/types/spot";
 
 import { BodyFigure } from "./BodyFigure";
-import { convertToFramePoint } from "./figureLayout";
 import { PinDot } from "./PinDot";
 
 const DOT_SIZE = { min: 22, max: 40, heightFraction: 0.1 };

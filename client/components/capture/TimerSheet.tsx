@@ -12,7 +12,7 @@ import { COMMON_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
 import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
 
-const TIMER_OPTIONS = [0, 3, 5, 10].map((seconds) => ({
+export const TIMER_OPTIONS = [0, 3, 5, 10].map((seconds) => ({
   value: seconds,
   label: seconds === 0 ? CAPTURE_TEXT.timerOff : CAPTURE_TEXT.formatSeconds(seconds),
 }));

@@ -1,5 +1,7 @@
 import type { BodyView } from "@/types/spot";
 
+import { formatCount } from "./formats";
+
 export const BODY_VIEW_LABELS: Record<BodyView, string> = { front: "Front", back: "Back" };
 
 export const OWN_SIDE_LABELS = { left: "Your left", right: "Your right" } as const;
@@ -14,13 +16,12 @@ export const BODY_TEXT = {
   hintMessage: "Tap the body to add a new one. Pinch to zoom in.",
   formatNoPinsTitle: (view: BodyView): string => `No pins on the ${view}`,
   formatShowOtherView: (view: BodyView, spotCount: number): string =>
-    `Show ${spotCount} ${spotCount === 1 ? "spot" : "spots"} on the ${view}`,
+    `Show ${formatCount(spotCount, "spot")} on the ${view}`,
 
-  formatPinName: (spotNumber: number): string => `Pin ${spotNumber}`,
+  formatSpotNumber: (spotNumber: number): string => `Spot ${spotNumber}`,
+  formatEarlierLevel: (level: string): string => `Earlier: ${level}`,
   formatNearbyCount: (spotCount: number): string => `${spotCount} more nearby`,
-  formatStackPosition: (index: number, spotCount: number): string => `${index + 1} of ${spotCount}`,
-  previousSpot: "Previous spot here",
-  nextSpot: "Next spot here",
+  formatClusterCount: (spotCount: number): string => `${spotCount} spots here`,
 
   unpinnedHeading: "Not on the map",
   place: "Place",
@@ -36,5 +37,9 @@ export const PIN_TEXT = {
   removePin: "Remove pin",
   sheetTitle: "Where is the spot?",
   instruction: "Tap the body to place the pin",
+  moveInstruction: "Tap again to move it. Pinch to zoom in.",
+  zoomInstruction: "Pinch to zoom in.",
+  formatSavedAs: (location: string): string => `It is saved as “${location}”.`,
+  formatReplaces: (location: string): string => `This changes it from “${location}”.`,
   formatPinned: (view: BodyView): string => `Pinned on the ${view}`,
 } as const;

@@ -3,20 +3,23 @@ import { chunk, minBy, range } from "es-toolkit";
 import { BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import type { Point } from "@/types/geometry";
 
+/** In screen points. A wrist is drawn thinner than a fingertip. */
+const TAP_TOLERANCE = 14;
 const VERTICES_PER_CURVE = 12;
 const OUTLINE_VERTICES = flattenPath(BODY_OUTLINE_PATH);
 
 /**
- * Returns `position` when it is on the body. Within `tolerance` view box units of the body it
- * returns the nearest point of the outline, because a wrist is thinner than a fingertip.
+ * Returns `position` when it is on the body, the nearest point of the outline when it is close, and
+ * null otherwise. `figureScale` is the number of screen points per view box unit.
  */
-export function snapToBody(position: Point, tolerance: number): Point | null {
+export function snapTapToBody(position: Point, figureScale: number): Point | null {
   const { width, height } = BODY_VIEW_BOX;
   const point: Point = [position[0] * width, position[1] * height];
   if (isInsideOutline(point)) return position;
 
   const nearest = minBy(OUTLINE_VERTICES, (vertex) => getDistance(vertex, point));
-  if (nearest === undefined || getDistance(nearest, point) > tolerance) return null;
+  if (nearest === undefined || getDistance(nearest, point) * figureScale > TAP_TOLERANCE)
+    return null;
   return [nearest[0] / width, nearest[1] / height];
 }
 

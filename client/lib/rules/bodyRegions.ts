@@ -28,6 +28,11 @@ export function getDrawnSides(view: BodyView): ["left", "right"] | ["right", "le
   return view === "front" ? ["right", "left"] : ["left", "right"];
 }
 
+/** Areas that both views show count as front. */
+export function getViewOfArea(bodyArea: BodyArea): BodyView {
+  return bodyArea === "upperBack" || bodyArea === "lowerBack" ? "back" : "front";
+}
+
 export function getBodyRegion({ view, position }: BodyPin): BodyRegion {
   const signedOffset = (position[0] - 0.5) * BODY_VIEW_BOX.width;
   const bodyArea = getBodyArea(view, Math.abs(signedOffset), position[1] * BODY_VIEW_BOX.height);

@@ -1,10 +1,5 @@
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
-import type { Point } from "@/types/geometry";
-
-export interface FrameSize {
-  width: number;
-  height: number;
-}
+import type { FrameSize, Point } from "@/types/geometry";
 
 /** Screen points per view box unit when the figure is fitted into `frame`, before zooming. */
 export function getFigureScale(frame: FrameSize): number {

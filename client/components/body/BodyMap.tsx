@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TapZoomArea } from "@/components/zoom/TapZoomArea";
+import { ZoomButtons } from "@/components/zoom/ZoomButtons";
+import { BODY_TEXT } from "@/constants/text/body";
+import { RADII } from "@/constants/theme";
+import type { Zoom } from "@/hooks/useZoom";
+import { convertToFramePoint, convertToPinPosition } from "@/lib/rules/figureLayout";
+import type { FrameSize, Point } from "@/types/geometry";
+import type { BodyView } from "@/types/spot";
+
+import { BodyFigure } from "./BodyFigure";
+import { SideLabels } from "./SideLabels";
+
+const UPPER_TORSO_POSITION: Point = [0.5, 0.2];
+
+interface BodyMapProps {
+  view: BodyView;
+  zoom: Zoom;
+  frame: FrameSize;
+  testID: string;
+  /** The pin position that the zoom buttons keep in place. */
+  focus?: Point;
+  /** `position` is normalized to the figure's view box, and may be off the body. */
+  onTap: (position: Point) => void;
+  /** Pins, each in a `ZoomAnchor`. */
+  children: ReactNode;
+}
+
+export function BodyMap({
+  view,
+  zoom,
+  frame,
+  testID,
+  focus = UPPER_TORSO_POSITION,
+  onTap,
+  children,
+}: BodyMapProps): ReactElement {
+  return (
+    <View style={[styles.map, frame]}>
+      <TapZoomArea
+        zoom={zoom}
+        frame={frame}
+        testID={testID}
+        onTap={(point) => onTap(convertToPinPosition(point, frame))}
+      >
+        <View
+          accessible
+          role="img"
+          aria-label={BODY_TEXT.formatFigureLabel(view)}
+          style={StyleSheet.absoluteFill}
+        >
+          <BodyFigure view={view} frame={frame} zoom={zoom} />
+        </View>
+        <SideLabels view={view} />
+        {children}
+      </TapZoomArea>
+      <ZoomButtons zoom={zoom} focus={convertToFramePoint(focus, frame)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { borderRadius: RADII.row, overflow: "hidden" } });

@@ -1,0 +1,79 @@
+import { clamp } from "es-toolkit";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useZoom } from "@/hooks/useZoom";
+import { snapTapToBody } from "@/lib/rules/bodyOutline";
+import { convertToFramePoint, getFigureScale } from "@/lib/rules/figureLayout";
+import type { Point } from "@/types/geometry";
+import type { BodyPin, BodyView } from "@/types/spot";
+
+import { BodyMap } from "./BodyMap";
+import { BodyViewControl } from "./BodyViewControl";
+import { PinDot } from "./PinDot";
+
+const DOT_SIZE = SIZES.touchTarget;
+/** The sheet's margin, title, view control and footer. */
+const RESERVED_HEIGHT = 296;
+const MAP_HEIGHT = { min: 200, max: 520 };
+
+interface PinEditorProps {
+  pin: BodyPin | null;
+  /** The view to start on when `pin` is null. */
+  defaultView: BodyView;
+  onChange: (pin: BodyPin) => void;
+}
+
+export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): ReactElement {
+  const [view, setView] = useState(pin?.view ?? defaultView);
+  const zoom = useZoom();
+  const { playSelection } = useHaptics();
+  const { width, onLayout } = useLayoutSize();
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const frame = { width, height: clamp(freeHeight, MAP_HEIGHT.min, MAP_HEIGHT.max) };
+  const position = pin?.view === view ? pin.position : undefined;
+
+  function placePin(tapPosition: Point): void {
+    const snappedPosition = snapTapToBody(tapPosition, getFigureScale(frame) * zoom.scale.get());
+    if (snappedPosition === null) return;
+    playSelection();
+    onChange({ view, position: snappedPosition });
+  }
+
+  return (
+    <View style={styles.editor}>
+      <BodyViewControl value={view} onChange={setView} />
+      <View onLayout={onLayout} style={{ height: frame.height }}>
+        {width > 0 && (
+          <BodyMap
+            testID="pin-editor"
+            view={view}
+            zoom={zoom}
+            frame={frame}
+            focus={position}
+            onTap={placePin}
+          >
+            {position && (
+              <ZoomAnchor
+                zoom={zoom}
+                frame={frame}
+                point={convertToFramePoint(position, frame)}
+                size={DOT_SIZE}
+              >
+                <PinDot size={DOT_SIZE} />
+              </ZoomAnchor>
+            )}
+          </BodyMap>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ editor: { gap: SPACING.sm } });

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { ErrorNotice } from "@/components/ErrorNotice";
+import { PIN_TEXT } from "@/constants/text/body";
+import { formatLocation } from "@/constants/text/spot";
+import { getBodyRegion, getViewOfArea, type BodyRegion } from "@/lib/rules/bodyRegions";
+import type { BodyPin } from "@/types/spot";
+
+import { PinEditor } from "./PinEditor";
+
+interface PinSheetProps {
+  isVisible: boolean;
+  title: string;
+  submitLabel: string;
+  initialPin: BodyPin | null;
+  /** The area and side that submitting a pin would overwrite. */
+  storedRegion?: BodyRegion;
+  isBusy?: boolean;
+  error?: Error | null;
+  onSubmit: (pin: BodyPin) => void;
+  onClose: () => void;
+}
+
+/** Closing it without submitting discards the new position. */
+export function PinSheet({
+  isVisible,
+  title,
+  submitLabel,
+  initialPin,
+  storedRegion,
+  isBusy,
+  error = null,
+  onSubmit,
+  onClose,
+}: PinSheetProps): ReactElement {
+  const [pin, setPin] = useState(initialPin);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) setPin(initialPin);
+  }
+
+  const footer = (
+    <>
+      <View accessible aria-live="polite">
+        <AppText variant="bodyStrong" align="center">
+          {pin ? formatLocation(getBodyRegion(pin)) : PIN_TEXT.instruction}
+        </AppText>
+        <AppText variant="caption" color="textMuted" align="center">
+          {getCaption(pin, storedRegion)}
+        </AppText>
+      </View>
+      <ErrorNotice error={error} />
+      <Button
+        label={submitLabel}
+        isBusy={isBusy}
+        isDisabled={pin === null}
+        onPress={() => pin && onSubmit(pin)}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
+      <PinEditor
+        pin={pin}
+        defaultView={storedRegion ? getViewOfArea(storedRegion.bodyArea) : "front"}
+        onChange={setPin}
+      />
+    </BottomSheet>
+  );
+}
+
+function getCaption(pin: BodyPin | null, storedRegion: BodyRegion | undefined): string {
+  const storedLocation = storedRegion && formatLocation(storedRegion);
+  if (pin === null) {
+    return storedLocation ? PIN_TEXT.formatSavedAs(storedLocation) : PIN_TEXT.zoomInstruction;
+  }
+  const isChanged = storedLocation && storedLocation !== formatLocation(getBodyRegion(pin));
+  return isChanged ? PIN_TEXT.formatReplaces(storedLocation) : PIN_TEXT.moveInstruction;
+}

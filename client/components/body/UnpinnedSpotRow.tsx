@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { ChipButton } from "@/components/ChipButton";
+import { SpringPressable } from "@/components/SpringPressable";
+import { BODY_TEXT } from "@/constants/text/body";
+import { formatLocation } from "@/constants/text/spot";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { SpotOverview } from "@/types/spotViews";
+
+import { formatPinLabel } from "./pinAppearance";
+import { PinMarker } from "./PinMarker";
+
+const MIN_SUMMARY_WIDTH = 140;
+
+interface UnpinnedSpotRowProps {
+  overview: SpotOverview;
+  onPlace: () => void;
+}
+
+export function UnpinnedSpotRow({ overview, onPlace }: UnpinnedSpotRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { controlFill } = useTheme();
+  const { spot } = overview;
+
+  return (
+    <View style={[styles.row, { backgroundColor: controlFill }]}>
+      <SpringPressable
+        aria-label={formatPinLabel(overview)}
+        onPress={() => navigation.navigate("SpotDetail", { spotId: spot.id })}
+        style={styles.summary}
+      >
+        <PinMarker overview={overview} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{spot.label}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatLocation(spot)}
+          </AppText>
+        </View>
+      </SpringPressable>
+      <ChipButton
+        icon="map-pin"
+        label={BODY_TEXT.place}
+        aria-label={BODY_TEXT.formatPlaceLabel(spot.label)}
+        fill="accentMuted"
+        onPress={onPlace}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.row,
+  },
+  summary: {
+    flexGrow: 1,
+    flexBasis: MIN_SUMMARY_WIDTH,
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.lg,
+    paddingLeft: SPACING.xs,
+  },
+  text: { flex: 1, gap: SPACING.xxs },
+});

@@ -1,0 +1,57 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState, type ReactElement } from "react";
+
+import { CameraPermissionGate } from "@/components/capture/CameraPermissionGate";
+import { Notice } from "@/components/Notice";
+import { ScreenLayout } from "@/components/ScreenLayout";
+import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
+import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
+import { useServices } from "@/contexts/ServicesContext";
+import { useLocationPhotoFlow } from "@/hooks/location/useLocationPhotoFlow";
+import type { Spot } from "@/types/spot";
+
+import { LocationCamera } from "./LocationCamera";
+import { LocationPhotoActions } from "./LocationPhotoActions";
+import { LocationPhotoPrompt } from "./LocationPhotoPrompt";
+import { MarkerEditor } from "./MarkerEditor";
+
+export function LocationPhotoContent({ spot }: { spot: Spot }): ReactElement {
+  const { fileStore } = useServices();
+  const isFocused = useIsFocused();
+  const flow = useLocationPhotoFlow(spot);
+  const [isFileMissing, setIsFileMissing] = useState(false);
+  const { image, photoSource, marker } = flow;
+  const text = LOCATION_PHOTO_TEXT;
+
+  if (flow.isCameraOpen) {
+    return (
+      <ColorSchemeContext value="dark">
+        {isFocused && <StatusBar style="light" />}
+        <CameraPermissionGate title={text.title} photoSource={photoSource}>
+          <LocationCamera photoSource={photoSource} />
+        </CameraPermissionGate>
+      </ColorSchemeContext>
+    );
+  }
+
+  const storedPhoto = spot.locationPhoto && {
+    source: { uri: fileStore.getUri(spot.locationPhoto.filePath) },
+    aspectRatio: spot.locationPhoto.aspectRatio,
+    onLoadError: () => setIsFileMissing(true),
+  };
+  const newPhoto = image && { source: image.source, aspectRatio: image.width / image.height };
+  const photo = newPhoto ?? (isFileMissing ? null : storedPhoto);
+  if (photo === null) return <LocationPhotoPrompt flow={flow} isFileMissing={isFileMissing} />;
+
+  return (
+    <ScreenLayout footer={<LocationPhotoActions flow={flow} />}>
+      <MarkerEditor {...photo} marker={marker} onChange={flow.setMarker} />
+      <Notice
+        icon="crosshair"
+        title={marker === null ? text.placeMarkerTitle : spot.label}
+        message={marker === null ? text.placeMarkerMessage : text.moveMarkerMessage}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,98 @@
+import { sortBy } from "es-toolkit";
+import { useState } from "react";
+
+import { SIZES } from "@/constants/theme";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useZoom, type Zoom } from "@/hooks/useZoom";
+import { useZoomViewport } from "@/hooks/useZoomViewport";
+import { snapTapToBody } from "@/lib/rules/bodyOutline";
+import { convertToFramePoint, getFigureScale } from "@/lib/rules/figureLayout";
+import {
+  clusterPins,
+  findNearestItem,
+  getInitialView,
+  selectPinnedSpots,
+  type PinCluster,
+  type PinnedSpot,
+} from "@/lib/rules/pinClusters";
+import type { FrameSize, Point } from "@/types/geometry";
+import type { BodyPin, BodyView } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
+
+/** In screen points. Pins that are closer than this would cover each other's numbers. */
+const MIN_PIN_DISTANCE = 30;
+
+/** One cluster as drawn: its selected spot, or else its most urgent one. */
+export interface MapPin {
+  overview: PinnedSpot;
+  nearbyCount: number;
+  isSelected: boolean;
+}
+
+export interface MapSelection {
+  overview: PinnedSpot;
+  cluster: PinCluster;
+}
+
+export interface BodyMapState {
+  view: BodyView;
+  setView: (view: BodyView) => void;
+  zoom: Zoom;
+  /** Those in or near the viewport, from head to foot, which is the screen reader's order. */
+  pins: MapPin[];
+  selection: MapSelection | undefined;
+  selectSpot: (spotId: string) => void;
+  /** Selects a nearby pin, or adds a spot on the body, or else clears the selection. */
+  handleTap: (position: Point) => void;
+}
+
+interface BodyMapOptions {
+  overviews: SpotOverview[];
+  frame: FrameSize;
+  onAddSpot: (pin: BodyPin) => void;
+}
+
+export function useBodyMap({ overviews, frame, onAddSpot }: BodyMapOptions): BodyMapState {
+  const [view, setView] = useState(() => getInitialView(overviews));
+  const [selectedSpotId, setSelectedSpotId] = useState<string | null>(null);
+  const { playSelection } = useHaptics();
+  const zoom = useZoom();
+  const viewport = useZoomViewport(zoom);
+
+  const minDistance = MIN_PIN_DISTANCE / (getFigureScale(frame) * viewport.scale);
+  const clusters = clusterPins(selectPinnedSpots(overviews, view), minDistance);
+  const selection = findSelection(clusters, selectedSpotId);
+  const pins = sortBy(clusters, [([first]) => first.position[1]])
+    .map((cluster): MapPin => {
+      const isSelected = cluster === selection?.cluster;
+      const overview = isSelected ? selection.overview : cluster[0];
+      return { overview, nearbyCount: cluster.length - 1, isSelected };
+    })
+    .filter(({ overview }) =>
+      viewport.isNearViewport(convertToFramePoint(overview.position, frame)),
+    );
+
+  function selectSpot(spotId: string): void {
+    if (spotId !== selectedSpotId) playSelection();
+    setSelectedSpotId(spotId);
+  }
+
+  function handleTap(position: Point): void {
+    const figureScale = getFigureScale(frame) * zoom.scale.get();
+    const radius = SIZES.touchTarget / 2 / figureScale;
+    const pin = findNearestItem(pins, ({ overview }) => overview.position, position, radius);
+    if (pin !== undefined) return selectSpot(pin.overview.spot.id);
+
+    const snappedPosition = snapTapToBody(position, figureScale);
+    if (snappedPosition === null) setSelectedSpotId(null);
+    else onAddSpot({ view, position: snappedPosition });
+  }
+
+  return { view, setView, zoom, pins, selection, selectSpot, handleTap };
+}
+
+function findSelection(clusters: PinCluster[], spotId: string | null): MapSelection | undefined {
+  return clusters
+    .flatMap((cluster) => cluster.map((overview) => ({ overview, cluster })))
+    .find(({ overview }) => overview.spot.id === spotId);
+}

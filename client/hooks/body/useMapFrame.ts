@@ -1,0 +1,23 @@
+import { SPACING } from "@/constants/theme";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useLayoutSize, type LayoutSize } from "@/hooks/useLayoutSize";
+import type { FrameSize } from "@/types/geometry";
+
+/** The view control above the map, and the cluster picker and spot row below it. */
+const RESERVED_HEIGHT = 236;
+const MIN_MAP_HEIGHT = 248;
+
+export interface MapFrame {
+  /** Null until the first layout. */
+  mapFrame: FrameSize | null;
+  /** For a view that fills the Body tab. */
+  onLayout: LayoutSize["onLayout"];
+}
+
+/** Sizes the map so that a selected spot's row is visible without scrolling. */
+export function useMapFrame(): MapFrame {
+  const { width, height, onLayout } = useLayoutSize();
+  const mapHeight = Math.max(height - useBottomInset() - RESERVED_HEIGHT, MIN_MAP_HEIGHT);
+  const mapFrame = width > 0 ? { width: width - 2 * SPACING.gutter, height: mapHeight } : null;
+  return { mapFrame, onLayout };
+}
