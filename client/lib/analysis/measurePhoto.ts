@@ -7,7 +7,6 @@ import { ALGORITHM_VERSION } from "./algorithmVersion";
 import { getFramingConfidence } from "./contour/confidence";
 import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
 import { getIrregularity } from "./contour/irregularity";
-import type { Detection } from "./contour/refineContour";
 import { closeTracedPath } from "./contour/tracedContour";
 import { getCenterOffset, getPolygonArea, resamplePolygon } from "./geometry/polygon";
 import { rasterizeCircle, rasterizePolygon } from "./geometry/rasterize";
@@ -21,7 +20,12 @@ import { getSharpness } from "./quality/sharpness";
 const MAX_POINT_COUNT = 96;
 const DECIMAL_COUNT = 4;
 
-const NO_SPOT: Detection = { contour: [], confidence: 0 };
+interface ScoredContour {
+  contour: Point[];
+  confidence: number;
+}
+
+const NO_SPOT: ScoredContour = { contour: [], confidence: 0 };
 
 export interface MeasureOptions {
   correction: ContourCorrection | null;
@@ -29,7 +33,7 @@ export interface MeasureOptions {
   coin: Circle | null;
 }
 
-function findContour(image: RgbaImage, { correction, coin }: MeasureOptions): Detection {
+function findContour(image: RgbaImage, { correction, coin }: MeasureOptions): ScoredContour {
   if (correction?.kind === "trace") {
     const contour = closeTracedPath(correction.contour);
     return contour.length === 0 ? NO_SPOT : { contour, confidence: 1 };

@@ -1,13 +1,15 @@
 /** Log-likelihood of one unit of boundary score over one radian. */
-const SCORE_WEIGHT = 40;
+const SCORE_WEIGHT = 22;
 /** Penalty per radian on the slope of log radius over angle. It bridges hair and glare. */
-const STIFFNESS = 20;
+const STIFFNESS = 13;
 /** Under 2, so that a true corner costs less than it would under a quadratic penalty. */
-const SLOPE_EXPONENT = 1.5;
+const SLOPE_EXPONENT = 1.3;
 /** The path moves at most this many rings between adjacent rays. */
 const MAX_RING_JUMP = 5;
 /** Keeps every ring reachable, so that a message never underflows to all zeros. */
 const MIN_LIKELIHOOD = 1e-12;
+/** A ring that is less probable than this is not propagated, which skips most of them. */
+const MIN_BELIEF = 1e-9;
 /** The chain is closed, so each sweep starts this fraction of a turn early to forget its start. */
 const WARM_UP_TURNS = 0.25;
 
@@ -69,7 +71,6 @@ function sweepRays(grid: PathGrid, likelihoods: Float64Array, direction: 1 | -1)
   }
   return messages;
 }
-const MIN_BELIEF = 1e-9;
 
 /**
  * The mean and standard deviation of the boundary's ring on each ray, over all smooth closed paths

@@ -2,9 +2,9 @@ import type { PolarGrid } from "./polarGrid";
 import type { SkinDistance } from "./skinDistance";
 
 /** A sample belongs to the spot from this fraction of the way from the skin's level to the spot's. */
-const THRESHOLD_FRACTION = 0.3;
+const THRESHOLD_FRACTION = 0.27;
 /** Share of the skin's noise that is added to the threshold, so that a faint spot does not leak. */
-const THRESHOLD_NOISE_SHARE = 0.1;
+const THRESHOLD_NOISE_SHARE = 0.2;
 /** Membership goes from −1 to 1 within this fraction of the threshold on either side. */
 const MEMBERSHIP_SOFTNESS = 0.5;
 

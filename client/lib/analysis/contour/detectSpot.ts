@@ -1,27 +1,32 @@
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
+import { getEquivalentRadius } from "../geometry/polygon";
 import { createRadialPolygon } from "../geometry/radialProfile";
 import { buildPyramid } from "../image/pyramid";
 import { getSuspectedCoin, isSpotBesideCoin } from "./coinHeuristic";
 import { findBlobs } from "./findBlobs";
 import { maskCoin } from "./maskCoin";
 import { refineContour, type Detection, type Scene } from "./refineContour";
-import { selectBlobs, selectCentralSpot, selectTappedSpot } from "./selectSpot";
+import { selectStartBlobs, selectCentralSpot, selectTappedSpot } from "./selectSpot";
 
 /** Covers the coin's shadow and the error of its fitted circle. */
 const COIN_MARGIN_FACTOR = 1.1;
 
-/** The number of rays in each pass. Cost grows with its square. */
+/** A search pass that changes the radius by more than this factor is followed by another. */
+const CONVERGED_RADIUS_RATIO = 1.15;
+const MAX_SEARCH_PASS_COUNT = 4;
+
+/** The cost of a pass grows with the square of its number of rays. */
 export interface PassSchedule {
-  /** Run from every candidate blob. */
-  search: number[];
-  /** Run on the selected contour. */
-  finish: number[];
+  /** Passes from each candidate blob. */
+  searchRayCount: number;
+  /** The one pass on the selected contour. */
+  finalRayCount: number;
 }
 
-export const ACCURATE_SCHEDULE: PassSchedule = { search: [32, 48], finish: [64, 96] };
-export const FAST_SCHEDULE: PassSchedule = { search: [24], finish: [32] };
+export const ACCURATE_SCHEDULE: PassSchedule = { searchRayCount: 32, finalRayCount: 96 };
+export const FAST_SCHEDULE: PassSchedule = { searchRayCount: 24, finalRayCount: 32 };
 
 export interface DetectOptions {
   schedule: PassSchedule;
@@ -30,11 +35,15 @@ export interface DetectOptions {
   coin?: Circle | null;
 }
 
-function runPasses(scene: Scene, start: Detection | null, rayCounts: number[]): Detection | null {
-  return rayCounts.reduce(
-    (detection, rayCount) => detection && refineContour(scene, detection.contour, rayCount),
-    start,
-  );
+function searchFromBlob(scene: Scene, blob: Circle, rayCount: number): Detection | null {
+  let contour = createRadialPolygon(blob.center, new Array<number>(rayCount).fill(blob.radius));
+  for (let passCount = 1; ; passCount++) {
+    const detection = refineContour(scene, contour, rayCount);
+    if (detection === null || passCount === MAX_SEARCH_PASS_COUNT) return detection;
+    const ratio = getEquivalentRadius(detection.contour) / getEquivalentRadius(contour);
+    if (Math.max(ratio, 1 / ratio) < CONVERGED_RADIUS_RATIO) return detection;
+    contour = detection.contour;
+  }
 }
 
 function createScene(pyramid: RgbaImage[], coin: Circle | null): Scene {
@@ -49,14 +58,13 @@ function searchScene(
   const coarsest = scene.pyramid[scene.pyramid.length - 1];
   const blobs = findBlobs(scene.coin ? maskCoin(coarsest, scene.coin) : coarsest, seedPoint);
   // A tap follows a wrong result, so every size is tried.
-  const candidates = (seedPoint ? blobs : selectBlobs(blobs)).flatMap(({ center, radius }) => {
-    const circle = createRadialPolygon(center, new Array<number>(schedule.search[0]).fill(radius));
-    return runPasses(scene, { contour: circle, confidence: 0 }, schedule.search) ?? [];
-  });
+  const candidates = (seedPoint ? blobs : selectStartBlobs(blobs)).flatMap(
+    (blob) => searchFromBlob(scene, blob, schedule.searchRayCount) ?? [],
+  );
   const selected = seedPoint
     ? selectTappedSpot(candidates, seedPoint)
     : selectCentralSpot(candidates);
-  return runPasses(scene, selected, schedule.finish);
+  return selected && refineContour(scene, selected.contour, schedule.finalRayCount);
 }
 
 /** Finds the spot's contour; null when nothing differs from the skin. */

@@ -13,7 +13,7 @@ const BOX_STEP = 0.25;
 const RADIUS_PER_SIDE = 0.65;
 /** Side of the eight surrounding boxes, and their distance from the center, in box sides. */
 const SURROUND_SIDE = 0.6;
-const SURROUND_DISTANCE = 1.05;
+const SURROUND_DISTANCE = 0.9;
 /** Weight of the surround's variation. It rejects the edge of a shadow, which has only one side. */
 const VARIATION_WEIGHT = 2;
 

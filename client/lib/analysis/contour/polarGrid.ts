@@ -11,7 +11,7 @@ const SHAPE_EXPONENT = 0.6;
 /** Angular width, in radians, over which the rings follow that shape. */
 const SHAPE_SIGMA = 0.28;
 /** Pigment fades out beyond the contour, so skin starts this many equivalent radii outside it. */
-const SKIN_MARGIN = 0.2;
+const SKIN_MARGIN = 0.16;
 /** The skin's statistics need only every nth ray and ring of the densest grid. */
 const SKIN_GRID_RAY_COUNT = 32;
 

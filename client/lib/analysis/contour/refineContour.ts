@@ -21,12 +21,15 @@ const MIN_CONTRAST = 0.004;
 /** A contour of fewer pixels than this has no shape. */
 const MIN_AREA_PX = 3;
 /** Pixels are at least this fraction of the ring spacing at the contour, to limit aliasing. */
-const MIN_PIXEL_SIZE_RINGS = 0.5;
-const DEVIATION_MARGIN = 0.2;
+const MIN_PIXEL_SIZE_RINGS = 1;
+/** In standard deviations. A visible edge includes its fade, so an uncertain one moves outward. */
+const DEVIATION_MARGIN = 0.15;
 
 export interface Detection {
   contour: Point[];
   confidence: number;
+  /** Typical color difference from the skin; about 0.5 for a spot that is half as bright. */
+  contrast: number;
 }
 
 export interface Scene {
@@ -43,7 +46,8 @@ export function refineContour(scene: Scene, contour: Point[], rayCount: number):
   const level = selectLevel(scene.pyramid, MIN_PIXEL_SIZE_RINGS * grid.ringStep * grid.radius);
   const colors = sampleColors(level, grid.xs, grid.ys);
   const skinDistance = getSkinDistance(grid, divideBySkin(grid, colors));
-  if (skinDistance.spotLevel - skinDistance.skinLevel < MIN_CONTRAST) return null;
+  const contrast = skinDistance.spotLevel - skinDistance.skinLevel;
+  if (contrast < MIN_CONTRAST) return null;
 
   const path = findBoundaryPath(grid, getBoundaryScores(grid, skinDistance));
   const radii = path.map(
@@ -55,5 +59,5 @@ export function refineContour(scene: Scene, contour: Point[], rayCount: number):
     clamp(y, 0, 1),
   ]);
   if (getPolygonArea(refined) * scene.pyramid[0].width ** 2 < MIN_AREA_PX) return null;
-  return { contour: refined, confidence: getConfidence(refined, skinDistance) };
+  return { contour: refined, confidence: getConfidence(refined, skinDistance), contrast };
 }

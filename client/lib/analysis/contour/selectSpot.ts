@@ -6,39 +6,46 @@ import { getCenterOffset, getDistanceToPolygon, getEquivalentRadius } from "../g
 import { getCenterWeight, TAP_TOLERANCE, type Blob } from "./findBlobs";
 import type { Detection } from "./refineContour";
 
-/** Beyond this radius (a tenth of the frame) a larger blob is as likely to be shading as a spot. */
+/** Beyond this radius (an eighth of the frame) a larger blob is as likely shading as a spot. */
 const SATURATION_RADIUS = 0.2;
 /** Ranks by area, which finds the whole of a spot that has a darker core. */
-const WHOLE_SPOT_EXPONENT = 2;
+const WHOLE_SPOT_EXPONENT = 2.5;
 /** Ranks mostly by contrast, which finds a small spot on unevenly lit skin. */
 const SMALL_SPOT_EXPONENT = 0.5;
-/** Of two equally clear and central contours the larger wins, as a spot does over a freckle. */
-const SELECTION_SIZE_EXPONENT = 0.6;
-const SELECTION_CONFIDENCE_EXPONENT = 2;
-const SELECTION_CENTER_EXPONENT = 0.7;
+
+/** Confidence matters little above this, since a dark core is always clearer than its spot. */
+const PLAUSIBLE_CONFIDENCE = 0.33;
+const PLAUSIBILITY_EXPONENT = 4;
+/** Of two plausible contours the larger wins, as a spot does over a freckle. */
+const SELECTION_SIZE_EXPONENT = 0.7;
+/** Under 1, because the blob search has already preferred the center once. */
+const SELECTION_CENTER_EXPONENT = 0.4;
 
 function getSizeWeight(radius: number): number {
   return radius / Math.cbrt(1 + (radius / SATURATION_RADIUS) ** 3);
 }
 
 /** The one or two of `blobs` from which a contour search is worth its cost. */
-export function selectBlobs(blobs: Blob[]): Blob[] {
+export function selectStartBlobs(blobs: Blob[]): Blob[] {
   const selected = [WHOLE_SPOT_EXPONENT, SMALL_SPOT_EXPONENT].flatMap(
-    (exponent) => maxBy(blobs, (blob) => blob.score * getSizeWeight(blob.radius) ** exponent) ?? [],
+    (exponent) =>
+      maxBy(blobs, ({ score, radius }) => score * getSizeWeight(radius) ** exponent) ?? [],
   );
   return uniq(selected);
 }
 
+function getDetectionRank({ contour, confidence }: Detection): number {
+  const plausibility = 1 / (1 + (PLAUSIBLE_CONFIDENCE / confidence) ** PLAUSIBILITY_EXPONENT);
+  return (
+    plausibility *
+    getSizeWeight(getEquivalentRadius(contour)) ** SELECTION_SIZE_EXPONENT *
+    getCenterWeight(getCenterOffset(contour)) ** SELECTION_CENTER_EXPONENT
+  );
+}
+
 /** The detection that the user most likely aimed at. */
 export function selectCentralSpot(detections: Detection[]): Detection | null {
-  const best = maxBy(
-    detections,
-    ({ contour, confidence }) =>
-      confidence ** SELECTION_CONFIDENCE_EXPONENT *
-      getSizeWeight(getEquivalentRadius(contour)) ** SELECTION_SIZE_EXPONENT *
-      getCenterWeight(getCenterOffset(contour)) ** SELECTION_CENTER_EXPONENT,
-  );
-  return best ?? null;
+  return maxBy(detections, getDetectionRank) ?? null;
 }
 
 /** The clearest detection under `seedPoint`; null when none is within a finger's error. */

@@ -8,13 +8,16 @@ const COVARIANCE_SHRINKAGE = 0.1;
 /** Variance of 8-bit rounding relative to skin, which bounds the covariance of a flat image. */
 const MIN_VARIANCE = 1e-5;
 const NOISE_PERCENTILE = 0.9;
+/** The spot's level is at least this share of that percentile of its distances. */
+const MIN_PEAK_SHARE = 0.35;
+const PEAK_PERCENTILE = 0.9;
 
 export interface SkinDistance {
   /** Relative colors in a basis where the skin varies equally along every axis. */
   whitened: Channels;
   /** Length of each whitened color. */
   distances: Float32Array;
-  /** Median distance of the spot's samples. */
+  /** Typical distance of the spot's samples. */
   spotLevel: number;
   /** Median distance of the skin's samples. */
   skinLevel: number;
@@ -47,6 +50,12 @@ function getSkinCovariance(
   );
 }
 
+/** The median alone would be the skin's while the contour is still much larger than the spot. */
+function getSpotLevel(spotDistances: Float32Array): number {
+  const peak = getPercentile(spotDistances, PEAK_PERCENTILE);
+  return Math.max(getMedian(spotDistances), MIN_PEAK_SHARE * peak);
+}
+
 /**
  * Mahalanobis distance of each sample from the skin. A difference along which the skin itself
  * varies (texture, hair, glare, blotches) counts less than one that only the spot has.
@@ -77,7 +86,7 @@ export function getSkinDistance(grid: PolarGrid, relative: RelativeColors): Skin
   return {
     whitened,
     distances,
-    spotLevel: getMedian(selectSamples(distances, grid.spotIndices)),
+    spotLevel: getSpotLevel(selectSamples(distances, grid.spotIndices)),
     skinLevel: getMedian(skinDistances),
     noiseLevel: getPercentile(skinDistances, NOISE_PERCENTILE),
   };

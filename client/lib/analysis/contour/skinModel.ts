@@ -5,10 +5,10 @@ import { BLACK_OFFSET, RED_GREEN_WEIGHT, YELLOW_BLUE_WEIGHT } from "./opponentCo
 import type { PolarGrid } from "./polarGrid";
 
 /** A sample this many median residuals from the model (hair, ink, a freckle) has no weight. */
-const OUTLIER_RESIDUAL = 3.9;
+const OUTLIER_RESIDUAL = 5;
 const FIT_COUNT = 2;
 /** Ridge per sample on the quadratic terms, which the skin ring constrains poorly under the spot. */
-const CURVATURE_RIDGE = 0.05;
+const CURVATURE_RIDGE = 0.12;
 /** Keeps the fit regular when the skin samples are few or collinear. */
 const BASE_RIDGE = 1e-4;
 
