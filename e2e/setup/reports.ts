@@ -1,6 +1,7 @@
 import type { FrameLocator, Locator, Page } from "@playwright/test";
+import { cloneOldestSpot } from "@tests/setup/cloneSpot";
 
-import type { Database } from "@/types/services";
+import type { Database, SqlValue } from "@/types/services";
 
 /** A browser resizes and encodes each photo on its main thread. */
 const BUILD_TIMEOUT_MS = 120_000;
@@ -24,14 +25,27 @@ export function waitForReport(page: Page): Promise<void> {
     .waitFor({ timeout: BUILD_TIMEOUT_MS });
 }
 
-/** Forwards each call to the database of the app in `page`. */
-export function getPreviewDatabase(page: Page): Database {
-  return {
-    executeScript: (sql) =>
-      page.evaluate((script) => window.preview!.services.database.executeScript(script), sql),
-    runStatement: (...call) =>
-      page.evaluate((values) => window.preview!.services.database.runStatement(...values), call),
+/** Sends all writes as one script, because a round trip and a commit for each row take minutes. */
+export async function cloneOldestPreviewSpot(page: Page, copyCount: number): Promise<void> {
+  const statements: string[] = [];
+  const recordingDatabase: Database = {
     queryRows: (...call) =>
       page.evaluate((values) => window.preview!.services.database.queryRows(...values), call),
+    async executeScript(sql) {
+      statements.push(sql);
+    },
+    async runStatement(sql, parameters = []) {
+      const literals = parameters.map(formatSqlLiteral);
+      statements.push(sql.replaceAll("?", () => literals.shift() ?? "NULL"));
+    },
   };
+  await cloneOldestSpot(recordingDatabase, copyCount);
+
+  // Unlike BEGIN, a savepoint also works while the app has a transaction open.
+  const script = ["SAVEPOINT clone", ...statements, "RELEASE clone"].join(";");
+  await page.evaluate((sql) => window.preview!.services.database.executeScript(sql), script);
+}
+
+function formatSqlLiteral(value: SqlValue): string {
+  return typeof value === "string" ? `'${value.replaceAll("'", "''")}'` : String(value);
 }

@@ -1,17 +1,14 @@
 import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ErrorState } from "@/components/ErrorState";
 import { Notice } from "@/components/Notice";
+import { PhotoChoiceTile, PhotoTileGrid } from "@/components/PhotoChoiceTile";
 import { ListSkeleton } from "@/components/Skeleton";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import { SPACING } from "@/constants/theme";
 import { useSpotDetail } from "@/hooks/queries/spots";
 import type { SpotChoice } from "@/hooks/useReportSelection";
 import type { TimelinePhoto } from "@/types/spotViews";
-
-import { PhotoChoiceTile } from "./PhotoChoiceTile";
 
 interface PhotoChoiceGridProps {
   choice: SpotChoice;
@@ -32,7 +29,7 @@ export function PhotoChoiceGrid({ choice, onChange }: PhotoChoiceGridProps): Rea
 
   return (
     <>
-      <View style={styles.grid}>
+      <PhotoTileGrid>
         {detail.photos.map((photo) => (
           <PhotoChoiceTile
             key={photo.id}
@@ -43,7 +40,7 @@ export function PhotoChoiceGrid({ choice, onChange }: PhotoChoiceGridProps): Rea
             onToggle={() => onChange(xor(photoIds, [photo.id]))}
           />
         ))}
-      </View>
+      </PhotoTileGrid>
       {requiredPhotoIds.length > 0 && <Notice message={REPORT_BUILDER_TEXT.earliestExplanation} />}
     </>
   );
@@ -57,12 +54,3 @@ function getCaption(
   if (photo.id === overview.latestPhoto?.id) return REPORT_BUILDER_TEXT.latest;
   return requiredPhotoIds.includes(photo.id) ? REPORT_BUILDER_TEXT.earliest : null;
 }
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: SPACING.md,
-    marginHorizontal: -SPACING.xs,
-  },
-});

@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit";
 
-import type { AttentionReason } from "@/types/attention";
+import type { AttentionReason, BorderTrend } from "@/types/attention";
 
-import { getReasonText } from "./attention";
+import { BORDER_TREND_LABELS, getReasonText } from "./attention";
 import { formatCount, formatDate } from "./formats";
 
 /** The text of the PDF, which a clinician reads. */
@@ -17,10 +17,7 @@ export const DOCUMENT_TEXT = {
 
   withSymptoms: "With symptoms",
   formatEarlierLevel: (level: string): string => `${level} earlier`,
-  front: "Front",
-  back: "Back",
-  personLeft: "Person's left",
-  personRight: "Person's right",
+  sides: { left: "Person's left", right: "Person's right" },
   formatBodyMapLabel: (view: string, spotNumbers: number[]): string =>
     `${view} of the body. Spots: ${spotNumbers.length > 0 ? spotNumbers.join(", ") : "none"}`,
   formatBodyMapCaption: (mapNumber: number, mapCount: number, unpinnedCount: number): string =>
@@ -88,7 +85,10 @@ export const DOCUMENT_TEXT = {
 
   trends: "Trends",
   trendsUnavailable: "A trend needs at least two usable photos.",
-  formatBorderTrend: (trend: string): string => `Border trend: ${trend.toLowerCase()}.`,
+  formatBorderTrend: (trend: BorderTrend): string =>
+    trend === "insufficient"
+      ? "A border trend needs at least three photos."
+      : `Border trend: ${BORDER_TREND_LABELS[trend].toLowerCase()}.`,
   hollowPointExplanation: "A hollow point means that the distance could not be checked.",
   chartTitles: {
     area: "Area change",

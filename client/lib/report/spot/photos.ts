@@ -12,6 +12,7 @@ import type { ReportPhoto, ReportSpot } from "../reportContent";
 import { renderLocationFrame, renderPhotoFrame, renderPlaceholder } from "./photoFrames";
 
 export const GALLERY_COLUMN_COUNT = 3;
+const NO_BREAK_SPACE = "\u00a0";
 const FEATURED_WIDTH = getColumnWidth(2);
 const GALLERY_WIDTH = getColumnWidth(GALLERY_COLUMN_COUNT);
 
@@ -72,7 +73,7 @@ function createPhotoFigure(reportPhoto: ReportPhoto, role: string | false, width
   const caption = compact([
     role,
     formatDate(takenAt),
-    longestDiameterMm !== null && formatMillimeters(longestDiameterMm),
+    longestDiameterMm !== null && formatMillimeters(longestDiameterMm).replace(" ", NO_BREAK_SPACE),
   ]).join(" · ");
   return createFigure(renderPhotoFrame(reportPhoto, caption), caption, width);
 }

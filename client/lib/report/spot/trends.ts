@@ -1,6 +1,5 @@
 import { compact } from "es-toolkit";
 
-import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { formatAreaChange, formatDecimal } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
@@ -45,7 +44,7 @@ function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
   );
   const hasHollowPoint = allSeries.some(({ points }) => points.some(({ isHollow }) => isHollow));
   const explanation = compact([
-    DOCUMENT_TEXT.formatBorderTrend(BORDER_TREND_LABELS[assessment.borderTrend]),
+    DOCUMENT_TEXT.formatBorderTrend(assessment.borderTrend),
     hasHollowPoint && DOCUMENT_TEXT.hollowPointExplanation,
   ]).join(" ");
   return stackBlocks(

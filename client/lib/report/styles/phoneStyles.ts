@@ -44,4 +44,5 @@ export const PHONE_STYLES = markup`
   td:nth-child(n + 7) { grid-column: span 4; }
   td:nth-child(n + 3)::before { content: attr(data-title); font-size: 11px; color: ${colors.textMuted}; }
   .charts { grid-auto-flow: row; grid-template-columns: repeat(auto-fit, minmax(min(100%, 200px), 1fr)); }
+  .charts:has(> :nth-child(4)) { grid-template-columns: 1fr 1fr; }
 }`;

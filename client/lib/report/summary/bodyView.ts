@@ -1,7 +1,9 @@
 import { sortBy } from "es-toolkit";
 
 import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { getDrawnSides } from "@/lib/rules/bodyRegions";
 import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 
@@ -41,10 +43,8 @@ export function getPinHalf({ position: [x] }: MapPin): -1 | 1 {
 /** Each dot stays at its true position, and a line leads to its number beside the figure. */
 export function renderBodyView(view: BodyView, allPins: MapPin[]): Markup {
   const pins = allPins.filter((pin) => pin.view === view);
-  const title = DOCUMENT_TEXT[view];
-  const { personLeft, personRight } = DOCUMENT_TEXT;
-  const [leftText, rightText] =
-    view === "front" ? [personRight, personLeft] : [personLeft, personRight];
+  const title = BODY_VIEW_LABELS[view];
+  const [leftText, rightText] = getDrawnSides(view).map((side) => DOCUMENT_TEXT.sides[side]);
   const callouts = [-1, 1].map((half) =>
     renderCallouts(pins.filter((pin) => getPinHalf(pin) === half)),
   );
