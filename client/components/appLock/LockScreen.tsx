@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { BackHandler, StyleSheet } from "react-native";
+import { BackHandler, ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -7,6 +7,7 @@ import { AppLogo } from "@/components/illustrations/AppLogo";
 import { Overlay } from "@/components/Overlay";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { APP_LOCK_TEXT } from "@/constants/text/appLock";
+import { SPACING } from "@/constants/theme";
 import type { AppLock } from "@/hooks/appLock/useAppLock";
 
 /** Shows only the logo while the app is covered but not locked. */
@@ -18,11 +19,14 @@ export function LockScreen({ lock }: { lock: AppLock }): ReactElement {
       {lock.isLocked ? (
         <ScreenLayout
           hasHeader={false}
+          isScrollable={false}
           footer={
             <Button label={APP_LOCK_TEXT.unlock} icon="unlock" onPress={lock.requestUnlock} />
           }
         >
-          <EmptyState illustration="lock" title={APP_LOCK_TEXT.title} message={message} />
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <EmptyState illustration="lock" title={APP_LOCK_TEXT.title} message={message} />
+          </ScrollView>
         </ScreenLayout>
       ) : (
         <ScreenLayout hasHeader={false} isScrollable={false} contentStyle={styles.cover}>
@@ -33,4 +37,7 @@ export function LockScreen({ lock }: { lock: AppLock }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cover: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+  cover: { alignItems: "center", justifyContent: "center" },
+});

@@ -7,9 +7,8 @@ import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SectionCard } from "@/components/SectionCard";
-import { RESTORE_COUNT_NOUNS, RESTORE_TEXT } from "@/constants/text/backup";
+import { RESTORE_COUNT_TEXT, RESTORE_TEXT } from "@/constants/text/backup";
 import { COMMON_TEXT } from "@/constants/text/common";
-import { formatCount } from "@/constants/text/formats";
 import type { RestoreCounts, RestoreSummary } from "@/types/backup";
 
 import { StepHeading } from "./StepHeading";
@@ -64,7 +63,7 @@ export function RestoreSummaryStep({ summary }: { summary: RestoreSummary }): Re
 function listSummaryRows(summary: RestoreSummary): SummaryRow[] {
   const rows = COUNT_ROWS.filter(({ name }) => summary.counts[name] > 0).map(({ name, icon }) => ({
     icon,
-    title: formatCount(summary.counts[name], RESTORE_COUNT_NOUNS[name]),
+    title: RESTORE_COUNT_TEXT[name](summary.counts[name]),
   }));
   if (summary.arePreferencesRestored)
     rows.push({ icon: "settings", title: RESTORE_TEXT.preferences });

@@ -1,3 +1,5 @@
+import type { RestoreCounts } from "@/types/backup";
+
 import { formatCount, formatDate, formatDecimal, formatShortDate } from "./formats";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -14,7 +16,7 @@ export const PRIVACY_TEXT = {
 
 export const BACKUP_SUGGESTION_TEXT = {
   firstTitle: "Your photos are only on this phone",
-  firstMessage: "A backup brings them back if it is lost or replaced.",
+  firstMessage: "A backup brings them back if you lose or replace it.",
   laterTitle: "Time for a new backup",
   formatLaterMessage: (lastBackupAt: Date): string =>
     `Photos taken since ${formatDate(lastBackupAt)} are only on this phone.`,
@@ -30,7 +32,7 @@ export const RECOVERY_KEY_TEXT = {
   copied: "Recovery key copied",
   warningTitle: "Nobody can reset this key",
   warningMessage:
-    "Without it, your backups stay locked for good. Keep it apart from the backup file.",
+    "If you lose it and this phone, your backups stay locked for good. Keep it apart from them.",
   confirmation: "I saved my recovery key",
   continue: "Continue",
   formatGroupLabel: (groupNumber: number, group: string): string =>
@@ -64,7 +66,7 @@ export const BACKUP_TEXT = {
   saved: "Backup saved",
   missingTitle: "Some photos were already missing",
   formatMissingMessage: (fileCount: number): string =>
-    `This phone no longer has the picture of ${formatCount(fileCount, "photo")}. Keep your older backups, which may still have ${fileCount === 1 ? "it" : "them"}.`,
+    `${formatCount(fileCount, "photo")} could not be found on this phone. Keep your older backups, which may still have ${fileCount === 1 ? "it" : "them"}.`,
   formatContents: (spotCount: number, photoCount: number): string =>
     `${formatCount(spotCount, "spot")}, ${formatCount(photoCount, "photo")}`,
   formatFileTitle: (createdAt: Date): string => `Backup of ${formatDate(createdAt)}`,
@@ -94,8 +96,8 @@ export const RESTORE_TEXT = {
   keyTitle: "Enter your recovery key",
   keyMessage: "You saved it when you made your first backup.",
   keyLabel: "Recovery key",
-  keyPlaceholder: "XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX",
-  keyHint: "Capitals, spaces and dashes do not matter.",
+  keyPlaceholder: "Type or paste your key",
+  keyHint: "8 groups of 4 characters. Capitals, spaces and dashes do not matter.",
   storedKeyTitle: "Ready to restore",
   storedKeyMessage:
     "This phone's recovery key opens this backup. Anything in it that you have deleted since will come back.",
@@ -113,14 +115,14 @@ export const RESTORE_TEXT = {
     `This phone already has everything in your backup of ${formatDate(createdAt)}.`,
 } as const;
 
-export const RESTORE_COUNT_NOUNS = {
-  spotCount: "spot",
-  photoCount: "photo",
-  repairedPhotoCount: "missing picture",
-  locationPhotoCount: "location photo",
-  pinCount: "body map pin",
-  symptomCount: "symptom",
-} as const;
+export const RESTORE_COUNT_TEXT: Record<keyof RestoreCounts, (count: number) => string> = {
+  spotCount: (count) => formatCount(count, "spot"),
+  photoCount: (count) => formatCount(count, "photo"),
+  repairedPhotoCount: (count) => `${formatCount(count, "missing photo")} put back`,
+  locationPhotoCount: (count) => formatCount(count, "location photo"),
+  pinCount: (count) => formatCount(count, "body map pin"),
+  symptomCount: (count) => formatCount(count, "symptom"),
+};
 
 export const KEY_PROBLEM_TEXT = {
   tooShort: "This is too short. A key has 8 groups of 4 characters.",

@@ -1,0 +1,204 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { readSnapshot } from "@tests/builders/backup";
+import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpots";
+import { TEST_NOW } from "@tests/setup/createTestServices";
+import {
+  chooseBackupFile,
+  createPendingCall,
+  openBackupScreen,
+  openSettingsRow,
+  submitRecoveryKey,
+} from "@tests/setup/backupSteps";
+import { relaunchApp, renderApp } from "@tests/setup/renderApp";
+import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { pressButton } from "@tests/setup/spotScreens";
+import { subDays } from "date-fns";
+import * as Clipboard from "expo-clipboard";
+
+import { loadSettings, updateSettings } from "@/lib/operations/settings";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+async function preparePhone() {
+  const services = await createOnboardedServices();
+  return { services, ...(await insertStubSpot(services)) };
+}
+
+it("gives a fresh install identical records and photo bytes", async () => {
+  const oldPhone = await createOnboardedServices();
+  const { spotId } = await seedSpot(oldPhone, {
+    photos: [{}, { scene: { areaGrowthPct: 25 }, symptomKinds: ["itchy"] }],
+  });
+  await insertStubLocationPhoto(oldPhone, spotId);
+  await openBackupScreen(oldPhone);
+  await pressButton("Create backup");
+  await pressButton("Save backup file");
+  await pressButton("Yes, I saved it");
+  await screen.findByText("Backup saved");
+  const [sharedFile] = oldPhone.shareSheet.sharedFiles;
+  await oldPhone.fileStore.deleteFile(sharedFile.path);
+  const expectedSnapshot = await readSnapshot(oldPhone);
+
+  const newPhone = await createOnboardedServices();
+  await relaunchApp(newPhone);
+  await pressButton("Restore from a backup");
+  await chooseBackupFile(newPhone, sharedFile.bytes);
+  await submitRecoveryKey(
+    String(expectedSnapshot.recoveryKey).toLowerCase().replaceAll("-", " – "),
+  );
+  await screen.findByText("2 photos");
+  await pressButton("Done");
+
+  expect(await screen.findByText("Left shoulder mole")).toBeVisible();
+  expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+});
+
+describe("the recovery key", () => {
+  it("must be confirmed before the first backup", async () => {
+    renderApp((await preparePhone()).services);
+
+    await openSettingsRow(/^Back up, /);
+
+    expect(await screen.findByRole("button", { name: "Continue" })).toBeDisabled();
+    expect(screen.queryByText("Create backup")).toBeNull();
+  });
+
+  it("can be seen again and copied from Settings", async () => {
+    const { services } = await preparePhone();
+    await openBackupScreen(services);
+    await screen.findByText("Create backup");
+    const recoveryKey = String(await services.keyStore.readRecoveryKey());
+
+    await relaunchApp(services);
+    await openSettingsRow("Recovery key");
+    await pressButton("Copy key");
+
+    expect(screen.getByTestId("recoveryKey")).toHaveTextContent(recoveryKey.replaceAll("-", ""));
+    expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(recoveryKey);
+  });
+
+  it("is erased by Delete all data, with the backup file", async () => {
+    const { services } = await preparePhone();
+    renderApp(services);
+    await openSettingsRow("Delete all data");
+    await pressButton("Back up first");
+    await userEvent.press(await screen.findByRole("checkbox"));
+    await pressButton("Continue");
+    await pressButton("Create backup");
+    await pressButton("Save backup file");
+    await pressButton("Yes, I saved it");
+
+    await userEvent.paste(await screen.findByLabelText(/DELETE/), "DELETE");
+    await pressButton(/^Delete/);
+
+    await screen.findByRole("checkbox", { name: "I understand" });
+    expect(await readSnapshot(services)).toMatchObject({ recoveryKey: null, records: [] });
+    expect(await services.fileStore.listFiles()).toEqual([]);
+  });
+});
+
+describe("making a backup", () => {
+  it("shares nothing before the tap", async () => {
+    const { services } = await preparePhone();
+    await openBackupScreen(services);
+
+    await pressButton("Create backup");
+
+    await screen.findByText("Your backup is ready");
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+  });
+
+  it("counts only once the user confirms that the file is saved", async () => {
+    const { services } = await preparePhone();
+    await openBackupScreen(services);
+    await pressButton("Create backup");
+    await pressButton("Save backup file");
+
+    await screen.findByText("Did you save the file?");
+    expect((await loadSettings(services)).lastBackupAt).toBeNull();
+    await pressButton("Yes, I saved it");
+
+    expect(await screen.findByText("Last backup Mar 10")).toBeVisible();
+  });
+
+  it("shows progress, and leaves no file after Cancel", async () => {
+    const { services, photos } = await preparePhone();
+    const { readFile } = services.fileStore;
+    const slowRead = createPendingCall();
+    jest.spyOn(services.fileStore, "readFile").mockImplementation(async (path) => {
+      if (path === photos[1].filePath) await slowRead.promise;
+      return readFile(path);
+    });
+    await openBackupScreen(services);
+    await pressButton("Create backup");
+    await screen.findByText(/^1 of 2 photos/);
+
+    await pressButton("Cancel");
+    slowRead.finishCall();
+
+    await waitFor(() => expect(screen.queryByTestId("dialog")).toBeNull());
+    expect(screen.queryByRole("alert")).toBeNull();
+    expect(await services.fileStore.listFiles()).toHaveLength(4);
+    expect(services.fileStore.cacheFiles.size).toBe(0);
+  });
+
+  it("names a full disk, and succeeds on retry", async () => {
+    const { services } = await preparePhone();
+    await openBackupScreen(services);
+    await screen.findByText("Create backup");
+    services.disk.isFull = true;
+
+    await pressButton("Create backup");
+    await screen.findByText("Not enough space");
+    services.disk.isFull = false;
+    await pressButton("Create backup");
+
+    expect(await screen.findByText("Your backup is ready")).toBeVisible();
+  });
+
+  it("does not ask for confirmation when sharing failed", async () => {
+    const { services } = await preparePhone();
+    services.shareSheet.isFailing = true;
+    await openBackupScreen(services);
+    await pressButton("Create backup");
+
+    await pressButton("Save backup file");
+
+    await screen.findByText("Sharing did not open");
+    expect(screen.queryByText("Yes, I saved it")).toBeNull();
+  });
+
+  it("warns about a missing photo file", async () => {
+    const { services, photos } = await preparePhone();
+    await services.fileStore.deleteFile(photos[0].filePath);
+    await openBackupScreen(services);
+
+    await pressButton("Create backup");
+
+    expect(await screen.findByText("Some photos were already missing")).toBeVisible();
+  });
+});
+
+describe("the suggestion on Spots", () => {
+  it("opens Back up when the last backup is 90 days old", async () => {
+    const { services } = await preparePhone();
+    await updateSettings(services, { lastBackupAt: subDays(TEST_NOW, 90) });
+    renderApp(services);
+    await screen.findByText("Time for a new backup");
+
+    await pressButton("Back up");
+
+    expect(await screen.findByText("First, save your recovery key")).toBeVisible();
+  });
+
+  it("stays dismissed after a relaunch", async () => {
+    const { services } = await preparePhone();
+    renderApp(services);
+
+    await pressButton("Not now");
+    await relaunchApp(services);
+
+    await screen.findByText("Left shoulder mole");
+    expect(screen.queryByText("Your photos are only on this phone")).toBeNull();
+  });
+});

@@ -1,0 +1,39 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import type { TestServices } from "./createTestServices";
+import { renderApp } from "./renderApp";
+import { pressButton } from "./spotScreens";
+
+export async function openSettingsRow(name: string | RegExp) {
+  await userEvent.press(await screen.findByLabelText("Settings"));
+  await pressButton(name);
+}
+
+export async function confirmRecoveryKey() {
+  await userEvent.press(await screen.findByRole("checkbox", { name: "I saved my recovery key" }));
+  await pressButton("Continue");
+}
+
+/** Launches the app and stops at "Create backup". */
+export async function openBackupScreen(services: TestServices) {
+  renderApp(services);
+  await openSettingsRow(/^Back up, /);
+  await confirmRecoveryKey();
+}
+
+export async function chooseBackupFile({ documentPicker }: TestServices, bytes: Uint8Array) {
+  documentPicker.queueFile(bytes);
+  await pressButton("Choose backup file");
+}
+
+export async function submitRecoveryKey(text: string) {
+  await userEvent.paste(await screen.findByLabelText("Recovery key"), text);
+  await pressButton("Restore");
+}
+
+/** A promise that stands for a native call in progress, and the function that ends it. */
+export function createPendingCall<Result = void>() {
+  let finishCall!: (result: Result) => void;
+  const promise = new Promise<Result>((resolve) => (finishCall = resolve));
+  return { promise, finishCall };
+}
