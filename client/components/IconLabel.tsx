@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
-import { TYPOGRAPHY, type ColorToken, type TextVariant } from "@/constants/theme";
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorToken, type TextVariant } from "@/constants/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -23,11 +29,12 @@ export function IconLabel({
   style,
 }: IconLabelProps): ReactElement {
   const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <View style={[styles.row, { gap: fontSize / 2 }, style]}>
-      <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name={icon} size={fontSize} color={color} />
+      <View style={[styles.icon, { height: lineHeight * fontScale }]}>
+        <Icon name={icon} size={fontSize * fontScale} color={color} />
       </View>
       <AppText variant={variant} color={color} style={styles.text}>
         {text}

@@ -39,7 +39,12 @@ export function MetricCard({ metrics, children }: MetricCardProps): ReactElement
                   {metric.value}
                 </AppText>
               </View>
-              <AppText variant="caption" color="textMuted" align="center">
+              <AppText
+                variant="caption"
+                color="textMuted"
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {metric.label}
               </AppText>
             </ExplainedValue>

@@ -86,6 +86,12 @@ function QualityBar({ label, explanation, fraction, minimum }: QualityBarProps):
 
 const styles = StyleSheet.create({
   bars: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xl },
-  bar: { flexGrow: 1, minHeight: SIZES.touchTarget, justifyContent: "center", gap: SPACING.xs },
+  bar: {
+    flexGrow: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: "center",
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
   labels: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { Gesture, type ComposedGesture, type TapGesture } from "react-native-gesture-handler";
 import { clamp, withTiming } from "react-native-reanimated";
 
 import { useZoomScale, type Zoom } from "./useZoom";
@@ -34,6 +34,8 @@ interface ZoomGestureOptions {
   width: number;
   height: number;
   maxScale: number;
+  /** Activates once no second tap has followed. */
+  singleTap?: TapGesture;
 }
 
 export function useZoomGesture({
@@ -41,6 +43,7 @@ export function useZoomGesture({
   width,
   height,
   maxScale,
+  singleTap,
 }: ZoomGestureOptions): ComposedGesture {
   const isZoomed = useZoomScale(zoom) > 1;
 
@@ -74,5 +77,6 @@ export function useZoomGesture({
       });
     });
 
-  return Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan));
+  const taps = singleTap ? Gesture.Exclusive(doubleTap, singleTap) : doubleTap;
+  return Gesture.Race(taps, Gesture.Simultaneous(pinch, pan));
 }

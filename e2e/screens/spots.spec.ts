@@ -143,8 +143,11 @@ test("spot detail", async ({ page, openApp, captureScreen }) => {
   await getButton(page, /^Size, /).click();
   await expect(page.getByText(/^The longest distance/)).toBeVisible();
   await captureScreen("metric-explanation");
-  await getButton(page, "Close").click();
+});
 
+test("symptoms and timeline", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "free" });
+  await openSpot(page, "Left shoulder mole");
   await getButton(page, "Log symptoms").click();
   await page.getByRole("checkbox", { name: "Bleeding" }).click();
   await captureScreen("symptoms-log", { isDense: true });

@@ -9,6 +9,7 @@ import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { formatSymptoms } from "@/constants/text/spot";
 import { RADII, SPACING } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useTheme } from "@/hooks/useTheme";
 import { useThumbnailSize } from "@/hooks/useThumbnailSize";
 import type { PhotoEntry } from "@/lib/rules/timelineEntries";
@@ -22,6 +23,7 @@ interface TimelinePhotoRowProps {
 
 export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): ReactElement {
   const { controlFill } = useTheme();
+  const isNarrow = useIsNarrow();
   const thumbnailSize = useThumbnailSize();
   const { photo, symptomKinds } = entry;
   const text = getTimelineRowText(entry);
@@ -49,7 +51,7 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
           {hasChip && photo.attention && <AttentionChip attention={photo.attention} />}
         </View>
         {text.metrics.length > 0 && (
-          <View style={styles.metrics}>
+          <View style={[styles.metrics, { columnGap: isNarrow ? SPACING.sm : SPACING.lg }]}>
             {text.metrics.map(({ label, value }) => (
               <View key={label}>
                 <AppText variant="smallStrong">{value}</AppText>
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: "center", gap: SPACING.sm },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
   date: { flexGrow: 1 },
-  metrics: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.xs },
+  metrics: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.xs },
 });

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
   },
   details: { flex: 1, gap: SPACING.xxs },
-  detailsAboveButton: { paddingBottom: SPACING.xxxl },
+  detailsAboveButton: { paddingBottom: SPACING.xxxl + SPACING.xs },
   button: {
     alignSelf: "flex-start",
     minHeight: SIZES.input,

@@ -2,7 +2,7 @@ import { formatCount } from "./formats";
 
 export const SPOT_FORM_TEXT = {
   label: "Name",
-  labelPlaceholder: "For example, left shoulder mole",
+  labelPlaceholder: "e.g. Left shoulder mole",
   bodyArea: "Body area",
   bodyAreaPlaceholder: "Choose an area",
   side: "Side",
