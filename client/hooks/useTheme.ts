@@ -1,5 +1,4 @@
 import { use } from "react";
-import { useColorScheme } from "react-native";
 
 import { COLORS, type ThemeColors } from "@/constants/theme";
 import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
@@ -13,8 +12,7 @@ export interface Theme {
 }
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const isDark = (use(ColorSchemeContext) ?? systemScheme) === "dark";
+  const isDark = use(ColorSchemeContext) === "dark";
   const colors = isDark ? COLORS.dark : COLORS.light;
   return { colors, isDark, controlFill: colors[use(ControlFillContext)] };
 }
