@@ -18,7 +18,7 @@ export interface CoinRegion {
 export const COIN_REGIONS: CoinRegion[] = [
   {
     id: "us",
-    name: "United States",
+    name: "US",
     coins: [
       { id: "us-1c", name: "Penny", diameterMm: 19.05 },
       { id: "us-5c", name: "Nickel", diameterMm: 21.21 },
@@ -43,7 +43,7 @@ export const COIN_REGIONS: CoinRegion[] = [
   },
   {
     id: "uk",
-    name: "United Kingdom",
+    name: "UK",
     coins: [
       { id: "uk-1p", name: "1p", diameterMm: 20.32 },
       { id: "uk-2p", name: "2p", diameterMm: 25.91 },

@@ -5,7 +5,7 @@ import type { LoadedImage } from "@/types/services";
 
 /** The unsaved photo that Capture passes to Review. A native image cannot be a route parameter. */
 export interface PhotoDraft {
-  /** Uncropped. The store owns it: only `setDraft` and `clearDraft` release it. */
+  /** Uncropped. The Review screen that opens with it releases it, through `releaseDraft`. */
   image: LoadedImage;
   source: Photo["source"];
   /** Null for an imported file that has no usable date. */
@@ -17,15 +17,18 @@ export interface PhotoDraft {
 interface PhotoDraftStore {
   draft: PhotoDraft | null;
   setDraft: (draft: PhotoDraft) => void;
-  clearDraft: () => void;
+  releaseDraft: (draft: PhotoDraft) => void;
 }
 
-export const usePhotoDraft = create<PhotoDraftStore>()((set, get) => {
-  function replaceDraft(draft: PhotoDraft | null): void {
-    const previousImage = get().draft?.image;
-    set({ draft });
-    if (previousImage !== draft?.image) previousImage?.releaseMemory();
-  }
-
-  return { draft: null, setDraft: replaceDraft, clearDraft: () => replaceDraft(null) };
-});
+/**
+ * Holds the newest draft. An earlier one can still be in use, because a tapped reminder opens its
+ * spot above an unsaved Review.
+ */
+export const usePhotoDraft = create<PhotoDraftStore>()((set, get) => ({
+  draft: null,
+  setDraft: (draft) => set({ draft }),
+  releaseDraft: (draft) => {
+    if (get().draft === draft) set({ draft: null });
+    draft.image.releaseMemory();
+  },
+}));

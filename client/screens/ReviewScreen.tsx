@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
 import { QueryState } from "@/components/QueryState";
 import { ReviewContent } from "@/components/review/ReviewContent";
@@ -9,9 +9,12 @@ import type { RootScreenProps } from "@/types/navigation";
 
 export function ReviewScreen({ route }: RootScreenProps<"Review">): ReactElement {
   const query = useSpotDetail(route.params.spotId);
-  const { draft, clearDraft } = usePhotoDraft();
+  const { draft: newestDraft, releaseDraft } = usePhotoDraft();
+  const [draft] = useState(newestDraft);
 
-  useEffect(() => clearDraft, [clearDraft]);
+  useEffect(() => {
+    if (draft !== null) return () => releaseDraft(draft);
+  }, [draft, releaseDraft]);
 
   return (
     <QueryState query={query} skeleton={<PhotoSkeleton />}>

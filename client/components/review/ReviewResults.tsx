@@ -18,6 +18,9 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
   if (preview === null) return <Skeleton style={styles.skeleton} />;
 
   const { photo } = preview;
+  // Without its date, an old photo would read as a change since the baseline.
+  const isLevelKnown =
+    review.form.values.takenAt !== null || photo.attention?.level === "unavailable";
   const isCorrectionCroppedOut = edits.correction !== null && getCropCorrection(edits) === null;
 
   return (
@@ -28,8 +31,7 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
       {baselineOfferCause !== null && (
         <BaselineOffer cause={baselineOfferCause} photo={photo} control={review.form.control} />
       )}
-      <ReviewLevel attention={photo.attention} />
-      <ReviewMetrics preview={preview} />
+      {isLevelKnown && <ReviewLevel attention={photo.attention} />}
       {review.isFirstPhoto && (
         <Notice
           icon="flag"
@@ -37,6 +39,7 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
           message={REVIEW_TEXT.firstPhotoMessage}
         />
       )}
+      <ReviewMetrics preview={preview} />
     </>
   );
 }

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { ProgressDialog } from "@/components/ProgressDialog";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -9,8 +7,10 @@ import { COMMON_TEXT } from "@/constants/text/common";
 import { ROUTE_TITLES } from "@/constants/text/navigation";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import type { Review } from "@/hooks/review/useReview";
+import { useHeaderButton } from "@/hooks/useHeaderButton";
 import { useHeaderTitle } from "@/hooks/useHeaderTitle";
 
+import { FooterButtons } from "./FooterButtons";
 import { ReviewDateField } from "./ReviewDateField";
 import { ReviewNoteField, ReviewSymptomsField } from "./ReviewFields";
 import { ReviewPhoto } from "./ReviewPhoto";
@@ -26,7 +26,9 @@ interface ReviewSummaryProps {
 export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): ReactElement {
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { control, values } = review.form;
+  // An editor replaces both while it is open.
   useHeaderTitle(ROUTE_TITLES.Review);
+  useHeaderButton(null);
 
   function handleSave(): void {
     if (values.takenAt === null) setIsDatePickerOpen(true);
@@ -47,20 +49,19 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
       ) : (
         <ErrorNotice error={review.saveError} onRetry={handleSave} />
       )}
-      <ButtonRow>
-        <Button
-          label={REVIEW_TEXT.retake}
-          variant="outline"
-          isDisabled={review.isSaving}
-          onPress={review.retakePhoto}
-        />
-        <Button
-          label={COMMON_TEXT.save}
-          isDisabled={review.preview === null}
-          isBusy={review.isSaving}
-          onPress={handleSave}
-        />
-      </ButtonRow>
+      <FooterButtons
+        secondary={{
+          label: REVIEW_TEXT.retake,
+          isDisabled: review.isSaving,
+          onPress: review.retakePhoto,
+        }}
+        primary={{
+          label: COMMON_TEXT.save,
+          isDisabled: review.preview === null,
+          isBusy: review.isSaving,
+          onPress: handleSave,
+        }}
+      />
     </>
   );
 

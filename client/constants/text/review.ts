@@ -9,9 +9,9 @@ export const REVIEW_TEXT = {
   retake: "Retake",
 
   firstPhotoTitle: "First photo, nothing to compare yet",
-  firstPhotoMessage: "It becomes the baseline that later photos are measured against.",
-  distanceChecked: "Distance and light were matched using the skin around the spot.",
-  distanceCheckedByScale: "Distance was matched using the scale in both photos.",
+  firstPhotoMessage: "It becomes this spot's baseline.",
+  distanceChecked: "Distance and light were checked.",
+  distanceCheckedByScale: "Distance was checked with the scale.",
   borderTrendExplanation:
     "Whether the outline is getting more or less irregular across this spot's photos.",
   correctionOutsideCrop: "Your outline is outside this crop, so the automatic one is used.",
@@ -19,7 +19,7 @@ export const REVIEW_TEXT = {
   date: "Date taken",
   dateQuestion: "When was this photo taken?",
   datePlaceholder: "Choose a date",
-  dateMissingHint: "This file has no date. It decides where the photo goes in the timeline.",
+  dateMissingHint: "This file has no date, so Dapple needs it from you.",
   dateRequired: "Choose the date this photo was taken.",
   note: "Note",
   notePlaceholder: "Add a note",
@@ -28,11 +28,11 @@ export const REVIEW_TEXT = {
 } as const;
 
 export const BASELINE_OFFER_TEXT = {
-  accept: "Use as the new baseline",
+  accept: "Use as baseline",
   olderPhoto: {
     title: "Older than the baseline",
     message:
-      "As the baseline, it lets change be measured from further back. Otherwise it is kept, but does not count toward the level.",
+      "Make it the baseline to measure change from further back. Otherwise it is kept, but does not count toward the level.",
   },
   unusable: {
     title: "The baseline is too unclear",

@@ -45,9 +45,9 @@ export const COIN_TEXT = {
   coin: "Which coin",
   coinPlaceholder: "Choose",
   coinRequired: "Choose the coin in the photo.",
-  tapInstruction: "Tap the coin. It should lie flat on the skin, next to the spot.",
-  adjustInstruction: "Check that the circle follows the coin's edge. Drag to move or resize it.",
-  notFound: "No coin's edge was found there. Drag the circle to fit the coin, or tap again.",
+  tapInstruction: "Tap the coin. It should lie flat on the skin, beside the spot.",
+  adjustInstruction: "Check that the circle follows the coin's edge. Drag to adjust it.",
+  notFound: "No coin's edge was found there. Drag the circle to fit, or tap again.",
   finding: "Finding the coin…",
   placeByHand: "Place the circle myself",
   circleLabel: "Circle around the coin",
@@ -60,7 +60,7 @@ export const RULER_TEXT = {
   lengthPlaceholder: "For example, 20",
   /** By the number of points placed. */
   instructions: [
-    "Tap a mark on the ruler. It should lie flat on the skin, next to the spot.",
+    "Tap a mark on the ruler. It should lie flat on the skin, beside the spot.",
     "Now tap a second mark, as far from the first as you can.",
     "Drag each point onto its mark. Pinch to zoom.",
   ],
@@ -77,8 +77,6 @@ export const RULER_PROBLEM_TEXT = {
   tooShort: `That is too short to measure. Use at least ${MIN_RULER_LENGTH_MM} mm.`,
   tooLong: `That is longer than a ruler. Use ${MAX_RULER_LENGTH_MM} mm or less.`,
   pointsTooClose: "The points are too close together. Choose marks that are farther apart.",
-  shotTooNarrow:
-    "That would make the whole photo only a few millimeters wide. Check that the length is in millimeters.",
-  shotTooWide:
-    "That would make the photo wider than a person's back. Check the length and the points.",
+  shotTooNarrow: "The photo would be only a few millimeters wide. Check the unit.",
+  shotTooWide: "The photo would be wider than a person. Check the length.",
 } as const;

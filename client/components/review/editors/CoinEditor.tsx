@@ -26,7 +26,6 @@ export function CoinEditor({
   viewport,
   initialMark,
   methodControl,
-  removeButton,
   onDone,
   onCancel,
 }: ScaleMethodProps<CoinMark>): ReactElement {
@@ -60,6 +59,7 @@ export function CoinEditor({
         error={isSubmitted && coinId === null ? COIN_TEXT.coinRequired : undefined}
         onChange={setCoinId}
       />
+      <EditorInstruction text={getInstruction(editor)} isWarning={editor.isNotFound} />
       <EditorFrame
         shot={shot}
         label={SCALE_TEXT.photoLabel}
@@ -70,7 +70,6 @@ export function CoinEditor({
         {editor.isFinding && <BusyCaption text={COIN_TEXT.finding} />}
       </EditorFrame>
       <ErrorNotice error={editor.error} />
-      <EditorInstruction text={getInstruction(editor)} isWarning={editor.isNotFound} />
       {circle === null ? (
         <Button
           isCompact
@@ -83,7 +82,6 @@ export function CoinEditor({
           <ResizeButtons labels={COIN_TEXT} factor={RESIZE_FACTOR} onResize={editor.resizeCircle} />
         </AdjustmentControls>
       )}
-      {removeButton}
     </EditorLayout>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { TYPOGRAPHY } from "@/constants/theme";
 
 interface EditorInstructionProps {
   text: string;
@@ -15,12 +16,19 @@ export function EditorInstruction({ text, isWarning }: EditorInstructionProps): 
   }, [text]);
 
   return (
-    <AppText
-      variant={isWarning ? "smallStrong" : "small"}
-      color={isWarning ? "moderate" : "textPrimary"}
-      align="center"
-    >
-      {text}
-    </AppText>
+    <View style={styles.container}>
+      <AppText
+        variant={isWarning ? "smallStrong" : "small"}
+        color={isWarning ? "moderate" : "textPrimary"}
+        align="center"
+      >
+        {text}
+      </AppText>
+    </View>
   );
 }
+
+// Two lines are reserved, so that the photo does not move between taps when the text changes.
+const styles = StyleSheet.create({
+  container: { minHeight: 2 * TYPOGRAPHY.small.lineHeight, justifyContent: "center" },
+});

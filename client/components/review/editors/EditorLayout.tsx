@@ -1,13 +1,13 @@
 import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import type { DraftTarget } from "@/hooks/queries/draft";
 import { useHeaderTitle } from "@/hooks/useHeaderTitle";
 import type { PhotoEdits } from "@/types/photoEdits";
+
+import { FooterButtons } from "../FooterButtons";
 
 export interface EditorProps {
   target: DraftTarget;
@@ -36,10 +36,10 @@ export function EditorLayout({
   usePreventRemove(true, onCancel);
 
   const footer = (
-    <ButtonRow>
-      <Button label={COMMON_TEXT.cancel} variant="outline" onPress={onCancel} />
-      <Button label={COMMON_TEXT.done} isDisabled={isDoneDisabled} onPress={onDone} />
-    </ButtonRow>
+    <FooterButtons
+      secondary={{ label: COMMON_TEXT.cancel, onPress: onCancel }}
+      primary={{ label: COMMON_TEXT.done, isDisabled: isDoneDisabled, onPress: onDone }}
+    />
   );
 
   return <ScreenLayout footer={footer}>{children}</ScreenLayout>;

@@ -25,7 +25,6 @@ export function RulerEditor({
   viewport,
   initialMark,
   methodControl,
-  removeButton,
   onDone,
   onCancel,
 }: ScaleMethodProps<RulerMark>): ReactElement {
@@ -70,6 +69,7 @@ export function RulerEditor({
         value={lengthText}
         onChangeText={setLengthText}
       />
+      <EditorInstruction text={RULER_TEXT.instructions[points.length]} />
       <EditorFrame
         shot={shot}
         label={SCALE_TEXT.photoLabel}
@@ -83,7 +83,6 @@ export function RulerEditor({
           label={points.length > 0 ? RULER_TEXT.pointsLabel : null}
         />
       </EditorFrame>
-      <EditorInstruction text={RULER_TEXT.instructions[points.length]} />
       {result === null ? (
         <Button
           isCompact
@@ -107,7 +106,6 @@ export function RulerEditor({
           </View>
         </AdjustmentControls>
       )}
-      {removeButton}
     </EditorLayout>
   );
 }

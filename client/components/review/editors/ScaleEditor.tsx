@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from "react";
 
-import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SCALE_TEXT } from "@/constants/text/reviewEditors";
 import { useViewport } from "@/hooks/review/useViewport";
+import { useHeaderButton } from "@/hooks/useHeaderButton";
 import { getShotExtent, getViewportLimits } from "@/lib/rules/crop";
 import type { ScaleMark } from "@/types/photoEdits";
 
@@ -26,6 +27,16 @@ export function ScaleEditor({
   const [method, setMethod] = useState<ScaleMark["kind"]>(scaleMark?.kind ?? "coin");
   const limits = getViewportLimits([0, 0], getShotExtent(shot));
   const viewport = useViewport({ ...crop, center: [0, 0], fraction: limits.maxFraction }, limits);
+  useHeaderButton(
+    scaleMark !== null && (
+      <IconButton
+        icon="trash-2"
+        color="destructive"
+        label={SCALE_TEXT.remove}
+        onPress={() => onApply({ scaleMark: null })}
+      />
+    ),
+  );
 
   const methodProps = {
     shot,
@@ -36,14 +47,6 @@ export function ScaleEditor({
         options={METHOD_OPTIONS}
         value={method}
         onChange={setMethod}
-      />
-    ),
-    removeButton: scaleMark !== null && (
-      <Button
-        variant="destructiveText"
-        icon="trash-2"
-        label={SCALE_TEXT.remove}
-        onPress={() => onApply({ scaleMark: null })}
       />
     ),
     onDone: (mark: ScaleMark) => onApply({ scaleMark: mark }),

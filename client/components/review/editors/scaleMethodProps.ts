@@ -10,7 +10,6 @@ export interface ScaleMethodProps<Mark extends ScaleMark> {
   viewport: Viewport;
   initialMark: Mark | null;
   methodControl: ReactNode;
-  removeButton: ReactNode;
   onDone: (mark: Mark) => void;
   onCancel: () => void;
 }

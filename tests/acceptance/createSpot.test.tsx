@@ -1,0 +1,27 @@
+import { screen } from "@testing-library/react-native";
+import { renderApp } from "@tests/setup/renderApp";
+import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
+import { createOnboardedServices } from "@tests/setup/seedData";
+import { getTimelinePhotos } from "@tests/setup/spotScreens";
+
+import { listSpots } from "@/lib/operations/listSpots";
+
+it("acceptance 2: a new spot's first photo is its baseline, with a contour and a low level", async () => {
+  const services = await createOnboardedServices();
+  renderApp(services);
+  await createSpotInForm("Every 3 months");
+
+  await takePhoto();
+  expect(screen.getByRole("img", { name: "Outline of the spot" })).toBeOnTheScreen();
+  await saveReviewedPhoto();
+
+  expect(getTimelinePhotos()).toHaveLength(1);
+  expect(getTimelinePhotos()[0]).toHaveAccessibleName(/, Baseline, Low, /);
+  const [{ spot, latestPhoto }] = await listSpots(services);
+  expect(spot).toMatchObject({
+    label: "Left shoulder mole",
+    bodyArea: "upperBack",
+    reminderMonths: 3,
+    baselinePhotoId: latestPhoto?.id,
+  });
+});

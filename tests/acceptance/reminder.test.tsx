@@ -1,0 +1,23 @@
+import { renderApp } from "@tests/setup/renderApp";
+import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
+import { createOnboardedServices } from "@tests/setup/seedData";
+
+import { listSpots } from "@/lib/operations/listSpots";
+import { updateSettings } from "@/lib/operations/settings";
+
+it("acceptance 8: a photo schedules a notification one month later at the chosen hour", async () => {
+  const services = await createOnboardedServices();
+  services.clock.setNow(new Date(2027, 2, 10, 12));
+  services.reminderScheduler.permission.status = "granted";
+  await updateSettings(services, { reminderHour: 8 });
+  renderApp(services);
+  await createSpotInForm("Every month");
+
+  await takePhoto();
+  await saveReviewedPhoto();
+
+  const [{ spot }] = await listSpots(services);
+  expect(await services.reminderScheduler.listReminders()).toEqual([
+    { spotId: spot.id, fireAt: new Date(2027, 3, 10, 8) },
+  ]);
+});
