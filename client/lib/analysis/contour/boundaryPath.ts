@@ -1,7 +1,7 @@
 /** Log-likelihood of one unit of boundary score over one radian. */
-const SCORE_WEIGHT = 22;
+const SCORE_WEIGHT = 18;
 /** Penalty per radian on the slope of log radius over angle. It bridges hair and glare. */
-const STIFFNESS = 13;
+const STIFFNESS = 11;
 /** Under 2, so that a true corner costs less than it would under a quadratic penalty. */
 const SLOPE_EXPONENT = 1.3;
 /** The path moves at most this many rings between adjacent rays. */

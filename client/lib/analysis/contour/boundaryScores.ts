@@ -27,6 +27,7 @@ export function getBoundaryScores(grid: PolarGrid, skinDistance: SkinDistance): 
     THRESHOLD_FRACTION * contrast + THRESHOLD_NOISE_SHARE * (noiseLevel - skinLevel);
   const edgeRings = Math.max(1, Math.round(EDGE_HALF_WIDTH / ringStep));
   const saturation = EDGE_SATURATION * contrast;
+  // With this gain, a distance equal to the contrast saturates to 1.
   const gain = 1 + EDGE_SATURATION;
   const saturated = distances.map((distance) => (gain * distance) / (distance + saturation));
 

@@ -27,7 +27,10 @@ function getClippedShare(contour: Point[]): number {
 }
 
 /** How well `contour` separates a spot from the skin, 0–1. */
-export function getConfidence(contour: Point[], { spotLevel, noiseLevel }: SkinDistance): number {
+export function getConfidence(
+  contour: Point[],
+  { spotLevel, noiseLevel }: Pick<SkinDistance, "spotLevel" | "noiseLevel">,
+): number {
   const contrast = spotLevel / (noiseLevel + NOISE_FLOOR);
   const clarity = 1 / (1 + (HALF_CONFIDENCE_CONTRAST / contrast) ** CONTRAST_EXPONENT);
   const visibility = Math.max(0, 1 - getClippedShare(contour) / MAX_CLIPPED_SHARE);

@@ -25,7 +25,9 @@ export interface PassSchedule {
   finalRayCount: number;
 }
 
+/** For a stored photo; the contour has one point per ray. */
 export const ACCURATE_SCHEDULE: PassSchedule = { searchRayCount: 32, finalRayCount: 96 };
+/** For a live frame, of which only the position and the approximate area are read. */
 export const FAST_SCHEDULE: PassSchedule = { searchRayCount: 24, finalRayCount: 32 };
 
 export interface DetectOptions {

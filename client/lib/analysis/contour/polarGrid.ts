@@ -12,7 +12,7 @@ const SHAPE_EXPONENT = 0.6;
 const SHAPE_SIGMA = 0.28;
 /** Pigment fades out beyond the contour, so skin starts this many equivalent radii outside it. */
 const SKIN_MARGIN = 0.16;
-/** The skin's statistics need only every nth ray and ring of the densest grid. */
+/** A denser grid is subsampled to about this many rays for the skin's statistics. */
 const SKIN_GRID_RAY_COUNT = 32;
 
 /** Log-polar samples around a contour. Sample `ray · ringCount + ring` is at (`xs`, `ys`). */

@@ -8,14 +8,18 @@ import type { Detection } from "./refineContour";
 
 /** Beyond this radius (an eighth of the frame) a larger blob is as likely shading as a spot. */
 const SATURATION_RADIUS = 0.2;
-/** Ranks by area, which finds the whole of a spot that has a darker core. */
-const WHOLE_SPOT_EXPONENT = 2.5;
+/** Ranks mostly by size, which finds the whole of a spot that has a darker core. */
+const WHOLE_SPOT_EXPONENT = 2.8;
 /** Ranks mostly by contrast, which finds a small spot on unevenly lit skin. */
 const SMALL_SPOT_EXPONENT = 0.5;
+/** A blob that is brighter than the skin and smaller than this is a specular highlight. */
+const MAX_GLARE_RADIUS = 0.05;
 
 /** Confidence matters little above this, since a dark core is always clearer than its spot. */
 const PLAUSIBLE_CONFIDENCE = 0.33;
 const PLAUSIBILITY_EXPONENT = 4;
+/** Shading and blotches stay well under this contrast, and most spots exceed it. */
+const HALF_WEIGHT_CONTRAST = 0.15;
 /** Of two plausible contours the larger wins, as a spot does over a freckle. */
 const SELECTION_SIZE_EXPONENT = 0.7;
 /** Under 1, because the blob search has already preferred the center once. */
@@ -27,17 +31,19 @@ function getSizeWeight(radius: number): number {
 
 /** The one or two of `blobs` from which a contour search is worth its cost. */
 export function selectStartBlobs(blobs: Blob[]): Blob[] {
+  const candidates = blobs.filter(({ isDark, radius }) => isDark || radius > MAX_GLARE_RADIUS);
   const selected = [WHOLE_SPOT_EXPONENT, SMALL_SPOT_EXPONENT].flatMap(
     (exponent) =>
-      maxBy(blobs, ({ score, radius }) => score * getSizeWeight(radius) ** exponent) ?? [],
+      maxBy(candidates, ({ score, radius }) => score * getSizeWeight(radius) ** exponent) ?? [],
   );
   return uniq(selected);
 }
 
-function getDetectionRank({ contour, confidence }: Detection): number {
+function getDetectionRank({ contour, confidence, contrast }: Detection): number {
   const plausibility = 1 / (1 + (PLAUSIBLE_CONFIDENCE / confidence) ** PLAUSIBILITY_EXPONENT);
   return (
     plausibility *
+    (contrast / (contrast + HALF_WEIGHT_CONTRAST)) *
     getSizeWeight(getEquivalentRadius(contour)) ** SELECTION_SIZE_EXPONENT *
     getCenterWeight(getCenterOffset(contour)) ** SELECTION_CENTER_EXPONENT
   );

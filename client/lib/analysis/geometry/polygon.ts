@@ -5,7 +5,7 @@ export function getDistance(first: Point, second: Point): number {
 }
 
 /** Shoelace area; positive for a clockwise `contour`, since the y axis points down. */
-export function getSignedArea(contour: Point[]): number {
+function getSignedArea(contour: Point[]): number {
   let sum = 0;
   contour.forEach((point, index) => {
     const next = contour[(index + 1) % contour.length];

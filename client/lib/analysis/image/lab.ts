@@ -1,9 +1,8 @@
 import type { RgbaImage } from "@/types/analysis";
 
-import { createPlane, type Mask, type Plane } from "./plane";
+import type { Mask } from "./plane";
 
 export type Lab = [lightness: number, a: number, b: number];
-export type LabPlanes = [lightness: Plane, a: Plane, b: Plane];
 
 /** Linear intensity (0–1) of each 8-bit sRGB value. */
 export const SRGB_TO_LINEAR = Float32Array.from({ length: 256 }, (_, value) => {
@@ -31,22 +30,6 @@ function convertPixelToLab(data: Uint8Array, pixelIndex: number): Lab {
     SRGB_TO_LINEAR[data[offset + 1]],
     SRGB_TO_LINEAR[data[offset + 2]],
   );
-}
-
-export function convertToLabPlanes({ width, height, data }: RgbaImage): LabPlanes {
-  const planes: LabPlanes = [
-    createPlane(width, height),
-    createPlane(width, height),
-    createPlane(width, height),
-  ];
-  const [lightness, a, b] = planes.map((plane) => plane.data);
-  for (let index = 0, count = width * height; index < count; index++) {
-    const lab = convertPixelToLab(data, index);
-    lightness[index] = lab[0];
-    a[index] = lab[1];
-    b[index] = lab[2];
-  }
-  return planes;
 }
 
 /** Mean color of the pixels in `mask`, which has the size of `image`; zeros for an empty mask. */

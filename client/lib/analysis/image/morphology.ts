@@ -30,7 +30,7 @@ function filterRowsTransposed({ width, height, data }: Plane, radius: number, si
 }
 
 /** Maximum over a square of side `2 · radius + 1`, for an integer `radius`. */
-export function dilatePlane(plane: Plane, radius: number): Plane {
+function dilatePlane(plane: Plane, radius: number): Plane {
   return filterRowsTransposed(filterRowsTransposed(plane, radius, 1), radius, 1);
 }
 

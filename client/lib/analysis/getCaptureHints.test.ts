@@ -1,0 +1,45 @@
+import type { CaptureHint } from "@/types/analysis";
+import { renderSkin, type SkinScene } from "@dev/syntheticSkin";
+
+import { getCaptureHints } from "./getCaptureHints";
+import { measurePhoto } from "./measurePhoto";
+
+function getSceneHints(scene: Partial<SkinScene>, baselineAreaRatio: number | null = null) {
+  return getCaptureHints(renderSkin(scene, 96), baselineAreaRatio);
+}
+
+it.each<[Partial<SkinScene>, CaptureHint[]]>([
+  [{}, []],
+  [{ tone: "deep" }, []],
+  [{ exposure: 0.08 }, ["tooDark"]],
+  [{ exposure: 2 }, ["tooBright"]],
+  [{ blur: 0.015 }, ["holdStill"]],
+  [{ offset: [0.08, 0] }, []],
+  [{ offset: [0.12, 0] }, ["centerSpot"]],
+  [{ offset: [-0.25, 0.2] }, ["centerSpot"]],
+  [{ frameWidthMm: 50 }, ["moveCloser"]],
+  [{ frameWidthMm: 150 }, ["moveCloser"]],
+  [{ spotDiameterMm: 14 }, ["moveBack"]],
+  [{ hasSpot: false }, ["centerSpot", "moveCloser"]],
+])("for the scene %j returns %j", (scene, expected) => {
+  expect(getSceneHints(scene)).toEqual(expected);
+});
+
+it("orders light before framing before focus", () => {
+  expect(getSceneHints({ exposure: 2, offset: [0.2, 0], blur: 0.015 })).toEqual([
+    "tooBright",
+    "centerSpot",
+    "holdStill",
+  ]);
+});
+
+it.each<[number, CaptureHint[]]>([
+  [25, ["moveCloser"]],
+  [23, []],
+  [18, []],
+  [17, ["moveBack"]],
+])("at frameWidthMm=%d against a baseline at 20 returns %j", (frameWidthMm, expected) => {
+  const { areaRatio } = measurePhoto(renderSkin({}, 256), { correction: null, coin: null });
+
+  expect(getSceneHints({ frameWidthMm }, areaRatio)).toEqual(expected);
+});
