@@ -55,9 +55,11 @@ export function SkinCameraPreview(props: SkinCameraPreviewProps): ReactElement {
 
   useFakeCapture(camera, loadFrame, props);
   const uri = renderFrameUri(applyCameraControls(getSwitchScene(switches), props));
+  // As on a phone, the front camera's preview is mirrored and its captures are not.
+  const transform = props.facing === "front" ? "scaleX(-1)" : undefined;
   return (
     <View style={style} testID="camera-preview">
-      <img className="viewfinder" src={uri} alt="" draggable={false} />
+      <img className="viewfinder" src={uri} alt="" draggable={false} style={{ transform }} />
     </View>
   );
 }

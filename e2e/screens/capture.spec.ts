@@ -1,11 +1,5 @@
-import type { Page } from "@playwright/test";
-
+import { openCapture, takeAndSavePhoto } from "../setup/capture";
 import { expect, test } from "../setup/fixtures";
-
-async function openCapture(page: Page, label: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${label}, `) }).click();
-  await page.getByRole("button", { name: /^(Add follow-up|Take first photo)$/ }).click();
-}
 
 test("live hints", async ({ page, openApp, setSwitches, captureScreen }) => {
   await openApp({ sample: "single" });
@@ -63,16 +57,56 @@ test("camera unavailable", async ({ page, openApp, setSwitches, captureScreen })
   await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
   await captureScreen("capture-denied", { isDense: true });
 
+  await page.getByRole("button", { name: "Close the camera" }).click();
+  await setSwitches({ cameraPermission: "granted", camera: "failing" });
+  await page.getByRole("button", { name: "Add follow-up" }).click();
+  await expect(page.getByText("The camera did not respond")).toBeVisible();
+  await captureScreen("capture-failed", { isDense: true });
+
   const pendingChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Choose from photos" }).click();
   const damagedFile = { name: "a.jpg", mimeType: "image/jpeg", buffer: Buffer.from("damaged") };
   await (await pendingChooser).setFiles(damagedFile);
   await expect(page.getByText("This image did not open")).toBeVisible();
   await captureScreen("capture-import-failed");
+});
+
+test("permission prompt and restricted spot", async ({
+  page,
+  openApp,
+  setSwitches,
+  captureScreen,
+}) => {
+  await openApp({ sample: "full", cameraPermission: "undetermined" });
+  await page.evaluate(() => {
+    // The system prompt stays open.
+    if (window.preview)
+      window.preview.services.camera.requestPermission = () => new Promise(() => undefined);
+  });
+  const takeFirstPhoto = page.getByRole("button", { name: "Take first photo of Left hand" });
+  await takeFirstPhoto.click();
+  await expect(page.getByText("Dapple needs the camera")).toBeVisible();
+  await captureScreen("capture-undetermined");
 
   await page.getByRole("button", { name: "Close the camera" }).click();
-  await setSwitches({ cameraPermission: "granted", camera: "failing" });
+  await setSwitches({ cameraPermission: "granted" });
+  await takeFirstPhoto.click();
+  await expect(page.getByText("Ready")).toBeVisible();
+  // The subscription has expired by this date, and saving a setting reloads the spot.
+  await setSwitches({ date: "2029-01-01" });
+  await page.getByRole("switch", { name: "Voice" }).click();
+  await expect(page.getByRole("button", { name: "Get Pro" })).toBeVisible();
+  await captureScreen("capture-restricted", { isDense: true });
+});
+
+test("first photo and crop window", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "full", distanceMm: 60 });
+  await page.getByRole("button", { name: /^Take first photo/ }).click();
+  await expect(page.getByText("Move closer")).toBeVisible();
+  await captureScreen("capture-first-photo");
+
+  await takeAndSavePhoto(page);
   await page.getByRole("button", { name: "Add follow-up" }).click();
-  await expect(page.getByText("The camera did not respond")).toBeVisible();
-  await captureScreen("capture-failed", { isDense: true });
+  await expect(page.getByText("Ready")).toBeVisible();
+  await captureScreen("capture-crop-window", { isDense: true });
 });

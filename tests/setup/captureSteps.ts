@@ -28,13 +28,6 @@ export async function waitForReview(): Promise<void> {
   await screen.findByRole("button", { name: "Retake" });
 }
 
-/** Takes a photo on Capture and saves it unchanged in Review. */
-export async function takeAndSavePhoto(): Promise<void> {
-  await pressShutter();
-  await waitForReview();
-  await pressButton("Save");
-}
-
 export async function toggleSwitch(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole("switch", { name }));
 }

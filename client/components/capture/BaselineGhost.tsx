@@ -1,4 +1,4 @@
-import { Canvas, Image, useImage } from "@shopify/react-native-skia";
+import { Canvas, Image, Skia } from "@shopify/react-native-skia";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -21,14 +21,15 @@ export function BaselineGhost({
   isMirrored,
 }: BaselineGhostProps): ReactElement | null {
   const { fileStore } = useServices();
-  const { data: jpeg } = useQuery({
-    queryKey: ["ghostJpeg", filePath],
-    queryFn: () => fileStore.readFile(filePath),
+  const { data: image } = useQuery({
+    queryKey: ["ghostImage", filePath],
+    queryFn: async () =>
+      Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(await fileStore.readFile(filePath))),
+    structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,
   });
-  const image = useImage(jpeg);
-  if (image === null) return null;
+  if (!image) return null;
   const { x, y, width, height } = cropWindow;
 
   return (

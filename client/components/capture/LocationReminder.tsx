@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BottomSheet } from "@/components/BottomSheet";
+import { Icon } from "@/components/Icon";
 import { LocationPhotoView } from "@/components/location/LocationPhotoView";
 import { SpringPressable } from "@/components/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
@@ -34,6 +35,9 @@ export function LocationThumbnail({
       ]}
     >
       <LocationPhotoView locationPhoto={locationPhoto} style={{ width, borderRadius: 0 }} />
+      <View style={[styles.badge, { backgroundColor: colors.photoScrim }]}>
+        <Icon name="map-pin" size={SIZES.iconSmall} color="onPhoto" />
+      </View>
     </SpringPressable>
   );
 }
@@ -73,6 +77,14 @@ const styles = StyleSheet.create({
     borderWidth: SIZES.border,
     borderRadius: RADII.thumbnail,
     overflow: "hidden",
+  },
+  badge: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: "center",
+    paddingVertical: SPACING.xxs,
   },
   enlarged: { width: "100%", alignSelf: "center" },
 });

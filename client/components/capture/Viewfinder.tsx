@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -51,6 +52,7 @@ export function Viewfinder({
             style={StyleSheet.absoluteFill}
           />
         )}
+        {cameraStatus === "ready" && <WakeLock />}
         {cameraStatus === "starting" && previewKey !== null && <CameraStarting />}
         {cameraStatus === "failed" && <CameraFailure onRetry={() => setCameraStatus("starting")} />}
         {cameraStatus === "ready" && (
@@ -61,6 +63,12 @@ export function Viewfinder({
       </View>
     </View>
   );
+}
+
+/** A hands-free user does not touch the screen, which would otherwise turn off. */
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }
 
 const styles = StyleSheet.create({

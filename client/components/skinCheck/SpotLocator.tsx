@@ -1,15 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PinPreview } from "@/components/body/PinPreview";
 import { LocationPhotoView } from "@/components/location/LocationPhotoView";
 import { PhotoCaption } from "@/components/PhotoCaption";
 import { Skeleton } from "@/components/Skeleton";
 import { StoredPhoto } from "@/components/StoredPhoto";
+import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
-import { RADII } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useSpotDetail } from "@/hooks/queries/spots";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
-import type { Spot } from "@/types/spot";
+import { useTheme } from "@/hooks/useTheme";
+import type { BodyPin, Spot } from "@/types/spot";
 
 const MIN_HEIGHT = 160;
 
@@ -33,12 +36,24 @@ interface LocatorImageProps {
 }
 
 function LocatorImage({ spot, width, height }: LocatorImageProps): ReactElement {
-  const { locationPhoto } = spot;
+  const { locationPhoto, pin } = spot;
   if (locationPhoto !== null) {
     const style = { width: Math.min(width, height * locationPhoto.aspectRatio) };
     return <LocationPhotoView locationPhoto={locationPhoto} style={style} />;
   }
+  if (pin !== null) return <PinFigure pin={pin} height={height} />;
   return <BaselinePhoto spotId={spot.id} side={Math.min(width, height)} />;
+}
+
+function PinFigure({ pin, height }: { pin: BodyPin; height: number }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.figure, { height, backgroundColor: colors.surface }]}>
+      <PinPreview pin={pin} style={{ height: height - 2 * SPACING.md }} />
+      <PhotoCaption text={BODY_VIEW_LABELS[pin.view]} />
+    </View>
+  );
 }
 
 function BaselinePhoto({ spotId, side }: { spotId: string; side: number }): ReactElement | null {
@@ -63,4 +78,10 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, minHeight: MIN_HEIGHT },
   // Absolute, so that the image's size does not feed back into the container's measured size.
   content: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  figure: {
+    width: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.card,
+  },
 });

@@ -14,8 +14,7 @@ export const SKIN_CHECK_TEXT = {
   formatSummary: (photographedCount: number, count: number): string =>
     `You photographed ${photographedCount} of ${formatCount(count, "spot")}.`,
   nothingPhotographed: "You took no photos this time.",
-  formatWarningCount: (count: number): string =>
-    `A change was measured in ${formatCount(count, "spot")}`,
+  formatWarningCount: (count: number): string => `Change measured in ${formatCount(count, "spot")}`,
   warningAdvice: "Take another photo to confirm, and consider seeing a clinician.",
   photographed: "Photographed",
   skipped: "Skipped, still due",

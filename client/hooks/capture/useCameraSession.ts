@@ -1,4 +1,3 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useState, type RefObject } from "react";
 
 import { getCaptureSettings } from "@/lib/rules/cameraControls";
@@ -57,7 +56,6 @@ export function useCameraSession({
 
   const shutter = useShutter({ isLive, areHintsClear: hintStatus === "ready", takePhoto });
   useSpokenGuidance(isLive ? getSpokenText(hintStatus, shutter.remainingSeconds) : null);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return {
     ...shutter,
