@@ -11,8 +11,10 @@ export async function openSettingsRow(page: Page, name: string | RegExp): Promis
 }
 
 /** Reads the key from the screen, with a line break between its groups. */
-export function readRecoveryKey(page: Page): Promise<string> {
-  return page.getByTestId("recoveryKey").innerText();
+export async function readRecoveryKey(page: Page): Promise<string> {
+  const groups = page.getByTestId("recoveryKeyGroup");
+  await groups.first().waitFor();
+  return (await groups.allInnerTexts()).join("\n");
 }
 
 export async function confirmRecoveryKey(page: Page): Promise<void> {

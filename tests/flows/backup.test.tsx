@@ -73,7 +73,8 @@ describe("the recovery key", () => {
     await openSettingsRow("Recovery key");
     await pressButton("Copy key");
 
-    expect(screen.getByTestId("recoveryKey")).toHaveTextContent(recoveryKey.replaceAll("-", ""));
+    const groups = screen.getAllByTestId("recoveryKeyGroup").map(({ props }) => props.children);
+    expect(groups.join("-")).toBe(recoveryKey);
     expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(recoveryKey);
   });
 

@@ -13,10 +13,11 @@ import { splitRecoveryKey } from "@/lib/backup/recoveryKey";
 /** Window width, divided by the font scale, from which four groups fit in a row. */
 const MIN_FOUR_COLUMN_WIDTH = 360;
 
+/** The groups are numbered, so that nobody copies them column by column. */
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: string }): ReactElement {
   const { showToast, showError } = useToast();
   const { width, fontScale } = useWindowDimensions();
-  const groupWidth = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? "25%" : "50%";
+  const isWide = width / fontScale >= MIN_FOUR_COLUMN_WIDTH;
 
   function copyKey(): void {
     setStringAsync(recoveryKey).then(() => showToast(RECOVERY_KEY_TEXT.copied), showError);
@@ -24,17 +25,20 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: string }): React
 
   return (
     <Card style={styles.card}>
-      <View testID="recoveryKey" style={styles.groups}>
+      <View style={styles.groups}>
         {splitRecoveryKey(recoveryKey).map((group, index) => (
-          <AppText
-            key={index}
-            aria-label={RECOVERY_KEY_TEXT.formatGroupLabel(index + 1, group)}
-            variant="subheading"
-            align="center"
-            style={{ width: groupWidth }}
-          >
-            {group}
-          </AppText>
+          <View key={index} style={isWide ? styles.quarterGroup : styles.halfGroup}>
+            <AppText aria-hidden variant="caption" color="textMuted">
+              {index + 1}
+            </AppText>
+            <AppText
+              testID="recoveryKeyGroup"
+              aria-label={RECOVERY_KEY_TEXT.formatGroupLabel(index + 1, group)}
+              variant="subheading"
+            >
+              {group}
+            </AppText>
+          </View>
         ))}
       </View>
       <Button
@@ -55,5 +59,14 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     rowGap: SPACING.sm,
     marginHorizontal: -SPACING.sm,
+  },
+  quarterGroup: { width: "25%", alignItems: "center" },
+  halfGroup: {
+    width: "50%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.lg,
   },
 });

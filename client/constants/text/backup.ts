@@ -32,7 +32,7 @@ export const RECOVERY_KEY_TEXT = {
   copied: "Recovery key copied",
   warningTitle: "Nobody can reset this key",
   warningMessage:
-    "If you lose it and this phone, your backups stay locked for good. Keep it apart from them.",
+    "If you lose both the key and this phone, your backups can never be opened. Do not store it with the backup file.",
   confirmation: "I saved my recovery key",
   continue: "Continue",
   formatGroupLabel: (groupNumber: number, group: string): string =>

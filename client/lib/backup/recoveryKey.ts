@@ -11,7 +11,7 @@ const GROUP_LENGTH = 4;
 const GROUP_SEPARATOR = "-";
 
 /** The secret and its checksum are 20 bytes, which is exactly 32 base32 characters. */
-export const RECOVERY_KEY_LENGTH = 32;
+const RECOVERY_KEY_LENGTH = 32;
 
 /** Crockford's alphabet. Its decoder reads O as 0, and I and L as 1. */
 const ALPHABET_PATTERN = /^[0-9A-TV-Z]*$/;

@@ -1,6 +1,7 @@
 import { exportBackup, importBackup, readSnapshot, readSpotRecords } from "@tests/builders/backup";
 import { insertStubLocationPhoto, insertStubSpot, updateSpotRow } from "@tests/builders/stubSpots";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
+import { renderSkinJpeg } from "@tests/setup/skinImages";
 
 import type { BodyPin } from "@/types/spot";
 
@@ -91,6 +92,23 @@ describe("photos", () => {
     const [after] = await readSpotRecords(services);
     expect(before.photos[2].comparison?.isScaleVerified).toBe(false);
     expect(after.photos[2].comparison?.isScaleVerified).toBe(true);
+  });
+
+  it("compares every photo of a spot that spans several batches", async () => {
+    const services = await createOnboardedServices();
+    const jpeg = await renderSkinJpeg({}, 64);
+    const encodedPhoto = { jpeg, thumbnailJpeg: jpeg };
+    const { photos } = await insertStubSpot(services, { photoCount: 30, encodedPhoto });
+    const backup = await exportBackup(services);
+    await deletePhoto(services, photos[1].id);
+
+    await importBackup(services, backup);
+
+    const [record] = await readSpotRecords(services);
+    const comparisons = record.photos.map(({ comparison }) => comparison);
+    expect(comparisons).toHaveLength(30);
+    expect(comparisons.filter((comparison) => comparison === null)).toHaveLength(1);
+    expect(comparisons).not.toContainEqual(photos[1].comparison);
   });
 
   it("changes nothing when cancelled while comparing", async () => {
