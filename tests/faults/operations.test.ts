@@ -1,3 +1,4 @@
+import { insertStubLocationPhoto } from "@tests/builders/stubSpots";
 import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
 
@@ -9,6 +10,11 @@ import { deleteAllData } from "@/lib/operations/deleteAllData";
 import { deletePhoto } from "@/lib/operations/deletePhoto";
 import { deleteSpot } from "@/lib/operations/deleteSpot";
 import { launchApp, runLaunchMaintenance } from "@/lib/operations/launchApp";
+import {
+  deleteLocationPhoto,
+  moveLocationMarker,
+  saveLocationPhoto,
+} from "@/lib/operations/locationPhoto";
 import { pickBackup } from "@/lib/operations/pickBackup";
 import { restoreBackup } from "@/lib/operations/restoreBackup";
 import { savePhoto } from "@/lib/operations/savePhoto";
@@ -18,12 +24,13 @@ import { clonePhone, maskNewIds, readPhoneState } from "./phoneState";
 
 jest.setTimeout(300_000);
 
-/** One spot with two photos, a symptom, a reminder and a stored report, and a recovery key. */
+/** A recovery key, and a spot with two photos, a location photo, a symptom and a stored report. */
 async function createFixture() {
   const phone = await createOnboardedServices();
   const { spotId, photoIds } = await seedSpot(phone, {
     photos: [{}, { scene: { areaGrowthPct: 15 }, symptomKinds: ["itchy"] }],
   });
+  await insertStubLocationPhoto(phone, spotId);
   const filePath = "reports/report.pdf";
   await phone.fileStore.writeFile(filePath, new Uint8Array(8));
   await upsertReport(phone.database, {
@@ -82,6 +89,14 @@ const OPERATIONS = {
   setBaseline: (services) => setBaseline(services, fixture.photoIds[1]),
   "deletePhoto of the baseline": (services) => deletePhoto(services, fixture.photoIds[0]),
   "deletePhoto of the latest": (services) => deletePhoto(services, fixture.photoIds[1]),
+  saveLocationPhoto: (services) =>
+    saveLocationPhoto(services, fixture.spotId, {
+      jpeg: fixture.newPhoto.encodedPhoto.thumbnailJpeg,
+      aspectRatio: 1,
+      marker: [0.5, 0.5],
+    }),
+  moveLocationMarker: (services) => moveLocationMarker(services, fixture.spotId, [0.1, 0.2]),
+  deleteLocationPhoto: (services) => deleteLocationPhoto(services, fixture.spotId),
   deleteSpot: (services) => deleteSpot(services, fixture.spotId),
   deleteAllData,
   restoreBackup: async (services) => {

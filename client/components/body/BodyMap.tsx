@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -49,6 +50,8 @@ export function BodyMap({
           accessible
           role="img"
           aria-label={BODY_TEXT.formatFigureLabel(view)}
+          // Without a handler, VoiceOver turns its activation into a tap at the figure's center.
+          onAccessibilityTap={noop}
           style={StyleSheet.absoluteFill}
         >
           <BodyFigure view={view} frame={frame} zoom={zoom} />

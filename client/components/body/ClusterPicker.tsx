@@ -36,7 +36,7 @@ export function ClusterPicker({
         data={cluster}
         extraData={selectedSpotId}
         initialNumToRender={12}
-        showsHorizontalScrollIndicator={false}
+        style={styles.list}
         keyExtractor={({ spot }) => spot.id}
         renderItem={({ item }) => (
           <SpringPressable
@@ -56,6 +56,7 @@ export function ClusterPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingLeft: SPACING.xs },
+  list: { flex: 1 },
   option: {
     width: SIZES.input,
     height: SIZES.touchTarget,

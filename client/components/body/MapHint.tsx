@@ -31,7 +31,7 @@ export function MapHint({ overviews, view, onChangeView }: MapHintProps): ReactE
     <Notice
       icon="map-pin"
       title={BODY_TEXT.formatNoPinsTitle(view)}
-      message={BODY_TEXT.hintMessage}
+      message={BODY_TEXT.noPinsMessage}
       actions={otherPinCount > 0 ? [showOtherView] : []}
     />
   );

@@ -10,6 +10,7 @@ import { PIN_TEXT } from "@/constants/text/body";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import type { BodyRegion } from "@/lib/rules/bodyRegions";
 import type { BodyPin } from "@/types/spot";
 
 import { PinPreview } from "./PinPreview";
@@ -19,10 +20,12 @@ const PREVIEW_HEIGHT = 112;
 
 interface PinFieldProps {
   pin: BodyPin | null;
+  /** The form's body area and side, once the area is chosen. */
+  region: BodyRegion | undefined;
   onChange: (pin: BodyPin | null) => void;
 }
 
-export function PinField({ pin, onChange }: PinFieldProps): ReactElement {
+export function PinField({ pin, region, onChange }: PinFieldProps): ReactElement {
   const { controlFill } = useTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -72,6 +75,7 @@ export function PinField({ pin, onChange }: PinFieldProps): ReactElement {
         title={PIN_TEXT.sheetTitle}
         submitLabel={COMMON_TEXT.done}
         initialPin={pin}
+        currentRegion={region}
         onSubmit={applyPin}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   badge: { ...CENTERED_CIRCLE, position: "absolute", width: BADGE.size, height: BADGE.size },
   levelBadge: { top: BADGE.offset, right: BADGE.offset },
   warningBadge: { top: BADGE.offset, left: BADGE.offset },
-  countRow: { position: "absolute", insetInline: BADGE.offset, bottom: -5, alignItems: "flex-end" },
+  countRow: { position: "absolute", insetInline: BADGE.offset, bottom: -6, alignItems: "center" },
   count: { paddingHorizontal: 3, borderRadius: RADII.pill },
 });

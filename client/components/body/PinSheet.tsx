@@ -18,7 +18,7 @@ interface PinSheetProps {
   submitLabel: string;
   initialPin: BodyPin | null;
   /** The area and side that submitting a pin would overwrite. */
-  storedRegion?: BodyRegion;
+  currentRegion?: BodyRegion;
   isBusy?: boolean;
   error?: Error | null;
   onSubmit: (pin: BodyPin) => void;
@@ -31,7 +31,7 @@ export function PinSheet({
   title,
   submitLabel,
   initialPin,
-  storedRegion,
+  currentRegion,
   isBusy,
   error = null,
   onSubmit,
@@ -51,7 +51,7 @@ export function PinSheet({
           {pin ? formatLocation(getBodyRegion(pin)) : PIN_TEXT.instruction}
         </AppText>
         <AppText variant="caption" color="textMuted" align="center">
-          {getCaption(pin, storedRegion)}
+          {getCaption(pin, currentRegion)}
         </AppText>
       </View>
       <ErrorNotice error={error} />
@@ -68,18 +68,18 @@ export function PinSheet({
     <BottomSheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
       <PinEditor
         pin={pin}
-        defaultView={storedRegion ? getViewOfArea(storedRegion.bodyArea) : "front"}
+        defaultView={currentRegion ? getViewOfArea(currentRegion.bodyArea) : "front"}
         onChange={setPin}
       />
     </BottomSheet>
   );
 }
 
-function getCaption(pin: BodyPin | null, storedRegion: BodyRegion | undefined): string {
-  const storedLocation = storedRegion && formatLocation(storedRegion);
+function getCaption(pin: BodyPin | null, currentRegion: BodyRegion | undefined): string {
+  const currentLocation = currentRegion && formatLocation(currentRegion);
   if (pin === null) {
-    return storedLocation ? PIN_TEXT.formatSavedAs(storedLocation) : PIN_TEXT.zoomInstruction;
+    return currentLocation ? PIN_TEXT.formatChosen(currentLocation) : PIN_TEXT.zoomInstruction;
   }
-  const isChanged = storedLocation && storedLocation !== formatLocation(getBodyRegion(pin));
-  return isChanged ? PIN_TEXT.formatReplaces(storedLocation) : PIN_TEXT.moveInstruction;
+  const isChanged = currentLocation && currentLocation !== formatLocation(getBodyRegion(pin));
+  return isChanged ? PIN_TEXT.formatReplaces(currentLocation) : PIN_TEXT.moveInstruction;
 }

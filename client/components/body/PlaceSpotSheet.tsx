@@ -44,7 +44,7 @@ export function PlaceSpotSheet(props: PlaceSpotSheetProps): ReactElement | null 
       title={label}
       submitLabel={COMMON_TEXT.save}
       initialPin={null}
-      storedRegion={spot}
+      currentRegion={spot}
       isBusy={setSpotPin.isPending}
       error={setSpotPin.error}
       onSubmit={(pin) =>

@@ -46,7 +46,7 @@ export function LocationPhotoContent({ spot }: { spot: Spot }): ReactElement {
 
   return (
     <ScreenLayout footer={<LocationPhotoActions flow={flow} />}>
-      <MarkerEditor {...photo} marker={marker} onChange={flow.setMarker} />
+      <MarkerEditor key={flow.imageKey} {...photo} marker={marker} onChange={flow.setMarker} />
       <Notice
         icon="crosshair"
         title={marker === null ? text.placeMarkerTitle : spot.label}

@@ -46,7 +46,7 @@ export function SpotLocationFields({
           actions={[{ label: SPOT_FORM_TEXT.undo, onPress: () => setPin(clearedPin) }]}
         />
       )}
-      <PinField pin={pin} onChange={setPin} />
+      <PinField pin={pin} region={bodyArea && { bodyArea, side }} onChange={setPin} />
     </>
   );
 }

@@ -28,8 +28,6 @@ export function TapZoomArea({
   onTap,
   children,
 }: TapZoomAreaProps): ReactElement {
-  const zoomGesture = useZoomGesture({ zoom, ...frame, maxScale: MAX_ZOOM_SCALE });
-
   function handleTap({ x, y }: { x: number; y: number }): void {
     const scale = zoom.scale.get();
     onTap([
@@ -38,14 +36,15 @@ export function TapZoomArea({
     ]);
   }
 
-  const tapGesture = Gesture.Tap()
+  const singleTap = Gesture.Tap()
     .withTestId(testID)
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(handleTap);
+  const gesture = useZoomGesture({ zoom, ...frame, maxScale: MAX_ZOOM_SCALE, singleTap });
 
   return (
-    <GestureDetector gesture={Gesture.Exclusive(zoomGesture, tapGesture)}>
+    <GestureDetector gesture={gesture}>
       <View testID={testID} collapsable={false} style={styles.area}>
         {children}
       </View>

@@ -13,7 +13,8 @@ export const BODY_TEXT = {
   emptyTitle: "Where is your first spot?",
   emptyMessage: "Tap the body to add it. Pinch to zoom in.",
   hintTitle: "Tap a pin to see its spot",
-  hintMessage: "Tap the body to add a new one. Pinch to zoom in.",
+  hintMessage: "Or tap the body to add a new one.",
+  noPinsMessage: "Tap the body to add a spot.",
   formatNoPinsTitle: (view: BodyView): string => `No pins on the ${view}`,
   formatShowOtherView: (view: BodyView, spotCount: number): string =>
     `Show ${formatCount(spotCount, "spot")} on the ${view}`,
@@ -39,7 +40,7 @@ export const PIN_TEXT = {
   instruction: "Tap the body to place the pin",
   moveInstruction: "Tap again to move it. Pinch to zoom in.",
   zoomInstruction: "Pinch to zoom in.",
-  formatSavedAs: (location: string): string => `It is saved as “${location}”.`,
+  formatChosen: (location: string): string => `You chose “${location}”.`,
   formatReplaces: (location: string): string => `This changes it from “${location}”.`,
   formatPinned: (view: BodyView): string => `Pinned on the ${view}`,
 } as const;

@@ -20,7 +20,7 @@ export const LOCATION_PHOTO_TEXT = {
   unmarkedImageLabel: "Location photo without a marker",
   placeMarkerTitle: "Tap the spot to mark it",
   placeMarkerMessage: "Pinch to zoom in.",
-  moveMarkerMessage: "Tap to move the marker. Pinch to zoom in.",
+  moveMarkerMessage: "Tap to move the marker.",
   moveMarker: {
     up: "Move the marker up",
     down: "Move the marker down",

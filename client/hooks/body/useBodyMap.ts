@@ -20,7 +20,7 @@ import type { BodyPin, BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
 /** In screen points. Pins that are closer than this would cover each other's numbers. */
-const MIN_PIN_DISTANCE = 30;
+const MIN_PIN_DISTANCE = 32;
 
 /** One cluster as drawn: its selected spot, or else its most urgent one. */
 export interface MapPin {

@@ -15,6 +15,8 @@ import type { CameraHandle, LoadedImage } from "@/types/services";
 export interface LocationImage {
   /** The unsaved image. It is released when it is replaced, and on unmount. */
   image: LoadedImage | null;
+  /** Changes with `image`. */
+  imageKey: number;
   photoSource: PhotoSource;
 }
 
@@ -26,6 +28,7 @@ export function useLocationImage(onLoaded: () => void): LocationImage {
   const { playImpact } = useHaptics();
   const { showError } = useToast();
   const [image, setImage] = useState<LoadedImage | null>(null);
+  const [imageKey, setImageKey] = useState(0);
   const [pendingSource, setPendingSource] = useState<Photo["source"] | null>(null);
 
   useEffect(() => () => image?.releaseMemory(), [image]);
@@ -46,6 +49,7 @@ export function useLocationImage(onLoaded: () => void): LocationImage {
     // The user may have left the screen while the image loaded.
     if (!navigation.isFocused()) return loadedImage.releaseMemory();
     setImage(loadedImage);
+    setImageKey((key) => key + 1);
     onLoaded();
   }
 
@@ -59,6 +63,7 @@ export function useLocationImage(onLoaded: () => void): LocationImage {
 
   return {
     image,
+    imageKey,
     photoSource: {
       pendingSource,
       takePhoto: (camera) => acquireImage("camera", () => captureImage(camera)),

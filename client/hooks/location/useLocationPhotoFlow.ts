@@ -42,7 +42,7 @@ export function useLocationPhotoFlow({ id: spotId, locationPhoto }: Spot): Locat
   const removal = useDeleteLocationPhoto(spotId);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [newMarker, setNewMarker] = useState<Point | null>(null);
-  const { image, photoSource } = useLocationImage(() => {
+  const { image, imageKey, photoSource } = useLocationImage(() => {
     setNewMarker(null);
     setIsCameraOpen(false);
   });
@@ -86,6 +86,7 @@ export function useLocationPhotoFlow({ id: spotId, locationPhoto }: Spot): Locat
 
   return {
     image,
+    imageKey,
     photoSource,
     isCameraOpen,
     openCamera: () => setIsCameraOpen(true),

@@ -1,9 +1,13 @@
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import type { FrameSize, Point } from "@/types/geometry";
 
+/** Leaves room for a pin on the scalp or on a toe. */
+const FILL_FRACTION = 0.95;
+
 /** Screen points per view box unit when the figure is fitted into `frame`, before zooming. */
 export function getFigureScale(frame: FrameSize): number {
-  return Math.min(frame.width / BODY_VIEW_BOX.width, frame.height / BODY_VIEW_BOX.height);
+  const { width, height } = BODY_VIEW_BOX;
+  return FILL_FRACTION * Math.min(frame.width / width, frame.height / height);
 }
 
 /** Converts a pin's `position` to a point normalized to `frame`, before zooming. */
