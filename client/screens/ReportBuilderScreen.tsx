@@ -7,8 +7,9 @@ import { useSpotList } from "@/hooks/queries/spots";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function ReportBuilderScreen({ route }: RootScreenProps<"ReportBuilder">): ReactElement {
-  const spotsQuery = useSpotList();
+  // Queries share one connection, so this small one must not wait for a refetch of the cached list.
   const earliestPhotosQuery = useEarliestPhotoIds();
+  const spotsQuery = useSpotList();
 
   return (
     <QueryState query={spotsQuery}>
