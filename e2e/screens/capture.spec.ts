@@ -89,19 +89,23 @@ test("permission prompt and restricted spot", async ({
   await captureScreen("capture-undetermined");
 
   await page.getByRole("button", { name: "Close the camera" }).click();
-  await setSwitches({ cameraPermission: "granted" });
-  await takeFirstPhoto.click();
-  await expect(page.getByText("Ready")).toBeVisible();
-  // The subscription has expired by this date, and saving a setting reloads the spot.
+  // The subscription has expired by this date, which the list has not read yet.
   await setSwitches({ date: "2029-01-01" });
-  await page.getByRole("switch", { name: "Voice" }).click();
+  await takeFirstPhoto.click();
   await expect(page.getByRole("button", { name: "Get Pro" })).toBeVisible();
   await captureScreen("capture-restricted", { isDense: true });
 });
 
-test("first photo and crop window", async ({ page, openApp, captureScreen }) => {
+test("first photo and crop window", async ({ page, openApp, setSwitches, captureScreen }) => {
   await openApp({ sample: "full", distanceMm: 60 });
-  await page.getByRole("button", { name: /^Take first photo/ }).click();
+  const takeFirstPhoto = page.getByRole("button", { name: "Take first photo of Left hand" });
+  await takeFirstPhoto.waitFor();
+  await setSwitches({ reads: "paused" });
+  await takeFirstPhoto.click();
+  await expect(page.getByText("Starting the camera")).toBeVisible();
+  await captureScreen("capture-starting");
+
+  await setSwitches({ reads: "normal" });
   await expect(page.getByText("Move closer")).toBeVisible();
   await captureScreen("capture-first-photo");
 
