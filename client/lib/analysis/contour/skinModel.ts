@@ -1,6 +1,6 @@
 import { createChannels, type Channels } from "../image/sampleColors";
 import { getMedian } from "../image/statistics";
-import { getDotProduct, getNormalMatrix, solveLinearSystem } from "../math/leastSquares";
+import { createQuadraticFitter, multiplyArrays } from "../math/quadraticSurface";
 import { BLACK_OFFSET, RED_GREEN_WEIGHT, YELLOW_BLUE_WEIGHT } from "./opponentColor";
 import type { PolarGrid } from "./polarGrid";
 
@@ -9,8 +9,6 @@ const OUTLIER_RESIDUAL = 5;
 const FIT_COUNT = 2;
 /** Ridge per sample on the quadratic terms, which the skin ring constrains poorly under the spot. */
 const CURVATURE_RIDGE = 0.12;
-/** Keeps the fit regular when the skin samples are few or collinear. */
-const BASE_RIDGE = 1e-4;
 
 /** For each of R, G and B, the coefficients of 1, u, v, u², uv and v². */
 type SkinModel = number[][];
@@ -64,30 +62,6 @@ function getRootWeights([lightness, redGreen, yellowBlue]: Channels): Float32Arr
   return squares.map((square) => (square < limit ? 1 - square / limit : 0));
 }
 
-function multiplyArrays(first: Float32Array, second: Float32Array): Float32Array {
-  const product = new Float32Array(first.length);
-  for (let index = 0, count = first.length; index < count; index++) {
-    product[index] = first[index] * second[index];
-  }
-  return product;
-}
-
-function fitQuadratic({ us, vs, colors }: Samples, rootWeights: Float32Array): SkinModel {
-  const byU = multiplyArrays(rootWeights, us);
-  const byV = multiplyArrays(rootWeights, vs);
-  const quadratic = [multiplyArrays(byU, us), multiplyArrays(byU, vs), multiplyArrays(byV, vs)];
-  const columns = [rootWeights, byU, byV, ...quadratic];
-  const matrix = getNormalMatrix(columns, BASE_RIDGE);
-  for (let term = 3; term < 6; term++) matrix[term][term] += CURVATURE_RIDGE * us.length;
-  return colors.map((values) => {
-    const weighted = multiplyArrays(values, rootWeights);
-    return solveLinearSystem(
-      matrix,
-      columns.map((column) => getDotProduct(column, weighted)),
-    );
-  });
-}
-
 export function selectSamples(values: Float32Array, indices: number[]): Float32Array {
   const selected = new Float32Array(indices.length);
   for (let index = 0, count = indices.length; index < count; index++) {
@@ -119,7 +93,7 @@ export function divideBySkin(grid: PolarGrid, colors: Channels): RelativeColors 
   let rootWeights: Float32Array = new Float32Array(0);
   for (let fit = 0; fit < FIT_COUNT; fit++) {
     rootWeights = getRootWeights(divideByModel(skin, model));
-    model = fitQuadratic(skin, rootWeights);
+    model = skin.colors.map(createQuadraticFitter(skin.us, skin.vs, rootWeights, CURVATURE_RIDGE));
   }
   return {
     channels: divideByModel({ us, vs, colors }, model),
