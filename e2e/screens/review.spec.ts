@@ -1,3 +1,5 @@
+import type { SkinScene } from "@dev/syntheticSkin";
+
 import { openCapture } from "../setup/capture";
 import { expect, test } from "../setup/fixtures";
 import {
@@ -11,9 +13,9 @@ import {
   waitForMeasurement,
 } from "../setup/reviewSteps";
 
-const COIN_SCENE = {
+const COIN_SCENE: Partial<SkinScene> = {
   frameWidthMm: 80,
-  coin: { metal: "silver" as const, diameterMm: 24.26, centerMm: [22, 0] as [number, number] },
+  coin: { metal: "silver", diameterMm: 24.26, centerMm: [22, 0] },
 };
 
 test("follow-up results", async ({ page, openApp, setSwitches, captureScreen }) => {
@@ -52,6 +54,21 @@ test("warning and storage full", async ({ page, openApp, setSwitches, captureScr
   await getButton(page, "Save").click();
   await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen("review-storage-full", { isDense: true });
+});
+
+test("missing baseline file", async ({ page, openApp, setSwitches, captureScreen }) => {
+  await openApp({ sample: "full" });
+  await openCapture(page, "Right thigh");
+  await setSwitches({ storage: "full" });
+  await getButton(page, "Take photo").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen("review-not-measured");
+
+  await setSwitches({ storage: "available" });
+  await getButton(page, "Retry").click();
+  await waitForMeasurement(page);
+  await getButton(page, /^Confidence, /).scrollIntoViewIfNeeded();
+  await captureScreen("review-baseline-missing");
 });
 
 test("import without a date", async ({ page, openApp, captureScreen }) => {

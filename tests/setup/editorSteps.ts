@@ -29,10 +29,10 @@ export async function applyEditor(): Promise<void> {
 
 /** Points are in the editor's frame, which spans 0 to 1. */
 export async function tapFrame([x, y]: Point): Promise<void> {
+  const states = [State.BEGAN, State.ACTIVE, State.END];
+  const events = states.map((state) => ({ state, x: x * FRAME_SIDE, y: y * FRAME_SIDE }));
   await act(async () => {
-    fireGestureHandler<TapGesture>(getByGestureTestId("editor-tap"), [
-      { x: x * FRAME_SIDE, y: y * FRAME_SIDE },
-    ]);
+    fireGestureHandler<TapGesture>(getByGestureTestId("editor-tap"), events);
   });
 }
 

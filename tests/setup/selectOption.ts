@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { escapeRegExp } from "es-toolkit";
 import { Children, type ReactElement } from "react";
 import { Platform } from "react-native";
@@ -21,5 +21,6 @@ export function selectOption(fieldLabel: string, optionLabel: string): void {
   if (index === -1) throw new Error(`picker ${fieldLabel} has no item with label=${optionLabel}`);
   fireEvent(picker, "valueChange", items[index].props.value, index);
 
-  if (isWheel) fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  if (isWheel)
+    fireEvent.press(within(screen.getByTestId("sheet")).getByRole("button", { name: "Done" }));
 }

@@ -1,0 +1,196 @@
+import { screen } from "@testing-library/react-native";
+import { launchCapture } from "@tests/setup/captureSteps";
+import {
+  applyEditor,
+  dragInFrame,
+  getCirclePoints,
+  openEditor,
+  pinchFrame,
+  tapFrame,
+} from "@tests/setup/editorSteps";
+import { loadPhotos, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
+import { pressButton } from "@tests/setup/spotScreens";
+
+import { getCentroid } from "@/lib/analysis/geometry/polygon";
+
+/** In the default 20 mm frame, the neighbor's center is at [0.8, 0.7]. */
+const NEIGHBOR_SCENE = { neighborSpot: { centerMm: [6, 4], diameterMm: 3 } };
+
+async function launchOutlineEditor(setup = {}) {
+  const context = await launchCapture(setup);
+  await takePhoto();
+  await openEditor("Outline");
+  return context;
+}
+
+async function saveAndLoadMeasurement({ services, spotId }) {
+  await saveReviewedPhoto();
+  return (await loadPhotos(services, spotId)).at(-1).measurement;
+}
+
+async function traceCircle(center, radius) {
+  await dragInFrame(getCirclePoints(center, radius));
+  await screen.findByText("Traced by you");
+}
+
+function closeToPoint([x, y]) {
+  return [expect.closeTo(x, 1), expect.closeTo(y, 1)];
+}
+
+describe("tap", () => {
+  it("selects the tapped spot", async () => {
+    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+
+    await tapFrame([0.8, 0.7]);
+    await screen.findByText(/^Found where you tapped/);
+    await applyEditor();
+
+    const { contour, seedPoint } = await saveAndLoadMeasurement(context);
+    expect(seedPoint).toEqual(closeToPoint([0.8, 0.7]));
+    expect(getCentroid(contour)).toEqual(closeToPoint([0.8, 0.7]));
+  });
+
+  it("has an equivalent in the arrow buttons", async () => {
+    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+
+    for (const direction of ["right", "right", "right", "right", "down", "down"]) {
+      await pressButton(`Move ${direction}`);
+    }
+    await applyEditor();
+
+    const { contour } = await saveAndLoadMeasurement(context);
+    expect(getCentroid(contour)).toEqual(closeToPoint([0.8, 0.7]));
+  });
+
+  it("keeps its spot through a later rotation", async () => {
+    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+    await tapFrame([0.8, 0.7]);
+    await applyEditor();
+
+    await openEditor("Crop");
+    await pressButton("Rotate");
+    await applyEditor();
+
+    const { contour } = await saveAndLoadMeasurement(context);
+    expect(getCentroid(contour)).toEqual(closeToPoint([0.3, 0.8]));
+  });
+});
+
+describe("trace", () => {
+  it("makes a photo without a detectable spot usable", async () => {
+    const { services, spotId } = await launchOutlineEditor({ scene: { hasSpot: false } });
+
+    await traceCircle([0.5, 0.5], 0.15);
+    await applyEditor();
+    await saveReviewedPhoto();
+
+    expect(await loadPhotos(services, spotId)).toMatchObject([
+      { attention: { level: "low" }, measurement: { isTraced: true } },
+    ]);
+  });
+
+  it("is named in place of the confidence and beside the area change", async () => {
+    await launchOutlineEditor({ spot: { photos: [{}] } });
+
+    await traceCircle([0.5, 0.5], 0.2);
+    await applyEditor();
+
+    expect(screen.getByText("Traced by you")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Confidence, / })).toBeNull();
+    expect(screen.getByText(/larger than in the baseline \(traced by you\)/)).toBeOnTheScreen();
+  });
+
+  it("is stored at the photo's scale when drawn in a zoomed view", async () => {
+    const context = await launchOutlineEditor();
+
+    await pinchFrame(2);
+    await traceCircle([0.5, 0.5], 0.3);
+    await applyEditor();
+
+    expect((await saveAndLoadMeasurement(context)).areaRatio).toBeCloseTo(Math.PI * 0.15 ** 2);
+  });
+
+  it("covers the same skin after a later crop", async () => {
+    const context = await launchOutlineEditor();
+    await traceCircle([0.5, 0.5], 0.15);
+    await applyEditor();
+
+    await openEditor("Crop");
+    await pinchFrame(2);
+    await applyEditor();
+
+    expect((await saveAndLoadMeasurement(context)).areaRatio).toBeCloseTo(Math.PI * 0.3 ** 2);
+  });
+
+  it("is set aside, with a notice, by a crop that cuts it", async () => {
+    const context = await launchOutlineEditor();
+    await traceCircle([0.5, 0.5], 0.3);
+    await applyEditor();
+
+    await openEditor("Crop");
+    await pinchFrame(2);
+    await applyEditor();
+
+    expect(screen.getByText(/^Your outline is outside this crop/)).toBeOnTheScreen();
+    expect((await saveAndLoadMeasurement(context)).isTraced).toBe(false);
+  });
+
+  it("cannot be applied when it encloses nothing", async () => {
+    await launchOutlineEditor();
+
+    await dragInFrame([
+      [0.2, 0.2],
+      [0.8, 0.2],
+    ]);
+
+    expect(await screen.findByText(/^That line does not go around anything/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+  });
+
+  it("is abandoned when a second finger lands", async () => {
+    const context = await launchOutlineEditor();
+    const points = getCirclePoints([0.5, 0.5], 0.2);
+
+    await dragInFrame(
+      points,
+      points.map((_point, index) => (index < 24 ? 1 : 2)),
+    );
+    await applyEditor();
+
+    expect((await saveAndLoadMeasurement(context)).isTraced).toBe(false);
+  });
+
+  it("has an equivalent in the resize buttons", async () => {
+    const context = await launchOutlineEditor({ spot: { photos: [{}] } });
+
+    await pressButton("Larger outline");
+    await pressButton("Larger outline");
+    await applyEditor();
+    await saveReviewedPhoto();
+
+    const [, photo] = await loadPhotos(context.services, context.spotId);
+    expect(photo.measurement.isTraced).toBe(true);
+    expect(photo.comparison.relativeAreaPct).toBeGreaterThan(5);
+  });
+});
+
+it("returns to the automatic outline", async () => {
+  const context = await launchOutlineEditor();
+  await traceCircle([0.5, 0.5], 0.2);
+  await applyEditor();
+
+  await openEditor("Outline");
+  await pressButton("Back to automatic");
+  await applyEditor();
+
+  expect(await saveAndLoadMeasurement(context)).toMatchObject({ isTraced: false, seedPoint: null });
+});
+
+it("discards a correction on Cancel", async () => {
+  const context = await launchOutlineEditor();
+  await traceCircle([0.5, 0.5], 0.2);
+
+  await pressButton("Cancel");
+
+  expect((await saveAndLoadMeasurement(context)).isTraced).toBe(false);
+});
