@@ -58,7 +58,7 @@ for (const paperSize of PAPER_SIZES) {
           buildReportContent(buildDemandingSpots(spotCount), {
             ...tierOptions,
             paperSize,
-            personName: "Alex <b>O'Neil</b> أليكس",
+            personName: "Sample <b>'Name'</b> اسم",
           }),
         );
         await loadDocument(page, html, "print");

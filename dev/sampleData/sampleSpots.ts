@@ -41,7 +41,7 @@ export const BASELINE_ONLY_SPOT: SampleSpot = {
 
 export const ELEVATED_SPOT: SampleSpot = {
   ...BASELINE_ONLY_SPOT,
-  notes: "Just below the shoulder blade. Sam noticed it at the pool.",
+  notes: "Just below the shoulder blade. First noticed at the pool.",
   hasLocationPhoto: true,
   photos: buildSeries({}, [
     { ageDays: 280, sizeReference: { frameWidthMm: 20, coin: null } },

@@ -36,7 +36,7 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
   await captureScreen("reports-empty");
 
   await getButton(page, "New report").click();
-  await page.getByLabel("Your name (optional)").fill("Alex Morgan");
+  await page.getByLabel("Your name (optional)").fill("Sample Name");
   await captureScreen("report-builder", { isDense: true });
 
   await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
@@ -52,7 +52,7 @@ test("report preview from building to exported", async ({
 }) => {
   await openApp({ sample: "free", pro: "lifetime" });
   await openReportBuilder(page);
-  await page.getByLabel("Your name (optional)").fill("Alex Morgan");
+  await page.getByLabel("Your name (optional)").fill("Sample Name");
 
   await setSwitches({ reads: "paused" });
   await getButton(page, "Preview").click();

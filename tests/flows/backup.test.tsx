@@ -185,9 +185,8 @@ describe("the suggestion on Spots", () => {
     const { services } = await preparePhone();
     await updateSettings(services, { lastBackupAt: subDays(TEST_NOW, 90) });
     renderApp(services);
-    await screen.findByText("Time for a new backup");
 
-    await pressButton("Back up");
+    await pressButton(/^Time for a new backup/);
 
     expect(await screen.findByText("First, save your recovery key")).toBeVisible();
   });
@@ -200,6 +199,6 @@ describe("the suggestion on Spots", () => {
     await relaunchApp(services);
 
     await screen.findByText("Left shoulder mole");
-    expect(screen.queryByText("Your photos are only on this phone")).toBeNull();
+    expect(screen.queryByText("Back up your photos")).toBeNull();
   });
 });

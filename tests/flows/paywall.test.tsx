@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
+import { pressButton } from "@tests/setup/spotScreens";
 
 import { loadEntitlement } from "@/lib/operations/entitlement";
 
@@ -8,10 +9,6 @@ let services;
 beforeEach(async () => {
   services = await createOnboardedServices();
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
 
 async function openPaywall() {
   renderApp(services);

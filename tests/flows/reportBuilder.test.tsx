@@ -49,9 +49,9 @@ describe("builder", () => {
   it("puts the name in the report", async () => {
     await setUpBuilder();
 
-    fireEvent.changeText(screen.getByLabelText("Your name (optional)"), "Alex Morgan");
+    fireEvent.changeText(screen.getByLabelText("Your name (optional)"), "Sample Name");
 
-    expect(await openReportPreview()).toContain("Alex Morgan");
+    expect(await openReportPreview()).toContain("Sample Name");
   });
 
   it.each([

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { pickDateTime } from "@tests/setup/fakeViews";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { pressButton } from "@tests/setup/spotScreens";
 import { Platform } from "react-native";
 
 import { isDatabaseErased } from "@/lib/database/maintenance";
@@ -11,10 +12,6 @@ let services;
 beforeEach(async () => {
   services = await createOnboardedServices();
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openSettings() {
   renderApp(services);

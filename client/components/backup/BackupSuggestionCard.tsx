@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
 import { BACKUP_SUGGESTION_TEXT as TEXT } from "@/constants/text/backup";
-import { SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
 import { useToast } from "@/hooks/useToast";
@@ -30,30 +30,30 @@ export function BackupSuggestionCard({ spots }: { spots: SpotOverview[] }): Reac
   const { lastBackupAt } = settings;
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="smallStrong">
-          {lastBackupAt === null ? TEXT.firstTitle : TEXT.laterTitle}
-        </AppText>
-        <AppText variant="small" color="textMuted">
-          {lastBackupAt === null ? TEXT.firstMessage : TEXT.formatLaterMessage(lastBackupAt)}
-        </AppText>
-      </View>
-      <View style={styles.actions}>
-        <Button
-          label={TEXT.action}
+      <View style={styles.row}>
+        <ListRow
           icon="upload"
-          variant="outline"
-          isCompact
+          title={lastBackupAt === null ? TEXT.firstTitle : TEXT.laterTitle}
+          subtitle={
+            lastBackupAt === null ? TEXT.firstMessage : TEXT.formatLaterMessage(lastBackupAt)
+          }
+          hasChevron={false}
           onPress={() => navigation.navigate("Backup")}
         />
-        <Button label={TEXT.dismiss} variant="text" isCompact onPress={dismissSuggestion} />
       </View>
+      <IconButton icon="x" label={TEXT.dismiss} color="textMuted" onPress={dismissSuggestion} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.lg },
-  text: { gap: SPACING.xxs },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.sm,
+    borderRadius: RADII.row,
+  },
+  row: { flex: 1 },
 });

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Checkbox } from "@/components/Checkbox";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { RECOVERY_KEY_TEXT } from "@/constants/text/backup";
 import { useUpdateSettings } from "@/hooks/queries/settings";
 
-import { ErrorNotice } from "./ErrorNotice";
 import { RecoveryKeyDetails } from "./RecoveryKeyDetails";
 
 export function ConfirmKeyStep({ recoveryKey }: { recoveryKey: string }): ReactElement {

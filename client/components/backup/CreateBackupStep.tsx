@@ -3,6 +3,7 @@ import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { ListRow } from "@/components/ListRow";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SectionCard } from "@/components/SectionCard";
@@ -10,7 +11,6 @@ import { BACKUP_TEXT } from "@/constants/text/backup";
 import { useBackupCreation } from "@/hooks/backup/useBackupCreation";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { ErrorNotice } from "./ErrorNotice";
 import { PhotoProgressDialog } from "./PhotoProgressDialog";
 import { SaveBackupStep } from "./SaveBackupStep";
 import { StepHeading } from "./StepHeading";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
+import { ErrorNotice } from "@/components/ErrorNotice";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { ScreenLayout } from "@/components/ScreenLayout";
@@ -9,7 +10,6 @@ import { BACKUP_TEXT } from "@/constants/text/backup";
 import { useBackupSharing } from "@/hooks/backup/useBackupSharing";
 import type { BackupFile } from "@/types/backup";
 
-import { ErrorNotice } from "./ErrorNotice";
 import { StepHeading } from "./StepHeading";
 
 export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {

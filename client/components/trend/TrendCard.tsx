@@ -10,10 +10,10 @@ import { METRIC_TEXT } from "@/constants/text/metrics";
 import { TREND_TEXT } from "@/constants/text/spotDetail";
 import { FREE_TREND_PHOTO_LIMIT } from "@/lib/rules/tiers";
 import { METRIC_KINDS, type MetricKind } from "@/types/metric";
+import { getTrendPoints } from "@/lib/rules/trendPoints";
 import type { SpotDetail } from "@/types/spotViews";
 
 import { TrendChart } from "./TrendChart";
-import { getTrendPoints } from "./trendLayout";
 import { TrendReadout } from "./TrendReadout";
 
 const MIN_POINT_COUNT = 2;

@@ -9,11 +9,12 @@ import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPOT_DETAIL_TEXT, TREND_TEXT } from "@/constants/text/spotDetail";
 import { SIZES, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import type { TrendPoint } from "@/lib/rules/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 import { DateAxis } from "./DateAxis";
 import { SELECTION_RADIUS, TrendCanvas } from "./TrendCanvas";
-import { getTrendLayout, type TrendPoint } from "./trendLayout";
+import { getTrendLayout } from "./trendLayout";
 
 const VALUE_AXIS_WIDTHS: Record<MetricKind, number> = { area: 50, color: 36, border: 36, size: 64 };
 const PLOT_HEIGHT = SIZES.chartHeight - SPACING.xxl;

@@ -8,9 +8,8 @@ import { formatDate } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SIZES, SPACING } from "@/constants/theme";
+import type { TrendPoint } from "@/lib/rules/trendPoints";
 import type { MetricKind } from "@/types/metric";
-
-import type { TrendPoint } from "./trendLayout";
 
 interface TrendReadoutProps {
   kind: MetricKind;

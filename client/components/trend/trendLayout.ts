@@ -1,20 +1,9 @@
 import { scaleLinear, scaleTime } from "d3-scale";
 
-import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
+import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trendPoints";
 import type { MetricKind } from "@/types/metric";
-import type { TimelinePhoto } from "@/types/spotViews";
 
 const VALUE_TICK_COUNT = 3;
-
-/** An axis always spans these values, so that measurement noise does not look like a large change. */
-const MINIMUM_DOMAINS = { area: [0, 20], color: [0, 10], border: [1, 1.4] };
-const SIZE_MARGIN_MM = 1;
-
-export interface TrendPoint {
-  takenAt: Date;
-  value: number;
-  isUnverified: boolean;
-}
 
 export interface PlotBounds {
   left: number;
@@ -30,15 +19,6 @@ export interface TrendLayout {
   originY: number;
 }
 
-/** Omits the photos that have no value for `kind`. */
-export function getTrendPoints(photos: TimelinePhoto[], kind: MetricKind): TrendPoint[] {
-  return photos.flatMap((photo) => {
-    const value = getMetricValues(photo)[kind];
-    const isUnverified = kind === "area" && isAreaUnverified(photo);
-    return value === null ? [] : [{ takenAt: photo.takenAt, value, isUnverified }];
-  });
-}
-
 /** `points` must be oldest first and not empty. x is proportional to time. */
 export function getTrendLayout(
   points: TrendPoint[],
@@ -46,7 +26,7 @@ export function getTrendLayout(
   bounds: PlotBounds,
 ): TrendLayout {
   const pointValues = points.map(({ value }) => value);
-  const minimumDomain = kind === "size" ? getSizeDomain(pointValues) : MINIMUM_DOMAINS[kind];
+  const minimumDomain = getMinimumDomain(points, kind);
   const values = [...minimumDomain, ...pointValues];
   const getX = scaleTime()
     .domain([points[0].takenAt, points[points.length - 1].takenAt])
@@ -60,11 +40,4 @@ export function getTrendLayout(
     valueTicks: getY.ticks(VALUE_TICK_COUNT).map((value) => ({ value, y: getY(value) })),
     originY: getY(minimumDomain[0]),
   };
-}
-
-function getSizeDomain(sizesMm: number[]): number[] {
-  return [
-    Math.max(Math.round(Math.min(...sizesMm) - SIZE_MARGIN_MM), 0),
-    Math.round(Math.max(...sizesMm) + SIZE_MARGIN_MM),
-  ];
 }

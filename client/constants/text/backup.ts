@@ -15,12 +15,11 @@ export const PRIVACY_TEXT = {
 } as const;
 
 export const BACKUP_SUGGESTION_TEXT = {
-  firstTitle: "Your photos are only on this phone",
-  firstMessage: "A backup brings them back if you lose or replace it.",
+  firstTitle: "Back up your photos",
+  firstMessage: "They are only on this phone",
   laterTitle: "Time for a new backup",
   formatLaterMessage: (lastBackupAt: Date): string =>
-    `Photos taken since ${formatDate(lastBackupAt)} are only on this phone.`,
-  action: "Back up",
+    `The last one was on ${formatDate(lastBackupAt)}`,
   dismiss: "Not now",
 } as const;
 

@@ -10,7 +10,7 @@ import { getDeltaE } from "./image/lab";
 /** Far beyond any two real photos; keeps every result finite. */
 const MAX_RATIO = 1e6;
 
-/** Measures `followUp` alightCurvest `baseline`, at the baseline's scale and in its light. */
+/** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
 export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInput): Comparison {
   const before = baseline.measurement;
   const after = followUp.measurement;

@@ -11,12 +11,8 @@ import type { PaperSize, Report } from "@/types/report";
 import type { CoreServices } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";
 
-import {
-  assertNotCancelled,
-  embedReportImages,
-  type BuildControl,
-  type SpotSelection,
-} from "./embedReportImages";
+import { assertNotCancelled } from "./cancellation";
+import { embedReportImages, type BuildControl, type SpotSelection } from "./embedReportImages";
 import { loadEntitlement } from "./entitlement";
 import { loadSpotDetail } from "./loadSpotDetail";
 

@@ -3,11 +3,12 @@ import { delay, sumBy } from "es-toolkit";
 
 import type { EmbeddedImage, ReportPhoto, ReportSpot } from "@/lib/report/reportContent";
 import { isFeaturedPhoto } from "@/lib/report/spot/photos";
-import { AppError, hasErrorCode } from "@/types/errors";
+import { hasErrorCode } from "@/types/errors";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
+import { assertNotCancelled } from "./cancellation";
 import { renderStoredJpeg } from "./images";
 
 /** About 200 dpi at each printed size. */
@@ -23,10 +24,6 @@ export interface SpotSelection {
 export interface BuildControl {
   onProgress?: ProgressListener;
   signal?: AbortSignal;
-}
-
-export function assertNotCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new AppError("cancelled", "signal was aborted");
 }
 
 /** Decodes one image at a time, which bounds the memory use. Progress counts the photos. */

@@ -16,7 +16,7 @@ async function setUpDraft() {
   const draft = await buildReport(services, {
     spotIds: [spotId],
     photoIds,
-    personName: "Alex Morgan",
+    personName: "Sample Name",
     includeMeasurements: true,
     includeTrends: false,
     paperSize: "letter",

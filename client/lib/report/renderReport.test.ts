@@ -37,9 +37,9 @@ describe("every page", () => {
   });
 
   it("has the person's name", () => {
-    const pages = renderPages(spots, { personName: "Alex Morgan" });
+    const pages = renderPages(spots, { personName: "Sample Name" });
 
-    expect(pages.filter((page) => !page.includes("Alex Morgan"))).toEqual([]);
+    expect(pages.filter((page) => !page.includes("Sample Name"))).toEqual([]);
   });
 
   it("says Free version in a summary-only report", () => {

@@ -92,7 +92,9 @@ function formatValues(photo: TimelinePhoto): Record<Exclude<Column, "date" | "le
     area: comparison === null ? MISSING_VALUE : formatAreaChange(area),
     color: comparison === null ? MISSING_VALUE : formatColorDifference(color),
     border: formatIrregularity(border),
-    confidence: formatFraction(measurement.contourConfidence),
+    confidence: measurement.isTraced
+      ? MISSING_VALUE
+      : formatFraction(measurement.contourConfidence),
     comparability: comparison === null ? MISSING_VALUE : formatFraction(comparison.comparability),
     distance: formatDistanceCheck(photo),
   };

@@ -3,6 +3,7 @@ import { scaleLinear, scaleTime } from "d3-scale";
 import { formatDate, formatMonth } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 import { measureTextWidth } from "../layout/textWidth";
@@ -14,26 +15,18 @@ const LABEL_OFFSET = 6;
 const POINT_RADIUS = 3;
 const Y_TICK_COUNT = 3;
 
-export interface TrendPoint {
-  takenAt: Date;
-  value: number;
-  isHollow: boolean;
-}
-
 export interface TrendSeries {
   kind: MetricKind;
   /** At least two, oldest first. */
   points: TrendPoint[];
-  /** The y axis covers at least this range, so that noise does not look like change. */
-  minDomain: [number, number];
   formatTick: (value: number) => string;
 }
 
 export function renderTrendChart(series: TrendSeries, width: number): Markup {
-  const { kind, points, minDomain, formatTick } = series;
+  const { kind, points, formatTick } = series;
   const [left, right] = [MARGIN.left, width - MARGIN.right];
   const [firstDate, lastDate] = [points[0].takenAt, points[points.length - 1].takenAt];
-  const values = [...minDomain, ...points.map(({ value }) => value)];
+  const values = [...getMinimumDomain(points, kind), ...points.map(({ value }) => value)];
   const getX = scaleTime([firstDate, lastDate], [left, right]);
   const getY = scaleLinear(
     [Math.min(...values), Math.max(...values)],
@@ -52,8 +45,8 @@ export function renderTrendChart(series: TrendSeries, width: number): Markup {
   const dateLabels = markup`<text x="${left}" y="${dateY}">${formatAxisDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatAxisDate(lastDate)}</text>`;
   const vertices = points.map(({ takenAt, value }) => markup`${getX(takenAt)},${getY(value)} `);
   const circles = points.map(
-    ({ takenAt, value, isHollow }) =>
-      markup`<circle class="${isHollow ? "hollow" : "solid"}" cx="${getX(takenAt)}" cy="${getY(value)}" r="${POINT_RADIUS}"/>`,
+    ({ takenAt, value, isUnverified }) =>
+      markup`<circle class="${isUnverified ? "hollow" : "solid"}" cx="${getX(takenAt)}" cy="${getY(value)}" r="${POINT_RADIUS}"/>`,
   );
   const description = points
     .map(({ takenAt, value }) => `${formatDate(takenAt)}: ${METRIC_TEXT[kind].formatValue(value)}`)
