@@ -112,3 +112,16 @@ test("the location marker lands under the finger after zooming", async ({ page, 
   await expectCenteredOn(editor.getByTestId("location-marker"), tapPoint);
   await expect(page.getByRole("button", { name: "Save" })).toBeEnabled();
 });
+
+test("the view and selection survive a visit to the spot", async ({ page, openApp }) => {
+  await openApp({ sample: "free" });
+  await openBodyTab(page);
+  await page.getByRole("tab", { name: "Front" }).click();
+  await getPin(page, 2).click();
+
+  await page.getByRole("button", { name: /^Right forearm, / }).click();
+  await expect(page.getByRole("button", { name: "More actions" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(getPin(page, 2)).toHaveAttribute("aria-expanded", "true");
+});

@@ -1,3 +1,5 @@
+import type { LayoutChangeEvent } from "react-native";
+
 import { SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayoutSize, type LayoutSize } from "@/hooks/useLayoutSize";
@@ -19,5 +21,11 @@ export function useMapFrame(): MapFrame {
   const { width, height, onLayout } = useLayoutSize();
   const mapHeight = Math.max(height - useBottomInset() - RESERVED_HEIGHT, MIN_MAP_HEIGHT);
   const mapFrame = width > 0 ? { width: width - 2 * SPACING.gutter, height: mapHeight } : null;
-  return { mapFrame, onLayout };
+
+  // A covered screen can report an empty layout, which would unmount the map and its selection.
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (event.nativeEvent.layout.width > 0) onLayout(event);
+  }
+
+  return { mapFrame, onLayout: handleLayout };
 }
