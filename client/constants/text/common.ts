@@ -1,5 +1,4 @@
 export const COMMON_TEXT = {
-  appName: "Dapple",
   cancel: "Cancel",
   close: "Close",
   done: "Done",

@@ -35,7 +35,7 @@ export function splitRecoveryKey(text: string): string[] {
   return chunk([...normalizeRecoveryKey(text)], GROUP_LENGTH).map((group) => group.join(""));
 }
 
-export function normalizeRecoveryKey(text: string): string {
+function normalizeRecoveryKey(text: string): string {
   return text.replace(IGNORED_CHARACTERS, "").toUpperCase();
 }
 

@@ -14,7 +14,7 @@ export function createJsonColumn<Value>(schema: z.ZodType<Value>): z.ZodType<Val
 }
 
 /** Throws `databaseUnreadable` for an invalid row, which is never skipped. */
-export function parseRow<Value>(schema: z.ZodType<Value>, row: unknown): Value {
+function parseRow<Value>(schema: z.ZodType<Value>, row: unknown): Value {
   try {
     return schema.parse(row);
   } catch (cause) {

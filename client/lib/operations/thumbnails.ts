@@ -9,7 +9,7 @@ import { renderStoredJpeg } from "./images";
 import { enqueueWrite } from "./writeQueue";
 
 /** Falls back to downscaling the full-size file. Returns null when both files are missing. */
-export async function readThumbnailJpeg(
+async function readThumbnailJpeg(
   services: CoreServices,
   { filePath, thumbnailPath }: PhotoPaths,
 ): Promise<Uint8Array | null> {

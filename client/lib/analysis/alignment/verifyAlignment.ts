@@ -31,7 +31,7 @@ export function verifyAlignment(
 
   const expected = at(skin.detail, outerIndices);
   const actual = at(sampleFollowUp(skin, followUp, affine), outerIndices);
-  // The detail has unit variance where it has any, so skin without texture adds no evidence.
+  // The detail has unit variance where it exists, so skin without texture adds no evidence.
   const significance = getDotProduct(expected, actual) / Math.sqrt(outerIndices.length);
   return significance >= MIN_OUTER_SIGNIFICANCE;
 }

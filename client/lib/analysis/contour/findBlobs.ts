@@ -32,7 +32,7 @@ export function getCenterWeight(offset: number): number {
   return 1 / (1 + (offset / HALF_WEIGHT_OFFSET) ** 2);
 }
 
-/** The best box of `side` pixels; null when none has any contrast. */
+/** The best box of `side` pixels; null when no box has contrast. */
 function findBestBlob(integral: IntegralImage, side: number, seedPoint: Point | null): Blob | null {
   const { size } = integral;
   const [focusX, focusY] = seedPoint ?? [0.5, 0.5];

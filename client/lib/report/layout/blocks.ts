@@ -13,7 +13,7 @@ export interface Block {
 
 type OptionalBlock = Block | false | null;
 
-export function measureTextHeight(text: string, style: TextStyle, width: number): number {
+function measureTextHeight(text: string, style: TextStyle, width: number): number {
   return wrapText(text, style, width).length * TEXT_STYLES[style].lineHeight;
 }
 
