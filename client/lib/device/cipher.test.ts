@@ -31,8 +31,16 @@ it("encrypts with the key and aad, and lets the library generate the nonce", asy
 });
 
 it("decrypts with the key and aad", async () => {
-  expect(await cipher.decryptMessage(key, sealed, aad)).toBe(plaintext);
+  expect(await cipher.decryptMessage(key, sealed, aad)).toEqual(plaintext);
   expect(aesDecryptAsync).toHaveBeenCalledWith({ sealed }, { key }, { additionalData: aad });
+});
+
+it("drops the 16 zero bytes that follow the plaintext before Android 10", async () => {
+  jest
+    .mocked(aesDecryptAsync)
+    .mockResolvedValue(Uint8Array.of(...plaintext, ...new Uint8Array(16)));
+
+  expect(await cipher.decryptMessage(key, sealed, aad)).toEqual(plaintext);
 });
 
 it("resolves to null when authentication fails", async () => {

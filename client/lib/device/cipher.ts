@@ -24,11 +24,16 @@ export function createCipher(): Cipher {
     },
 
     async decryptMessage(key, sealed, aad) {
-      if (sealed.length < NONCE_BYTE_COUNT + TAG_BYTE_COUNT) return null;
+      const plaintextLength = sealed.length - NONCE_BYTE_COUNT - TAG_BYTE_COUNT;
+      if (plaintextLength < 0) return null;
       const encryptionKey = await AESEncryptionKey.import(key);
       const sealedData = AESSealedData.fromCombined(sealed);
-      // CryptoKit and javax.crypto share no error code for a tag mismatch.
-      return aesDecryptAsync(sealedData, encryptionKey, { additionalData: aad }).catch(() => null);
+      return aesDecryptAsync(sealedData, encryptionKey, { additionalData: aad }).then(
+        // expo-crypto returns its whole output buffer, which is a tag too long before Android 10.
+        (output) => output.subarray(0, plaintextLength),
+        // CryptoKit and javax.crypto share no error code for a tag mismatch.
+        () => null,
+      );
     },
   };
 }
