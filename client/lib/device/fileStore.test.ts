@@ -119,6 +119,24 @@ it("deletes a file", async () => {
   expect(fileSystem.files.size).toBe(0);
 });
 
+it("deletes a nested directory with its last file, and keeps the top-level one", async () => {
+  await fileStore.writeFile("reports/1/a.pdf", BYTES);
+
+  await fileStore.deleteFile("reports/1/a.pdf");
+
+  expect(fileSystem.directories).not.toContain(fileStore.getUri("reports/1"));
+  expect(fileSystem.directories).toContain(fileStore.getUri("reports"));
+});
+
+it("keeps a nested directory that holds another file", async () => {
+  await fileStore.writeFile("reports/1/a.pdf", BYTES);
+  await fileStore.writeFile("reports/1/b.pdf", BYTES);
+
+  await fileStore.deleteFile("reports/1/a.pdf");
+
+  expect(await fileStore.listFiles()).toEqual(["reports/1/b.pdf"]);
+});
+
 it("resolves deleteFile for a missing file", async () => {
   await expect(fileStore.deleteFile(PATH)).resolves.toBeUndefined();
 });

@@ -43,7 +43,12 @@ export function createFileStore(): FileStore {
       }
     },
     openWriter: (path) => openFileWriter(getFile(path)),
-    deleteFile: async (path) => deleteIfExists(getFile(path)),
+    async deleteFile(path) {
+      const file = getFile(path);
+      deleteIfExists(file);
+      // A top-level directory is shared, and a concurrent write may be moving a file into it.
+      if (path.split("/").length > 2) deleteIfEmpty(file.parentDirectory);
+    },
     listFiles: async () => (dataDirectory.exists ? listRelativePaths(dataDirectory) : []),
     async clearCache() {
       deleteIfExists(getPrivateDirectory("temporary"));
@@ -51,6 +56,10 @@ export function createFileStore(): FileStore {
       await Image.clearDiskCache();
     },
   };
+}
+
+function deleteIfEmpty(directory: Directory): void {
+  if (directory.exists && directory.list().length === 0) directory.delete();
 }
 
 function listRelativePaths(directory: Directory): string[] {
