@@ -67,7 +67,7 @@ test("missing baseline file", async ({ page, openApp, setSwitches, captureScreen
   await setSwitches({ storage: "available" });
   await getButton(page, "Retry").click();
   await waitForMeasurement(page);
-  await getButton(page, /^Confidence, /).scrollIntoViewIfNeeded();
+  await expect(page.getByRole("checkbox", { name: "Use as baseline" })).toBeVisible();
   await captureScreen("review-baseline-missing");
 });
 

@@ -33,7 +33,7 @@ async function traceCircle(center, radius) {
   await screen.findByText("Traced by you");
 }
 
-function closeToPoint([x, y]) {
+function createPointMatcher([x, y]) {
   return [expect.closeTo(x, 1), expect.closeTo(y, 1)];
 }
 
@@ -46,8 +46,8 @@ describe("tap", () => {
     await applyEditor();
 
     const { contour, seedPoint } = await saveAndLoadMeasurement(context);
-    expect(seedPoint).toEqual(closeToPoint([0.8, 0.7]));
-    expect(getCentroid(contour)).toEqual(closeToPoint([0.8, 0.7]));
+    expect(seedPoint).toEqual(createPointMatcher([0.8, 0.7]));
+    expect(getCentroid(contour)).toEqual(createPointMatcher([0.8, 0.7]));
   });
 
   it("has an equivalent in the arrow buttons", async () => {
@@ -59,7 +59,7 @@ describe("tap", () => {
     await applyEditor();
 
     const { contour } = await saveAndLoadMeasurement(context);
-    expect(getCentroid(contour)).toEqual(closeToPoint([0.8, 0.7]));
+    expect(getCentroid(contour)).toEqual(createPointMatcher([0.8, 0.7]));
   });
 
   it("keeps its spot through a later rotation", async () => {
@@ -72,7 +72,7 @@ describe("tap", () => {
     await applyEditor();
 
     const { contour } = await saveAndLoadMeasurement(context);
-    expect(getCentroid(contour)).toEqual(closeToPoint([0.3, 0.8]));
+    expect(getCentroid(contour)).toEqual(createPointMatcher([0.3, 0.8]));
   });
 });
 
