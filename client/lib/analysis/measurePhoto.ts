@@ -28,12 +28,14 @@ interface ScoredContour {
 const NO_SPOT: ScoredContour = { contour: [], confidence: 0 };
 
 export interface MeasureOptions {
-  correction: ContourCorrection | null;
+  /** A "storedTrace" is used as it is, because smoothing it again would shrink it. */
+  correction: ContourCorrection | { kind: "storedTrace"; contour: Point[] } | null;
   /** A coin in the frame, whose pixels are neither spot nor skin. */
   coin: Circle | null;
 }
 
 function findContour(image: RgbaImage, { correction, coin }: MeasureOptions): ScoredContour {
+  if (correction?.kind === "storedTrace") return { contour: correction.contour, confidence: 1 };
   if (correction?.kind === "trace") {
     const contour = closeTracedPath(correction.contour);
     return contour.length === 0 ? NO_SPOT : { contour, confidence: 1 };
@@ -72,7 +74,7 @@ export function measurePhoto(image: RgbaImage, options: MeasureOptions): Measure
   return {
     contour,
     seedPoint: correction?.kind === "tap" ? correction.seedPoint : null,
-    isTraced: correction?.kind === "trace" && contour.length > 0,
+    isTraced: correction !== null && correction.kind !== "tap" && contour.length > 0,
     contourConfidence: detection.confidence,
     luminance: getMean(luma.data),
     sharpness: getSharpness(luma),

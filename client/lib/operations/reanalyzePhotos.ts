@@ -2,8 +2,8 @@ import { delay } from "es-toolkit";
 
 import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
 import { comparePhotos } from "@/lib/analysis/comparePhotos";
-import { measurePhoto } from "@/lib/analysis/measurePhoto";
-import type { ComparisonInput, ContourCorrection, Measurement } from "@/types/analysis";
+import { measurePhoto, type MeasureOptions } from "@/lib/analysis/measurePhoto";
+import type { ComparisonInput, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
@@ -55,7 +55,7 @@ async function loadCurrentInput(
   return { ...input, measurement };
 }
 
-function getContourCorrection(measurement: Measurement): ContourCorrection | null {
-  if (measurement.isTraced) return { kind: "trace", contour: measurement.contour };
+function getContourCorrection(measurement: Measurement): MeasureOptions["correction"] {
+  if (measurement.isTraced) return { kind: "storedTrace", contour: measurement.contour };
   return measurement.seedPoint === null ? null : { kind: "tap", seedPoint: measurement.seedPoint };
 }
