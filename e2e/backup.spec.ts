@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { openSettingsRow, pressButton } from "./setup/appSteps";
 import {
   createBackupFile,
-  openSettingsRow,
   pickBackupFile,
-  pressButton,
   readRecoveryKey,
   confirmRecoveryKey,
 } from "./setup/backupSteps";

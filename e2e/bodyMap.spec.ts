@@ -1,13 +1,6 @@
-import {
-  getBox,
-  getCenter,
-  getPin,
-  openBodyTab,
-  openLocationPhoto,
-  pinchOpen,
-  tapFigure,
-} from "./setup/bodySteps";
+import { getPin, openBodyTab, openLocationPhoto, pinchOpen, tapFigure } from "./setup/bodySteps";
 import { expect, test } from "./setup/fixtures";
+import { getBox, getCenter } from "./setup/gestures";
 
 /** The zoom buttons and the double tap animate for 300 ms. */
 const ZOOM_DURATION_MS = 600;

@@ -1,4 +1,4 @@
-import { takeAndSavePhoto } from "./setup/capture";
+import { takeAndSavePhoto } from "./setup/captureSteps";
 import { expect } from "./setup/fixtures";
 import { testWithWebcam as test } from "./setup/realCamera";
 

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { getButton } from "./setup/appSteps";
 import { expect, test } from "./setup/fixtures";
-import { getButton, getReportFrame, openReportBuilder, waitForReport } from "./setup/reports";
+import { getReportFrame, openReportBuilder, waitForReport } from "./setup/reportSteps";
 
 function getSharedPaths(page: Page): Promise<string[]> {
   return page.evaluate(() =>

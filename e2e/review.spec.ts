@@ -1,12 +1,12 @@
 import type { SkinScene } from "@dev/syntheticSkin";
 import type { Page } from "@playwright/test";
 
-import { openCapture } from "./setup/capture";
+import { getButton } from "./setup/appSteps";
+import { openCapture } from "./setup/captureSteps";
 import { expect, test } from "./setup/fixtures";
 import {
   applyEditor,
   dragInFrame,
-  getButton,
   importScene,
   pinchFrame,
   readMetric,

@@ -76,8 +76,8 @@ const styles = StyleSheet.create({
   photo: { marginBottom: SPACING.xs },
   indicator: {
     position: "absolute",
-    top: SPACING.sm,
-    right: SPACING.sm,
+    top: SPACING.xs,
+    right: SPACING.xs,
     padding: SIZES.border,
     borderRadius: RADII.small + SIZES.border,
   },

@@ -5,12 +5,11 @@ import path from "node:path";
 import { HEADER_BYTE_COUNT, VERSION_OFFSET } from "@/lib/backup/header";
 import { formatRecoveryKey } from "@/lib/backup/recoveryKey";
 
+import { openSettingsRow, pressButton } from "../setup/appSteps";
 import {
   confirmRecoveryKey,
-  openSettingsRow,
   pauseCipher,
   pickBackupFile,
-  pressButton,
   saveBackupFile,
 } from "../setup/backupSteps";
 import { expect, test } from "../setup/fixtures";

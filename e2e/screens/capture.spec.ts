@@ -1,4 +1,4 @@
-import { openCapture, takeAndSavePhoto } from "../setup/capture";
+import { openCapture, takeAndSavePhoto } from "../setup/captureSteps";
 import { expect, test } from "../setup/fixtures";
 
 test("live hints", async ({ page, openApp, setSwitches, captureScreen }) => {

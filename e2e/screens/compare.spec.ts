@@ -1,7 +1,8 @@
+import { openSpot } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
 
 async function openCompare(page, label) {
-  await page.getByRole("button", { name: new RegExp(`^${label}, `) }).click();
+  await openSpot(page, label);
   await page.getByRole("button", { name: "Compare", exact: true }).click();
 }
 

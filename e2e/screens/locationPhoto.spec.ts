@@ -1,9 +1,6 @@
+import { getButton } from "../setup/appSteps";
 import { openLocationPhoto } from "../setup/bodySteps";
 import { expect, test } from "../setup/fixtures";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 test("adding a location photo", async ({ page, openApp, setSwitches, captureScreen }) => {
   await openApp({ sample: "single", distanceMm: 70 });

@@ -1,11 +1,11 @@
+import { getButton } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
 import {
   cloneOldestPreviewSpot,
-  getButton,
   getReportFrame,
   openReportBuilder,
   waitForReport,
-} from "../setup/reports";
+} from "../setup/reportSteps";
 
 test("reports tab while loading, failing and empty", async ({
   page,

@@ -1,11 +1,11 @@
 import type { SkinScene } from "@dev/syntheticSkin";
 
-import { openCapture } from "../setup/capture";
+import { getButton } from "../setup/appSteps";
+import { openCapture } from "../setup/captureSteps";
 import { expect, test } from "../setup/fixtures";
 import {
   applyEditor,
   dragInFrame,
-  getButton,
   importScene,
   takePhoto,
   tapFrame,

@@ -1,4 +1,4 @@
-import { takeAndSavePhoto } from "../setup/capture";
+import { takeAndSavePhoto } from "../setup/captureSteps";
 import { expect, test } from "../setup/fixtures";
 
 /** Every spot of the "free" sample is due on this date. */

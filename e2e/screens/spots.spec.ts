@@ -1,28 +1,5 @@
-import type { Locator, Page } from "@playwright/test";
-
+import { getButton, openSpot, scrollBy } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: typeof name === "string" });
-}
-
-async function scrollBy(page: Page, distance: number): Promise<void> {
-  await page.mouse.move(8, 300);
-  await page.mouse.wheel(0, distance);
-}
-
-/** Scrolls the virtualized list from its top until the spot's row is mounted. */
-async function openSpot(page: Page, label: string): Promise<void> {
-  const row = getButton(page, new RegExp(`^${label}, `));
-  await expect(page.getByRole("tab", { name: "Active" })).toBeVisible();
-  await scrollBy(page, -5000);
-  await expect(async () => {
-    await scrollBy(page, 300);
-    await expect(row).toBeVisible({ timeout: 500 });
-  }).toPass();
-  await row.getByText(label).click();
-  await expect(getButton(page, "More actions")).toBeVisible();
-}
 
 test("first launch and empty lists", async ({ page, openApp, captureScreen }) => {
   await openApp({ sample: "fresh" });

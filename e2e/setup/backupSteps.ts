@@ -1,14 +1,7 @@
 import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
-
-export async function openSettingsRow(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await pressButton(page, name);
-}
+import { pressButton } from "./appSteps";
 
 /** Reads the key from the screen, with a line break between its groups. */
 export async function readRecoveryKey(page: Page): Promise<string> {

@@ -3,10 +3,8 @@ import type { Locator, Page } from "@playwright/test";
 import { convertToFramePoint } from "@/lib/rules/figureLayout";
 import type { Point } from "@/types/geometry";
 
-interface PagePoint {
-  x: number;
-  y: number;
-}
+import { openSpot } from "./appSteps";
+import { getBox, performPinch, type PagePoint } from "./gestures";
 
 export async function openBodyTab(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Body" }).click();
@@ -14,17 +12,6 @@ export async function openBodyTab(page: Page): Promise<void> {
 
 export function getPin(page: Page, spotNumber: number): Locator {
   return page.getByRole("button", { name: new RegExp(`^Spot ${spotNumber}, `) });
-}
-
-export async function getBox(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (box === null) throw new Error(`locator=${locator} is not visible`);
-  return box;
-}
-
-export async function getCenter(locator: Locator): Promise<PagePoint> {
-  const { x, y, width, height } = await getBox(locator);
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Taps a pin `position` on an unzoomed `map`, and returns the page point that it tapped. */
@@ -40,19 +27,10 @@ export async function tapFigure(map: Locator, position: Point): Promise<PagePoin
 
 /** Spreads two touches about `center` to `factor` times their distance. */
 export async function pinchOpen(page: Page, center: PagePoint, factor: number): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 10;
-  for (let step = 0; step <= stepCount; step++) {
-    const radius = 20 * (1 + ((factor - 1) * step) / stepCount);
-    await session.send("Input.dispatchTouchEvent", {
-      type: step === 0 ? "touchStart" : "touchMove",
-      touchPoints: [-1, 1].map((sign, id) => ({ id, x: center.x + sign * radius, y: center.y })),
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await performPinch(page, center, { startGap: 40, endGap: 40 * factor });
 }
 
 export async function openLocationPhoto(page: Page, label: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${label}, `) }).click();
+  await openSpot(page, label);
   await page.getByRole("button", { name: /^(Add|Open) location photo$/ }).click();
 }

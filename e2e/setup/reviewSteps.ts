@@ -1,15 +1,13 @@
 import { renderSkin, type SkinScene } from "@dev/syntheticSkin";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
 import sharp from "sharp";
 
 import type { Point } from "@/types/geometry";
 
+import { getButton } from "./appSteps";
 import { expect } from "./fixtures";
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getBox, performPinch } from "./gestures";
 
 /** Save is enabled once the photo is measured. */
 export async function waitForMeasurement(page: Page): Promise<void> {
@@ -46,8 +44,7 @@ export async function applyEditor(page: Page): Promise<void> {
 
 /** Converts points of the editor's frame, which spans 0 to 1, to page coordinates. */
 async function getPagePoints(page: Page, framePoints: Point[]): Promise<Point[]> {
-  const box = await page.getByTestId("editor-frame").boundingBox();
-  if (box === null) throw new Error("testID=editor-frame is not visible");
+  const box = await getBox(page.getByTestId("editor-frame"));
   return framePoints.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);
 }
 
@@ -75,21 +72,9 @@ export function traceCircle(page: Page, [x, y]: Point, radius: number): Promise<
 
 /** Moves two fingers about the frame's center, from `startGap` to `endGap` frame widths apart. */
 export async function pinchFrame(page: Page, startGap: number, endGap: number): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 20;
-  for (const step of range(stepCount + 1)) {
-    const gap = startGap + ((endGap - startGap) * step) / stepCount;
-    const points = await getPagePoints(page, [
-      [0.5 - gap / 2, 0.5],
-      [0.5 + gap / 2, 0.5],
-    ]);
-    await session.send("Input.dispatchTouchEvent", {
-      type: step === 0 ? "touchStart" : "touchMove",
-      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-  await session.detach();
+  const { x, y, width, height } = await getBox(page.getByTestId("editor-frame"));
+  const center = { x: x + width / 2, y: y + height / 2 };
+  await performPinch(page, center, { startGap: startGap * width, endGap: endGap * width });
 }
 
 /** The number in a metric's column, such as 24 for "Area, +24%". */

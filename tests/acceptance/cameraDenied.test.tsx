@@ -3,7 +3,7 @@ import { openCapture } from "@tests/setup/captureSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 it("acceptance 9: a refused camera is explained, with Open Settings and the import", async () => {
   const services = await createOnboardedServices();

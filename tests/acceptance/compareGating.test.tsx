@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { openSpot, pressButton } from "@tests/setup/spotScreens";
+import { openSpot, pressButton } from "@tests/setup/spotSteps";
 
 /** Dated Nov 10 and Dec 10, 2026, and Jan 10 and Feb 10, 2027. */
 const PHOTOS = [0, 20, 32, 50].map((areaGrowthPct) => ({ scene: { areaGrowthPct } }));

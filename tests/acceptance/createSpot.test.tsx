@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { getTimelinePhotos } from "@tests/setup/spotScreens";
+import { getTimelinePhotos } from "@tests/setup/spotSteps";
 
 import { listSpots } from "@/lib/operations/listSpots";
 

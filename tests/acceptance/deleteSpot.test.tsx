@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 it("acceptance 11: deleting a spot removes its records, files and reminder", async () => {
   const services = await createOnboardedServices();

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { addMonths } from "date-fns";
 
 import { listSpots } from "@/lib/operations/listSpots";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 it("acceptance 5: + opens the Paywall at 3 active spots, and New spot after archiving one", async () => {
   const services = await createOnboardedServices();

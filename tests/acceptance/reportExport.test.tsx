@@ -2,7 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import { openReportBuilder, openReportPreview } from "@tests/flows/reportSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 it("acceptance 7: Export shares a PDF with the images, tables and disclaimer, and nothing is shared before the tap", async () => {
   const services = await createOnboardedServices({ isPro: true });

@@ -11,7 +11,7 @@ import {
 } from "@tests/setup/appLockSteps";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 

@@ -13,7 +13,7 @@ import { waitForReview } from "@tests/setup/captureSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { addMinutes } from "date-fns";
 
 import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";

@@ -11,7 +11,7 @@ import {
 } from "@tests/setup/backupSteps";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { subDays } from "date-fns";
 import * as Clipboard from "expo-clipboard";
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { findPin, openBodyTab, selectBodyView, tapFigure } from "@tests/setup/bodySteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import { range } from "es-toolkit";
 
 import { ERROR_TEXT } from "@/constants/text/errors";

@@ -3,7 +3,7 @@ import { setAppState } from "@tests/setup/appState";
 import { openCapture } from "@tests/setup/captureSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { addYears } from "date-fns";
 
 async function createServicesWithSpot() {

@@ -13,7 +13,7 @@ import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import * as Haptics from "expo-haptics";
 
 import { usePhotoDraft } from "@/hooks/usePhotoDraft";

@@ -9,7 +9,7 @@ import {
   waitForFrames,
   waitForReview,
 } from "@tests/setup/captureSteps";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { delay } from "es-toolkit";
 
 import { HINT_DELAY_MS } from "@/hooks/capture/useCaptureHints";

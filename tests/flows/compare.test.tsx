@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { openSpot, pressButton } from "@tests/setup/spotScreens";
+import { openSpot, pressButton } from "@tests/setup/spotSteps";
 
 async function openCompare(...scenes) {
   const services = await createOnboardedServices();

@@ -9,7 +9,7 @@ import {
   tapFrame,
 } from "@tests/setup/editorSteps";
 import { loadPhotos, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 import { getCentroid } from "@/lib/analysis/geometry/polygon";
 

@@ -9,7 +9,7 @@ import {
   waitForReview,
 } from "@tests/setup/captureSteps";
 import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 
 import { loadSettings } from "@/lib/operations/settings";
 

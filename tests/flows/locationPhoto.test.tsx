@@ -5,7 +5,7 @@ import { pressShutter } from "@tests/setup/captureSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { ERROR_TEXT } from "@/constants/text/errors";
 import { listSpots } from "@/lib/operations/listSpots";

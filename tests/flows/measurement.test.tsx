@@ -2,7 +2,7 @@ import { DEFAULT_SCENE } from "@dev/syntheticSkin";
 import { screen } from "@testing-library/react-native";
 import { launchCapture } from "@tests/setup/captureSteps";
 import { readMetric, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { addMinutes } from "date-fns";
 
 import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 import { loadEntitlement } from "@/lib/operations/entitlement";
 

@@ -3,7 +3,7 @@ import { TEST_NOW } from "@tests/setup/createTestServices";
 import { pickDateTime } from "@tests/setup/fakeViews";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type PhotoSeed } from "@tests/setup/seedData";
-import { getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 import { addHours } from "date-fns";
 import { Platform } from "react-native";
 

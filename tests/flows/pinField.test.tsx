@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { selectBodyView, tapFigure } from "@tests/setup/bodySteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { listSpots } from "@/lib/operations/listSpots";
 import type { BodyPin } from "@/types/spot";

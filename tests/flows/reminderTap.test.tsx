@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 
 import { deleteSpot } from "@/lib/operations/deleteSpot";
 import { updateSettings } from "@/lib/operations/settings";

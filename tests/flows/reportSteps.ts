@@ -3,7 +3,7 @@ import { cloneOldestSpot } from "@tests/setup/cloneSpot";
 import type { TestServices } from "@tests/setup/createTestServices";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 interface BuilderSetup {
   isPro?: boolean;

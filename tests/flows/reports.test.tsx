@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp, waitForWrites } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { delay } from "es-toolkit";
 
 import { listReports } from "@/lib/operations/reports";

@@ -10,7 +10,7 @@ import {
 } from "@tests/setup/backupSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 import { HEADER_BYTE_COUNT, VERSION_OFFSET } from "@/lib/backup/header";
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";

@@ -11,7 +11,7 @@ import {
   waitForMeasurement,
 } from "@tests/setup/reviewSteps";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import * as Haptics from "expo-haptics";
 
 import { usePhotoDraft } from "@/hooks/usePhotoDraft";

@@ -11,7 +11,7 @@ import {
 } from "@tests/setup/reviewSteps";
 import { openPixels } from "@tests/setup/sharpImageProcessor";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { DeviceEventEmitter, Platform } from "react-native";
 
 import { getCentroid } from "@/lib/analysis/geometry/polygon";

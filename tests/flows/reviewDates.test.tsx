@@ -11,7 +11,7 @@ import {
 } from "@tests/setup/reviewSteps";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 import { addHours } from "date-fns";
 
 const OLD_EXIF_DATE = "2024:05:01 10:00:00";

@@ -9,7 +9,7 @@ import {
 } from "@tests/setup/editorSteps";
 import { loadPhotos, readMetric, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { selectOption } from "@tests/setup/selectOption";
-import { pressButton } from "@tests/setup/spotScreens";
+import { pressButton } from "@tests/setup/spotSteps";
 
 const SPOT_DIAMETER_MM = 6;
 const FRAME_WIDTH_MM = 70;

@@ -3,7 +3,7 @@ import { pressShutter, waitForReview } from "@tests/setup/captureSteps";
 import { TEST_NOW } from "@tests/setup/createTestServices";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, openSpot, pressButton } from "@tests/setup/spotSteps";
 import { subMonths } from "date-fns";
 
 const OVERDUE_PHOTOS = [{ takenAt: subMonths(TEST_NOW, 4) }];
@@ -112,4 +112,15 @@ it("continues with the remaining spot after the app was closed midway", async ()
 
   await screen.findByText("Spot 1 of 1");
   expect(await findSpotRow("Calf")).toBeOnTheScreen();
+});
+
+it("opens the location camera above the check, where iOS presents it as a modal", async () => {
+  await startSkinCheck();
+  await openSpot("Temple");
+  await pressButton("Add location photo");
+
+  await pressButton("Take a photo");
+  await pressShutter();
+
+  expect(await screen.findByText("Tap the spot to mark it")).toBeOnTheScreen();
 });

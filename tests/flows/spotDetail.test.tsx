@@ -1,12 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
-import {
-  chooseMenuAction,
-  getTimelinePhotos,
-  openSpot,
-  pressButton,
-} from "@tests/setup/spotScreens";
+import { chooseMenuAction, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 const DARK_PHOTO = { scene: { exposure: 0.05 } };
 

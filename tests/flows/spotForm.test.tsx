@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp, waitForWrites } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
 import { selectOption } from "@tests/setup/selectOption";
-import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { listSpots } from "@/lib/operations/listSpots";
 import { getBodyRegion } from "@/lib/rules/bodyRegions";

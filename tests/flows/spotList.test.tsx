@@ -2,7 +2,7 @@ import { jest } from "@jest/globals";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { renderApp, waitForWrites } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import { range } from "es-toolkit";
 
 it("groups the spots by body area from head to foot", async () => {

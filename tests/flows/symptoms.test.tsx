@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type PhotoSeed } from "@tests/setup/seedData";
-import { findSpotRow, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotScreens";
+import { findSpotRow, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 const ADVICE = "See a clinician about this, whatever the measurements say.";
 

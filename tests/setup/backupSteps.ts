@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import type { TestServices } from "./createTestServices";
 import { renderApp } from "./renderApp";
-import { pressButton } from "./spotScreens";
+import { pressButton } from "./spotSteps";
 
 export async function openSettingsRow(name: string | RegExp) {
   await userEvent.press(await screen.findByLabelText("Settings"));

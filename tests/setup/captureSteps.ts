@@ -9,7 +9,7 @@ import type { Settings } from "@/types/settings";
 import type { TestServices } from "./createTestServices";
 import { renderApp } from "./renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "./seedData";
-import { openSpot, pressButton } from "./spotScreens";
+import { openSpot, pressButton } from "./spotSteps";
 
 /** Opens Capture from the Spots tab, through Spot detail. */
 export async function openCapture(label?: string): Promise<void> {

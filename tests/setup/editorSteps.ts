@@ -11,7 +11,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import type { Point } from "@/types/geometry";
 
 import { waitForMeasurement } from "./reviewSteps";
-import { pressButton } from "./spotScreens";
+import { pressButton } from "./spotSteps";
 
 /** The layout that mockNativeModules.ts gives every view. */
 const FRAME_SIDE = 358;

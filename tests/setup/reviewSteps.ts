@@ -8,7 +8,7 @@ import { pressShutter } from "./captureSteps";
 import type { TestServices } from "./createTestServices";
 import { pickDateTime } from "./fakeViews";
 import { selectOption } from "./selectOption";
-import { pressButton } from "./spotScreens";
+import { pressButton } from "./spotSteps";
 
 /** Save is enabled once the photo is measured. */
 export async function waitForMeasurement(): Promise<void> {

@@ -16,7 +16,7 @@ const TREND_METRICS: Omit<TrendSeries, "points">[] = [
   { kind: "area", formatTick: formatAreaChange },
   { kind: "color", formatTick: (value) => formatDecimal(value, 0) },
   { kind: "border", formatTick: (value) => formatDecimal(value, 1) },
-  { kind: "size", formatTick: (value) => formatDecimal(value, 0) },
+  { kind: "size", formatTick: (value) => formatDecimal(value, 1) },
 ];
 
 /** Has no rows for a spot with fewer than two photos. */

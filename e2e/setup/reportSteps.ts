@@ -1,14 +1,12 @@
-import type { FrameLocator, Locator, Page } from "@playwright/test";
+import type { FrameLocator, Page } from "@playwright/test";
 import { cloneOldestSpot } from "@tests/setup/cloneSpot";
 
 import type { Database, SqlValue } from "@/types/services";
 
+import { getButton } from "./appSteps";
+
 /** A browser resizes and encodes each photo on its main thread. */
 const BUILD_TIMEOUT_MS = 120_000;
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 export async function openReportBuilder(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Reports" }).click();

@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, takePhoto } from "./reviewSteps";
+import { getButton, openSpot } from "./appSteps";
+import { takePhoto } from "./reviewSteps";
 
 /** Opens Capture from the Spots tab, through Spot detail. */
 export async function openCapture(page: Page, label: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${label}, `) }).click();
+  await openSpot(page, label);
   await page.getByRole("button", { name: /^(Add follow-up|Take first photo)$/ }).click();
 }
 
