@@ -6,6 +6,7 @@ import { BACK_LABEL, ROUTE_TITLES } from "@/constants/text/navigation";
 import type { RootScreenProps, RootStackParamList } from "@/types/navigation";
 
 import { HeaderTitle } from "./HeaderTitle";
+import { InlineHeader } from "./InlineHeader";
 
 type RouteName = keyof RootStackParamList;
 
@@ -19,6 +20,12 @@ const MODAL_PRESENTATIONS: Partial<Record<RouteName, "modal" | "fullScreenModal"
 };
 
 const HEADERLESS_ROUTES: RouteName[] = ["Disclaimer", "Tabs", "Capture"];
+
+/**
+ * These routes change `headerShown`. iOS presents any screen above a modal as a modal too, and
+ * remounts a modal whose native header is shown or hidden.
+ */
+const INLINE_HEADER_ROUTES: RouteName[] = ["LocationPhoto"];
 
 /** iOS 26 starts the back swipe anywhere on the screen, which conflicts with a horizontal drag. */
 const EDGE_SWIPE_ROUTES: RouteName[] = [
@@ -44,6 +51,9 @@ export function getStackOptions({
     fullScreenGestureEnabled: EDGE_SWIPE_ROUTES.includes(route.name) ? false : undefined,
     title: ROUTE_TITLES[route.name],
     headerShown: !HEADERLESS_ROUTES.includes(route.name),
+    header: INLINE_HEADER_ROUTES.includes(route.name)
+      ? (props) => <InlineHeader {...props} />
+      : undefined,
     headerTitleAlign: "center",
     headerShadowVisible: false,
     headerBackVisible: false,
