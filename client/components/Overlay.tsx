@@ -28,7 +28,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
 
   const content = (
     <GestureHandlerRootView style={styles.layer}>
-      <View onAccessibilityEscape={onRequestClose} style={styles.layer}>
+      {/* View flattening would remove this view, and its escape handler with it. */}
+      <View collapsable={false} onAccessibilityEscape={onRequestClose} style={styles.layer}>
         {children}
       </View>
     </GestureHandlerRootView>

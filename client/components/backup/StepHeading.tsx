@@ -23,7 +23,7 @@ export function StepHeading({ illustration, title, message }: StepHeadingProps):
   return (
     <View style={styles.heading}>
       {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={illustration} size={size} />}
-      <View aria-live="polite" style={styles.text}>
+      <View collapsable={false} aria-live="polite" style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>

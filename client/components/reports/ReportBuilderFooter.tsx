@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -24,11 +25,13 @@ export function ReportBuilderFooter({
       {isTooLarge ? (
         <Notice tone="error" message={REPORT_BUILDER_TEXT.formatTooManyPhotos(photoCount)} />
       ) : (
-        <AppText variant="caption" color="textMuted" align="center" aria-live="polite">
-          {spotCount === 0
-            ? REPORT_BUILDER_TEXT.nothingSelected
-            : formatReportSize(spotCount, photoCount)}
-        </AppText>
+        <View accessible aria-live="polite">
+          <AppText variant="caption" color="textMuted" align="center">
+            {spotCount === 0
+              ? REPORT_BUILDER_TEXT.nothingSelected
+              : formatReportSize(spotCount, photoCount)}
+          </AppText>
+        </View>
       )}
       <Button
         label={REPORT_BUILDER_TEXT.preview}

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -23,9 +23,11 @@ export function ReportDraftView({ draft }: { draft: ReportDraft }): ReactElement
   const footer = (
     <>
       {error === null ? (
-        <AppText variant="caption" color="textMuted" align="center" aria-live="polite">
-          {pageCountText} {isStored ? REPORT_PREVIEW_TEXT.stored : REPORT_PREVIEW_TEXT.notShared}
-        </AppText>
+        <View accessible aria-live="polite">
+          <AppText variant="caption" color="textMuted" align="center">
+            {pageCountText} {isStored ? REPORT_PREVIEW_TEXT.stored : REPORT_PREVIEW_TEXT.notShared}
+          </AppText>
+        </View>
       ) : (
         <Notice tone="error" {...getErrorText(error)} />
       )}
