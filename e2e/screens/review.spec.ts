@@ -67,7 +67,7 @@ test("missing baseline file", async ({ page, openApp, setSwitches, captureScreen
   await setSwitches({ storage: "available" });
   await getButton(page, "Retry").click();
   await waitForMeasurement(page);
-  await expect(page.getByRole("checkbox", { name: "Use as baseline" })).toBeVisible();
+  await expect(page.getByRole("checkbox", { name: "Set as baseline" })).toBeVisible();
   await captureScreen("review-baseline-missing");
 });
 
@@ -82,7 +82,7 @@ test("import without a date", async ({ page, openApp, captureScreen }) => {
   await captureScreen("review-date-picker");
 
   await getButton(page, "Done").click();
-  await page.getByRole("checkbox", { name: "Use as baseline" }).click();
+  await page.getByRole("checkbox", { name: "Set as baseline" }).click();
   await expect(page.getByTestId("sheet")).toBeHidden();
   await captureScreen("review-baseline-offer", { isDense: true });
 });

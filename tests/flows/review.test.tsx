@@ -54,6 +54,12 @@ describe("results", () => {
     expect(screen.getByText("Distance and light were checked.")).toBeOnTheScreen();
   });
 
+  it("advises saving a photo that shows a change before taking another", async () => {
+    await launchReview({ spot: { photos: [{}] }, scene: { areaGrowthPct: 25 } });
+
+    expect(screen.getByText(/^Save this photo, then take another to confirm/)).toBeOnTheScreen();
+  });
+
   it("gives the cause and no area for an unavailable photo", async () => {
     await launchReview({ spot: { photos: [{}] }, scene: { exposure: 0.08 } });
 

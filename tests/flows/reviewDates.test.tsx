@@ -18,7 +18,7 @@ const OLD_EXIF_DATE = "2024:05:01 10:00:00";
 const OLD_DATE = new Date(2024, 4, 1, 10);
 
 function queryOffer() {
-  return screen.queryByRole("checkbox", { name: /^Use as baseline/ });
+  return screen.queryByRole("checkbox", { name: /^Set as baseline/ });
 }
 
 describe("date", () => {

@@ -41,7 +41,16 @@ export function AttentionPanel({ attention, photo, children }: AttentionPanelPro
   );
 }
 
-export function AttentionReasons({ attention }: { attention: Attention }): ReactElement {
+interface AttentionReasonsProps {
+  attention: Attention;
+  /** Shown for a moderate or elevated level. */
+  warningAdvice?: string;
+}
+
+export function AttentionReasons({
+  attention,
+  warningAdvice = ATTENTION_TEXT.warningAdvice,
+}: AttentionReasonsProps): ReactElement {
   return (
     <View style={styles.reasons}>
       {attention.reasons.map((reason) => (
@@ -49,9 +58,7 @@ export function AttentionReasons({ attention }: { attention: Attention }): React
           {getReasonText(reason)}
         </AppText>
       ))}
-      {isWarning(attention) && (
-        <AppText variant="smallStrong">{ATTENTION_TEXT.warningAdvice}</AppText>
-      )}
+      {isWarning(attention) && <AppText variant="smallStrong">{warningAdvice}</AppText>}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { AttentionReasons } from "@/components/attention/AttentionPanel";
 import { AttentionChip } from "@/components/AttentionChip";
 import { SectionCard } from "@/components/SectionCard";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
+import { REVIEW_TEXT } from "@/constants/text/review";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import type { Attention } from "@/types/attention";
 
@@ -17,7 +18,7 @@ export function ReviewLevel({ attention }: { attention: Attention | null }): Rea
       title={SPOT_DETAIL_TEXT.attentionTitle}
       accessory={<AttentionChip attention={attention} />}
     >
-      <AttentionReasons attention={attention} />
+      <AttentionReasons attention={attention} warningAdvice={REVIEW_TEXT.warningAdvice} />
       <AppText variant="caption" color="textMuted">
         {ATTENTION_TEXT.disclaimer}
       </AppText>

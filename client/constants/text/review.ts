@@ -11,7 +11,10 @@ export const REVIEW_TEXT = {
   firstPhotoTitle: "First photo, nothing to compare yet",
   firstPhotoMessage: "It becomes this spot's baseline.",
   distanceChecked: "Distance and light were checked.",
-  distanceCheckedByScale: "Distance was checked with the scale.",
+  distanceCheckedByScale: "Distance was checked with the coin or ruler in both photos.",
+  /** Says to save first, because Retake discards the photo that shows the change. */
+  warningAdvice:
+    "Save this photo, then take another to confirm. Consider showing this spot to a clinician.",
   borderTrendExplanation:
     "Whether the outline is getting more or less irregular across this spot's photos.",
   correctionOutsideCrop: "Your outline is outside this crop, so the automatic one is used.",
@@ -28,7 +31,7 @@ export const REVIEW_TEXT = {
 } as const;
 
 export const BASELINE_OFFER_TEXT = {
-  accept: "Use as baseline",
+  accept: "Set as baseline",
   olderPhoto: {
     title: "Older than the baseline",
     message:
