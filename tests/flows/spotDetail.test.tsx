@@ -138,6 +138,16 @@ it("explains why a spot over the free limit takes no photo", async () => {
   expect(screen.getByRole("button", { name: "Take first photo" })).toBeDisabled();
 });
 
+it("marks only the row of a spot over the free limit as paused", async () => {
+  const services = await createOnboardedServices();
+  for (const label of ["First", "Second", "Third", "Fourth"]) await seedSpot(services, { label });
+
+  renderApp(services);
+
+  const row = await screen.findByRole("button", { name: /Paused in the free version/ });
+  expect(row).toHaveAccessibleName(/^Fourth, /);
+});
+
 it("offers the earliest usable photo in place of an unusable baseline", async () => {
   await openSeededSpot({ photos: [DARK_PHOTO, DARK_PHOTO, {}] });
 

@@ -97,6 +97,14 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
             fill="elevatedFill"
           />
         )}
+        {text.restriction && (
+          <SpotRowBanner
+            text={text.restriction}
+            icon="lock"
+            color="textMuted"
+            fill="surfaceRaised"
+          />
+        )}
       </Pressable>
     </View>
   );

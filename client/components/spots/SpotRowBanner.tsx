@@ -6,7 +6,7 @@ import { IconLabel } from "@/components/IconLabel";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
-/** A warning across the bottom of a `SpotRow`. */
+/** A notice across the bottom of a `SpotRow`. */
 export function SpotRowBanner({
   text,
   icon,

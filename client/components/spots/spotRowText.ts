@@ -10,6 +10,7 @@ export interface SpotRowText {
   reminder: string | null;
   earlierWarning: string | null;
   symptomAdvice: string | null;
+  restriction: string | null;
   /** Everything that the row shows, because a screen reader reads only the row's label. */
   accessibilityLabel: string;
 }
@@ -32,6 +33,8 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
     currentSymptoms.length > 0
       ? `${formatSymptoms(currentSymptoms)}. ${SYMPTOM_TEXT.rowAdvice}.`
       : null;
+  const restriction =
+    overview.photoRestriction === "overFreeLimit" ? SPOT_LIST_TEXT.overLimit : null;
 
   const labelParts = [
     spot.label,
@@ -42,12 +45,14 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
       ? SPOT_LIST_TEXT.overdue
       : reminderDate && SPOT_LIST_TEXT.formatNextReminder(reminderDate),
     symptomAdvice,
+    restriction,
   ];
   return {
     subtitle,
     reminder: isOverdue ? SPOT_LIST_TEXT.overdue : reminderDate,
     earlierWarning,
     symptomAdvice,
+    restriction,
     accessibilityLabel: labelParts.filter(Boolean).join(", "),
   };
 }

@@ -11,12 +11,12 @@ export const SPOT_LIST_TEXT = {
   noActiveMessage:
     "All of your spots are archived. Add a new one, or bring one back from Archived.",
   noArchivedTitle: "Nothing archived",
-  noArchivedMessage:
-    "Archive a spot that you no longer follow. Its photos and notes are kept here.",
+  noArchivedMessage: "Archive a spot that you no longer track. Its photos and notes are kept here.",
   noPhotos: "No photos yet",
   takeFirstPhoto: "Take first photo",
   formatTakeFirstPhotoLabel: (label: string): string => `Take first photo of ${label}`,
   overdue: "Overdue",
+  overLimit: "Paused in the free version",
   formatLastPhoto: (date: string): string => `Last photo ${date}`,
   formatNextReminder: (date: string): string => `Next reminder ${date}`,
   formatEarlierWarning: (level: string, date: string): string => `${level} on ${date}`,
