@@ -142,7 +142,7 @@ describe("a 5 mm spot that fills 0.1% of the unzoomed frame", () => {
 
     fireEvent.press(screen.getByRole("radio", { name: "Closest zoom" }));
 
-    expect(await screen.findByText("Or take the photo, and crop it next")).toBeOnTheScreen();
+    expect(await screen.findByText("Or take the photo, then crop it")).toBeOnTheScreen();
   });
 
   it("is measured in a cropped baseline, and is ready for a follow-up at that distance", async () => {

@@ -13,7 +13,7 @@ export const CAPTURE_TEXT = {
   photoTaken: "Photo taken",
 
   zoom: "Zoom",
-  zoomSteps: { wide: "Wide", close: "Close", closest: "Closest" },
+  zoomSteps: { wide: "Wide", close: "Close-up", closest: "Closest" },
   formatZoomLabel: (step: string): string => `${step} zoom`,
   cropWindow: "Framed like the baseline",
 
@@ -41,7 +41,7 @@ export const CAPTURE_TEXT = {
     "It uses the camera only to photograph your spots. The photos stay on this phone, and are not added to your photo library.",
   deniedTitle: "Camera access is off",
   deniedMessage:
-    "Dapple needs the camera to photograph your spots, and the photos stay on this phone. Allow it in Settings, or choose a photo that you already have.",
+    "Dapple needs the camera to photograph your spots, and the photos stay on this phone. Allow it in your phone's settings, or choose a photo that you already have.",
   continue: "Continue",
   openSettings: "Open Settings",
 } as const;
@@ -68,6 +68,6 @@ export const HINT_TEXT = {
 /** These replace advice that names a control which cannot help. */
 export const FALLBACK_ADVICE = {
   tooDark: "Go near a window or a lamp",
-  moveCloser: "Or take the photo, and crop it next",
+  moveCloser: "Or take the photo, then crop it",
   moveBack: "Leave some skin around the spot",
 } as const;

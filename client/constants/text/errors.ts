@@ -43,7 +43,7 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
   dateInFuture: { title: "That date is in the future", message: "Choose today or an earlier day." },
   cameraFailed: {
     title: "The camera did not respond",
-    message: "Try again, or choose a photo from your library.",
+    message: "Try again, or choose a photo that you already have.",
   },
   storeUnavailable: {
     title: "Store unavailable, try again later",
@@ -96,7 +96,7 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
 
 const UNEXPECTED_ERROR_TEXT: ErrorText = {
   title: "Something went wrong",
-  message: "Your saved spots and photos are unchanged. Please try again.",
+  message: "Your saved spots and photos are unchanged. Try again.",
 };
 
 export function getErrorText(error: unknown): ErrorText {

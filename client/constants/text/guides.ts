@@ -35,7 +35,7 @@ export const GUIDES = {
       {
         icon: "clock",
         title: "For your back",
-        body: "Prop up the phone and turn on the timer and voice, or ask someone to help.",
+        body: "Prop up the phone and turn on Timer and Voice, or ask someone to help.",
       },
     ],
   },
@@ -47,7 +47,7 @@ export const GUIDES = {
       {
         icon: "sun",
         title: "Distance and light",
-        body: "Dapple matches the skin around the spot, so that a closer or warmer photo does not read as change. When it cannot, the result says that size was not checked.",
+        body: "Dapple matches the skin around the spot, so that a closer or warmer photo does not read as change. When it cannot, it says that distance could not be checked.",
       },
       {
         icon: "maximize-2",

@@ -10,7 +10,7 @@ export const SETTINGS_TEXT = {
   reminderTime: "Time of day",
   notificationsOff: "Notifications are off",
   notificationsOffSubtitle:
-    "Due spots still show in Dapple. Turn them on in your phone's settings.",
+    "Turn them on in your phone's settings. Due spots still show in Dapple.",
   cameraSection: "Camera",
   liveHints: "Live hints",
   liveHintsSubtitle: "Turn off if your phone makes a shutter sound while you aim",
@@ -20,7 +20,7 @@ export const SETTINGS_TEXT = {
 
 export const DELETE_ALL_TEXT = {
   heading: "This cannot be undone",
-  message: "Dapple has no account and no server, so nobody can bring this data back.",
+  message: "Dapple has no account and no server, so only a backup can bring this data back.",
   listTitle: "What is deleted",
   allRecords: "Every spot and photo",
   formatRecords: (spots: string, photos: string): string => `${spots} and ${photos}`,

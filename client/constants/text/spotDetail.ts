@@ -28,7 +28,7 @@ export const SPOT_DETAIL_TEXT = {
   archivedMessage: "It keeps its history, but takes no new photos and sends no reminders.",
   overLimitTitle: "New photos are paused",
   formatOverLimitMessage: (limit: number): string =>
-    `The free version follows your ${limit} oldest active spots. To add photos here, archive older spots or get Pro. Nothing is deleted.`,
+    `The free version tracks your ${limit} oldest active spots. To add photos here, archive older spots or get Pro. Nothing is deleted.`,
   archiveThisSpot: "Archive this spot",
   getPro: "Get Pro",
 

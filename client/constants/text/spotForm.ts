@@ -19,5 +19,5 @@ export const SPOT_FORM_TEXT = {
   spotDeleted: "Spot deleted",
   formatDeleteTitle: (label: string): string => `Delete “${label}”?`,
   formatDeleteMessage: (photoCount: number): string =>
-    `This removes the spot with its ${photoCount > 0 ? `${formatCount(photoCount, "photo")}, ` : ""}notes and reminder, and any saved reports that include it. It cannot be undone.`,
+    `This removes the spot with its ${photoCount > 0 ? `${formatCount(photoCount, "photo")}, ` : ""}notes and reminder, and any saved reports that include it. This cannot be undone.`,
 } as const;
