@@ -116,6 +116,18 @@ test("crop and outline", async ({ page, openApp, captureScreen }) => {
   await captureScreen("review-traced");
 });
 
+test("follow-up from farther away", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "single", coin: "silver", distanceMm: 70 });
+  await openCapture(page, "Left shoulder mole");
+  await takePhoto(page);
+  await expect(page.getByText("Taken from farther away?")).toBeVisible();
+  await captureScreen("review-crop-suggestion");
+
+  await getButton(page, "Crop to match").click();
+  await expect(page.getByRole("img", { name: "Baseline photo", exact: true })).toBeVisible();
+  await captureScreen("review-crop-follow-up", { isDense: true });
+});
+
 test("scale", async ({ page, openApp, captureScreen }) => {
   await openApp({ sample: "full" });
   await getButton(page, "Take first photo of Left hand").click();

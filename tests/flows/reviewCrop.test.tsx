@@ -30,6 +30,15 @@ async function launchCropEditor(scene = {}) {
   return context;
 }
 
+it("suggests no crop for an aligned follow-up whose spot has shrunk", async () => {
+  await launchCapture({ spot: { photos: [{}] }, scene: { areaGrowthPct: -75 } });
+
+  await takePhoto();
+
+  expect(screen.getByText(/smaller than in the baseline/)).toBeOnTheScreen();
+  expect(screen.queryByText("Taken from farther away?")).toBeNull();
+});
+
 describe("initial crop", () => {
   it("is fitted to the spot of a first photo", async () => {
     const context = await launchCapture({ scene: { frameWidthMm: 45, offset: [0.08, 0] } });

@@ -84,6 +84,18 @@ describe("coin", () => {
     expectWithin5Percent(baseline.longestDiameterMm, SPOT_DIAMETER_MM);
   });
 
+  it("gives a size once a follow-up from farther away is cropped as suggested", async () => {
+    await launchScaleEditor({ spot: { photos: [{}] }, scene: COIN_SCENE });
+    await markQuarter();
+
+    await openEditor("Crop to match");
+    await pinchFrame(2.5);
+    await applyEditor();
+
+    expectWithin5Percent(readMetric("Size"), SPOT_DIAMETER_MM);
+    expect(screen.queryByText("Taken from farther away?")).toBeNull();
+  });
+
   it("keeps its scale through a later crop and rotation", async () => {
     await launchScaleEditor({ scene: COIN_SCENE });
     await markQuarter();

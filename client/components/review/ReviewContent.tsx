@@ -27,12 +27,12 @@ export function ReviewContent({ draft, detail }: ReviewContentProps): ReactEleme
     closeEditor();
   }
 
-  const { target, edits, initialCrop, isFirstPhoto } = review;
+  const { target, edits, initialCrop, baseline } = review;
   const editorProps = { target, edits, onApply: applyChanges, onCancel: closeEditor };
 
   switch (review.editorKind) {
     case "crop":
-      return <CropEditor {...editorProps} initialCrop={initialCrop} isFirstPhoto={isFirstPhoto} />;
+      return <CropEditor {...editorProps} initialCrop={initialCrop} baseline={baseline} />;
     case "outline":
       return <OutlineEditor {...editorProps} />;
     case "scale":

@@ -9,11 +9,12 @@ import type { Review } from "@/hooks/review/useReview";
 import { getCropCorrection } from "@/lib/rules/photoEdits";
 
 import { BaselineOffer } from "./BaselineOffer";
+import { CropSuggestion } from "./CropSuggestion";
 import { ReviewLevel } from "./ReviewLevel";
 import { ReviewMetrics } from "./ReviewMetrics";
 
 export function ReviewResults({ review }: { review: Review }): ReactElement | null {
-  const { preview, edits, baselineOfferCause } = review;
+  const { preview, edits, baseline, baselineOfferCause } = review;
   if (review.measurementError !== null) return null;
   if (preview === null) return <Skeleton style={styles.skeleton} />;
 
@@ -28,11 +29,18 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
       {isCorrectionCroppedOut && (
         <Notice tone="warning" message={REVIEW_TEXT.correctionOutsideCrop} />
       )}
+      {baseline !== null && (
+        <CropSuggestion
+          photo={photo}
+          baseline={baseline}
+          onCrop={() => review.setEditorKind("crop")}
+        />
+      )}
       {baselineOfferCause !== null && (
         <BaselineOffer cause={baselineOfferCause} photo={photo} control={review.form.control} />
       )}
       {isLevelKnown && <ReviewLevel attention={photo.attention} />}
-      {review.isFirstPhoto && (
+      {baseline === null && (
         <Notice
           icon="flag"
           title={REVIEW_TEXT.firstPhotoTitle}

@@ -30,7 +30,7 @@ export const GUIDES = {
       {
         icon: "disc",
         title: "Add a coin once",
-        body: "Lay a coin flat beside the spot and choose Add scale. Dapple then shows the size in millimeters on every photo that it can match.",
+        body: "Lay a coin flat beside the spot, take the photo and choose Add scale. The coin can stay outside the crop. Dapple then shows the size in millimeters on every photo that it can match.",
       },
       {
         icon: "clock",

@@ -30,6 +30,12 @@ export const REVIEW_TEXT = {
   comparing: "Comparing photos again",
 } as const;
 
+export const CROP_SUGGESTION_TEXT = {
+  title: "Taken from farther away?",
+  message: "Crop it to the same skin as the baseline. A coin still works from outside the crop.",
+  action: "Crop to match",
+} as const;
+
 export const BASELINE_OFFER_TEXT = {
   accept: "Set as baseline",
   olderPhoto: {

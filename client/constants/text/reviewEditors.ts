@@ -11,7 +11,8 @@ export const CROP_TEXT = {
   title: "Crop",
   instruction: "Drag and pinch to center the spot. Keep plenty of skin around it.",
   followUpInstruction:
-    "Drag and pinch to show the same skin as in the baseline, whatever the spot's size.",
+    "Drag and pinch to show the same skin as in this baseline photo, whatever the spot's size.",
+  baselineLabel: "Baseline photo",
   rotate: "Rotate",
   reset: "Reset",
 } as const;

@@ -13,7 +13,7 @@ import { previewDraft, type DraftPreview } from "@/lib/operations/previewDraft";
 import type { NewPhoto } from "@/lib/operations/savePhoto";
 import { getBaselineOfferCause, type BaselineOfferCause } from "@/lib/rules/baselineOffer";
 import type { Progress } from "@/types/progress";
-import type { SpotDetail } from "@/types/spotViews";
+import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { usePhotoEdits, type PhotoEditing } from "./usePhotoEdits";
 import { useReviewForm, type ReviewForm } from "./useReviewForm";
@@ -27,7 +27,8 @@ export interface Review extends PhotoEditing {
   /** Null while the summary shows. */
   editorKind: EditorKind | null;
   setEditorKind: (editorKind: EditorKind | null) => void;
-  isFirstPhoto: boolean;
+  /** Null for a first photo. */
+  baseline: TimelinePhoto | null;
   /** Null until the photo is measured. */
   preview: DraftPreview | null;
   baselineOfferCause: BaselineOfferCause | null;
@@ -86,7 +87,7 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
     form,
     editorKind,
     setEditorKind,
-    isFirstPhoto: detail.baseline === null,
+    baseline: detail.baseline,
     preview: newPhoto && previewDraft(detail, newPhoto, isPro),
     baselineOfferCause,
     isSaving: saveMutation.isPending || saveMutation.isSuccess,

@@ -10,8 +10,10 @@ import { useEditorGesture } from "@/hooks/review/useEditorGesture";
 import { useViewport } from "@/hooks/review/useViewport";
 import { getCropLimits, panCrop, rotateCrop, zoomCrop } from "@/lib/rules/crop";
 import type { Crop } from "@/types/photoEdits";
+import type { TimelinePhoto } from "@/types/spotViews";
 
 import { AdjustmentControls, ResizeButtons } from "./AdjustmentControls";
+import { BaselineReference } from "./BaselineReference";
 import { CropWindow } from "./CropWindow";
 import { EditorFrame } from "./EditorFrame";
 import { EditorInstruction } from "./EditorInstruction";
@@ -25,14 +27,15 @@ const ZOOM_LABELS = { smaller: COMMON_TEXT.zoomOut, larger: COMMON_TEXT.zoomIn }
 interface CropEditorProps extends EditorProps {
   /** The crop that Reset restores. */
   initialCrop: Crop;
-  isFirstPhoto: boolean;
+  /** Null for a first photo. */
+  baseline: TimelinePhoto | null;
 }
 
 export function CropEditor({
   target: { shot },
   edits,
   initialCrop,
-  isFirstPhoto,
+  baseline,
   onApply,
   onCancel,
 }: CropEditorProps): ReactElement {
@@ -49,9 +52,11 @@ export function CropEditor({
       <EditorFrame shot={shot} label={REVIEW_TEXT.photoLabel} viewport={viewport} gesture={gesture}>
         <CropWindow margin={margin} />
       </EditorFrame>
-      <EditorInstruction
-        text={isFirstPhoto ? CROP_TEXT.instruction : CROP_TEXT.followUpInstruction}
-      />
+      {baseline === null ? (
+        <EditorInstruction text={CROP_TEXT.instruction} />
+      ) : (
+        <BaselineReference baseline={baseline} />
+      )}
       <ButtonRow>
         <ChipButton
           icon="rotate-cw"
