@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -12,7 +12,7 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-/** On a narrower screen the two buttons stack, so that their dates do not wrap. */
+/** At the default text size. With less room the two buttons stack, so that no date wraps. */
 const MIN_WIDTH = 170;
 
 interface PhotoPickerButtonProps {
@@ -29,13 +29,14 @@ export function PhotoPickerButton({
   onPress,
 }: PhotoPickerButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const date = formatDate(photo.takenAt);
 
   return (
     <SpringPressable
       aria-label={compact([name, date, isLocked && COMPARE_TEXT.lockedSuffix]).join(", ")}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: colors.surface }]}
+      style={[styles.button, { flexBasis: MIN_WIDTH * fontScale, backgroundColor: colors.surface }]}
     >
       <StoredPhoto photo={photo} size="thumbnail" style={styles.thumbnail} />
       <View style={styles.text}>
@@ -52,7 +53,7 @@ export function PhotoPickerButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: MIN_WIDTH,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { CheckIndicator } from "@/components/CheckIndicator";
@@ -13,6 +13,8 @@ import { useTheme } from "@/hooks/useTheme";
 import type { Plan } from "@/types/entitlement";
 
 const PLAN_HEIGHT = 76;
+/** At the default text size. With less room, the price wraps below the title. */
+const MIN_TITLE_WIDTH = 112;
 
 interface PlanListProps {
   plans: Plan[];
@@ -29,6 +31,7 @@ export function PlanList({
 }: PlanListProps): ReactElement {
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View role="radiogroup" aria-label={PAYWALL_TEXT.plansLabel} style={styles.list}>
@@ -50,15 +53,15 @@ export function PlanList({
             style={[styles.plan, { backgroundColor: colors.surface, borderColor }]}
           >
             <CheckIndicator isChecked={isSelected} />
-            <View style={styles.planText}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="caption" color="textMuted">
-                {subtitle}
-              </AppText>
+            <View style={styles.details}>
+              <View style={[styles.planText, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+                <AppText variant="bodyStrong">{title}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {subtitle}
+                </AppText>
+              </View>
+              <AppText variant="bodyStrong">{plan.priceText}</AppText>
             </View>
-            <AppText variant="bodyStrong" align="right" style={styles.price}>
-              {plan.priceText}
-            </AppText>
           </SpringPressable>
         );
       })}
@@ -87,7 +90,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.row,
     borderWidth: SIZES.border,
   },
-  planText: { flex: 1, gap: SPACING.xxs },
-  price: { maxWidth: "45%" },
+  details: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+  planText: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
   skeleton: { height: PLAN_HEIGHT, borderRadius: RADII.row },
 });

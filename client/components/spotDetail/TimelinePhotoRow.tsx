@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { AttentionChip } from "@/components/AttentionChip";
@@ -24,6 +24,8 @@ interface TimelinePhotoRowProps {
 export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): ReactElement {
   const { controlFill } = useTheme();
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
+  const metricGap = (isNarrow ? SPACING.sm : SPACING.lg) * fontScale;
   const thumbnailSize = useThumbnailSize();
   const { photo, symptomKinds } = entry;
   const text = getTimelineRowText(entry);
@@ -51,7 +53,7 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
           {hasChip && photo.attention && <AttentionChip attention={photo.attention} />}
         </View>
         {text.metrics.length > 0 && (
-          <View style={[styles.metrics, { columnGap: isNarrow ? SPACING.sm : SPACING.lg }]}>
+          <View style={[styles.metrics, { columnGap: metricGap }]}>
             {text.metrics.map(({ label, value }) => (
               <View key={label}>
                 <AppText variant="smallStrong">{value}</AppText>

@@ -13,7 +13,7 @@ export const CAPTURE_TEXT = {
   photoTaken: "Photo taken",
 
   zoom: "Zoom",
-  zoomSteps: { wide: "Wide", close: "Close-up", closest: "Closest" },
+  zoomSteps: { wide: "Wide", close: "Closer", closest: "Closest" },
   formatZoomLabel: (step: string): string => `${step} zoom`,
   cropWindow: "Framed like the baseline",
 
