@@ -20,6 +20,12 @@ export function PreviewPage(): ReactElement {
 
   function handleChange(changes: Partial<Switches>): void {
     frameRef.current?.contentWindow?.preview?.setSwitches(changes);
+    // The app rereads what depends on the date when it returns to the foreground.
+    if ("date" in changes) {
+      frameRef.current?.contentDocument?.dispatchEvent(
+        new Event("visibilitychange", { bubbles: true }),
+      );
+    }
     setSwitches(parseSwitches(location.search));
   }
 
