@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/Notice";
 import { CROP_SUGGESTION_TEXT } from "@/constants/text/review";
+import { shouldSuggestCrop } from "@/lib/rules/cropSuggestion";
 import type { TimelinePhoto } from "@/types/spotViews";
-
-/** Alignment fails below about 0.55 times the baseline's scale, which is 0.3 times its area. */
-const MIN_ALIGNABLE_AREA_FRACTION = 0.3;
 
 interface CropSuggestionProps {
   photo: TimelinePhoto;
@@ -13,20 +11,13 @@ interface CropSuggestionProps {
   onCrop: () => void;
 }
 
-/**
- * Renders only for an unaligned follow-up whose spot is far smaller in the frame than the
- * baseline's. The user crops it, because a crop fitted to the spot's size would hide a change.
- */
+/** The user crops the photo, because a crop fitted to the spot's size would hide a change. */
 export function CropSuggestion({
   photo,
   baseline,
   onCrop,
 }: CropSuggestionProps): ReactElement | null {
-  const { areaRatio } = photo.measurement;
-  const isUnaligned = photo.comparison !== null && photo.comparison.alignment === null;
-  const isSpotTooSmall =
-    areaRatio > 0 && areaRatio < MIN_ALIGNABLE_AREA_FRACTION * baseline.measurement.areaRatio;
-  if (!isUnaligned || !isSpotTooSmall) return null;
+  if (!shouldSuggestCrop(photo, baseline)) return null;
 
   return (
     <Notice
