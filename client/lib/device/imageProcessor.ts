@@ -1,4 +1,4 @@
-import { base64 } from "@scure/base";
+import { toByteArray as decodeBase64 } from "base64-js";
 import { SaveFormat, type ImageRef, type SaveOptions } from "expo-image-manipulator";
 
 import { AppError } from "@/types/errors";
@@ -52,7 +52,7 @@ export function createImageProcessor(uriFiles: UriFiles): ImageProcessor {
     },
     async encodeJpeg(image, quality) {
       const options = { format: SaveFormat.JPEG, compress: quality };
-      return base64.decode(await encodeBase64(getImageRef(image), options));
+      return decodeBase64(await encodeBase64(getImageRef(image), options));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { base64 } from "@scure/base";
+import { fromByteArray as encodeBase64 } from "base64-js";
 import { delay, sumBy } from "es-toolkit";
 
 import type { EmbeddedImage, ReportPhoto, ReportSpot } from "@/lib/report/reportContent";
@@ -74,7 +74,7 @@ async function renderDataUri(
   if (!(await services.fileStore.hasFile(path))) return null;
   try {
     const jpeg = await renderStoredJpeg(services, path, widthPx, JPEG_QUALITY);
-    return `data:image/jpeg;base64,${base64.encode(jpeg)}`;
+    return `data:image/jpeg;base64,${encodeBase64(jpeg)}`;
   } catch (error) {
     // One damaged file gets a placeholder, and must not block the whole report.
     if (hasErrorCode(error, "imageUnreadable")) return null;
