@@ -1,4 +1,6 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { SpringPressable } from "@/components/SpringPressable";
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
@@ -19,23 +21,37 @@ interface SpotPinsProps {
 
 /** A tap just outside a pin reaches the map, which widens the target to the minimum touch size. */
 export function SpotPins({ pins, zoom, frame, onSelect }: SpotPinsProps): ReactElement[] {
-  return pins.map(({ overview, nearbyCount, isSelected }) => (
+  return pins.map((pin) => (
     <ZoomAnchor
-      key={overview.spot.id}
+      key={pin.overview.spot.id}
       zoom={zoom}
       frame={frame}
-      point={convertToFramePoint(overview.position, frame)}
+      point={convertToFramePoint(pin.overview.position, frame)}
       size={PIN_SIZE}
-      isRaised={isSelected}
+      isRaised={pin.isSelected}
     >
-      <SpringPressable
-        testID="map-pin"
-        aria-label={formatPinLabel(overview, nearbyCount)}
-        aria-expanded={isSelected}
-        onPress={() => onSelect(overview.spot.id)}
-      >
-        <PinMarker overview={overview} nearbyCount={nearbyCount} isSelected={isSelected} />
-      </SpringPressable>
+      <PinButton pin={pin} onPress={() => onSelect(pin.overview.spot.id)} />
     </ZoomAnchor>
   ));
+}
+
+function PinButton({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+  // Activating cancels the map's own tap, which would otherwise fire after the double-tap delay
+  // and could start a new spot. Screen readers and keyboards use the pressable.
+  const tap = Gesture.Tap().runOnJS(true).onStart(onPress);
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View collapsable={false}>
+        <SpringPressable
+          testID="map-pin"
+          aria-label={formatPinLabel(pin.overview, pin.nearbyCount)}
+          aria-expanded={pin.isSelected}
+          onPress={onPress}
+        >
+          <PinMarker {...pin} />
+        </SpringPressable>
+      </View>
+    </GestureDetector>
+  );
 }
