@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { once, zipObject } from "es-toolkit";
 import initSqlJs, { type Database as Connection } from "sql.js";
 
 import type { Database, SqlValue } from "@/types/services";
@@ -38,8 +38,10 @@ export function createSqlJsDatabase(): TestDatabase {
     executedSql.push(sql);
     const statement = (await getConnection()).prepare(sql, parameters);
     try {
+      // Like expo-sqlite, this reads the column names once. `getAsObject` reads them for every row.
+      const columnNames = statement.getColumnNames();
       const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
+      while (statement.step()) rows.push(zipObject(columnNames, statement.get()));
       return rows;
     } finally {
       statement.free();
