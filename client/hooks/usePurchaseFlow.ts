@@ -21,6 +21,11 @@ export function usePurchaseFlow(): PurchaseFlow {
   const { playSuccess } = useHaptics();
   const { showToast, showError } = useToast();
 
+  function showPurchaseSuccess(): void {
+    playSuccess();
+    showToast(PAYWALL_TEXT.purchased);
+  }
+
   function showPurchaseFailure(error: unknown): void {
     const { title, message } = ERROR_TEXT.purchaseCancelled;
     if (hasErrorCode(error, "purchaseCancelled")) showToast(title, message);
@@ -33,7 +38,7 @@ export function usePurchaseFlow(): PurchaseFlow {
   }
 
   const startPurchase = useExclusiveAction(({ productId }: Plan) =>
-    purchaseMutation.mutateAsync(productId).then(playSuccess, showPurchaseFailure),
+    purchaseMutation.mutateAsync(productId).then(showPurchaseSuccess, showPurchaseFailure),
   );
   const startRestore = useExclusiveAction(() =>
     restoreMutation.mutateAsync().then(showRestoreResult, showError),

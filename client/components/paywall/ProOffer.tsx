@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { formatPlanTerms, PAYWALL_TEXT, TIER_GATE_TEXT } from "@/constants/text/paywall";
 import { usePlans } from "@/hooks/queries/entitlement";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { PurchaseFlow } from "@/hooks/usePurchaseFlow";
 import type { Plan, TierGate } from "@/types/entitlement";
 
@@ -20,6 +21,8 @@ interface ProOfferProps {
 
 export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
   const plansQuery = usePlans();
+  // On a small screen the plans come first, because the benefits would push them out of view.
+  const isNarrow = useIsNarrow();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
   const selectedPlan = chosenPlan ?? plansQuery.data?.at(0);
 
@@ -55,7 +58,7 @@ export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
       <AppText variant="small" color="textMuted">
         {gate ? TIER_GATE_TEXT[gate].explanation : PAYWALL_TEXT.tagline}
       </AppText>
-      <BenefitList hasFreeLimits />
+      {!isNarrow && <BenefitList hasFreeLimits />}
       {plansQuery.isPending && <PlanListSkeleton />}
       {plansQuery.isError && <StoreUnavailableNotice onRetry={() => void plansQuery.refetch()} />}
       {plansQuery.isSuccess && (
@@ -66,6 +69,7 @@ export function ProOffer({ gate, flow }: ProOfferProps): ReactElement {
           onSelect={setChosenPlan}
         />
       )}
+      {isNarrow && <BenefitList hasFreeLimits />}
     </ScreenLayout>
   );
 }

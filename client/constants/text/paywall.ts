@@ -9,6 +9,7 @@ export const PAYWALL_TEXT = {
   purchase: "Purchase",
   restore: "Restore purchases",
   activeTitle: "You have Dapple Pro",
+  purchased: "Purchase complete",
   restored: "Dapple Pro is restored",
   nothingToRestoreTitle: "No purchases to restore",
   nothingToRestoreMessage: "Check that your phone uses the store account that bought Pro.",
