@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
-import { openReportBuilder, openReportPreview } from "@tests/flows/reportSteps";
 import { renderApp } from "@tests/setup/renderApp";
+import { openReportBuilder, openReportPreview } from "@tests/setup/reportSteps";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { openReportPreview, setUpBuilder, toggleControl } from "@tests/setup/reportSteps";
 import { pressButton } from "@tests/setup/spotSteps";
-
-import { openReportPreview, setUpBuilder, toggleControl } from "./reportSteps";
 
 describe("builder", () => {
   it("starts with the baseline and the latest photo selected", async () => {

@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp, waitForWrites } from "@tests/setup/renderApp";
+import { openReportPreview, openReportsTab, setUpBuilder } from "@tests/setup/reportSteps";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 import { delay } from "es-toolkit";
 
 import { listReports } from "@/lib/operations/reports";
-
-import { openReportPreview, openReportsTab, setUpBuilder } from "./reportSteps";
 
 async function setUpPreview() {
   const services = await setUpBuilder();

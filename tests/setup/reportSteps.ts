@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { cloneOldestSpot } from "@tests/setup/cloneSpot";
-import type { TestServices } from "@tests/setup/createTestServices";
-import { renderApp } from "@tests/setup/renderApp";
-import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
-import { pressButton } from "@tests/setup/spotSteps";
+import { cloneOldestSpot } from "./cloneSpot";
+import type { TestServices } from "./createTestServices";
+import { renderApp } from "./renderApp";
+import { createOnboardedServices, seedSpot, type SpotSeed } from "./seedData";
+import { pressButton } from "./spotSteps";
 
 interface BuilderSetup {
   isPro?: boolean;
