@@ -8,8 +8,9 @@ import {
   unlockApp,
 } from "@tests/setup/appLockSteps";
 import { setAppState } from "@tests/setup/appState";
-import { confirmRecoveryKey, createPendingCall, openSettingsRow } from "@tests/setup/backupSteps";
+import { confirmRecoveryKey, openSettingsRow } from "@tests/setup/backupSteps";
 import { waitForReview } from "@tests/setup/captureSteps";
+import { createPendingCall } from "@tests/setup/pendingCall";
 import { renderApp } from "@tests/setup/renderApp";
 import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { renderSkinJpeg } from "@tests/setup/skinImages";

@@ -4,11 +4,11 @@ import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpo
 import { TEST_NOW } from "@tests/setup/createTestServices";
 import {
   chooseBackupFile,
-  createPendingCall,
   openBackupScreen,
   openSettingsRow,
   submitRecoveryKey,
 } from "@tests/setup/backupSteps";
+import { createPendingCall } from "@tests/setup/pendingCall";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";

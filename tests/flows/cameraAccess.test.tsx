@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setAppState } from "@tests/setup/appState";
 import { openCapture } from "@tests/setup/captureSteps";
+import { createPendingCall } from "@tests/setup/pendingCall";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
@@ -14,15 +15,39 @@ async function createServicesWithSpot() {
 
 it("explains the camera while the system prompt is open", async () => {
   const services = await createServicesWithSpot();
-  const pendingAnswer = new Promise<never>(() => undefined);
   const requestPermission = jest.spyOn(services.camera, "requestPermission");
-  requestPermission.mockReturnValue(pendingAnswer);
+  requestPermission.mockReturnValue(createPendingCall().promise);
   renderApp(services);
 
   await openCapture();
 
   expect(await screen.findByText("Dapple needs the camera")).toBeOnTheScreen();
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it.each(["Continue", "Choose from photos"])(
+  "disables %s while the system prompt is open",
+  async (name) => {
+    const services = await createServicesWithSpot();
+    jest.spyOn(services.camera, "requestPermission").mockReturnValue(createPendingCall().promise);
+    renderApp(services);
+
+    await openCapture();
+
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  },
+);
+
+it("enables the import when the permission request rejects", async () => {
+  const services = await createServicesWithSpot();
+  jest.spyOn(services.camera, "requestPermission").mockRejectedValue(new Error("no activity"));
+  renderApp(services);
+
+  await openCapture();
+
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Choose from photos" })).toBeEnabled(),
+  );
 });
 
 it("starts the camera on return from Settings once it is allowed", async () => {

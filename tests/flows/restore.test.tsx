@@ -2,12 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { exportBackup, readSnapshot } from "@tests/builders/backup";
 import { flipBits } from "@tests/builders/backupBytes";
 import { insertStubSpot } from "@tests/builders/stubSpots";
-import {
-  chooseBackupFile,
-  createPendingCall,
-  openSettingsRow,
-  submitRecoveryKey,
-} from "@tests/setup/backupSteps";
+import { chooseBackupFile, openSettingsRow, submitRecoveryKey } from "@tests/setup/backupSteps";
+import { createPendingCall } from "@tests/setup/pendingCall";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";

@@ -30,10 +30,3 @@ export async function submitRecoveryKey(text: string) {
   await userEvent.paste(await screen.findByLabelText("Recovery key"), text);
   await pressButton("Restore");
 }
-
-/** A promise that stands for a native call in progress, and the function that ends it. */
-export function createPendingCall<Result = void>() {
-  let finishCall!: (result: Result) => void;
-  const promise = new Promise<Result>((resolve) => (finishCall = resolve));
-  return { promise, finishCall };
-}

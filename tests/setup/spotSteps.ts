@@ -4,7 +4,10 @@ import { escapeRegExp } from "es-toolkit";
 type Element = ReturnType<typeof screen.getByRole>;
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false, busy: false }));
+  const options = { name, disabled: false, busy: false };
+  await screen.findByRole("button", options);
+  // The app can render before `findByRole` resolves, and `fireEvent` ignores an unmounted element.
+  fireEvent.press(screen.getByRole("button", options));
 }
 
 export function findSpotRow(label = "Left shoulder mole"): Promise<Element> {

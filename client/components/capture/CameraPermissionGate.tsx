@@ -21,7 +21,7 @@ export function CameraPermissionGate({
   photoSource,
   children,
 }: CameraPermissionGateProps): ReactNode {
-  const { status, requestPermission, openSettings } = useCameraPermission();
+  const { status, isPrompting, requestPermission, openSettings } = useCameraPermission();
   if (status === "granted") return children;
   const isDenied = status === "denied";
 
@@ -38,12 +38,17 @@ export function CameraPermissionGate({
           {isDenied ? (
             <Button icon="settings" label={CAPTURE_TEXT.openSettings} onPress={openSettings} />
           ) : (
-            <Button label={CAPTURE_TEXT.continue} onPress={requestPermission} />
+            <Button
+              label={CAPTURE_TEXT.continue}
+              isDisabled={isPrompting}
+              onPress={requestPermission}
+            />
           )}
           <Button
             variant="outline"
             icon="image"
             label={CAPTURE_TEXT.chooseFromPhotos}
+            isDisabled={isPrompting}
             isBusy={photoSource.pendingSource !== null}
             onPress={photoSource.choosePhoto}
           />

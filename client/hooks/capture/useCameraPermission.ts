@@ -8,6 +8,8 @@ import type { PermissionStatus } from "@/types/services";
 export interface CameraPermission {
   /** Null until the first check finishes. */
   status: PermissionStatus | null;
+  /** The system prompt is open or about to open. */
+  isPrompting: boolean;
   requestPermission: () => void;
   openSettings: () => void;
 }
@@ -21,11 +23,12 @@ export function useCameraPermission(): CameraPermission {
     queryFn: () => camera.getPermission(),
     gcTime: 0,
   });
-  const { mutate: requestPermission } = useMutation({
+  const request = useMutation({
     mutationFn: () => camera.requestPermission(),
     onSuccess: () => query.refetch(),
     onError: showError,
   });
+  const requestPermission = request.mutate;
   const isUndetermined = query.data === "undetermined";
 
   useEffect(() => {
@@ -35,6 +38,7 @@ export function useCameraPermission(): CameraPermission {
   return {
     // After a failed check, the undetermined state offers both the prompt and the import.
     status: query.data ?? (query.isError ? "undetermined" : null),
+    isPrompting: request.isPending || (isUndetermined && request.isIdle),
     requestPermission: () => requestPermission(),
     openSettings: () => void camera.openSettings().catch(showError),
   };
