@@ -37,8 +37,14 @@ export function SelectFieldDropdown<Value extends string | number>({
           onValueChange={handleValueChange}
           style={[styles.picker, styles.font, { color, backgroundColor: controlFill }]}
         >
-          {value === null && (
-            <Picker.Item value={PLACEHOLDER_VALUE} label={placeholder} style={styles.font} />
+          {/* Android selects by index, so removing this item would shift the selection. */}
+          {placeholder !== undefined && (
+            <Picker.Item
+              value={PLACEHOLDER_VALUE}
+              label={placeholder}
+              enabled={value === null}
+              style={styles.font}
+            />
           )}
           {options.map((option) => (
             <Picker.Item
