@@ -1,16 +1,14 @@
-import { min } from "date-fns";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Controller, type Control } from "react-hook-form";
 
 import { Card } from "@/components/Card";
-import { DateTimeField } from "@/components/DateTimeField";
+import { DateField } from "@/components/DateField";
 import { TextField } from "@/components/TextField";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
-import { useServices } from "@/contexts/ServicesContext";
 import type { PhotoFormValues } from "@/hooks/usePhotoForm";
 
 export function PhotoFields({ control }: { control: Control<PhotoFormValues> }): ReactElement {
-  const { clock } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <Card>
@@ -18,13 +16,12 @@ export function PhotoFields({ control }: { control: Control<PhotoFormValues> }):
         control={control}
         name="takenAt"
         render={({ field }) => (
-          <DateTimeField
+          <DateField
             label={PHOTO_DETAIL_TEXT.date}
-            mode="date"
-            maximumDate={clock.getNow()}
             value={field.value}
-            // The picker keeps the time of day, which can put today's date in the future.
-            onChange={(date) => field.onChange(min([date, clock.getNow()]))}
+            onChange={field.onChange}
+            isPickerOpen={isPickerOpen}
+            setIsPickerOpen={setIsPickerOpen}
           />
         )}
       />

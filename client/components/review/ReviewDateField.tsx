@@ -1,12 +1,8 @@
-import { min } from "date-fns";
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 
-import { DateTimeDialog } from "@/components/DateTimeDialog";
-import { FieldButton } from "@/components/FieldButton";
-import { formatDate } from "@/constants/text/formats";
+import { DateField } from "@/components/DateField";
 import { REVIEW_TEXT } from "@/constants/text/review";
-import { useServices } from "@/contexts/ServicesContext";
 import type { ReviewFormValues } from "@/hooks/review/useReviewForm";
 
 interface ReviewDateFieldProps {
@@ -21,30 +17,19 @@ export function ReviewDateField({
   isPickerOpen,
   setIsPickerOpen,
 }: ReviewDateFieldProps): ReactElement {
-  const { clock } = useServices();
   const { field, fieldState } = useController({ control, name: "takenAt" });
 
   return (
-    <>
-      <FieldButton
-        label={REVIEW_TEXT.date}
-        icon="calendar"
-        valueText={field.value && formatDate(field.value)}
-        placeholder={REVIEW_TEXT.datePlaceholder}
-        hint={field.value === null ? REVIEW_TEXT.dateMissingHint : undefined}
-        error={fieldState.error?.message}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      <DateTimeDialog
-        isVisible={isPickerOpen}
-        title={REVIEW_TEXT.dateQuestion}
-        mode="date"
-        value={field.value ?? clock.getNow()}
-        maximumDate={clock.getNow()}
-        // The picker keeps the time of day, which can put today's date in the future.
-        onChange={(date) => field.onChange(min([date, clock.getNow()]))}
-        onClose={() => setIsPickerOpen(false)}
-      />
-    </>
+    <DateField
+      label={REVIEW_TEXT.date}
+      placeholder={REVIEW_TEXT.datePlaceholder}
+      pickerTitle={REVIEW_TEXT.dateQuestion}
+      hint={field.value === null ? REVIEW_TEXT.dateMissingHint : undefined}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChange={field.onChange}
+      isPickerOpen={isPickerOpen}
+      setIsPickerOpen={setIsPickerOpen}
+    />
   );
 }

@@ -50,13 +50,21 @@ it("passes the selected date to the latest onChange", () => {
   expect(latestProps.onChange).toHaveBeenCalledWith(MAXIMUM_DATE);
 });
 
-it("calls onDismiss when the dialog is dismissed", () => {
+it.each(["onDismiss", "onError"])("calls onDismiss for the native %s", (propName) => {
   const props = buildProps();
   render(<DateTimePicker {...props} />);
 
-  getNativeProps().onDismiss();
+  getNativeProps()[propName]();
 
   expect(props.onDismiss).toHaveBeenCalledTimes(1);
+});
+
+it("passes a new value to the iOS wheel but not to the open Android dialog", () => {
+  render(<DateTimePicker {...buildProps()} />);
+
+  screen.rerender(<DateTimePicker {...buildProps()} value={MAXIMUM_DATE} />);
+
+  expect(getNativeProps().value).toBe(Platform.select({ ios: MAXIMUM_DATE, android: VALUE }));
 });
 
 it.each(["onValueChange", "onDismiss"])("keeps the identity of %s across renders", (propName) => {

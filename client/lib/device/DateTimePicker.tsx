@@ -1,5 +1,5 @@
 import NativeDateTimePicker from "@react-native-community/datetimepicker";
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import type { DateTimePickerProps } from "@/types/services";
@@ -12,7 +12,8 @@ export function DateTimePicker({
   onChange,
   onDismiss,
 }: DateTimePickerProps): ReactElement {
-  // On Android, a new callback identity reopens the dialog and resets the user's selection.
+  // On Android, a new `value` or callback identity reopens the dialog and resets the selection.
+  const [initialValue] = useState(value);
   const callbacksRef = useRef({ onChange, onDismiss });
   useEffect(() => {
     callbacksRef.current = { onChange, onDismiss };
@@ -26,12 +27,14 @@ export function DateTimePicker({
   return (
     <NativeDateTimePicker
       mode={mode}
-      value={value}
+      value={Platform.OS === "android" ? initialValue : value}
       maximumDate={maximumDate}
       display={Platform.OS === "ios" ? "spinner" : "default"}
       accessibilityLabel={accessibilityLabel}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
+      // A dialog that fails to open must count as closed, or it could never be opened again.
+      onError={handleDismiss}
       style={styles.picker}
     />
   );
