@@ -62,6 +62,22 @@ it("moves the pin to the other view", async () => {
   });
 });
 
+it("places a pin with a screen reader's actions", async () => {
+  const services = await openEditSpot(null);
+  await pressButton(/Place a pin$/);
+  const figure = await screen.findByRole("img", { name: "Your body from the back" });
+
+  for (const actionName of ["moveDown", "moveRight"]) {
+    fireEvent(figure, "accessibilityAction", { nativeEvent: { actionName } });
+  }
+  await pressButton("Done");
+
+  expect(await saveSpot(services)).toMatchObject({
+    pin: { view: "back", position: [0.55, 0.25] },
+    side: "right",
+  });
+});
+
 it("keeps the pin when the sheet is closed without Done", async () => {
   const services = await openEditSpot(SHOULDER_PIN);
 

@@ -2,6 +2,7 @@ import { noop } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getMoveActionProps } from "@/components/zoom/moveActions";
 import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomButtons } from "@/components/zoom/ZoomButtons";
 import { BODY_TEXT } from "@/constants/text/body";
@@ -25,6 +26,8 @@ interface BodyMapProps {
   focus?: Point;
   /** `position` is normalized to the figure's view box, and may be off the body. */
   onTap: (position: Point) => void;
+  /** Gives a screen reader actions that each report a position one step from `focus`. */
+  onMove?: (position: Point) => void;
   /** Pins, each in a `ZoomAnchor`. */
   children: ReactNode;
 }
@@ -36,6 +39,7 @@ export function BodyMap({
   testID,
   focus = UPPER_TORSO_POSITION,
   onTap,
+  onMove,
   children,
 }: BodyMapProps): ReactElement {
   return (
@@ -52,6 +56,7 @@ export function BodyMap({
           aria-label={BODY_TEXT.formatFigureLabel(view)}
           // Without a handler, VoiceOver turns its activation into a tap at the figure's center.
           onAccessibilityTap={noop}
+          {...(onMove && getMoveActionProps(focus, onMove))}
           style={StyleSheet.absoluteFill}
         >
           <BodyFigure view={view} frame={frame} zoom={zoom} />

@@ -1,14 +1,16 @@
 import { clamp } from "es-toolkit";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
+import { formatLocation } from "@/constants/text/spot";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useHaptics } from "@/hooks/useHaptics";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useZoom } from "@/hooks/useZoom";
 import { snapTapToBody } from "@/lib/rules/bodyOutline";
+import { getBodyRegion } from "@/lib/rules/bodyRegions";
 import { convertToFramePoint, getFigureScale } from "@/lib/rules/figureLayout";
 import type { Point } from "@/types/geometry";
 import type { BodyPin, BodyView } from "@/types/spot";
@@ -43,7 +45,9 @@ export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): React
     const snappedPosition = snapTapToBody(tapPosition, getFigureScale(frame) * zoom.scale.get());
     if (snappedPosition === null) return;
     playSelection();
-    onChange({ view, position: snappedPosition });
+    const nextPin = { view, position: snappedPosition };
+    AccessibilityInfo.announceForAccessibility(formatLocation(getBodyRegion(nextPin)));
+    onChange(nextPin);
   }
 
   return (
@@ -58,6 +62,7 @@ export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): React
             frame={frame}
             focus={position}
             onTap={placePin}
+            onMove={placePin}
           >
             {position && (
               <ZoomAnchor

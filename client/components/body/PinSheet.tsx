@@ -46,7 +46,7 @@ export function PinSheet({
 
   const footer = (
     <>
-      <View accessible aria-live="polite">
+      <View accessible>
         <AppText variant="bodyStrong" align="center">
           {pin ? formatLocation(getBodyRegion(pin)) : PIN_TEXT.instruction}
         </AppText>

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { getMoveActionProps } from "@/components/zoom/moveActions";
 import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
@@ -15,10 +16,10 @@ import { useZoom } from "@/hooks/useZoom";
 import type { Point } from "@/types/geometry";
 
 import { LocationMarker } from "./LocationMarker";
-import { getMarkerActionProps } from "./markerActions";
 
 const MARKER_SIZE = SIZES.touchTarget;
 const MIN_HEIGHT = 220;
+const PHOTO_CENTER: Point = [0.5, 0.5];
 
 interface MarkerEditorProps {
   source: ImageProps["source"];
@@ -67,7 +68,7 @@ export function MarkerEditor({
               aria-label={
                 marker ? LOCATION_PHOTO_TEXT.imageLabel : LOCATION_PHOTO_TEXT.unmarkedImageLabel
               }
-              {...getMarkerActionProps(marker, placeMarker)}
+              {...getMoveActionProps(marker ?? PHOTO_CENTER, placeMarker)}
               style={[StyleSheet.absoluteFill, zoomStyle]}
             >
               <Image

@@ -24,3 +24,10 @@ export const UNSAVED_WORK_TEXT = {
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
 } as const;
+
+export const MOVE_TEXT = {
+  left: "Move left",
+  up: "Move up",
+  down: "Move down",
+  right: "Move right",
+} as const;

@@ -21,12 +21,6 @@ export const LOCATION_PHOTO_TEXT = {
   placeMarkerTitle: "Tap the spot to mark it",
   placeMarkerMessage: "Pinch to zoom in.",
   moveMarkerMessage: "Tap to move the marker.",
-  moveMarker: {
-    up: "Move the marker up",
-    down: "Move the marker down",
-    left: "Move the marker left",
-    right: "Move the marker right",
-  },
 
   changePhoto: "Change photo",
   replace: "Replace",

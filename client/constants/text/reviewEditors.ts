@@ -1,12 +1,5 @@
 import { MAX_RULER_LENGTH_MM, MIN_RULER_LENGTH_MM } from "@/constants/thresholds";
 
-export const MOVE_TEXT = {
-  left: "Move left",
-  up: "Move up",
-  down: "Move down",
-  right: "Move right",
-} as const;
-
 export const CROP_TEXT = {
   title: "Crop",
   instruction: "Drag and pinch to center the spot. Keep plenty of skin around it.",

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
-import { MOVE_TEXT } from "@/constants/text/reviewEditors";
+import { MOVE_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
 import type { Point } from "@/types/geometry";
 
