@@ -10,7 +10,7 @@ import {
 } from "@tests/setup/backupSteps";
 import { createPendingCall } from "@tests/setup/pendingCall";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
-import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 import { subDays } from "date-fns";
 import * as Clipboard from "expo-clipboard";
@@ -189,6 +189,19 @@ describe("the suggestion on Spots", () => {
     await pressButton(/^Time for a new backup/);
 
     expect(await screen.findByText("First, save your recovery key")).toBeVisible();
+  });
+
+  it("appears after the import of a photo that is older than the last backup", async () => {
+    const services = await createOnboardedServices();
+    services.clock.setNow(subDays(TEST_NOW, 100));
+    const { spotId } = await seedSpot(services, { photos: [{}] });
+    await updateSettings(services, { lastBackupAt: subDays(TEST_NOW, 90) });
+    services.clock.setNow(TEST_NOW);
+    await seedPhoto(services, spotId, { takenAt: subDays(TEST_NOW, 110), source: "library" });
+
+    renderApp(services);
+
+    expect(await screen.findByText("Time for a new backup")).toBeVisible();
   });
 
   it("stays dismissed after a relaunch", async () => {

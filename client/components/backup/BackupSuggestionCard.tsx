@@ -20,8 +20,10 @@ export function BackupSuggestionCard({ spots }: { spots: SpotOverview[] }): Reac
   const settingsUpdate = useUpdateSettings();
   const { showError } = useToast();
 
-  const photoDates = spots.flatMap(({ latestPhoto }) => latestPhoto?.takenAt ?? []);
-  if (!shouldSuggestBackup(settings, photoDates, clock.getNow())) return null;
+  const changeDates = spots
+    .filter(({ spot, photoCount }) => photoCount > 0 || spot.locationPhoto !== null)
+    .map(({ spot }) => spot.updatedAt);
+  if (!shouldSuggestBackup(settings, changeDates, clock.getNow())) return null;
 
   function dismissSuggestion(): void {
     settingsUpdate.mutate({ backupPromptDismissedAt: clock.getNow() }, { onError: showError });

@@ -4,7 +4,7 @@ import { PHOTO_SIZE_PX } from "@/constants/thresholds";
 import { upsertAnalysis } from "@/lib/database/analyses";
 import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { selectSpotPhotos, upsertPhoto } from "@/lib/database/photos";
-import { selectSpot } from "@/lib/database/spots";
+import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
 import type { AnalyzedPhoto, EncodedPhoto, Photo } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
@@ -62,6 +62,8 @@ export function savePhoto(
         : await reanalyzeWithNewPhoto(services, { spot, photo, isNewBaseline }, onProgress);
       await runTransaction(database, async () => {
         await upsertPhoto(database, photo);
+        // The backup suggestion reads `updatedAt`, because an import's `takenAt` can be years old.
+        await upsertSpot(database, { ...spot, updatedAt: clock.getNow() });
         if (reanalyzedPhotos === null) await upsertAnalysis(database, photo);
         else await storeBaseline(services, spot, reanalyzedPhotos);
         await insertSymptoms(database, symptomKinds, {

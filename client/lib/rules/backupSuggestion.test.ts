@@ -9,43 +9,49 @@ function getPastDate(dayCount: number | null) {
 }
 
 it.each([
-  { name: "no photos", backupAge: null, dismissalAge: null, photoAges: [], expected: false },
-  { name: "no backup yet", backupAge: null, dismissalAge: null, photoAges: [0], expected: true },
+  { name: "no photos", backupAge: null, dismissalAge: null, changeAges: [], expected: false },
+  { name: "no backup yet", backupAge: null, dismissalAge: null, changeAges: [0], expected: true },
   {
     name: "a backup of 89 days",
     backupAge: 89,
     dismissalAge: null,
-    photoAges: [1],
+    changeAges: [1],
     expected: false,
   },
   {
     name: "a backup of 90 days",
     backupAge: 90,
     dismissalAge: null,
-    photoAges: [95, 1],
+    changeAges: [95, 1],
     expected: true,
   },
-  { name: "no newer photo", backupAge: 200, dismissalAge: null, photoAges: [201], expected: false },
+  {
+    name: "no newer change",
+    backupAge: 200,
+    dismissalAge: null,
+    changeAges: [201],
+    expected: false,
+  },
   {
     name: "a dismissal of 89 days",
     backupAge: null,
     dismissalAge: 89,
-    photoAges: [1],
+    changeAges: [1],
     expected: false,
   },
   {
     name: "a dismissal of 90 days",
     backupAge: null,
     dismissalAge: 90,
-    photoAges: [1],
+    changeAges: [1],
     expected: true,
   },
-])("returns $expected for $name", ({ backupAge, dismissalAge, photoAges, expected }) => {
+])("returns $expected for $name", ({ backupAge, dismissalAge, changeAges, expected }) => {
   const settings = {
     lastBackupAt: getPastDate(backupAge),
     backupPromptDismissedAt: getPastDate(dismissalAge),
   };
-  const photoDates = photoAges.map((dayCount) => subDays(NOW, dayCount));
+  const changeDates = changeAges.map((dayCount) => subDays(NOW, dayCount));
 
-  expect(shouldSuggestBackup(settings, photoDates, NOW)).toBe(expected);
+  expect(shouldSuggestBackup(settings, changeDates, NOW)).toBe(expected);
 });

@@ -4,17 +4,20 @@ import type { Settings } from "@/types/settings";
 
 const BACKUP_INTERVAL_DAYS = 90;
 
-/** A dismissal silences the suggestion for as long as a backup does. */
+/**
+ * `changeDates` holds the `updatedAt` of each spot that has a photo. A dismissal silences the
+ * suggestion for as long as a backup does.
+ */
 export function shouldSuggestBackup(
   {
     lastBackupAt,
     backupPromptDismissedAt,
   }: Pick<Settings, "lastBackupAt" | "backupPromptDismissedAt">,
-  photoDates: Date[],
+  changeDates: Date[],
   now: Date,
 ): boolean {
-  const hasNewerPhoto = photoDates.some((date) => lastBackupAt === null || date > lastBackupAt);
-  return hasNewerPhoto && !isRecent(lastBackupAt, now) && !isRecent(backupPromptDismissedAt, now);
+  const hasNewerChange = changeDates.some((date) => lastBackupAt === null || date > lastBackupAt);
+  return hasNewerChange && !isRecent(lastBackupAt, now) && !isRecent(backupPromptDismissedAt, now);
 }
 
 function isRecent(date: Date | null, now: Date): boolean {
