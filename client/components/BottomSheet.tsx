@@ -31,6 +31,8 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Pinned below the scrolling children. */
   footer?: ReactNode;
+  /** False gives the children the whole area with no padding, for a list that scrolls itself. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -51,6 +53,7 @@ function SheetPanel({
   title,
   onClose,
   footer,
+  isScrollable = true,
   children,
   progress,
 }: BottomSheetProps & { progress: SharedValue<number> }): ReactElement {
@@ -99,14 +102,18 @@ function SheetPanel({
           </View>
         </GestureDetector>
         <ControlFillContext value={isDark ? "surfaceRaised" : "surface"}>
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {isScrollable ? (
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </ControlFillContext>
       </Animated.View>

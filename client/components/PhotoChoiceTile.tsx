@@ -1,5 +1,5 @@
 import { compact } from "es-toolkit";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -44,7 +44,6 @@ export function PhotoChoiceTile({
         playSelection();
         onToggle();
       }}
-      style={styles.tile}
     >
       <StoredPhoto photo={photo} size="thumbnail" style={styles.photo}>
         <View style={[styles.indicator, { backgroundColor: colors.background }]}>
@@ -61,18 +60,7 @@ export function PhotoChoiceTile({
   );
 }
 
-export function PhotoTileGrid({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: SPACING.md,
-    marginHorizontal: -SPACING.xs,
-  },
-  tile: { width: `${100 / 3}%`, paddingHorizontal: SPACING.xs },
   photo: { marginBottom: SPACING.xs },
   indicator: {
     position: "absolute",

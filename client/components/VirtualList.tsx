@@ -10,6 +10,8 @@ interface VirtualListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   /** Cards that scroll above the items. */
   header: ReactNode;
+  /** Scrolls below the items. */
+  footer?: ReactNode;
   /** The height that the tab bar or the home indicator covers. */
   bottomInset: number;
 }
@@ -19,6 +21,7 @@ export function VirtualList<Item>({
   items,
   renderItem,
   header,
+  footer,
   bottomInset,
 }: VirtualListProps<Item>): ReactElement {
   return (
@@ -28,6 +31,7 @@ export function VirtualList<Item>({
       getItemType={(item) => item.type}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       // Anchoring to a row would scroll the list whenever the items are filtered or reordered.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -38,5 +42,6 @@ export function VirtualList<Item>({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
   item: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { insertStubSpot } from "@tests/builders/stubSpots";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { openSpot, pressButton } from "@tests/setup/spotSteps";
@@ -33,6 +34,18 @@ it("shows no area change for a photo that is too dark", async () => {
   await screen.findByText(/too unclear or too different/);
 
   expect(screen.getByRole("button", { name: /^Area, –/ })).toBeOnTheScreen();
+});
+
+it("mounts only the first tiles of 120 photos in the picker", async () => {
+  const services = await createOnboardedServices({ isPro: true });
+  await insertStubSpot(services, { photoCount: 120 });
+  renderApp(services);
+  await openSpot();
+  await pressButton("Compare");
+
+  await pressButton(/^Baseline, /);
+
+  expect(screen.getAllByRole("radio").length).toBeLessThan(30);
 });
 
 it("moves the slider with a screen reader", async () => {

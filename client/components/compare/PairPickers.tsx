@@ -3,7 +3,8 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BottomSheet } from "@/components/BottomSheet";
-import { PhotoChoiceTile, PhotoTileGrid } from "@/components/PhotoChoiceTile";
+import { PhotoChoiceTile } from "@/components/PhotoChoiceTile";
+import { PhotoTileGrid } from "@/components/PhotoTileGrid";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SPACING } from "@/constants/theme";
@@ -54,13 +55,14 @@ export function PairPickers({ pair, photos, isLocked, onChange }: PairPickersPro
       ))}
       <BottomSheet
         isVisible={isSheetOpen}
+        isScrollable={false}
         title={COMPARE_TEXT.choosePhoto}
         onClose={() => setIsSheetOpen(false)}
       >
-        <PhotoTileGrid>
-          {photos.map((photo) => (
+        <PhotoTileGrid
+          photos={photos}
+          renderTile={(photo) => (
             <PhotoChoiceTile
-              key={photo.id}
               role="radio"
               photo={photo}
               caption={photo.isBaseline ? SPOT_DETAIL_TEXT.baseline : null}
@@ -68,8 +70,8 @@ export function PairPickers({ pair, photos, isLocked, onChange }: PairPickersPro
               isDisabled={photo.id === keptPhoto.id}
               onToggle={() => choosePhoto(photo)}
             />
-          ))}
-        </PhotoTileGrid>
+          )}
+        />
       </BottomSheet>
     </View>
   );

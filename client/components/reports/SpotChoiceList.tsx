@@ -3,14 +3,12 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
-import { COMMON_TEXT } from "@/constants/text/common";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { SPACING } from "@/constants/theme";
 import type { ReportSelection } from "@/hooks/useReportSelection";
 
-import { PhotoChoiceGrid } from "./PhotoChoiceGrid";
+import { PhotoChoiceSheet } from "./PhotoChoiceSheet";
 import { SpotChoiceRow } from "./SpotChoiceRow";
 
 interface SpotChoiceListProps {
@@ -29,10 +27,6 @@ export function SpotChoiceList({
   const [sheet, setSheet] = useState({ spotId: "", isVisible: false });
   const sheetChoice = selection.choices.find(({ overview }) => overview.spot.id === sheet.spotId);
   const hasSelection = selection.spotIds.length > 0;
-
-  function closeSheet(): void {
-    setSheet({ ...sheet, isVisible: false });
-  }
 
   return (
     <>
@@ -71,17 +65,12 @@ export function SpotChoiceList({
         )}
       />
       {sheetChoice && (
-        <BottomSheet
+        <PhotoChoiceSheet
           isVisible={sheet.isVisible}
-          title={sheetChoice.overview.spot.label}
-          onClose={closeSheet}
-          footer={<Button label={COMMON_TEXT.done} onPress={closeSheet} />}
-        >
-          <PhotoChoiceGrid
-            choice={sheetChoice}
-            onChange={(photoIds) => selection.setPhotoIds(sheet.spotId, photoIds)}
-          />
-        </BottomSheet>
+          choice={sheetChoice}
+          onChange={(photoIds) => selection.setPhotoIds(sheet.spotId, photoIds)}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
+        />
       )}
     </>
   );

@@ -10,6 +10,7 @@ import { ListHeading } from "@/components/ListHeading";
 import { Notice } from "@/components/Notice";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SpotRow } from "@/components/spots/SpotRow";
+import { VirtualList } from "@/components/VirtualList";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatDecimal } from "@/constants/text/formats";
@@ -19,6 +20,10 @@ import type { SkinCheck } from "@/hooks/useSkinCheck";
 import { isWarning } from "@/lib/rules/attention";
 import { sortByUrgency } from "@/lib/rules/reportOrder";
 import type { SpotOverview } from "@/types/spotViews";
+
+type SummaryItem =
+  | { key: string; type: "heading"; title: string; spotCount: number }
+  | { key: string; type: "spot"; overview: SpotOverview };
 
 export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): ReactElement {
   const navigation = useNavigation();
@@ -46,8 +51,8 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
     </ButtonRow>
   );
 
-  return (
-    <ScreenLayout footer={footer}>
+  const listHeader = (
+    <>
       <View style={styles.title}>
         <AppText role="heading" variant="title">
           {SKIN_CHECK_TEXT.summaryTitle}
@@ -65,8 +70,11 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
           message={SKIN_CHECK_TEXT.warningAdvice}
         />
       )}
-      <SpotGroup title={SKIN_CHECK_TEXT.photographed} overviews={sortByUrgency(photographed)} />
-      <SpotGroup title={SKIN_CHECK_TEXT.skipped} overviews={skipped} />
+    </>
+  );
+
+  const listFooter = (
+    <>
       {skipped.length > 0 && (
         <Button
           isCompact
@@ -77,31 +85,45 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
         />
       )}
       <IconLabel icon="info" text={ATTENTION_TEXT.disclaimer} style={styles.disclaimer} />
+    </>
+  );
+
+  const items = [
+    ...createGroupItems(SKIN_CHECK_TEXT.photographed, sortByUrgency(photographed)),
+    ...createGroupItems(SKIN_CHECK_TEXT.skipped, skipped),
+  ];
+
+  function renderItem(item: SummaryItem): ReactElement {
+    if (item.type === "heading")
+      return <ListHeading title={item.title} detail={formatDecimal(item.spotCount, 0)} />;
+    const spotId = item.overview.spot.id;
+    return (
+      <SpotRow
+        overview={item.overview}
+        onPress={() => navigation.navigate("SpotDetail", { spotId })}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout isScrollable={false} footer={footer}>
+      <VirtualList
+        items={items}
+        renderItem={renderItem}
+        header={listHeader}
+        footer={listFooter}
+        bottomInset={0}
+      />
     </ScreenLayout>
   );
 }
 
-interface SpotGroupProps {
-  title: string;
-  overviews: SpotOverview[];
-}
-
-function SpotGroup({ title, overviews }: SpotGroupProps): ReactElement | null {
-  const navigation = useNavigation();
-  if (overviews.length === 0) return null;
-
-  return (
-    <>
-      <ListHeading title={title} detail={formatDecimal(overviews.length, 0)} />
-      {overviews.map((overview) => (
-        <SpotRow
-          key={overview.spot.id}
-          overview={overview}
-          onPress={() => navigation.navigate("SpotDetail", { spotId: overview.spot.id })}
-        />
-      ))}
-    </>
-  );
+function createGroupItems(title: string, overviews: SpotOverview[]): SummaryItem[] {
+  if (overviews.length === 0) return [];
+  return [
+    { key: title, type: "heading", title, spotCount: overviews.length },
+    ...overviews.map((overview) => ({ key: overview.spot.id, type: "spot" as const, overview })),
+  ];
 }
 
 const styles = StyleSheet.create({
