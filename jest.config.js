@@ -60,6 +60,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps memory from each suite that renders the app, and would approach the heap limit.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...sharedConfig,

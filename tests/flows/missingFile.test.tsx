@@ -47,7 +47,7 @@ it("deletes the record of a missing photo", async () => {
   await pressButton("Delete");
   await screen.findByRole("button", { name: "More actions" });
 
-  expect(getTimelinePhotos()).toHaveLength(1);
+  await waitFor(() => expect(getTimelinePhotos()).toHaveLength(1));
 });
 
 it("replaces a missing baseline through the offer in Spot detail", async () => {

@@ -148,7 +148,9 @@ describe("deletion", () => {
     await pressButton("Delete");
     await waitForSpotDetail();
 
-    expect(screen.getByRole("button", { name: "Baseline photo, Jan 10, 2027" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Baseline photo, Jan 10, 2027" }),
+    ).toBeOnTheScreen();
     expect(screen.getByText("No change measured in these photos.")).toBeOnTheScreen();
   });
 
