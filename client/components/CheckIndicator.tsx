@@ -6,14 +6,21 @@ import { useTheme } from "@/hooks/useTheme";
 
 import { Icon } from "./Icon";
 
+interface CheckIndicatorProps {
+  isChecked: boolean;
+  /** Marks one of several exclusive choices. */
+  isRound?: boolean;
+}
+
 /** Draws the box only, for a control that carries the checkbox or radio role itself. */
-export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+export function CheckIndicator({ isChecked, isRound }: CheckIndicatorProps): ReactElement {
   const { colors } = useTheme();
 
   return (
     <View
       style={[
         styles.box,
+        isRound && styles.round,
         isChecked
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
           : { borderColor: colors.textMuted },
@@ -33,4 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
     borderWidth: SIZES.border,
   },
+  round: { borderRadius: RADII.pill },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SIZES, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 
 import { AppText } from "./AppText";
-import { Icon } from "./Icon";
+import { IconLabel } from "./IconLabel";
 
 export interface FieldProps {
   label: string;
@@ -27,12 +27,13 @@ export function FieldLayout({
       {!isLabelHidden && <AppText variant="smallStrong">{label}</AppText>}
       {children}
       {error !== undefined && (
-        <View style={styles.error}>
-          <Icon name="alert-circle" size={SIZES.iconSmall} color="destructive" />
-          <AppText role="alert" variant="small" color="destructive" style={styles.errorText}>
-            {error}
-          </AppText>
-        </View>
+        <IconLabel
+          role="alert"
+          icon="alert-circle"
+          variant="small"
+          color="destructive"
+          text={error}
+        />
       )}
       {error === undefined && hint !== undefined && (
         <AppText variant="caption" color="textMuted">
@@ -45,6 +46,4 @@ export function FieldLayout({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  error: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  errorText: { flex: 1 },
 });

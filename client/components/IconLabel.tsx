@@ -17,6 +17,7 @@ interface IconLabelProps {
   text: string;
   variant?: TextVariant;
   color?: ColorToken;
+  role?: "alert";
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +27,7 @@ export function IconLabel({
   text,
   variant = "caption",
   color = "textMuted",
+  role,
   style,
 }: IconLabelProps): ReactElement {
   const { fontSize, lineHeight } = TYPOGRAPHY[variant];
@@ -36,7 +38,7 @@ export function IconLabel({
       <View style={[styles.icon, { height: lineHeight * fontScale }]}>
         <Icon name={icon} size={fontSize * fontScale} color={color} />
       </View>
-      <AppText variant={variant} color={color} style={styles.text}>
+      <AppText role={role} variant={variant} color={color} style={styles.text}>
         {text}
       </AppText>
     </View>

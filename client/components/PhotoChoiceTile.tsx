@@ -32,6 +32,7 @@ export function PhotoChoiceTile({
 }: PhotoChoiceTileProps): ReactElement {
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
+  const isRadio = role === "radio";
   const date = formatDate(photo.takenAt);
 
   return (
@@ -46,8 +47,14 @@ export function PhotoChoiceTile({
       }}
     >
       <StoredPhoto photo={photo} size="thumbnail" style={styles.photo}>
-        <View style={[styles.indicator, { backgroundColor: colors.background }]}>
-          <CheckIndicator isChecked={isChecked} />
+        <View
+          style={[
+            styles.indicator,
+            isRadio && styles.roundIndicator,
+            { backgroundColor: colors.background },
+          ]}
+        >
+          <CheckIndicator isRound={isRadio} isChecked={isChecked} />
         </View>
       </StoredPhoto>
       <AppText variant="captionStrong">{date}</AppText>
@@ -69,4 +76,5 @@ const styles = StyleSheet.create({
     padding: SIZES.border,
     borderRadius: RADII.small + SIZES.border,
   },
+  roundIndicator: { borderRadius: RADII.pill },
 });

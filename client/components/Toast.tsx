@@ -12,6 +12,9 @@ import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
+/** Keeps the header's Back and Close buttons visible. */
+const HEADER_CLEARANCE = SIZES.touchTarget + SPACING.xl;
+
 interface ToastProps {
   message: ToastMessage;
   isVisible: boolean;
@@ -29,7 +32,7 @@ export function Toast({ message, isVisible }: ToastProps): ReactElement | null {
 
   const backgroundColor = message.isError ? colors.destructive : colors.textPrimary;
   const toast = (
-    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
       <Animated.View style={[styles.toast, { backgroundColor }, entranceStyle]}>
         <Icon name={message.isError ? "alert-circle" : "info"} color="background" />
         <View style={styles.text}>

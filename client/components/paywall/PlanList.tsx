@@ -52,7 +52,7 @@ export function PlanList({
             }}
             style={[styles.plan, { backgroundColor: colors.surface, borderColor }]}
           >
-            <CheckIndicator isChecked={isSelected} />
+            <CheckIndicator isRound isChecked={isSelected} />
             <View style={styles.details}>
               <View style={[styles.planText, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
                 <AppText variant="bodyStrong">{title}</AppText>

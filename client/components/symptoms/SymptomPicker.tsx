@@ -21,7 +21,7 @@ interface SymptomPickerProps {
 export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { width, onLayout } = useLayoutSize();
-  const minWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? "31%" : "48%";
+  const flexBasis = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? "31%" : "48%";
 
   function toggleKind(toggledKind: SymptomKind): void {
     onChange(
@@ -45,7 +45,7 @@ export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactEle
           icon={SYMPTOM_ICONS[kind]}
           isSelected={value.includes(kind)}
           onPress={() => toggleKind(kind)}
-          style={[styles.chip, { minWidth }]}
+          style={[styles.chip, { flexBasis }]}
         />
       ))}
     </View>
@@ -54,5 +54,5 @@ export function SymptomPicker({ value, onChange }: SymptomPickerProps): ReactEle
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });
