@@ -32,7 +32,7 @@ export function Toast({ message, isVisible }: ToastProps): ReactElement | null {
 
   const backgroundColor = message.isError ? colors.destructive : colors.textPrimary;
   const toast = (
-    <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View testID="toast" style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
       <Animated.View style={[styles.toast, { backgroundColor }, entranceStyle]}>
         <Icon name={message.isError ? "alert-circle" : "info"} color="background" />
         <View style={styles.text}>

@@ -1,4 +1,4 @@
-import { getButton } from "../setup/appSteps";
+import { getButton, openSpot } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
 import {
   cloneOldestPreviewSpot,
@@ -42,6 +42,23 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
   await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
   await expect(page.getByRole("checkbox", { name: /Baseline/ })).toBeChecked();
   await captureScreen("report-builder-photos", { isDense: true });
+});
+
+test("photo choice when photos precede the baseline", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "full" });
+  await openSpot(page, "Left shoulder mole");
+  await getButton(page, /^Latest photo/).click();
+  await getButton(page, "Set as baseline").click();
+  await getButton(page, "Set baseline").click();
+  await expect(page.getByText("Baseline changed")).toBeVisible();
+  await getButton(page, "Back").click();
+  await getButton(page, "More actions").click();
+  await getButton(page, "Make a report").click();
+
+  await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
+
+  await expect(page.getByRole("checkbox", { name: /Earliest/ })).toBeDisabled();
+  await captureScreen("report-builder-photos-earliest", { isDense: true });
 });
 
 test("report preview from building to exported", async ({

@@ -27,6 +27,8 @@ async function checkAccessibility(page: Page, label: string): Promise<void> {
   // Legacy mode skips the report preview's iframe, in which scripts are disabled.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // A toast can fade out during the scan, so theme.test.ts checks its contrast instead.
+    .exclude('[data-testid="toast"]')
     .options({ iframes: false, resultTypes: ["violations"] })
     .analyze();
   const findings = violations
