@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,6 +14,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { ControlFillContext } from "@/contexts/ControlFillContext";
+import { useOverlayDismissal } from "@/hooks/useOverlayDismissal";
 import { usePresence } from "@/hooks/usePresence";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -38,6 +39,7 @@ interface BottomSheetProps {
 
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
   const { isMounted, progress } = usePresence(props.isVisible);
+  useOverlayDismissal(props.isVisible, props.onClose);
   if (!isMounted) return null;
 
   return (

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 
 import { COMMON_TEXT } from "@/constants/text/common";
 import { ConfirmationContext, type ConfirmationRequest } from "@/contexts/ConfirmationContext";
+import { useOverlayDismissal } from "@/hooks/useOverlayDismissal";
 
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
@@ -25,6 +26,8 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
     setIsVisible(false);
     resolveRef.current?.(isConfirmed);
   }
+
+  useOverlayDismissal(isVisible, () => resolveRequest(false));
 
   return (
     <ConfirmationContext value={requestConfirmation}>

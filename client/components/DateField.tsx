@@ -42,7 +42,7 @@ export function DateField({
         isVisible={isPickerOpen}
         title={pickerTitle ?? fieldProps.label}
         mode="date"
-        value={value ?? clock.getNow()}
+        value={min([value ?? clock.getNow(), clock.getNow()])}
         maximumDate={clock.getNow()}
         // The picker keeps the time of day, which can put today's date in the future.
         onChange={(date) => onChange(min([date, clock.getNow()]))}

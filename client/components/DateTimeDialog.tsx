@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Platform } from "react-native";
 
 import { COMMON_TEXT } from "@/constants/text/common";
 import { useServices } from "@/contexts/ServicesContext";
+import { useOverlayDismissal } from "@/hooks/useOverlayDismissal";
 
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
@@ -40,6 +41,9 @@ export function DateTimeDialog({
     closeDialog();
     onChange(confirmedValue);
   }
+
+  // The system dialog of Android is no sheet, so it needs its own listener.
+  useOverlayDismissal(isVisible, closeDialog);
 
   const pickerProps = { mode, maximumDate, accessibilityLabel: title, onDismiss: closeDialog };
 

@@ -33,7 +33,7 @@ export function PhotoChoiceTile({
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
   const isRadio = role === "radio";
-  const date = formatDate(photo.takenAt);
+  const date = formatDate(photo.takenOn);
 
   return (
     <SpringPressable

@@ -31,3 +31,5 @@ export const MAX_REPORT_PHOTO_COUNT = 200;
 /** From a ruler's smallest mark to its usual full length. */
 export const MIN_RULER_LENGTH_MM = 1;
 export const MAX_RULER_LENGTH_MM = 300;
+
+export const FREE_TREND_PHOTO_LIMIT = 3;

@@ -1,83 +1,62 @@
-import { formatDate } from "@/constants/text/formats";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
-import type { ConfirmationRequest } from "@/contexts/ConfirmationContext";
-import { isUsableAsBaseline } from "@/lib/rules/baselineCandidate";
+import { useDeletePhoto, useSetBaseline } from "@/hooks/queries/photos";
+import { hasErrorCode } from "@/types/errors";
 import type { Progress } from "@/types/progress";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-import { useDeletePhoto, useSetBaseline } from "./queries/photos";
-import { useConfirmation } from "./useConfirmation";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useHaptics } from "./useHaptics";
+import { useRevisionConfirmation } from "./useRevisionConfirmation";
 import { useToast } from "./useToast";
 
 export interface PhotoActions {
-  confirmBaseline: () => Promise<void>;
-  confirmDeletion: () => Promise<void>;
-  isSettingBaseline: boolean;
-  isDeleting: boolean;
+  confirmBaseline: () => void;
+  confirmDeletion: () => void;
+  /** Of the comparisons that precede the confirmation. */
   progress: Progress | null;
 }
 
-/** `photos` holds all of the spot's photos, oldest first. */
-export function usePhotoActions(
-  photo: TimelinePhoto,
-  photos: TimelinePhoto[],
-  onDeleted: () => void,
-): PhotoActions {
-  const setBaseline = useSetBaseline();
-  const deletePhoto = useDeletePhoto();
-  const requestConfirmation = useConfirmation();
+export function usePhotoActions(photo: TimelinePhoto, onDeleted: () => void): PhotoActions {
+  const text = PHOTO_DETAIL_TEXT;
+  const setBaseline = useSetBaseline(
+    useRevisionConfirmation({
+      title: text.setBaselineTitle,
+      message: text.setBaselineMessage,
+      confirmLabel: text.setBaselineConfirm,
+    }),
+  );
+  const deletePhoto = useDeletePhoto(
+    useRevisionConfirmation({
+      title: photo.isBaseline ? text.deleteBaselineTitle : text.deleteTitle,
+      message: text.deleteMessage,
+      confirmLabel: text.deleteConfirm,
+      isDestructive: true,
+    }),
+  );
   const { showToast, showError } = useToast();
   const { playSuccess } = useHaptics();
 
-  async function confirmBaseline(): Promise<void> {
-    if (!(await requestConfirmation(getBaselineRequest(photo)))) return;
-    setBaseline.mutate(photo.id, {
-      onSuccess: () => {
-        playSuccess();
-        showToast(PHOTO_DETAIL_TEXT.baselineSet);
-      },
-      onError: showError,
-    });
+  function handleBaselineSet(): void {
+    playSuccess();
+    showToast(text.baselineSet);
   }
 
-  async function confirmDeletion(): Promise<void> {
-    if (!(await requestConfirmation(getDeletionRequest(photo, photos)))) return;
-    deletePhoto.mutate(photo.id, {
-      onSuccess: () => {
-        showToast(PHOTO_DETAIL_TEXT.deleted);
-        onDeleted();
-      },
-      onError: showError,
-    });
+  function handleDeleted(): void {
+    showToast(text.deleted);
+    onDeleted();
+  }
+
+  function handleError(error: unknown): void {
+    if (!hasErrorCode(error, "cancelled")) showError(error);
   }
 
   return {
-    confirmBaseline,
-    confirmDeletion,
-    isSettingBaseline: setBaseline.isPending,
-    isDeleting: deletePhoto.isPending,
+    confirmBaseline: useExclusiveAction(() =>
+      setBaseline.mutateAsync(photo.id).then(handleBaselineSet, handleError),
+    ),
+    confirmDeletion: useExclusiveAction(() =>
+      deletePhoto.mutateAsync(photo.id).then(handleDeleted, handleError),
+    ),
     progress: setBaseline.progress ?? deletePhoto.progress,
-  };
-}
-
-function getBaselineRequest(photo: TimelinePhoto): ConfirmationRequest {
-  const warning = isUsableAsBaseline(photo) ? "" : ` ${PHOTO_DETAIL_TEXT.unclearBaselineWarning}`;
-  return {
-    title: PHOTO_DETAIL_TEXT.setBaselineTitle,
-    message: PHOTO_DETAIL_TEXT.setBaselineMessage + warning,
-    confirmLabel: PHOTO_DETAIL_TEXT.setBaselineConfirm,
-  };
-}
-
-function getDeletionRequest(photo: TimelinePhoto, photos: TimelinePhoto[]): ConfirmationRequest {
-  const nextBaseline = photo.isBaseline ? photos.find(({ id }) => id !== photo.id) : undefined;
-  return {
-    title: nextBaseline ? PHOTO_DETAIL_TEXT.deleteBaselineTitle : PHOTO_DETAIL_TEXT.deleteTitle,
-    message: nextBaseline
-      ? PHOTO_DETAIL_TEXT.formatDeleteBaselineMessage(formatDate(nextBaseline.takenAt))
-      : PHOTO_DETAIL_TEXT.deleteMessage,
-    confirmLabel: PHOTO_DETAIL_TEXT.deleteConfirm,
-    isDestructive: true,
   };
 }

@@ -1,14 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { noop } from "es-toolkit";
-import { useForm, useFormState, type Control } from "react-hook-form";
+import { type Control, useForm, useFormState } from "react-hook-form";
 import { Keyboard } from "react-native";
 
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
-import { photoSchema, type Photo } from "@/types/photo";
+import { REVISION_TEXT } from "@/constants/text/spotRevision";
+import { setCalendarDay } from "@/lib/rules/calendarDays";
+import { type Photo, photoSchema } from "@/types/photo";
+import type { Progress } from "@/types/progress";
 
 import { useUpdatePhoto } from "./queries/photos";
 import { useExclusiveAction } from "./useExclusiveAction";
 import { useHaptics } from "./useHaptics";
+import { useRevisionConfirmation } from "./useRevisionConfirmation";
 import { useToast } from "./useToast";
 import { useUnsavedWorkGuard } from "./useUnsavedWorkGuard";
 
@@ -19,19 +23,27 @@ export interface PhotoFormState {
   control: Control<PhotoFormValues>;
   isDirty: boolean;
   isSaving: boolean;
+  progress: Progress | null;
   saveError: Error | null;
   submitForm: () => void;
   allowLeaving: () => void;
 }
 
-export function usePhotoForm({ id, note, takenAt }: Photo): PhotoFormState {
+export function usePhotoForm({ id, note, ...photo }: Photo): PhotoFormState {
+  const takenAt = setCalendarDay(photo.takenAt, photo.takenOn);
   const { control, handleSubmit, reset } = useForm<PhotoFormValues>({
     defaultValues: { note, takenAt },
     resolver: zodResolver(photoFormSchema),
   });
   const { isDirty } = useFormState({ control });
   const { allowLeaving } = useUnsavedWorkGuard(isDirty);
-  const updatePhoto = useUpdatePhoto(id);
+  const updatePhoto = useUpdatePhoto(
+    id,
+    useRevisionConfirmation({
+      title: REVISION_TEXT.dateTitle,
+      confirmLabel: REVISION_TEXT.dateConfirm,
+    }),
+  );
   const { playSuccess } = useHaptics();
   const { showToast } = useToast();
 
@@ -52,6 +64,7 @@ export function usePhotoForm({ id, note, takenAt }: Photo): PhotoFormState {
     control,
     isDirty,
     isSaving: updatePhoto.isPending,
+    progress: updatePhoto.progress,
     saveError: updatePhoto.error,
     submitForm,
     allowLeaving,

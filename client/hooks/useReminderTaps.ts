@@ -3,6 +3,8 @@ import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 
+import { dismissOverlays } from "./useOverlayDismissal";
+
 /** Opens the spot of a tapped reminder above the current screen, which keeps its unsaved work. */
 export function useReminderTaps(): void {
   const { reminderScheduler } = useServices();
@@ -11,6 +13,7 @@ export function useReminderTaps(): void {
   useEffect(
     () =>
       reminderScheduler.subscribeToTaps((spotId) => {
+        dismissOverlays();
         navigation.dispatch(StackActions.push("SpotDetail", { spotId }));
       }),
     [navigation, reminderScheduler],

@@ -1,12 +1,12 @@
 import { partition, xor } from "es-toolkit";
 import { useState } from "react";
 
-import { sortByUrgency } from "@/lib/rules/reportOrder";
 import {
   getDefaultPhotoIds,
   getIncludedPhotoIds,
   getRequiredPhotoIds,
 } from "@/lib/rules/reportPhotos";
+import { sortByUrgency } from "@/lib/rules/urgency";
 import type { SpotOverview } from "@/types/spotViews";
 
 export interface SpotChoice {
@@ -29,7 +29,7 @@ export interface ReportSelection {
 
 interface ReportSelectionOptions {
   spots: SpotOverview[];
-  earliestPhotoIds: Record<string, string | null>;
+
   /** Defaults to the active spots. */
   initialSpotIds: string[] | undefined;
   isSummaryOnly: boolean;
@@ -37,7 +37,6 @@ interface ReportSelectionOptions {
 
 export function useReportSelection({
   spots,
-  earliestPhotoIds,
   initialSpotIds,
   isSummaryOnly,
 }: ReportSelectionOptions): ReportSelection {
@@ -54,7 +53,7 @@ export function useReportSelection({
   const choices = [...activeSpots, ...archivedSpots].map((overview) => {
     const { spot, latestPhoto } = overview;
     const keyPhotoIds = {
-      earliestId: earliestPhotoIds[spot.id] ?? null,
+      earliestId: overview.earliestPhotoId,
       baselineId: spot.baselinePhotoId,
       latestId: latestPhoto?.id ?? null,
     };

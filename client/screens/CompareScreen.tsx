@@ -13,9 +13,9 @@ export function CompareScreen({ route }: RootScreenProps<"Compare">): ReactEleme
 
   return (
     <QueryState query={spotDetail} skeleton={<PhotoSkeleton />}>
-      {({ photos }) =>
+      {({ photos, currentSymptoms }) =>
         photos.length >= 2 ? (
-          <CompareContent photos={photos} />
+          <CompareContent photos={photos} currentSymptoms={currentSymptoms} />
         ) : (
           <EmptyState
             illustration="camera"

@@ -1,3 +1,5 @@
+import type { CalendarDay } from "./calendarDay";
+
 export type AttentionLevel = "low" | "moderate" | "elevated" | "unavailable";
 
 export type BorderTrend = "stable" | "rising" | "falling" | "insufficient";
@@ -13,6 +15,7 @@ export type AttentionReason =
         | UnusableCause
         | "firstPhoto"
         | "noChange"
+        | "borderTrendLimited"
         | "borderRising"
         | "localDarkening"
         | "spread"
@@ -21,23 +24,32 @@ export type AttentionReason =
         | "baselineUnusable";
     };
 
+/** A level as it is displayed. It separates two results that must not read as a plain "Low". */
+export type AttentionStatus = AttentionLevel | "sizeUnchecked" | "baselineOnly";
+
+/** What ranks and colors a spot: a current symptom, else an earlier warning, else its status. */
+export type Urgency = AttentionStatus | "symptom" | "noPhotos";
+
 export interface Attention {
   level: AttentionLevel;
-  /** The level is low but the scale is unverified, so the chip must not read a bare "Low". */
-  isSizeUnchecked: boolean;
+  status: AttentionStatus;
   /** Never empty; the most important comes first. */
   reasons: AttentionReason[];
 }
 
-/** The moderate or elevated result of the last usable photo, when the latest is unavailable. */
-export interface EarlierWarning {
+/** The moderate or elevated result of one photo. */
+export interface Warning {
   attention: Attention;
-  takenAt: Date;
+  photoId: string;
+  takenOn: CalendarDay;
 }
 
 export interface SpotAssessment {
   /** Of the latest photo. */
   attention: Attention;
   borderTrend: BorderTrend;
-  earlierWarning: EarlierWarning | null;
+  /** The strongest warning that no verified later photo has replaced. */
+  warning: Warning | null;
+  /** `warning`, if it comes from another photo than the latest. */
+  earlierWarning: Warning | null;
 }

@@ -2,6 +2,7 @@ export type AppErrorCode =
   | "storageFull"
   | "fileMissing"
   | "recordMissing"
+  | "recordChanged"
   | "databaseUnreadable"
   | "databaseTooNew"
   | "imageTooSmall"

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { sizeReferenceSchema, type Comparison, type Measurement } from "./analysis";
+import { type Comparison, type Measurement, sizeReferenceSchema } from "./analysis";
+import { calendarDaySchema } from "./calendarDay";
 import { noteSchema } from "./spot";
 
 /** How a shot was framed. A follow-up starts from its baseline's values. */
@@ -18,7 +19,15 @@ export type CameraFacing = CaptureSettings["cameraFacing"];
 export const photoSchema = captureSettingsSchema.extend({
   id: z.uuid(),
   spotId: z.uuid(),
+  /** Orders the photos. It is never displayed. */
   takenAt: z.date(),
+  /** The day of `takenAt` in the time zone in which the date was set. */
+  takenOn: calendarDaySchema,
+  /**
+   * The newest photo that the spot already had, if the phone's clock dated this camera photo before
+   * it. One of the two dates is then wrong, and this photo is known to be the later one.
+   */
+  conflictingPhotoId: z.uuid().nullable(),
   /** Both paths are relative to the data directory. */
   filePath: z.string(),
   thumbnailPath: z.string(),
@@ -29,6 +38,12 @@ export const photoSchema = captureSettingsSchema.extend({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
+/** The fields that order a photo. */
+export type PhotoDate = Pick<Photo, "id" | "takenAt" | "takenOn" | "conflictingPhotoId">;
+
+/** Dated after the clock, or by the clock on a day before a photo that was saved earlier. */
+export type DateAnomaly = "future" | "backdated";
+
 export interface PhotoAnalysis {
   measurement: Measurement;
   /** Against the spot's baseline; null for the baseline itself. */
@@ -36,6 +51,8 @@ export interface PhotoAnalysis {
 }
 
 export type AnalyzedPhoto = Photo & PhotoAnalysis;
+
+export type CheckedPhoto = AnalyzedPhoto & { isFileMissing: boolean };
 
 /** The subset of a `PhotoAnalysis` that the attention rules read. */
 export interface PhotoMetrics {
@@ -47,7 +64,8 @@ export interface PhotoMetrics {
 }
 
 /** The subset of an `AnalyzedPhoto` that lists read; it omits the large columns. */
-export type PhotoSummary = Pick<Photo, "id" | "spotId" | "takenAt" | "filePath" | "thumbnailPath"> &
+export type PhotoSummary = PhotoDate &
+  Pick<Photo, "spotId" | "filePath" | "thumbnailPath"> &
   PhotoMetrics;
 
 /** The two JPEG files of a photo. */

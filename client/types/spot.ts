@@ -65,6 +65,8 @@ export const spotSchema = spotFormSchema.extend({
   id: z.uuid(),
   status: z.enum(["active", "archived"]),
   baselinePhotoId: z.uuid().nullable(),
+  /** The user chose the baseline, so an older photo does not replace it by default. */
+  isBaselineChosen: z.boolean(),
   locationPhoto: locationPhotoSchema.nullable(),
   createdAt: z.date(),
   updatedAt: z.date(),

@@ -1,5 +1,7 @@
-import type { Attention, SpotAssessment } from "./attention";
-import type { AnalyzedPhoto, PhotoSummary } from "./photo";
+import type { Attention, SpotAssessment, Urgency } from "./attention";
+import type { CalendarDay } from "./calendarDay";
+import type { MetricValues } from "./metric";
+import type { CheckedPhoto, DateAnomaly, PhotoSummary } from "./photo";
 import type { Spot } from "./spot";
 import type { Symptom, SymptomKind } from "./symptom";
 
@@ -9,24 +11,34 @@ export interface SpotOverview {
   /** 1-based creation order, shown on body map pins and in reports. */
   spotNumber: number;
   photoCount: number;
+  /** A photo that is dated after the clock is the latest only if all of them are. */
   latestPhoto: PhotoSummary | null;
+  earliestPhotoId: string | null;
+  hasDateAnomaly: boolean;
   /** Null when the spot has no photos. */
   assessment: SpotAssessment | null;
   currentSymptoms: SymptomKind[];
+  urgency: Urgency;
   nextReminderAt: Date | null;
   isOverdue: boolean;
   /** Why the spot takes no new photos; null when it does. */
   photoRestriction: "archived" | "overFreeLimit" | null;
 }
 
-export interface TimelinePhoto extends AnalyzedPhoto {
+export interface TimelinePhoto extends CheckedPhoto {
   isBaseline: boolean;
   /** Null for a photo that precedes the baseline, whose change does not count. */
   attention: Attention | null;
   /** Width of the frame on the skin, from its own size reference or carried through alignment. */
   frameWidthMm: number | null;
-  longestDiameterMm: number | null;
-  isFileMissing: boolean;
+  /** The only measured values that a screen or a report may display. */
+  values: MetricValues;
+  dateAnomaly: DateAnomaly | null;
+}
+
+export interface TimelineSymptom extends Symptom {
+  /** The day of its photo, if it was logged with one. */
+  loggedOn: CalendarDay;
 }
 
 export interface SpotDetail extends SpotOverview {
@@ -40,7 +52,8 @@ export interface SpotDetail extends SpotOverview {
   isTrendTruncated: boolean;
   /** The baseline is unusable or its file is missing, so the app offers a new one. */
   baselineProblem: "unusable" | "fileMissing" | null;
-  hasPhotosBeforeBaseline: boolean;
+  /** The photos that precede the baseline, whose change does not count. */
+  uncountedPhotoCount: number;
   /** Current and cleared, oldest first. */
-  symptoms: Symptom[];
+  symptoms: TimelineSymptom[];
 }

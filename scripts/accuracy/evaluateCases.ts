@@ -83,6 +83,7 @@ function evaluatePair(
     baseline: { measurement: baseline.measurement, comparison: null },
     // A border trend needs three photos.
     borderTrend: "insufficient",
+    isBorderTrendLimited: false,
   });
   return {
     isAligned: comparison.alignment !== null,

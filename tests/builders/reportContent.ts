@@ -1,9 +1,8 @@
-import { addMonths } from "date-fns";
+import { addMonths, max } from "date-fns";
 
-import { buildTimeline } from "@/lib/operations/buildTimeline";
-import { buildSpotOverview } from "@/lib/operations/spotOverview";
+import { buildSpotDetail } from "@/lib/operations/buildSpotDetail";
 import type { ReportContent, ReportSpot } from "@/lib/report/reportContent";
-import { isPhotoUsable } from "@/lib/rules/usability";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 import type { Comparison, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
 import type { Spot } from "@/types/spot";
@@ -62,6 +61,7 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     pin: null,
     status: "active",
     baselinePhotoId: photoValues.length > 0 ? `photo-${baselineIndex}` : null,
+    isBaselineChosen: false,
     locationPhoto: null,
     createdAt: FIRST_PHOTO_DATE,
     updatedAt: FIRST_PHOTO_DATE,
@@ -71,7 +71,7 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     ...buildPhoto(photo, index, index === baselineIndex),
     isFileMissing: isImageMissing,
   }));
-  const photos = buildTimeline(storedPhotos, spot.baselinePhotoId, true);
+
   const symptoms = symptomKinds.map((kind) => ({
     id: kind,
     spotId: spot.id,
@@ -80,25 +80,25 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     loggedAt: FIRST_PHOTO_DATE,
     clearedAt: null,
   }));
-  const overview = buildSpotOverview(
-    { spot, photos, symptoms, olderSpotCount: spotIndex, olderActiveSpotCount: spotIndex },
-    { isPro: true, reminderHour: 19, now: REPORT_DATE },
+  const detail = buildSpotDetail(
+    {
+      spot,
+      photos: storedPhotos,
+      symptoms,
+      olderSpotCount: spotIndex,
+      olderActiveSpotCount: spotIndex,
+    },
+    {
+      isPro: true,
+      reminderHour: 19,
+      now: max([REPORT_DATE, ...storedPhotos.map(({ takenAt }) => takenAt)]),
+    },
   );
   const image = isImageMissing ? null : IMAGE_URI;
 
   return {
-    detail: {
-      ...overview,
-      photos,
-      baseline: photos.at(baselineIndex) ?? null,
-      latestPhoto: photos.at(-1) ?? null,
-      trendPhotos: photos.filter(isPhotoUsable),
-      isTrendTruncated: false,
-      baselineProblem: null,
-      hasPhotosBeforeBaseline: baselineIndex > 0,
-      symptoms,
-    },
-    photos: photos.map((photo) => ({ photo, image })),
+    detail,
+    photos: detail.photos.map((photo) => ({ photo, image })),
     thumbnail: image,
     locationImage: image,
   };
@@ -116,10 +116,13 @@ function buildPhoto(values: PhotoValues, index: number, isBaseline: boolean): An
     hasSpread: false,
     ...values.comparison,
   };
+  const takenAt = values.takenAt ?? addMonths(FIRST_PHOTO_DATE, index);
   return {
     id: `photo-${index}`,
     spotId: "spot",
-    takenAt: addMonths(FIRST_PHOTO_DATE, index),
+    takenAt,
+    takenOn: getCalendarDay(takenAt),
+    conflictingPhotoId: null,
     filePath: "photo.jpg",
     thumbnailPath: "thumbnail.jpg",
     widthPx: 1024,

@@ -8,6 +8,7 @@ import { runTransaction } from "@/lib/database/connection";
 import { upsertPhoto } from "@/lib/database/photos";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { createLocationPhotoPath, createPhotoPaths } from "@/lib/operations/files";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, EncodedPhoto } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
@@ -46,6 +47,7 @@ export async function insertStubSpot(
     pin: null,
     status: "active",
     baselinePhotoId: photos.at(0)?.id ?? null,
+    isBaselineChosen: false,
     locationPhoto: null,
     createdAt: now,
     updatedAt: now,
@@ -94,6 +96,8 @@ function buildStubPhoto(
     id,
     spotId,
     takenAt,
+    takenOn: getCalendarDay(takenAt),
+    conflictingPhotoId: null,
     ...createPhotoPaths(id),
     widthPx: 1024,
     source: "camera",

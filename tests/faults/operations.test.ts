@@ -1,5 +1,6 @@
 import { insertStubLocationPhoto } from "@tests/builders/stubSpots";
 import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
+import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
 
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
@@ -49,7 +50,7 @@ async function createFixture() {
 
   // The backup adds a photo to the existing spot, and a second spot.
   const otherPhone = await clonePhone(phone);
-  await savePhoto(otherPhone, newPhoto);
+  await savePhoto(otherPhone, newPhoto, CONFIRMING_CONTROL);
   await seedSpot(otherPhone, { label: "Second spot", photos: [{}] });
   const { path } = await createBackup(otherPhone, { recoveryKey });
   const backupBytes = await otherPhone.fileStore.readFile(path);
@@ -83,12 +84,14 @@ beforeAll(async () => {
 });
 
 const OPERATIONS = {
-  savePhoto: (services) => savePhoto(services, fixture.newPhoto),
+  savePhoto: (services) => savePhoto(services, fixture.newPhoto, CONFIRMING_CONTROL),
   "savePhoto as the new baseline": (services) =>
-    savePhoto(services, { ...fixture.newPhoto, isNewBaseline: true }),
-  setBaseline: (services) => setBaseline(services, fixture.photoIds[1]),
-  "deletePhoto of the baseline": (services) => deletePhoto(services, fixture.photoIds[0]),
-  "deletePhoto of the latest": (services) => deletePhoto(services, fixture.photoIds[1]),
+    savePhoto(services, { ...fixture.newPhoto, isNewBaseline: true }, CONFIRMING_CONTROL),
+  setBaseline: (services) => setBaseline(services, fixture.photoIds[1], CONFIRMING_CONTROL),
+  "deletePhoto of the baseline": (services) =>
+    deletePhoto(services, fixture.photoIds[0], CONFIRMING_CONTROL),
+  "deletePhoto of the latest": (services) =>
+    deletePhoto(services, fixture.photoIds[1], CONFIRMING_CONTROL),
   saveLocationPhoto: (services) =>
     saveLocationPhoto(services, fixture.spotId, {
       jpeg: fixture.newPhoto.encodedPhoto.thumbnailJpeg,

@@ -77,10 +77,9 @@ describe("baseline offer", () => {
     return context;
   }
 
-  it("makes an older import the baseline when accepted", async () => {
+  it("makes an older import the baseline by default", async () => {
     const { services, spotId } = await importOlderPhoto();
 
-    fireEvent.press(queryOffer());
     await saveReviewedPhoto();
 
     expect(await loadPhotos(services, spotId)).toMatchObject([
@@ -89,8 +88,10 @@ describe("baseline offer", () => {
     ]);
   });
 
-  it("keeps the baseline unless accepted", async () => {
+  it("keeps the baseline when declined", async () => {
     const { services, spotId } = await importOlderPhoto();
+
+    fireEvent.press(queryOffer());
 
     await saveReviewedPhoto();
 
@@ -102,7 +103,6 @@ describe("baseline offer", () => {
 
   it("is withdrawn when the date moves after the baseline", async () => {
     const { services, spotId } = await importOlderPhoto();
-    fireEvent.press(queryOffer());
 
     await pressButton(/^Date taken, /);
     await confirmDate(TEST_NOW);
@@ -125,7 +125,7 @@ describe("baseline offer", () => {
 
     expect((await loadPhotos(services, spotId))[1]).toMatchObject({
       isBaseline: true,
-      attention: { level: "low" },
+      attention: { status: "baselineOnly" },
     });
   });
 

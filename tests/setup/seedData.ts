@@ -6,13 +6,14 @@ import { analyzePhoto } from "@/lib/operations/analyzePhoto";
 import { refreshEntitlement } from "@/lib/operations/entitlement";
 import { consumeImage, encodePhoto } from "@/lib/operations/images";
 import { launchApp } from "@/lib/operations/launchApp";
-import { savePhoto, type NewPhoto } from "@/lib/operations/savePhoto";
+import { type NewPhoto, savePhoto } from "@/lib/operations/savePhoto";
 import { createSpot, updateSpot } from "@/lib/operations/saveSpot";
 import { updateSettings } from "@/lib/operations/settings";
 import type { ContourCorrection } from "@/types/analysis";
 import type { SpotFormValues, SpotStatus } from "@/types/spot";
 
 import { createTestServices, type TestServices } from "./createTestServices";
+import { CONFIRMING_CONTROL } from "./revisionControl";
 import { renderCachedSkin } from "./skinImages";
 
 export interface PhotoSeed extends Partial<Omit<NewPhoto, "spotId" | "encodedPhoto" | "analysis">> {
@@ -71,7 +72,8 @@ export async function prepareNewPhoto(
     cameraFacing: "back",
     cropFraction: 1,
     symptomKinds: [],
-    isNewBaseline: false,
+    isDateFromClock: false,
+    isNewBaseline: null,
     ...fields,
   };
 }
@@ -82,7 +84,7 @@ export async function seedPhoto(
   spotId: string,
   seed?: PhotoSeed,
 ): Promise<string> {
-  return savePhoto(services, await prepareNewPhoto(services, spotId, seed));
+  return savePhoto(services, await prepareNewPhoto(services, spotId, seed), CONFIRMING_CONTROL);
 }
 
 export async function seedSpot(

@@ -29,3 +29,9 @@ export async function chooseMenuAction(label: string): Promise<void> {
 export function getTimelinePhotos(): Element[] {
   return screen.queryAllByRole("button", { name: /^Photo of / });
 }
+
+/** Opens Photo detail from Spot detail. Index 0 is the newest photo. */
+export async function openTimelinePhoto(index: number): Promise<void> {
+  fireEvent.press(getTimelinePhotos()[index]);
+  await screen.findByRole("button", { name: /^Date taken, / });
+}

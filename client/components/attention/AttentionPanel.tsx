@@ -30,7 +30,7 @@ export function AttentionPanel({ attention, photo, children }: AttentionPanelPro
       <View>
         <QualityBars
           confidence={photo.measurement.contourConfidence}
-          comparability={photo.comparison?.comparability ?? 1}
+          comparability={photo.comparison?.comparability ?? null}
           isTraced={photo.measurement.isTraced}
         />
         <AppText variant="caption" color="textMuted">
@@ -59,6 +59,9 @@ export function AttentionReasons({
         </AppText>
       ))}
       {isWarning(attention) && <AppText variant="smallStrong">{warningAdvice}</AppText>}
+      {attention.status === "baselineOnly" && (
+        <AppText variant="smallStrong">{ATTENTION_TEXT.baselineAdvice}</AppText>
+      )}
     </View>
   );
 }

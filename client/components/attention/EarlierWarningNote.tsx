@@ -3,24 +3,26 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { AttentionChip } from "@/components/AttentionChip";
-import { formatDate } from "@/constants/text/formats";
-import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-import type { EarlierWarning } from "@/types/attention";
+import type { Warning } from "@/types/attention";
 
 import { AttentionReasons } from "./AttentionPanel";
 
-export function EarlierWarningNote({ warning }: { warning: EarlierWarning }): ReactElement {
+export function EarlierWarningNote({ warning }: { warning: Warning }): ReactElement {
   const { colors } = useTheme();
 
   return (
     <View style={[styles.note, { backgroundColor: colors.background }]}>
       <AttentionChip attention={warning.attention} />
       <AppText variant="caption" color="textMuted">
-        {SPOT_DETAIL_TEXT.formatEarlierWarning(formatDate(warning.takenAt))}
+        {ATTENTION_TEXT.formatEarlierWarning(warning.takenOn)}
       </AppText>
-      <AttentionReasons attention={warning.attention} />
+      <AttentionReasons
+        attention={warning.attention}
+        warningAdvice={ATTENTION_TEXT.earlierWarningAdvice}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ListHeading } from "@/components/ListHeading";
 import { VirtualList } from "@/components/VirtualList";
@@ -6,7 +6,7 @@ import { BODY_TEXT } from "@/constants/text/body";
 import { formatDecimal } from "@/constants/text/formats";
 import { useBodyMap } from "@/hooks/body/useBodyMap";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { sortByUrgency } from "@/lib/rules/reportOrder";
+import { sortByUrgency } from "@/lib/rules/urgency";
 import type { FrameSize } from "@/types/geometry";
 import type { BodyPin, Spot } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import type { AttentionAppearance } from "@/components/AttentionChip";
 import { Icon } from "@/components/Icon";
 import { RADII, SIZES } from "@/constants/theme";
+import type { UrgencyAppearance } from "@/constants/urgencyAppearances";
 import { useTheme } from "@/hooks/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
@@ -66,7 +66,7 @@ export function PinMarker({
 }
 
 interface PinBadgeProps {
-  appearance: AttentionAppearance;
+  appearance: UrgencyAppearance;
   style: ViewStyle;
 }
 

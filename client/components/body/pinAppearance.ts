@@ -1,33 +1,23 @@
-import { getAttentionAppearance, type AttentionAppearance } from "@/components/AttentionChip";
 import { getAttentionLabel } from "@/constants/text/attention";
 import { BODY_TEXT } from "@/constants/text/body";
 import { formatLocation, formatSymptoms } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { URGENCY_APPEARANCES, type UrgencyAppearance } from "@/constants/urgencyAppearances";
 import type { SpotOverview } from "@/types/spotViews";
-
-const NO_PHOTOS: AttentionAppearance = {
-  icon: "camera",
-  color: "textMuted",
-  fill: "surfaceRaised",
-};
-const SYMPTOM: AttentionAppearance = {
-  icon: "alert-triangle",
-  color: "elevated",
-  fill: "elevatedFill",
-};
 
 export interface PinAppearance {
   /** Of the latest photo. */
-  level: AttentionAppearance;
+  level: UrgencyAppearance;
   /** A current symptom, or else an earlier warning. It also sets the pin's color. */
-  warning: AttentionAppearance | null;
+  warning: UrgencyAppearance | null;
 }
 
-export function getPinAppearance({ assessment, currentSymptoms }: SpotOverview): PinAppearance {
-  const level = assessment ? getAttentionAppearance(assessment.attention) : NO_PHOTOS;
-  if (currentSymptoms.length > 0) return { level, warning: SYMPTOM };
-  const earlierWarning = assessment?.earlierWarning ?? null;
-  return { level, warning: earlierWarning && getAttentionAppearance(earlierWarning.attention) };
+export function getPinAppearance({ assessment, urgency }: SpotOverview): PinAppearance {
+  const status = assessment?.attention.status ?? "noPhotos";
+  return {
+    level: URGENCY_APPEARANCES[status],
+    warning: urgency === status ? null : URGENCY_APPEARANCES[urgency],
+  };
 }
 
 /** Everything that a pin and its position show, for a screen reader. */

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -9,6 +9,7 @@ import { Notice } from "@/components/Notice";
 import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { CardsSkeleton } from "@/components/Skeleton";
+import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { COMPARE_TEXT } from "@/constants/text/compare";
 import { TIER_GATE_TEXT } from "@/constants/text/paywall";
 import { SPACING } from "@/constants/theme";
@@ -16,7 +17,7 @@ import { useEntitlement } from "@/hooks/queries/entitlement";
 import { usePairComparison } from "@/hooks/queries/photos";
 import { selectComparedPair } from "@/lib/rules/comparedPair";
 import { canChooseComparedPhotos } from "@/lib/rules/tiers";
-import type { TimelinePhoto } from "@/types/spotViews";
+import type { SpotDetail } from "@/types/spotViews";
 
 import { OutlinesView } from "./OutlinesView";
 import { PairMetrics } from "./PairMetrics";
@@ -31,7 +32,10 @@ const VIEW_OPTIONS = (["sideBySide", "slider", "outlines"] as const).map((value)
 }));
 
 /** `photos` has at least 2 entries. */
-export function CompareContent({ photos }: { photos: TimelinePhoto[] }): ReactElement {
+export function CompareContent({
+  photos,
+  currentSymptoms,
+}: Pick<SpotDetail, "photos" | "currentSymptoms">): ReactElement {
   const navigation = useNavigation();
   const isLocked = !canChooseComparedPhotos(useEntitlement().isPro);
   const [viewName, setViewName] = useState<keyof typeof PAIR_VIEWS>("sideBySide");
@@ -62,6 +66,7 @@ export function CompareContent({ photos }: { photos: TimelinePhoto[] }): ReactEl
       {isPending && <CardsSkeleton cardCount={1} />}
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {comparison && <PairMetrics pair={pair} comparison={comparison} />}
+      <SymptomAdvice kinds={currentSymptoms} />
       {isLocked && (
         <Notice
           icon="lock"

@@ -34,7 +34,7 @@ export function OutlinesView({ pair, alignment }: PairViewProps): ReactElement {
   return (
     <ZoomView
       zoom={zoom}
-      label={COMPARE_TEXT.formatPhotoLabel(laterName, formatDate(later.takenAt))}
+      label={COMPARE_TEXT.formatPhotoLabel(laterName, formatDate(later.takenOn))}
       overlay={overlay}
     >
       <ComparedPhoto photo={later} />

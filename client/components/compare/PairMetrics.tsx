@@ -35,7 +35,7 @@ export function PairMetrics({ pair, comparison }: PairMetricsProps): ReactElemen
       <View style={styles.notes}>
         <IconLabel
           icon="calendar"
-          text={formatInterval(pair.earlier.takenAt, pair.later.takenAt)}
+          text={formatInterval(pair.earlier.takenOn, pair.later.takenOn)}
         />
         {isMeasurable ? (
           <MeasurementNotes pair={pair} comparison={comparison} />
@@ -54,12 +54,12 @@ function MeasurementNotes({ pair, comparison }: PairMetricsProps): ReactElement 
 
   return (
     <>
-      {(earlier.longestDiameterMm !== null || later.longestDiameterMm !== null) && (
+      {(earlier.values.size !== null || later.values.size !== null) && (
         <IconLabel
           icon="maximize-2"
           text={COMPARE_TEXT.formatDiameters(
-            formatMillimeters(earlier.longestDiameterMm),
-            formatMillimeters(later.longestDiameterMm),
+            formatMillimeters(earlier.values.size),
+            formatMillimeters(later.values.size),
           )}
         />
       )}

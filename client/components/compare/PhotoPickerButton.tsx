@@ -30,7 +30,7 @@ export function PhotoPickerButton({
 }: PhotoPickerButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const date = formatDate(photo.takenAt);
+  const date = formatDate(photo.takenOn);
 
   return (
     <SpringPressable

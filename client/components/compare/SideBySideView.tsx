@@ -35,7 +35,7 @@ export function SideBySideView({ pair, alignment }: PairViewProps): ReactElement
           <ZoomView
             key={pane.photo.id}
             zoom={zoom}
-            label={COMPARE_TEXT.formatPhotoLabel(name, formatDate(pane.photo.takenAt))}
+            label={COMPARE_TEXT.formatPhotoLabel(name, formatDate(pane.photo.takenOn))}
             style={styles.pane}
             overlay={
               <>

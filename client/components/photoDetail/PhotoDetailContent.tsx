@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import { DateAnomalyNotice } from "@/components/attention/DateAnomalyNotice";
 import { Button } from "@/components/Button";
 import { ErrorNotice } from "@/components/ErrorNotice";
 import { Notice } from "@/components/Notice";
@@ -24,10 +25,12 @@ interface PhotoDetailContentProps {
 export function PhotoDetailContent({ detail, photo }: PhotoDetailContentProps): ReactElement {
   const navigation = useNavigation();
   const form = usePhotoForm(photo);
-  const actions = usePhotoActions(photo, detail.photos, () => {
+  const actions = usePhotoActions(photo, () => {
     form.allowLeaving();
     navigation.goBack();
   });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const progress = actions.progress ?? form.progress;
   useHeaderTitle(detail.spot.label);
 
   const saveFooter = form.isDirty && (
@@ -52,8 +55,13 @@ export function PhotoDetailContent({ detail, photo }: PhotoDetailContentProps): 
           actions={[{ label: PHOTO_DETAIL_TEXT.deleteRecord, onPress: actions.confirmDeletion }]}
         />
       )}
-      <PhotoMeasurements photo={photo} />
-      <PhotoFields control={form.control} />
+      <DateAnomalyNotice photo={photo} onCheckDate={() => setIsPickerOpen(true)} />
+      <PhotoMeasurements photo={photo} overview={detail} />
+      <PhotoFields
+        control={form.control}
+        isPickerOpen={isPickerOpen}
+        setIsPickerOpen={setIsPickerOpen}
+      />
       {!photo.isFileMissing && !photo.isBaseline && (
         <Button
           label={PHOTO_DETAIL_TEXT.setBaseline}
@@ -71,14 +79,9 @@ export function PhotoDetailContent({ detail, photo }: PhotoDetailContentProps): 
         />
       )}
       <ProgressDialog
-        isVisible={actions.isSettingBaseline}
+        isVisible={progress !== null}
         title={PHOTO_DETAIL_TEXT.comparing}
-        progress={actions.progress}
-      />
-      <ProgressDialog
-        isVisible={actions.isDeleting}
-        title={PHOTO_DETAIL_TEXT.deleting}
-        progress={actions.progress}
+        progress={progress}
       />
     </ScreenLayout>
   );

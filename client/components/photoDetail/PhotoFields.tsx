@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from "react";
-import { Controller, type Control } from "react-hook-form";
+import type { ReactElement } from "react";
+import { type Control, Controller } from "react-hook-form";
 
 import { Card } from "@/components/Card";
 import { DateField } from "@/components/DateField";
@@ -7,9 +7,17 @@ import { TextField } from "@/components/TextField";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import type { PhotoFormValues } from "@/hooks/usePhotoForm";
 
-export function PhotoFields({ control }: { control: Control<PhotoFormValues> }): ReactElement {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+interface PhotoFieldsProps {
+  control: Control<PhotoFormValues>;
+  isPickerOpen: boolean;
+  setIsPickerOpen: (isOpen: boolean) => void;
+}
 
+export function PhotoFields({
+  control,
+  isPickerOpen,
+  setIsPickerOpen,
+}: PhotoFieldsProps): ReactElement {
   return (
     <Card>
       <Controller

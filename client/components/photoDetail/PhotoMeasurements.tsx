@@ -1,23 +1,32 @@
 import type { ReactElement } from "react";
 
 import { AttentionPanel } from "@/components/attention/AttentionPanel";
+import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
 import { IconLabel } from "@/components/IconLabel";
 import { MetricCard } from "@/components/MetricCard";
 import { Notice } from "@/components/Notice";
 import { QualityBars } from "@/components/QualityBars";
+import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
-import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
+import { isAreaUnverified } from "@/lib/rules/metricValues";
 import { METRIC_KINDS } from "@/types/metric";
-import type { TimelinePhoto } from "@/types/spotViews";
+import type { SpotOverview, TimelinePhoto } from "@/types/spotViews";
 
-export function PhotoMeasurements({ photo }: { photo: TimelinePhoto }): ReactElement {
-  const { measurement, comparison, attention } = photo;
-  // For the baseline, "0%" would read as a measured absence of change.
-  const values = {
-    ...getMetricValues(photo),
-    ...(photo.isBaseline && { area: null, color: null }),
-  };
+interface PhotoMeasurementsProps {
+  photo: TimelinePhoto;
+  overview: SpotOverview;
+}
+
+export function PhotoMeasurements({ photo, overview }: PhotoMeasurementsProps): ReactElement {
+  const { measurement, comparison, attention, values } = photo;
+  const warning = overview.assessment?.warning;
+  const spotAdvice = (
+    <>
+      {warning && warning.photoId !== photo.id && <EarlierWarningNote warning={warning} />}
+      <SymptomAdvice kinds={overview.currentSymptoms} />
+    </>
+  );
   const metrics = METRIC_KINDS.filter((kind) => kind !== "size" || values.size !== null).map(
     (kind) => ({ ...METRIC_TEXT[kind], value: METRIC_TEXT[kind].formatValue(values[kind]) }),
   );
@@ -37,9 +46,14 @@ export function PhotoMeasurements({ photo }: { photo: TimelinePhoto }): ReactEle
         )}
       </MetricCard>
       {attention === null ? (
-        <Notice message={PHOTO_DETAIL_TEXT.beforeBaseline} />
+        <>
+          <Notice message={PHOTO_DETAIL_TEXT.beforeBaseline} />
+          <SymptomAdvice kinds={overview.currentSymptoms} />
+        </>
       ) : (
-        <AttentionPanel attention={attention} photo={photo} />
+        <AttentionPanel attention={attention} photo={photo}>
+          {spotAdvice}
+        </AttentionPanel>
       )}
     </>
   );

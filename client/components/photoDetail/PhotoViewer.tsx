@@ -24,7 +24,7 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
   const zoom = useZoom();
   const [isContourShown, setIsContourShown] = useState(true);
   const { contour } = photo.measurement;
-  const date = formatDate(photo.takenAt);
+  const date = formatDate(photo.takenOn);
   const caption = photo.isBaseline
     ? SPOT_DETAIL_TEXT.formatCaption(SPOT_DETAIL_TEXT.baseline, date)
     : date;

@@ -20,7 +20,7 @@ const DEFAULT_SETTINGS: ReportSettings = {
 
 interface ReportFormProps {
   spots: SpotOverview[];
-  earliestPhotoIds: Record<string, string | null>;
+
   initialSpotIds: string[] | undefined;
 }
 

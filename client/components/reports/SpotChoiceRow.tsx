@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { AttentionChip, getAttentionAppearance } from "@/components/AttentionChip";
+import { AttentionChip } from "@/components/AttentionChip";
 import { Badge } from "@/components/Badge";
 import { CheckIndicator } from "@/components/CheckIndicator";
 import { Icon } from "@/components/Icon";
+import { IconLabel } from "@/components/IconLabel";
 import { getSpotRowText } from "@/components/spots/spotRowText";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
@@ -14,6 +15,7 @@ import { getAttentionLabel } from "@/constants/text/attention";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { formatLocation } from "@/constants/text/spot";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useServices } from "@/contexts/ServicesContext";
 import { useHaptics } from "@/hooks/useHaptics";
 import type { SpotChoice } from "@/hooks/useReportSelection";
@@ -46,13 +48,15 @@ export function SpotChoiceRow({
     latestPhoto === null && REPORT_BUILDER_TEXT.noPhotos,
   ]).join(" · ");
   const level = assessment && getAttentionLabel(assessment.attention);
-  const { earlierWarning } = getSpotRowText(choice.overview, clock.getNow());
+  const { earlierWarning, symptomAdvice } = getSpotRowText(choice.overview, clock.getNow());
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       <SpringPressable
         role="checkbox"
-        aria-label={compact([spot.label, subtitle, level, earlierWarning]).join(", ")}
+        aria-label={compact([spot.label, subtitle, level, earlierWarning, symptomAdvice]).join(
+          ", ",
+        )}
         aria-checked={choice.isSelected}
         onPress={() => {
           playSelection();
@@ -77,10 +81,18 @@ export function SpotChoiceRow({
             {assessment?.earlierWarning && earlierWarning && (
               <Badge
                 label={earlierWarning}
-                {...getAttentionAppearance(assessment.earlierWarning.attention)}
+                {...URGENCY_APPEARANCES[assessment.earlierWarning.attention.status]}
               />
             )}
           </View>
+          {symptomAdvice && (
+            <IconLabel
+              icon="alert-triangle"
+              color="elevated"
+              variant="captionStrong"
+              text={symptomAdvice}
+            />
+          )}
         </View>
         <CheckIndicator isChecked={choice.isSelected} />
       </SpringPressable>

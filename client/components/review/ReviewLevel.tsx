@@ -2,16 +2,23 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { AttentionReasons } from "@/components/attention/AttentionPanel";
+import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
 import { AttentionChip } from "@/components/AttentionChip";
 import { SectionCard } from "@/components/SectionCard";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import type { Attention } from "@/types/attention";
+import type { Attention, Warning } from "@/types/attention";
 
-/** Renders nothing for a plain Low, which gives the user nothing to act on before saving. */
-export function ReviewLevel({ attention }: { attention: Attention | null }): ReactElement | null {
-  if (attention === null || (attention.level === "low" && !attention.isSizeUnchecked)) return null;
+interface ReviewLevelProps {
+  attention: Attention | null;
+  earlierWarning: Warning | null;
+}
+
+/** Renders nothing for a baseline or a plain Low, which give nothing to act on before saving. */
+export function ReviewLevel({ attention, earlierWarning }: ReviewLevelProps): ReactElement | null {
+  if (attention === null || attention.status === "low" || attention.status === "baselineOnly")
+    return null;
 
   return (
     <SectionCard
@@ -19,6 +26,7 @@ export function ReviewLevel({ attention }: { attention: Attention | null }): Rea
       accessory={<AttentionChip attention={attention} />}
     >
       <AttentionReasons attention={attention} warningAdvice={REVIEW_TEXT.warningAdvice} />
+      {earlierWarning && <EarlierWarningNote warning={earlierWarning} />}
       <AppText variant="caption" color="textMuted">
         {ATTENTION_TEXT.disclaimer}
       </AppText>

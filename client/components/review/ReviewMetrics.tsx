@@ -1,19 +1,18 @@
 import type { ReactElement } from "react";
 
 import { IconLabel } from "@/components/IconLabel";
-import { MetricCard, type Metric } from "@/components/MetricCard";
+import { type Metric, MetricCard } from "@/components/MetricCard";
 import { QualityBars } from "@/components/QualityBars";
 import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import type { DraftPreview } from "@/lib/operations/previewDraft";
-import { getMetricValues } from "@/lib/rules/metricValues";
 import type { Comparison } from "@/types/analysis";
 import type { MetricKind } from "@/types/metric";
 
 export function ReviewMetrics({ preview }: { preview: DraftPreview }): ReactElement {
   const { measurement, comparison } = preview.photo;
-  const hasAreaChange = getMetricValues(preview.photo).area !== null;
+  const hasAreaChange = preview.photo.values.area !== null;
 
   return (
     <MetricCard metrics={getMetrics(preview)}>
@@ -30,7 +29,7 @@ export function ReviewMetrics({ preview }: { preview: DraftPreview }): ReactElem
 }
 
 function getMetrics({ photo, borderTrend }: DraftPreview): Metric[] {
-  const values = getMetricValues(photo);
+  const { values } = photo;
 
   function createMetric(kind: MetricKind): Metric {
     return { ...METRIC_TEXT[kind], value: METRIC_TEXT[kind].formatValue(values[kind]) };
@@ -38,8 +37,7 @@ function getMetrics({ photo, borderTrend }: DraftPreview): Metric[] {
 
   if (photo.isBaseline) return [createMetric("border"), createMetric("size")];
 
-  const isInBorderTrend =
-    borderTrend !== "insufficient" && values.border !== null && !photo.measurement.isTraced;
+  const isInBorderTrend = borderTrend !== "insufficient" && values.border !== null;
   const borderTrendMetric = {
     label: METRIC_TEXT.border.label,
     value: BORDER_TREND_LABELS[borderTrend],

@@ -3,25 +3,27 @@ import { StyleSheet } from "react-native";
 
 import { Notice } from "@/components/Notice";
 import { Skeleton } from "@/components/Skeleton";
+import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
+import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { RADII, SIZES } from "@/constants/theme";
 import type { Review } from "@/hooks/review/useReview";
 import { getCropCorrection } from "@/lib/rules/photoEdits";
 
-import { BaselineOffer } from "./BaselineOffer";
+import { BaselineOfferNotice } from "./BaselineOfferNotice";
 import { CropSuggestion } from "./CropSuggestion";
 import { ReviewLevel } from "./ReviewLevel";
 import { ReviewMetrics } from "./ReviewMetrics";
 
 export function ReviewResults({ review }: { review: Review }): ReactElement | null {
-  const { preview, edits, baseline, baselineOfferCause } = review;
+  const { preview, edits, baseline, baselineOffer } = review;
   if (review.measurementError !== null) return null;
   if (preview === null) return <Skeleton style={styles.skeleton} />;
 
-  const { photo } = preview;
+  const { photo, conflictingPhoto, earlierWarning } = preview;
   // Without its date, an old photo would read as a change since the baseline.
   const isLevelKnown =
-    review.form.values.takenAt !== null || photo.attention?.level === "unavailable";
+    review.form.values.takenAt !== null || photo.attention?.status === "unavailable";
   const isCorrectionCroppedOut = edits.correction !== null && getCropCorrection(edits) === null;
 
   return (
@@ -36,10 +38,19 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
           onCrop={() => review.setEditorKind("crop")}
         />
       )}
-      {baselineOfferCause !== null && (
-        <BaselineOffer cause={baselineOfferCause} photo={photo} control={review.form.control} />
+      {baselineOffer !== null && (
+        <BaselineOfferNotice offer={baselineOffer} photo={photo} control={review.form.control} />
       )}
-      {isLevelKnown && <ReviewLevel attention={photo.attention} />}
+      {conflictingPhoto !== null && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          title={PHOTO_DATE_TEXT.clockQuestion}
+          message={PHOTO_DATE_TEXT.formatClockConflict(photo.takenOn, conflictingPhoto.takenOn)}
+        />
+      )}
+      {isLevelKnown && <ReviewLevel attention={photo.attention} earlierWarning={earlierWarning} />}
+      <SymptomAdvice kinds={review.currentSymptoms} />
       {baseline === null && (
         <Notice
           icon="flag"

@@ -17,8 +17,7 @@ import { formatDecimal } from "@/constants/text/formats";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { SPACING } from "@/constants/theme";
 import type { SkinCheck } from "@/hooks/useSkinCheck";
-import { isWarning } from "@/lib/rules/attention";
-import { sortByUrgency } from "@/lib/rules/reportOrder";
+import { sortByUrgency } from "@/lib/rules/urgency";
 import type { SpotOverview } from "@/types/spotViews";
 
 type SummaryItem =
@@ -31,7 +30,7 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
   const spotIds = photographed.map(({ spot }) => spot.id);
   const hasPhotos = photographed.length > 0;
   const warningCount = photographed.filter(
-    ({ assessment }) => assessment !== null && isWarning(assessment.attention),
+    ({ assessment }) => assessment !== null && assessment.warning !== null,
   ).length;
 
   const footer = (

@@ -23,7 +23,7 @@ interface BaselineNoticesProps {
 }
 
 export function BaselineNotices({ detail, onOpenPhoto }: BaselineNoticesProps): ReactElement {
-  const { photos, baseline, baselineProblem, hasPhotosBeforeBaseline } = detail;
+  const { photos, baseline, baselineProblem, uncountedPhotoCount } = detail;
   const problem = baselineProblem && PROBLEM_TEXT[baselineProblem];
   const candidate = findBaselineCandidate(photos);
 
@@ -45,11 +45,11 @@ export function BaselineNotices({ detail, onOpenPhoto }: BaselineNoticesProps): 
           message={`${problem.message} ${SPOT_DETAIL_TEXT.retakeAdvice}`}
         />
       )}
-      {hasPhotosBeforeBaseline && baseline && (
+      {uncountedPhotoCount > 0 && baseline && (
         <Notice
           message={SPOT_DETAIL_TEXT.formatBeforeBaseline(
-            photos.findIndex(({ isBaseline }) => isBaseline),
-            formatDate(baseline.takenAt),
+            uncountedPhotoCount,
+            formatDate(baseline.takenOn),
           )}
         />
       )}

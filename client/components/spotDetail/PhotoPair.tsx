@@ -1,4 +1,4 @@
-import { isSameYear } from "date-fns";
+import { isSameYear, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -59,12 +59,14 @@ interface PairPhotoProps {
 function PairPhoto({ photo, title, onPress }: PairPhotoProps): ReactElement {
   const now = useServices().clock.getNow();
   const isNarrow = useIsNarrow();
-  const { takenAt } = photo;
-  const date = isSameYear(takenAt, now) ? formatShortDate(takenAt, now) : formatMonth(takenAt);
+  const { takenOn } = photo;
+  const date = isSameYear(parseISO(takenOn), now)
+    ? formatShortDate(takenOn, now)
+    : formatMonth(takenOn);
 
   return (
     <SpringPressable
-      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(title, formatDate(takenAt))}
+      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(title, formatDate(takenOn))}
       onPress={() => onPress(photo)}
     >
       <StoredPhoto photo={photo} size="full" style={styles.photo}>

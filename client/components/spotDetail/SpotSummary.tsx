@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AttentionPanel } from "@/components/attention/AttentionPanel";
+import { DateAnomalyNotice } from "@/components/attention/DateAnomalyNotice";
 import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
 import { EmptyState } from "@/components/EmptyState";
 import { LocationPhotoCard } from "@/components/location/LocationPhotoCard";
@@ -23,6 +24,7 @@ interface SpotSummaryProps {
 /** Everything above the timeline. */
 export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactElement {
   const { spot, baseline, latestPhoto, assessment, currentSymptoms, symptoms } = detail;
+  const misdatedPhoto = detail.photos.findLast(({ dateAnomaly }) => dateAnomaly !== null);
 
   return (
     <>
@@ -36,6 +38,12 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
             )}
             <SymptomAdvice kinds={currentSymptoms} />
           </AttentionPanel>
+          {misdatedPhoto && (
+            <DateAnomalyNotice
+              photo={misdatedPhoto}
+              onCheckDate={() => onOpenPhoto(misdatedPhoto)}
+            />
+          )}
           <BaselineNotices detail={detail} onOpenPhoto={onOpenPhoto} />
           <TrendCard detail={detail} />
         </>

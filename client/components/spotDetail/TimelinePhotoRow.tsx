@@ -29,7 +29,7 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
   const thumbnailSize = useThumbnailSize();
   const { photo, symptomKinds } = entry;
   const text = getTimelineRowText(entry);
-  const hasChip = !photo.isBaseline || photo.attention?.level === "unavailable";
+  const hasChip = photo.attention?.status !== "baselineOnly";
 
   return (
     <SpringPressable

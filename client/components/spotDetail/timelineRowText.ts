@@ -2,9 +2,10 @@ import { ATTENTION_TEXT, getAttentionLabel } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatDate } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
+import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
 import { formatSymptoms } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { getMetricValues, isAreaUnverified } from "@/lib/rules/metricValues";
+import { isAreaUnverified } from "@/lib/rules/metricValues";
 import type { PhotoEntry } from "@/lib/rules/timelineEntries";
 import { METRIC_KINDS } from "@/types/metric";
 import type { TimelinePhoto } from "@/types/spotViews";
@@ -20,26 +21,26 @@ export interface TimelineRowText {
 }
 
 export function getTimelineRowText({ photo, symptomKinds }: PhotoEntry): TimelineRowText {
-  const values = getMetricValues(photo);
-  const kinds = photo.isBaseline ? (["border", "size"] as const) : METRIC_KINDS;
-  const metrics = kinds
-    .filter((kind) => values[kind] !== null)
-    .map((kind) => ({
-      label: METRIC_TEXT[kind].shortLabel,
-      value: METRIC_TEXT[kind].formatValue(values[kind]),
-    }));
+  const { values } = photo;
+  const metrics = METRIC_KINDS.filter((kind) => values[kind] !== null).map((kind) => ({
+    label: METRIC_TEXT[kind].shortLabel,
+    value: METRIC_TEXT[kind].formatValue(values[kind]),
+  }));
   const caveats = [
+    photo.dateAnomaly !== null && PHOTO_DATE_TEXT.checkDate,
     photo.isFileMissing && COMMON_TEXT.photoMissing,
     values.area !== null && isAreaUnverified(photo) && SPOT_DETAIL_TEXT.distanceUnchecked,
     photo.measurement.isTraced && ATTENTION_TEXT.traced,
   ].filter((caveat) => caveat !== false);
-  const date = formatDate(photo.takenAt);
+  const date = formatDate(photo.takenOn);
   const position = getPositionLabel(photo);
 
   const labelParts = [
     SPOT_DETAIL_TEXT.formatTimelinePhoto(date),
     position,
-    photo.attention && getAttentionLabel(photo.attention),
+    photo.attention &&
+      photo.attention.status !== "baselineOnly" &&
+      getAttentionLabel(photo.attention),
     ...metrics.map(({ label, value }) => `${label} ${value}`),
     ...caveats,
     formatSymptoms(symptomKinds),

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { getAttentionAppearance } from "@/components/AttentionChip";
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/hooks/useTheme";
 import { useThumbnailSize } from "@/hooks/useThumbnailSize";
@@ -86,15 +86,18 @@ export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): 
         {assessment?.earlierWarning && text.earlierWarning && (
           <SpotRowBanner
             text={text.earlierWarning}
-            {...getAttentionAppearance(assessment.earlierWarning.attention)}
+            {...URGENCY_APPEARANCES[assessment.earlierWarning.attention.status]}
           />
         )}
         {text.symptomAdvice && (
+          <SpotRowBanner text={text.symptomAdvice} {...URGENCY_APPEARANCES.symptom} />
+        )}
+        {text.dateQuestion && (
           <SpotRowBanner
-            text={text.symptomAdvice}
-            icon="alert-triangle"
-            color="elevated"
-            fill="elevatedFill"
+            text={text.dateQuestion}
+            icon="calendar"
+            color="textMuted"
+            fill="surfaceRaised"
           />
         )}
         {text.restriction && (

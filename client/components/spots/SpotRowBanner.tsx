@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { AttentionAppearance } from "@/components/AttentionChip";
+import type { IconName } from "@/components/Icon";
 import { IconLabel } from "@/components/IconLabel";
 import { SPACING } from "@/constants/theme";
+import type { UrgencyAppearance } from "@/constants/urgencyAppearances";
 import { useTheme } from "@/hooks/useTheme";
 
 /** A notice across the bottom of a `SpotRow`. */
@@ -12,7 +13,7 @@ export function SpotRowBanner({
   icon,
   color,
   fill,
-}: AttentionAppearance & { text: string }): ReactElement {
+}: Omit<UrgencyAppearance, "icon"> & { icon: IconName; text: string }): ReactElement {
   const { colors } = useTheme();
 
   return (

@@ -10,6 +10,7 @@ export interface SpotRowText {
   reminder: string | null;
   earlierWarning: string | null;
   symptomAdvice: string | null;
+  dateQuestion: string | null;
   restriction: string | null;
   /** Everything that the row shows, because a screen reader reads only the row's label. */
   accessibilityLabel: string;
@@ -20,19 +21,20 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
   const warning = assessment?.earlierWarning ?? null;
 
   const subtitle = latestPhoto
-    ? SPOT_LIST_TEXT.formatLastPhoto(formatShortDate(latestPhoto.takenAt, now))
+    ? SPOT_LIST_TEXT.formatLastPhoto(formatShortDate(latestPhoto.takenOn, now))
     : SPOT_LIST_TEXT.noPhotos;
   const reminderDate = nextReminderAt && formatShortDate(nextReminderAt, now);
   const earlierWarning =
     warning &&
     SPOT_LIST_TEXT.formatEarlierWarning(
       getAttentionLabel(warning.attention),
-      formatShortDate(warning.takenAt, now),
+      formatShortDate(warning.takenOn, now),
     );
   const symptomAdvice =
     currentSymptoms.length > 0
       ? `${formatSymptoms(currentSymptoms)}. ${SYMPTOM_TEXT.rowAdvice}.`
       : null;
+  const dateQuestion = overview.hasDateAnomaly ? SPOT_LIST_TEXT.dateQuestion : null;
   const restriction =
     overview.photoRestriction === "overFreeLimit" ? SPOT_LIST_TEXT.overLimit : null;
 
@@ -45,6 +47,7 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
       ? SPOT_LIST_TEXT.overdue
       : reminderDate && SPOT_LIST_TEXT.formatNextReminder(reminderDate),
     symptomAdvice,
+    dateQuestion,
     restriction,
   ];
   return {
@@ -52,6 +55,7 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
     reminder: isOverdue ? SPOT_LIST_TEXT.overdue : reminderDate,
     earlierWarning,
     symptomAdvice,
+    dateQuestion,
     restriction,
     accessibilityLabel: labelParts.filter(Boolean).join(", "),
   };

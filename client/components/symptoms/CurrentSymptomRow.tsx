@@ -11,11 +11,11 @@ import { SPACING } from "@/constants/theme";
 import { useClearSymptom } from "@/hooks/queries/symptoms";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useToast } from "@/hooks/useToast";
-import type { Symptom } from "@/types/symptom";
+import type { TimelineSymptom } from "@/types/spotViews";
 
 import { SYMPTOM_ICONS } from "./symptomIcons";
 
-export function CurrentSymptomRow({ symptom }: { symptom: Symptom }): ReactElement {
+export function CurrentSymptomRow({ symptom }: { symptom: TimelineSymptom }): ReactElement {
   const clearSymptom = useClearSymptom(symptom.spotId);
   const requestConfirmation = useConfirmation();
   const { showError } = useToast();
@@ -36,7 +36,7 @@ export function CurrentSymptomRow({ symptom }: { symptom: Symptom }): ReactEleme
       <View style={styles.text}>
         <AppText>{label}</AppText>
         <AppText variant="caption" color="textMuted">
-          {SYMPTOM_TEXT.formatSince(formatDate(symptom.loggedAt))}
+          {SYMPTOM_TEXT.formatSince(formatDate(symptom.loggedOn))}
         </AppText>
       </View>
       <ChipButton

@@ -1,11 +1,11 @@
 import { uniqBy } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ChipButton } from "@/components/ChipButton";
 import { SectionCard } from "@/components/SectionCard";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
-import type { Symptom } from "@/types/symptom";
+import type { TimelineSymptom } from "@/types/spotViews";
 
 import { CurrentSymptomRow } from "./CurrentSymptomRow";
 import { LogSymptomsSheet } from "./LogSymptomsSheet";
@@ -13,7 +13,7 @@ import { LogSymptomsSheet } from "./LogSymptomsSheet";
 interface SymptomsCardProps {
   spotId: string;
   /** Current and cleared, oldest first. */
-  symptoms: Symptom[];
+  symptoms: TimelineSymptom[];
 }
 
 export function SymptomsCard({ spotId, symptoms }: SymptomsCardProps): ReactElement {

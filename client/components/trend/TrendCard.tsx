@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Card } from "@/components/Card";
 import { IconLabel } from "@/components/IconLabel";
@@ -8,9 +8,9 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { TREND_TEXT } from "@/constants/text/spotDetail";
-import { FREE_TREND_PHOTO_LIMIT } from "@/lib/rules/tiers";
-import { METRIC_KINDS, type MetricKind } from "@/types/metric";
+import { FREE_TREND_PHOTO_LIMIT } from "@/constants/thresholds";
 import { getTrendPoints } from "@/lib/rules/trendPoints";
+import { METRIC_KINDS, type MetricKind } from "@/types/metric";
 import type { SpotDetail } from "@/types/spotViews";
 
 import { TrendChart } from "./TrendChart";

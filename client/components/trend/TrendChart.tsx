@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns";
 import { minBy, range } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -90,8 +91,8 @@ export function TrendChart({
               </AppText>
             ))}
             <DateAxis
-              start={points[0].takenAt}
-              end={points[points.length - 1].takenAt}
+              start={parseISO(points[0].takenOn)}
+              end={parseISO(points[points.length - 1].takenOn)}
               width={width - axisWidth}
             />
           </>
@@ -104,9 +105,9 @@ export function TrendChart({
 /** The screen reader equivalent of the chart. */
 function getChartLabel(points: TrendPoint[], kind: MetricKind): string {
   const { shortLabel, formatValue } = METRIC_TEXT[kind];
-  const descriptions = points.map(({ takenAt, value, isUnverified }) => {
+  const descriptions = points.map(({ takenOn, value, isUnverified }) => {
     const caveat = isUnverified ? `, ${SPOT_DETAIL_TEXT.distanceUnchecked}` : "";
-    return `${formatDate(takenAt)}: ${formatValue(value)}${caveat}`;
+    return `${formatDate(takenOn)}: ${formatValue(value)}${caveat}`;
   });
   return TREND_TEXT.formatChartLabel(shortLabel, descriptions);
 }

@@ -26,7 +26,7 @@ export function TrendReadout({ kind, point }: TrendReadoutProps): ReactElement {
         {value}
       </AppText>
       <AppText variant="caption" color="textMuted" style={styles.date}>
-        {formatDate(point.takenAt)}
+        {formatDate(point.takenOn)}
         {point.isUnverified && `\n${SPOT_DETAIL_TEXT.distanceUnchecked}`}
       </AppText>
       <Icon name="info" size={SIZES.iconMedium} color="textMuted" />

@@ -1,12 +1,18 @@
-import type { Attention, AttentionLevel, AttentionReason, BorderTrend } from "@/types/attention";
+import { FREE_TREND_PHOTO_LIMIT } from "@/constants/thresholds";
+import type { Attention, AttentionReason, BorderTrend, Urgency } from "@/types/attention";
+import type { CalendarDay } from "@/types/calendarDay";
 
-import { formatColorDifference, formatDecimal } from "./formats";
+import { formatColorDifference, formatDate, formatTruncated } from "./formats";
 
 export const ATTENTION_TEXT = {
   disclaimer: "This measures photos. It is not a diagnosis.",
   warningAdvice: "Take another photo to confirm, and consider showing this spot to a clinician.",
   symptomAdvice: "See a clinician about this, whatever the measurements say.",
   traced: "Traced by you",
+  baselineAdvice: "If this spot is new or worries you, see a clinician now.",
+  earlierWarningAdvice:
+    "This stands until a photo that can be checked replaces it. To settle it, put a coin in both photos, or show this spot to a clinician.",
+  formatEarlierWarning: (day: CalendarDay): string => `Measured in the photo of ${formatDate(day)}`,
 } as const;
 
 export const BORDER_TREND_LABELS: Record<BorderTrend, string> = {
@@ -16,18 +22,23 @@ export const BORDER_TREND_LABELS: Record<BorderTrend, string> = {
   insufficient: "Too early",
 };
 
-const LEVEL_LABELS: Record<AttentionLevel, string> = {
-  low: "Low",
-  moderate: "Moderate",
+export const URGENCY_LABELS: Record<Urgency, string> = {
+  symptom: "With symptoms",
   elevated: "Elevated",
+  moderate: "Moderate",
   unavailable: "Unavailable",
+  sizeUnchecked: "Low, size unchecked",
+  baselineOnly: "Baseline only",
+  low: "Low",
+  noPhotos: "No photos",
 };
 
 type FixedReasonKind = Exclude<AttentionReason["kind"], "areaChange" | "colorChange">;
 
 const FIXED_REASON_TEXT: Record<FixedReasonKind, string> = {
-  firstPhoto: "First photo, nothing to compare yet.",
+  firstPhoto: "Dapple measures change, so the level is unavailable until a second photo.",
   noChange: "No change measured in these photos.",
+  borderTrendLimited: `The border was checked over the last ${FREE_TREND_PHOTO_LIMIT} photos.`,
   borderRising: "The border is getting more irregular over time.",
   localDarkening: "Part of the spot got darker.",
   spread: "Color has spread beyond the edge.",
@@ -45,13 +56,13 @@ const FIXED_REASON_TEXT: Record<FixedReasonKind, string> = {
     "Too different from the baseline: retake it in similar light, with the spot centered.",
 };
 
-export function getAttentionLabel({ level, isSizeUnchecked }: Attention): string {
-  return isSizeUnchecked ? "Low, size unchecked" : LEVEL_LABELS[level];
+export function getAttentionLabel({ status }: Attention): string {
+  return URGENCY_LABELS[status];
 }
 
 export function getReasonText(reason: AttentionReason): string {
   if (reason.kind === "areaChange") {
-    const percent = formatDecimal(Math.abs(reason.relativeAreaPct), 0);
+    const percent = formatTruncated(Math.abs(reason.relativeAreaPct), 0);
     const direction = reason.relativeAreaPct > 0 ? "larger" : "smaller";
     const tracedNote = reason.isTraced ? " (traced by you)" : "";
     return `The area is ${percent}% ${direction} than in the baseline${tracedNote}.`;

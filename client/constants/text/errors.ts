@@ -19,6 +19,7 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
   },
   fileMissing: { title: "File missing", message: "This file is no longer on your phone." },
   recordMissing: { title: "No longer here", message: "This was deleted from Dapple." },
+  recordChanged: { title: "This spot just changed", message: "Nothing was saved. Try again." },
   databaseUnreadable: {
     title: "Your records did not open",
     message: "Nothing was changed or deleted. Try again, or restart your phone.",

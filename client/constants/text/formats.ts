@@ -1,5 +1,7 @@
-import { differenceInCalendarDays, isSameDay, isSameYear } from "date-fns";
+import { differenceInCalendarDays, isSameDay, isSameYear, parseISO } from "date-fns";
 import { daysInYear, monthsInYear } from "date-fns/constants";
+
+import type { CalendarDay } from "@/types/calendarDay";
 
 /** Shown in place of a value that could not be measured. */
 export const MISSING_VALUE = "–";
@@ -21,18 +23,19 @@ const DECIMAL_FORMATS = [0, 1, 2].map(
 );
 
 /** "Jan 8, 2027" */
-export function formatDate(date: Date): string {
-  return FULL_DATE.format(date);
+export function formatDate(date: Date | CalendarDay): string {
+  return FULL_DATE.format(convertToDate(date));
 }
 
 /** "Jan 8" in the current year, else "Jan 8, 2026" */
-export function formatShortDate(date: Date, now: Date): string {
-  return isSameYear(date, now) ? MONTH_DAY.format(date) : FULL_DATE.format(date);
+export function formatShortDate(date: Date | CalendarDay, now: Date): string {
+  const localDate = convertToDate(date);
+  return (isSameYear(localDate, now) ? MONTH_DAY : FULL_DATE).format(localDate);
 }
 
 /** "Jan 2027" */
-export function formatMonth(date: Date): string {
-  return MONTH_YEAR.format(date);
+export function formatMonth(date: Date | CalendarDay): string {
+  return MONTH_YEAR.format(convertToDate(date));
 }
 
 /** "7:00 PM" */
@@ -51,8 +54,8 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 /** "Same day", "12 days apart", "14 months apart" */
-export function formatInterval(earlier: Date, later: Date): string {
-  const dayCount = differenceInCalendarDays(later, earlier);
+export function formatInterval(earlier: CalendarDay, later: CalendarDay): string {
+  const dayCount = Math.abs(differenceInCalendarDays(parseISO(later), parseISO(earlier)));
   const monthCount = Math.round((dayCount * monthsInYear) / daysInYear);
   if (monthCount >= 2) return `${formatCount(monthCount, "month")} apart`;
   return dayCount === 0 ? "Same day" : `${formatCount(dayCount, "day")} apart`;
@@ -62,9 +65,14 @@ export function formatDecimal(value: number, digitCount: 0 | 1 | 2): string {
   return DECIMAL_FORMATS[digitCount].format(value);
 }
 
-/** "+0.02", "−0.02", and no sign for a value that rounds to zero */
+/** Truncates toward zero, so that a displayed value never reaches a threshold that `value` missed. */
+export function formatTruncated(value: number, digitCount: 0 | 1 | 2): string {
+  return formatDecimal(truncateDecimal(value, digitCount), digitCount);
+}
+
+/** "+0.02", "−0.02", and no sign for a value that truncates to zero */
 export function formatSignedDecimal(value: number, digitCount: 0 | 1 | 2): string {
-  const magnitude = formatDecimal(Math.abs(value), digitCount);
+  const magnitude = formatTruncated(Math.abs(value), digitCount);
   if (magnitude === formatDecimal(0, digitCount)) return magnitude;
   return `${value > 0 ? "+" : "−"}${magnitude}`;
 }
@@ -76,20 +84,32 @@ export function formatAreaChange(relativeAreaPct: number | null): string {
 
 /** "3.1" */
 export function formatColorDifference(colorDeltaE: number | null): string {
-  return colorDeltaE === null ? MISSING_VALUE : formatDecimal(colorDeltaE, 1);
+  return colorDeltaE === null ? MISSING_VALUE : formatTruncated(colorDeltaE, 1);
 }
 
 /** "1.08" */
 export function formatIrregularity(irregularity: number | null): string {
-  return irregularity === null ? MISSING_VALUE : formatDecimal(irregularity, 2);
+  return irregularity === null ? MISSING_VALUE : formatTruncated(irregularity, 2);
 }
 
 /** "91%" for 0.91 */
 export function formatFraction(fraction: number): string {
-  return `${formatDecimal(fraction * 100, 0)}%`;
+  return `${formatDecimal(truncateDecimal(fraction, 2) * 100, 0)}%`;
 }
 
 /** "4.5 mm" */
 export function formatMillimeters(lengthMm: number | null): string {
-  return lengthMm === null ? MISSING_VALUE : `${formatDecimal(lengthMm, 1)} mm`;
+  return lengthMm === null ? MISSING_VALUE : `${formatTruncated(lengthMm, 1)} mm`;
+}
+
+function convertToDate(date: Date | CalendarDay): Date {
+  return typeof date === "string" ? parseISO(date) : date;
+}
+
+/** Rounds and then steps back, because `Math.trunc(0.29 * 100)` is 28. */
+function truncateDecimal(value: number, digitCount: number): number {
+  const factor = 10 ** digitCount;
+  const stepCount = Math.round(value * factor);
+  const hasRoundedUp = Math.abs(stepCount / factor) > Math.abs(value);
+  return (hasRoundedUp ? stepCount - Math.sign(value) : stepCount) / factor;
 }

@@ -16,8 +16,7 @@ export const PHOTO_DETAIL_TEXT = {
 
   setBaseline: "Set as baseline",
   setBaselineTitle: "Make this the baseline?",
-  setBaselineMessage:
-    "Every photo of this spot will be compared with this one. Change from before it stops counting.",
+  setBaselineMessage: "Every photo of this spot will be compared with this one.",
   unclearBaselineWarning: "This photo is unclear, so changes could not be measured against it.",
   setBaselineConfirm: "Set baseline",
   baselineSet: "Baseline changed",
@@ -28,8 +27,6 @@ export const PHOTO_DETAIL_TEXT = {
   deleteTitle: "Delete this photo?",
   deleteMessage: "Saved reports that include it are deleted too. This cannot be undone.",
   deleteBaselineTitle: "Delete the baseline?",
-  formatDeleteBaselineMessage: (date: string): string =>
-    `The photo of ${date} becomes the baseline, and change from before it stops counting. Saved reports that include the deleted photo are deleted too. This cannot be undone.`,
-  deleting: "Deleting the photo",
+
   deleted: "Photo deleted",
 } as const;

@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import type { AttentionReason, BorderTrend } from "@/types/attention";
+import type { CalendarDay } from "@/types/calendarDay";
 
 import { BORDER_TREND_LABELS, getReasonText } from "./attention";
 import { formatCount, formatDate } from "./formats";
@@ -15,7 +16,6 @@ export const DOCUMENT_TEXT = {
     `Page ${pageNumber} of ${pageCount}`,
   formatFileName: (isoDate: string): string => `Dapple report ${isoDate}.pdf`,
 
-  withSymptoms: "With symptoms",
   formatEarlierLevel: (level: string): string => `${level} earlier`,
   sides: { left: "Person's left", right: "Person's right" },
   formatBodyMapLabel: (view: string, spotNumbers: number[]): string =>
@@ -33,14 +33,13 @@ export const DOCUMENT_TEXT = {
 
   continued: "continued",
   archived: "Archived",
-  baselineOnly: "Baseline only",
-  noPhotos: "No photos",
+
   noPhotosReason: "No photo has been taken yet.",
   formatCurrentSymptoms: (symptoms: string): string => `Symptoms: ${symptoms}.`,
-  formatEarlierWarning: (level: string, takenAt: Date): string =>
-    `${level} on ${formatDate(takenAt)}, in the last usable photo.`,
-  formatPhotosBeforeBaseline: (photoCount: number, earliestTakenAt: Date): string =>
-    `${formatCount(photoCount, "photo")} taken before the baseline. Change before the baseline does not count toward the level. The earliest, from ${formatDate(earliestTakenAt)}, is included below.`,
+  formatEarlierWarning: (level: string, takenOn: CalendarDay): string =>
+    `${level} on ${formatDate(takenOn)}, not replaced by a verified later photo.`,
+  formatPhotosBeforeBaseline: (photoCount: number, earliestDay: CalendarDay): string =>
+    `${formatCount(photoCount, "photo")} taken before the baseline. Change before the baseline does not count toward the level. The earliest, from ${formatDate(earliestDay)}, is included below.`,
 
   baseline: "Baseline",
   latest: "Latest",
@@ -53,24 +52,26 @@ export const DOCUMENT_TEXT = {
 
   longestDiameter: "Longest diameter",
   notMeasured: "Not measured",
-  formatDiameterOn: (takenAt: Date): string => `Longest diameter on ${formatDate(takenAt)}`,
+  formatDiameterOn: (takenOn: CalendarDay): string => `Longest diameter on ${formatDate(takenOn)}`,
   interval: "Baseline to latest",
   distance: "Camera distance",
   distanceChecked: "Checked",
   distanceUnchecked: "Not checked",
 
   symptoms: "Symptoms",
-  formatSymptomPeriod: (symptom: string, loggedAt: Date, clearedAt: Date | null): string =>
+  formatSymptomPeriod: (symptom: string, loggedOn: CalendarDay, clearedAt: Date | null): string =>
     clearedAt === null
-      ? `${symptom} since ${formatDate(loggedAt)}`
-      : `${symptom} from ${formatDate(loggedAt)}, cleared ${formatDate(clearedAt)}`,
+      ? `${symptom} since ${formatDate(loggedOn)}`
+      : `${symptom} from ${formatDate(loggedOn)}, cleared ${formatDate(clearedAt)}`,
   notes: "Notes",
-  formatPhotoNoteTitle: (takenAt: Date): string => `Note on the photo of ${formatDate(takenAt)}`,
+  formatPhotoNoteTitle: (takenOn: CalendarDay): string =>
+    `Note on the photo of ${formatDate(takenOn)}`,
 
   measurements: "Measurements",
   measurementsExplanation:
     "Area and color (CIE76 ΔE) are compared with the baseline. Border is 1.00 for a circle and rises with irregularity.",
   beforeBaseline: "Before baseline",
+  dateUncertain: "Date uncertain",
   columns: {
     date: "Date",
     level: "Level",
@@ -100,6 +101,7 @@ export const DOCUMENT_TEXT = {
 
 /** The summary has no room for the advice on how to retake the photo. */
 export function getSummaryReasonText(reason: AttentionReason): string {
+  if (reason.kind === "firstPhoto") return "Not compared with another photo.";
   if (reason.kind === "sizeUnchecked") return "Size could not be compared.";
   if (reason.kind === "distanceUnchecked") return "Distance could not be checked.";
   return getReasonText(reason);

@@ -9,7 +9,8 @@ export const REVIEW_TEXT = {
   retake: "Retake",
 
   firstPhotoTitle: "First photo, nothing to compare yet",
-  firstPhotoMessage: "It becomes this spot's baseline.",
+  firstPhotoMessage:
+    "It becomes this spot's baseline. If the spot is new or worries you, see a clinician now.",
   distanceChecked: "Distance and light were checked.",
   distanceCheckedByScale: "Distance was checked with the coin or ruler in both photos.",
   /** Says to save first, because Retake discards the photo that shows the change. */
@@ -41,7 +42,7 @@ export const BASELINE_OFFER_TEXT = {
   olderPhoto: {
     title: "Older than the baseline",
     message:
-      "Make it the baseline to measure change from further back. Otherwise it is kept, but does not count toward the level.",
+      "As the baseline, it lets Dapple measure change from further back. Otherwise it is kept, but does not count toward the level.",
   },
   unusable: {
     title: "The baseline is too unclear",

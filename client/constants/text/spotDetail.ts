@@ -22,7 +22,6 @@ export const SPOT_DETAIL_TEXT = {
   noPhotosMessage: "The first photo becomes the baseline that later ones are compared with.",
 
   attentionTitle: "Attention level",
-  formatEarlierWarning: (date: string): string => `Last usable photo, ${date}`,
 
   archivedTitle: "This spot is archived",
   archivedMessage: "It keeps its history, but takes no new photos and sends no reminders.",

@@ -16,6 +16,7 @@ export const SPOT_LIST_TEXT = {
   takeFirstPhoto: "Take first photo",
   formatTakeFirstPhotoLabel: (label: string): string => `Take first photo of ${label}`,
   overdue: "Overdue",
+  dateQuestion: "A photo's date needs checking",
   overLimit: "Paused in the free version",
   formatLastPhoto: (date: string): string => `Last photo ${date}`,
   formatNextReminder: (date: string): string => `Next reminder ${date}`,

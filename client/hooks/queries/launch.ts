@@ -2,13 +2,13 @@ import { focusManager, useQuery, useQueryClient, type UseQueryResult } from "@ta
 import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { remeasureOutdatedSpots } from "@/lib/operations/baseline";
 import {
   launchApp,
+  type LaunchResult,
   refreshReminders,
   runLaunchMaintenance,
-  type LaunchResult,
 } from "@/lib/operations/launchApp";
+import { remeasureOutdatedSpots } from "@/lib/operations/remeasureSpots";
 
 import { ENTITLEMENT_KEY, useRefreshEntitlement } from "./entitlement";
 import { SETTINGS_KEY, useSettings } from "./settings";

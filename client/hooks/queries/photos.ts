@@ -4,12 +4,14 @@ import { useServices } from "@/contexts/ServicesContext";
 import { comparePhotoPair } from "@/lib/operations/analyzePhoto";
 import { setBaseline } from "@/lib/operations/baseline";
 import { deletePhoto } from "@/lib/operations/deletePhoto";
-import { savePhoto, type NewPhoto } from "@/lib/operations/savePhoto";
-import { updatePhoto, type PhotoChanges } from "@/lib/operations/updatePhoto";
+import type { ConfirmRevision } from "@/lib/operations/reviseSpot";
+import { type NewPhoto, savePhoto } from "@/lib/operations/savePhoto";
+import { type PhotoChanges, updatePhoto } from "@/lib/operations/updatePhoto";
 import type { Comparison } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 
-import { RECORDS_KEY, useRecordMutation, type RecordMutation } from "./useRecordMutation";
+import { type RecordMutation, RECORDS_KEY } from "./useRecordMutation";
+import { useRevisionMutation } from "./useRevisionMutation";
 
 export function usePairComparison(
   earlier: AnalyzedPhoto,
@@ -23,18 +25,24 @@ export function usePairComparison(
 }
 
 /** Resolves to the new photo's id. */
-export function useSavePhoto(): RecordMutation<NewPhoto, string> {
-  return useRecordMutation(savePhoto);
+export function useSavePhoto(confirmRevision: ConfirmRevision): RecordMutation<NewPhoto, string> {
+  return useRevisionMutation(savePhoto, confirmRevision);
 }
 
-export function useUpdatePhoto(photoId: string): RecordMutation<PhotoChanges> {
-  return useRecordMutation((services, changes) => updatePhoto(services, photoId, changes));
+export function useUpdatePhoto(
+  photoId: string,
+  confirmRevision: ConfirmRevision,
+): RecordMutation<PhotoChanges> {
+  return useRevisionMutation(
+    (services, changes, control) => updatePhoto(services, photoId, changes, control),
+    confirmRevision,
+  );
 }
 
-export function useSetBaseline(): RecordMutation<string> {
-  return useRecordMutation(setBaseline);
+export function useSetBaseline(confirmRevision: ConfirmRevision): RecordMutation<string> {
+  return useRevisionMutation(setBaseline, confirmRevision);
 }
 
-export function useDeletePhoto(): RecordMutation<string> {
-  return useRecordMutation(deletePhoto);
+export function useDeletePhoto(confirmRevision: ConfirmRevision): RecordMutation<string> {
+  return useRevisionMutation(deletePhoto, confirmRevision);
 }

@@ -1,8 +1,8 @@
 import {
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useLocales } from "expo-localization";
@@ -13,17 +13,16 @@ import { buildReport, type ReportDraft } from "@/lib/operations/buildReport";
 import {
   deleteReport,
   listReports,
-  loadEarliestPhotoIds,
   shareReport,
-  storeReport,
   type StoredReport,
+  storeReport,
 } from "@/lib/operations/reports";
 import { getPaperSize } from "@/lib/rules/paperSize";
 import type { ReportOptions } from "@/types/navigation";
 import type { Progress } from "@/types/progress";
 import type { Report } from "@/types/report";
 
-import { RECORDS_KEY, useRecordMutation, type RecordMutation } from "./useRecordMutation";
+import { type RecordMutation, RECORDS_KEY, useRecordMutation } from "./useRecordMutation";
 
 const REPORTS_KEY = [RECORDS_KEY, "reports"];
 
@@ -31,14 +30,6 @@ const REPORTS_KEY = [RECORDS_KEY, "reports"];
 export function useReportList(): UseQueryResult<StoredReport[]> {
   const services = useServices();
   return useQuery({ queryKey: REPORTS_KEY, queryFn: () => listReports(services) });
-}
-
-export function useEarliestPhotoIds(): UseQueryResult<Record<string, string | null>> {
-  const services = useServices();
-  return useQuery({
-    queryKey: [RECORDS_KEY, "earliestPhotoIds"],
-    queryFn: () => loadEarliestPhotoIds(services),
-  });
 }
 
 /**

@@ -2,21 +2,24 @@ import { noop } from "es-toolkit";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { REVISION_TEXT } from "@/constants/text/spotRevision";
 import { useServices } from "@/contexts/ServicesContext";
-import { useDraftTarget, type DraftTarget } from "@/hooks/queries/draft";
+import { type DraftTarget, useDraftTarget } from "@/hooks/queries/draft";
 import { useEntitlement } from "@/hooks/queries/entitlement";
 import { useSavePhoto } from "@/hooks/queries/photos";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useHaptics } from "@/hooks/useHaptics";
 import type { PhotoDraft } from "@/hooks/usePhotoDraft";
-import { previewDraft, type DraftPreview } from "@/lib/operations/previewDraft";
+import { useRevisionConfirmation } from "@/hooks/useRevisionConfirmation";
+import { type DraftPreview, previewDraft } from "@/lib/operations/previewDraft";
 import type { NewPhoto } from "@/lib/operations/savePhoto";
-import { getBaselineOfferCause, type BaselineOfferCause } from "@/lib/rules/baselineOffer";
+import { type BaselineOffer, getBaselineOffer } from "@/lib/rules/baselineOffer";
 import type { Progress } from "@/types/progress";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
+import type { SymptomKind } from "@/types/symptom";
 
-import { usePhotoEdits, type PhotoEditing } from "./usePhotoEdits";
-import { useReviewForm, type ReviewForm } from "./useReviewForm";
+import { type PhotoEditing, usePhotoEdits } from "./usePhotoEdits";
+import { type ReviewForm, useReviewForm } from "./useReviewForm";
 import { useReviewNavigation } from "./useReviewNavigation";
 
 export type EditorKind = "crop" | "outline" | "scale";
@@ -31,7 +34,8 @@ export interface Review extends PhotoEditing {
   baseline: TimelinePhoto | null;
   /** Null until the photo is measured. */
   preview: DraftPreview | null;
-  baselineOfferCause: BaselineOfferCause | null;
+  baselineOffer: BaselineOffer | null;
+  currentSymptoms: SymptomKind[];
   isSaving: boolean;
   saveProgress: Progress | null;
   saveError: Error | null;
@@ -50,15 +54,26 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
   const editing = usePhotoEdits(target, draft, detail.baseline);
   const form = useReviewForm(draft.takenAt);
   const { returnToCapture, leaveAfterSave } = useReviewNavigation(editorKind === null);
-  const saveMutation = useSavePhoto();
+  const saveMutation = useSavePhoto(
+    useRevisionConfirmation({
+      title: REVISION_TEXT.saveTitle,
+      confirmLabel: REVISION_TEXT.saveConfirm,
+    }),
+  );
 
   const { measuredDraft } = editing;
   const { note, symptomKinds, isBaselineOfferAccepted } = form.values;
   // The form refuses to save a photo without a date; until then it previews as the latest.
   const takenAt = form.values.takenAt ?? clock.getNow();
-  const baselineOfferCause =
+  const isDateFromClock =
+    draft.source === "camera" && draft.takenAt?.getTime() === takenAt.getTime();
+  const baselineOffer =
     measuredDraft &&
-    getBaselineOfferCause(detail, { takenAt, measurement: measuredDraft.analysis.measurement });
+    getBaselineOffer(detail, {
+      takenAt,
+      isDateFromClock,
+      measurement: measuredDraft.analysis.measurement,
+    });
   const newPhoto: NewPhoto | null = measuredDraft && {
     ...draft.captureSettings,
     ...measuredDraft,
@@ -67,7 +82,8 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
     takenAt,
     note,
     symptomKinds,
-    isNewBaseline: baselineOfferCause !== null && isBaselineOfferAccepted,
+    isDateFromClock,
+    isNewBaseline: baselineOffer === null ? false : isBaselineOfferAccepted,
   };
 
   async function storePhoto(): Promise<void> {
@@ -88,8 +104,9 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
     editorKind,
     setEditorKind,
     baseline: detail.baseline,
-    preview: newPhoto && previewDraft(detail, newPhoto, isPro),
-    baselineOfferCause,
+    preview: newPhoto && previewDraft(detail, newPhoto, { isPro, now: clock.getNow() }),
+    baselineOffer,
+    currentSymptoms: detail.currentSymptoms,
     isSaving: saveMutation.isPending || saveMutation.isSuccess,
     saveProgress: saveMutation.progress,
     saveError: saveMutation.error,

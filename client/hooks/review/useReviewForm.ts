@@ -13,7 +13,8 @@ const reviewFormSchema = z.object({
     .refine((takenAt): boolean => takenAt !== null, REVIEW_TEXT.dateRequired),
   note: noteSchema,
   symptomKinds: z.array(z.enum(SYMPTOM_KINDS)),
-  isBaselineOfferAccepted: z.boolean(),
+  /** Null until the user changes the default. */
+  isBaselineOfferAccepted: z.boolean().nullable(),
 });
 export type ReviewFormValues = z.infer<typeof reviewFormSchema>;
 
@@ -31,7 +32,7 @@ export function useReviewForm(initialTakenAt: Date | null): ReviewForm {
       takenAt: initialTakenAt,
       note: "",
       symptomKinds: [],
-      isBaselineOfferAccepted: false,
+      isBaselineOfferAccepted: null,
     },
     resolver: zodResolver(reviewFormSchema),
   });

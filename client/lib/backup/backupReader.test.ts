@@ -9,6 +9,7 @@ import { openBackupReader } from "./backupReader";
 import {
   createHeader,
   deriveRecordSecrets,
+  FORMAT_VERSION,
   HEADER_BYTE_COUNT,
   readHeader,
   VERSION_OFFSET,
@@ -61,7 +62,7 @@ describe("header", () => {
   });
 
   it("reports a later version as too new, whatever follows it", async () => {
-    expect(await readErrorCode(Buffer.from("DAPPLEBK\x02"))).toBe("backupTooNew");
+    expect(await readErrorCode(Buffer.from("DAPPLEBK\x03"))).toBe("backupTooNew");
   });
 
   it("reports another valid key as wrong", async () => {
@@ -75,7 +76,7 @@ describe("header", () => {
 
     const codes = await Promise.all(
       range(VERSION_OFFSET, HEADER_BYTE_COUNT).map((offset) =>
-        readErrorCode(flipBits(bytes, offset)),
+        readErrorCode(flipBits(bytes, offset, FORMAT_VERSION)),
       ),
     );
 

@@ -9,7 +9,7 @@ import type { Cipher, FileReader } from "@/types/services";
 import { appendChecksum, areBytesEqual, CHECKSUM_BYTE_COUNT, hasValidChecksum } from "./checksum";
 import { parseRecoveryKey } from "./recoveryKey";
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const MAGIC = utf8.decode("DAPPLEBK");
 const SALT_BYTE_COUNT = 16;

@@ -1,5 +1,5 @@
 /**
- * The JSON records of format version 1. This is a released format, so it shares no schema with
+ * The JSON records of format versions 1 and 2. This is a released format, so it shares no schema with
  * `types/`: a change to an app type must fail the type check here, not reject existing backups.
  * A new field needs a default for older files, and a new `FORMAT_VERSION` so that an older app
  * does not drop it silently.
@@ -55,6 +55,7 @@ const spotSchema = z.object({
   pin: z.object({ view: z.enum(["front", "back"]), position: point }).nullable(),
   status: z.enum(["active", "archived"]),
   baselinePhotoId: z.uuid().nullable(),
+  isBaselineChosen: z.boolean().default(false),
   /** The file holds no paths. A restore builds them from UUIDs. */
   locationPhoto: z
     .object({ fileId: z.uuid(), aspectRatio: z.number().positive(), marker: point })
@@ -93,6 +94,9 @@ const comparisonSchema = z.object({
 const photoSchema = z.object({
   id: z.uuid(),
   takenAt: timestamp,
+  /** Absent in version 1. */
+  takenOn: z.iso.date().optional(),
+  conflictingPhotoId: z.uuid().nullable().default(null),
   widthPx: z.int().positive(),
   source: z.enum(["camera", "library"]),
   note,

@@ -32,6 +32,8 @@ const summaryPhotoSchema = photoRowSchema.pick({
   id: true,
   spotId: true,
   takenAt: true,
+  takenOn: true,
+  conflictingPhotoId: true,
   filePath: true,
   thumbnailPath: true,
 });

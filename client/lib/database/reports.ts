@@ -33,3 +33,13 @@ export async function deleteReportRows(database: Database, reports: Report[]): P
     await database.runStatement("DELETE FROM reports WHERE id = ?", [id]);
   }
 }
+
+/** Deletes the rows of the reports that show deleted data, and returns the paths of their PDFs. */
+export async function deleteDependentReports(
+  database: Database,
+  isDependent: (report: Report) => boolean,
+): Promise<string[]> {
+  const reports = (await selectReports(database)).filter(isDependent);
+  await deleteReportRows(database, reports);
+  return reports.map(({ filePath }) => filePath);
+}

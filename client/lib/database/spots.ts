@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+import { calendarDaySchema } from "@/types/calendarDay";
 import type { Database } from "@/types/services";
-import { bodyPinSchema, locationPhotoSchema, spotSchema, type Spot } from "@/types/spot";
+import { bodyPinSchema, locationPhotoSchema, type Spot, spotSchema } from "@/types/spot";
 
 import {
+  booleanColumn,
   createJsonColumn,
   selectRecord,
   selectRecords,
@@ -14,6 +16,7 @@ import {
 const spotRowSchema = spotSchema.extend({
   pin: createJsonColumn(bodyPinSchema).nullable(),
   locationPhoto: createJsonColumn(locationPhotoSchema).nullable(),
+  isBaselineChosen: booleanColumn,
   createdAt: timestampColumn,
   updatedAt: timestampColumn,
 });
@@ -23,7 +26,7 @@ export type OlderSpotCounts = z.infer<typeof olderSpotCountsSchema>;
 
 const reminderSourceSchema = spotSchema
   .pick({ id: true, status: true, reminderMonths: true })
-  .extend({ latestTakenAt: timestampColumn.nullable() });
+  .extend({ takenAt: timestampColumn, takenOn: calendarDaySchema });
 export type ReminderSource = z.infer<typeof reminderSourceSchema>;
 
 /** Oldest first. */
@@ -47,13 +50,16 @@ export function countOlderSpots(database: Database, spotId: string): Promise<Old
   );
 }
 
-export function selectReminderSources(database: Database): Promise<ReminderSource[]> {
+/** Each spot that has a photo, with its newest one that is not after `now`, or else with any. */
+export function selectReminderSources(database: Database, now: Date): Promise<ReminderSource[]> {
   return selectRecords(
     database,
     reminderSourceSchema,
-    `SELECT id, status, reminderMonths,
-            (SELECT MAX(takenAt) FROM photos WHERE spotId = spots.id) AS latestTakenAt
-     FROM spots`,
+    `SELECT spots.id, status, reminderMonths, takenAt, takenOn FROM spots JOIN photos ON photos.id = COALESCE(
+       (SELECT id FROM photos WHERE spotId = spots.id AND takenAt <= ? ORDER BY takenAt DESC LIMIT 1),
+       baselinePhotoId
+     )`,
+    [now.getTime()],
   );
 }
 

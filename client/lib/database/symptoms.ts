@@ -1,5 +1,6 @@
+import type { Photo } from "@/types/photo";
 import type { Database } from "@/types/services";
-import { symptomSchema, type Symptom, type SymptomKind } from "@/types/symptom";
+import { type Symptom, type SymptomKind, symptomSchema } from "@/types/symptom";
 
 import { selectRecords, timestampColumn, upsertRecord } from "./rows";
 
@@ -36,4 +37,13 @@ export function markSymptomCleared(
     "UPDATE symptoms SET clearedAt = ? WHERE spotId = ? AND kind = ? AND clearedAt IS NULL",
     [clearedAt.getTime(), spotId, kind],
   );
+}
+
+/** Gives the symptoms that were logged with `photo` its date. */
+export function updateSymptomDates(
+  database: Database,
+  photo: Pick<Photo, "id" | "takenAt">,
+): Promise<void> {
+  const sql = "UPDATE symptoms SET loggedAt = ? WHERE photoId = ?";
+  return database.runStatement(sql, [photo.takenAt.getTime(), photo.id]);
 }

@@ -8,8 +8,8 @@ import type { Comparison, ContourCorrection, SizeReference } from "@/types/analy
 import type { AnalyzedPhoto, PhotoAnalysis } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
 
-import { remeasureSpot } from "./baseline";
 import { isMeasurementOutdated } from "./reanalyzePhotos";
+import { remeasureSpot } from "./remeasureSpots";
 import { loadComparisonInput } from "./thumbnails";
 
 export interface AnalysisRequest {

@@ -1,9 +1,11 @@
+import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
 
 import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
 
-import { remeasureOutdatedSpots, setBaseline } from "./baseline";
+import { setBaseline } from "./baseline";
 import { loadSpotDetail } from "./loadSpotDetail";
+import { remeasureOutdatedSpots } from "./remeasureSpots";
 
 let services;
 beforeEach(async () => {
@@ -22,10 +24,10 @@ describe("setBaseline", () => {
   it("stops counting the change before the new baseline", async () => {
     const { spotId, photoIds } = await seedSpot(services, { photos });
 
-    await setBaseline(services, photoIds[1]);
+    await setBaseline(services, photoIds[1], CONFIRMING_CONTROL);
 
     expect(await loadSpotDetail(services, spotId)).toMatchObject({
-      hasPhotosBeforeBaseline: true,
+      uncountedPhotoCount: 1,
       assessment: { attention: { level: "low" } },
     });
   });
@@ -34,7 +36,7 @@ describe("setBaseline", () => {
     const { photoIds } = await seedSpot(services, { photos });
     const onProgress = jest.fn();
 
-    await setBaseline(services, photoIds[1], onProgress);
+    await setBaseline(services, photoIds[1], { ...CONFIRMING_CONTROL, onProgress });
 
     expect(onProgress.mock.calls.flat()).toEqual([
       { completedCount: 0, totalCount: 2 },

@@ -1,75 +1,42 @@
-import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
-import { selectOutdatedSpotIds, upsertAnalysis } from "@/lib/database/analyses";
 import { runExclusively, runTransaction } from "@/lib/database/connection";
-import { selectPhoto, selectSpotPhotos } from "@/lib/database/photos";
-import { selectSpot, upsertSpot } from "@/lib/database/spots";
-import type { AnalyzedPhoto } from "@/types/photo";
-import type { ProgressListener } from "@/types/progress";
-import type { CoreServices } from "@/types/services";
-import type { Spot } from "@/types/spot";
+import { selectPhoto } from "@/lib/database/photos";
+import { getDefaultBaselineId } from "@/lib/rules/baselineCandidate";
+import { sortPhotos } from "@/lib/rules/photoOrder";
+import type { CoreServices, FileStore } from "@/types/services";
+import type { SpotWithPhotos } from "@/types/spotRevision";
 
-import { isMeasurementOutdated, reanalyzePhotos } from "./reanalyzePhotos";
+import { checkPhotoFiles } from "./files";
+import {
+  planRevision,
+  readSpotWithPhotos,
+  requireConfirmation,
+  type RevisionControl,
+  storeRevision,
+} from "./reviseSpot";
 import { enqueueWrite } from "./writeQueue";
 
-export function setBaseline(
+export async function setBaseline(
   services: CoreServices,
   photoId: string,
-  onProgress?: ProgressListener,
+  control: RevisionControl,
 ): Promise<void> {
-  const { database } = services;
-  return enqueueWrite(async () => {
-    const baseline = await runExclusively(() => selectPhoto(database, photoId));
-    const { spot, photos } = await readSpotWithPhotos(services, baseline.spotId);
-    const reanalyzedPhotos = await reanalyzePhotos(services, baseline, photos, onProgress);
-    await runTransaction(database, () => storeBaseline(services, spot, reanalyzedPhotos));
-  });
-}
+  const { database, clock } = services;
+  const { spotId } = await runExclusively(() => selectPhoto(database, photoId));
+  const stored = await readSpotWithPhotos(services, spotId);
+  const spot = { ...stored.spot, baselinePhotoId: photoId, isBaselineChosen: true };
+  const revision = await planRevision(services, { stored, edited: { ...stored, spot } }, control);
+  await requireConfirmation(control, revision.effects);
 
-/** Remeasures and compares the whole spot if an earlier `algorithmVersion` measured any photo. */
-export function remeasureSpot(services: CoreServices, spotId: string): Promise<void> {
-  const { database, fileStore } = services;
-  return enqueueWrite(async () => {
-    const { spot, photos } = await readSpotWithPhotos(services, spotId);
-    const baseline = photos.find(({ id }) => id === spot.baselinePhotoId);
-    const outdatedPhotos = photos.filter(({ measurement }) => isMeasurementOutdated(measurement));
-    const hasFileFlags = await Promise.all(
-      outdatedPhotos.map(({ filePath }) => fileStore.hasFile(filePath)),
-    );
-    if (baseline === undefined || !hasFileFlags.includes(true)) return;
-
-    const reanalyzedPhotos = await reanalyzePhotos(services, baseline, photos);
-    await runTransaction(database, () => storeBaseline(services, spot, reanalyzedPhotos));
-  });
-}
-
-/** Returns the number of outdated spots. */
-export async function remeasureOutdatedSpots(services: CoreServices): Promise<number> {
-  const spotIds = await runExclusively(() =>
-    selectOutdatedSpotIds(services.database, ALGORITHM_VERSION),
+  await enqueueWrite(() =>
+    runTransaction(database, () => storeRevision(database, revision, clock.getNow())),
   );
-  for (const spotId of spotIds) await remeasureSpot(services, spotId);
-  return spotIds.length;
 }
 
-export function readSpotWithPhotos(
-  { database }: CoreServices,
-  spotId: string,
-): Promise<{ spot: Spot; photos: AnalyzedPhoto[] }> {
-  return runExclusively(async () => ({
-    spot: await selectSpot(database, spotId),
-    photos: await selectSpotPhotos(database, spotId),
-  }));
-}
-
-/** Stores the result of `reanalyzePhotos`, which is empty for no photos. Needs a transaction. */
-export async function storeBaseline(
-  { database, clock }: CoreServices,
-  spot: Spot,
-  reanalyzedPhotos: AnalyzedPhoto[],
-): Promise<void> {
-  const baselinePhotoId = reanalyzedPhotos.at(0)?.id ?? null;
-  if (baselinePhotoId !== spot.baselinePhotoId) {
-    await upsertSpot(database, { ...spot, baselinePhotoId, updatedAt: clock.getNow() });
-  }
-  for (const photo of reanalyzedPhotos) await upsertAnalysis(database, photo);
+/** Makes the earliest usable photo the baseline if it precedes one that the user did not choose. */
+export async function applyDefaultBaseline(
+  fileStore: FileStore,
+  { spot, photos }: SpotWithPhotos,
+): Promise<SpotWithPhotos> {
+  const checkedPhotos = await checkPhotoFiles(fileStore, sortPhotos(photos));
+  return { spot: { ...spot, baselinePhotoId: getDefaultBaselineId(spot, checkedPhotos) }, photos };
 }

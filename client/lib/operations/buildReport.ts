@@ -1,10 +1,10 @@
 import { sumBy } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 
-import { renderReport, type RenderedReport } from "@/lib/report/renderReport";
-import { sortByUrgency } from "@/lib/rules/reportOrder";
+import { type RenderedReport, renderReport } from "@/lib/report/renderReport";
 import { getIncludedPhotoIds, isReportTooLarge } from "@/lib/rules/reportPhotos";
 import { isReportSummaryOnly } from "@/lib/rules/tiers";
+import { sortByUrgency } from "@/lib/rules/urgency";
 import { AppError } from "@/types/errors";
 import type { ReportOptions } from "@/types/navigation";
 import type { PaperSize, Report } from "@/types/report";
@@ -12,7 +12,7 @@ import type { CoreServices } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";
 
 import { assertNotCancelled } from "./cancellation";
-import { embedReportImages, type BuildControl, type SpotSelection } from "./embedReportImages";
+import { type BuildControl, embedReportImages, type SpotSelection } from "./embedReportImages";
 import { loadEntitlement } from "./entitlement";
 import { loadSpotDetail } from "./loadSpotDetail";
 
@@ -75,7 +75,7 @@ function selectPhotos(
   isSummaryOnly: boolean,
 ): SpotSelection {
   const keyPhotoIds = {
-    earliestId: detail.photos.at(0)?.id ?? null,
+    earliestId: detail.earliestPhotoId,
     baselineId: detail.spot.baselinePhotoId,
     latestId: detail.latestPhoto?.id ?? null,
   };

@@ -1,3 +1,4 @@
+import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 
 import { deletePhoto } from "./deletePhoto";
@@ -14,7 +15,7 @@ describe("deleting the baseline", () => {
   it("promotes the earliest remaining photo", async () => {
     const { spotId, photoIds } = await seedSpot(services, { photos });
 
-    await deletePhoto(services, photoIds[0]);
+    await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
     const { baseline } = await loadSpotDetail(services, spotId);
     expect(baseline).toMatchObject({ id: photoIds[1], comparison: null });
@@ -23,7 +24,7 @@ describe("deleting the baseline", () => {
   it("recalculates the deltas", async () => {
     const { spotId, photoIds } = await seedSpot(services, { photos });
 
-    await deletePhoto(services, photoIds[0]);
+    await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
     const { latestPhoto } = await loadSpotDetail(services, spotId);
     expect(latestPhoto.comparison.relativeAreaPct).toBeCloseTo(30, -1);
@@ -33,7 +34,7 @@ describe("deleting the baseline", () => {
 it("leaves a spot without a baseline or reminder after its last photo", async () => {
   const { spotId, photoIds } = await seedSpot(services, { photos: [{}] });
 
-  await deletePhoto(services, photoIds[0]);
+  await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
   expect(await loadSpotDetail(services, spotId)).toMatchObject({
     spot: { baselinePhotoId: null },
@@ -45,7 +46,7 @@ it("leaves a spot without a baseline or reminder after its last photo", async ()
 it("deletes both files of the photo", async () => {
   const { photoIds } = await seedSpot(services, { photos: [{}] });
 
-  await deletePhoto(services, photoIds[0]);
+  await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
   expect(await services.fileStore.listFiles()).toEqual([]);
 });
@@ -53,7 +54,7 @@ it("deletes both files of the photo", async () => {
 it("keeps a symptom that was logged with the photo", async () => {
   const { spotId, photoIds } = await seedSpot(services, { photos: [{ symptomKinds: ["itchy"] }] });
 
-  await deletePhoto(services, photoIds[0]);
+  await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
   expect((await loadSpotDetail(services, spotId)).currentSymptoms).toEqual(["itchy"]);
 });

@@ -1,12 +1,18 @@
 import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { deletePhotoRow, selectPhoto } from "@/lib/database/photos";
-import { deleteReportRows, selectReports } from "@/lib/database/reports";
-import type { ProgressListener } from "@/types/progress";
+import { deleteDependentReports } from "@/lib/database/reports";
+import { sortPhotos } from "@/lib/rules/photoOrder";
 import type { CoreServices } from "@/types/services";
+import type { SpotWithPhotos } from "@/types/spotRevision";
 
-import { readSpotWithPhotos, storeBaseline } from "./baseline";
 import { deleteUnreferencedFiles, listPhotoPaths } from "./files";
-import { reanalyzePhotos } from "./reanalyzePhotos";
+import {
+  planRevision,
+  readSpotWithPhotos,
+  requireConfirmation,
+  type RevisionControl,
+  storeRevision,
+} from "./reviseSpot";
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite } from "./writeQueue";
 
@@ -14,34 +20,35 @@ import { enqueueWrite } from "./writeQueue";
  * Deletes the photo and the stored reports that contain it. Deleting the baseline promotes the
  * earliest remaining photo.
  */
-export function deletePhoto(
+export async function deletePhoto(
   services: CoreServices,
   photoId: string,
-  onProgress?: ProgressListener,
+  control: RevisionControl,
 ): Promise<void> {
-  const { database, fileStore } = services;
-  return enqueueWrite(async () => {
-    const photo = await runExclusively(() => selectPhoto(database, photoId));
-    const { spot, photos } = await readSpotWithPhotos(services, photo.spotId);
-    const allReports = await runExclusively(() => selectReports(database));
-    const reports = allReports.filter(({ photoIds }) => photoIds.includes(photoId));
+  const { database, fileStore, clock } = services;
+  const photo = await runExclusively(() => selectPhoto(database, photoId));
+  const stored = await readSpotWithPhotos(services, photo.spotId);
+  const revision = await planRevision(
+    services,
+    { stored, edited: removePhoto(stored, photoId) },
+    control,
+  );
+  await requireConfirmation(control, revision.effects);
 
-    const isBaseline = spot.baselinePhotoId === photoId;
-    const remainingPhotos = photos.filter(({ id }) => id !== photoId);
-    const reanalyzedPhotos =
-      isBaseline && remainingPhotos.length > 0
-        ? await reanalyzePhotos(services, remainingPhotos[0], remainingPhotos, onProgress)
-        : [];
-
-    await runTransaction(database, async () => {
-      if (isBaseline) await storeBaseline(services, spot, reanalyzedPhotos);
+  await enqueueWrite(async () => {
+    const reportPaths = await runTransaction(database, async () => {
+      await storeRevision(database, revision, clock.getNow());
       await deletePhotoRow(database, photoId);
-      await deleteReportRows(database, reports);
+      return deleteDependentReports(database, ({ photoIds }) => photoIds.includes(photoId));
     });
-    await deleteUnreferencedFiles(fileStore, [
-      ...listPhotoPaths(photo),
-      ...reports.map(({ filePath }) => filePath),
-    ]);
+    await deleteUnreferencedFiles(fileStore, [...listPhotoPaths(photo), ...reportPaths]);
     await syncRemindersAfterCommit(services);
   });
+}
+
+function removePhoto({ spot, photos }: SpotWithPhotos, photoId: string): SpotWithPhotos {
+  const remainingPhotos = sortPhotos(photos.filter(({ id }) => id !== photoId));
+  if (spot.baselinePhotoId !== photoId) return { spot, photos: remainingPhotos };
+  const baselinePhotoId = remainingPhotos.at(0)?.id ?? null;
+  return { spot: { ...spot, baselinePhotoId, isBaselineChosen: false }, photos: remainingPhotos };
 }

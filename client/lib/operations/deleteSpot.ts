@@ -1,10 +1,10 @@
-import { runExclusively, runTransaction } from "@/lib/database/connection";
-import { deleteReportRows, selectReports } from "@/lib/database/reports";
+import { runTransaction } from "@/lib/database/connection";
+import { deleteDependentReports } from "@/lib/database/reports";
 import { deleteSpotRow } from "@/lib/database/spots";
 import type { CoreServices } from "@/types/services";
 
-import { readSpotWithPhotos } from "./baseline";
 import { deleteUnreferencedFiles, listPhotoPaths } from "./files";
+import { readSpotWithPhotos } from "./reviseSpot";
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite, runRecoverableStep } from "./writeQueue";
 
@@ -13,16 +13,14 @@ export function deleteSpot(services: CoreServices, spotId: string): Promise<void
   const { database, fileStore, reminderScheduler } = services;
   return enqueueWrite(async () => {
     const { spot, photos } = await readSpotWithPhotos(services, spotId);
-    const allReports = await runExclusively(() => selectReports(database));
-    const reports = allReports.filter(({ spotIds }) => spotIds.includes(spotId));
 
-    await runTransaction(database, async () => {
+    const reportPaths = await runTransaction(database, async () => {
       await deleteSpotRow(database, spotId);
-      await deleteReportRows(database, reports);
+      return deleteDependentReports(database, ({ spotIds }) => spotIds.includes(spotId));
     });
     await deleteUnreferencedFiles(fileStore, [
       ...photos.flatMap(listPhotoPaths),
-      ...reports.map(({ filePath }) => filePath),
+      ...reportPaths,
       ...(spot.locationPhoto === null ? [] : [spot.locationPhoto.filePath]),
     ]);
     // The sync only sees pending reminders, and this also dismisses one that is on display.

@@ -1,4 +1,4 @@
-import type { Photo } from "@/types/photo";
+import type { AnalyzedPhoto, CheckedPhoto, Photo } from "@/types/photo";
 import type { FileStore } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
@@ -40,4 +40,16 @@ export async function commitWithNewFiles(
     await deleteUnreferencedFiles(fileStore, Object.keys(files));
     throw error;
   }
+}
+
+export function checkPhotoFiles(
+  fileStore: FileStore,
+  photos: AnalyzedPhoto[],
+): Promise<CheckedPhoto[]> {
+  return Promise.all(
+    photos.map(async (photo) => ({
+      ...photo,
+      isFileMissing: !(await fileStore.hasFile(photo.filePath)),
+    })),
+  );
 }

@@ -51,3 +51,16 @@ it("rejects an invalid row instead of omitting it", async () => {
 
   await expect(listSpots(services)).rejects.toMatchObject({ code: "databaseUnreadable" });
 });
+
+it("returns each spot's earliest photo by date", async () => {
+  const services = await createOnboardedServices();
+  const { photoIds } = await seedSpot(services, {
+    photos: [{}, { takenAt: new Date(2020, 0, 1) }],
+  });
+  await seedSpot(services);
+
+  expect(await listSpots(services)).toMatchObject([
+    { earliestPhotoId: photoIds[1] },
+    { earliestPhotoId: null },
+  ]);
+});

@@ -2,7 +2,7 @@ import { v4 as createUuid } from "uuid";
 
 import { LOCATION_PHOTO_SIZE_PX } from "@/constants/thresholds";
 import { runTransaction } from "@/lib/database/connection";
-import { deleteReportRows, selectReports } from "@/lib/database/reports";
+import { deleteDependentReports } from "@/lib/database/reports";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { AppError } from "@/types/errors";
 import type { Point } from "@/types/geometry";
@@ -81,10 +81,10 @@ async function replaceLocationPhoto(
     await upsertSpot(database, { ...spot, locationPhoto, updatedAt: clock.getNow() });
     if (spot.locationPhoto === null) return [];
 
-    const allReports = await selectReports(database);
-    const reports = allReports.filter(({ spotIds }) => spotIds.includes(spotId));
-    await deleteReportRows(database, reports);
-    return [spot.locationPhoto.filePath, ...reports.map(({ filePath }) => filePath)];
+    const reportPaths = await deleteDependentReports(database, ({ spotIds }) =>
+      spotIds.includes(spotId),
+    );
+    return [spot.locationPhoto.filePath, ...reportPaths];
   });
   await deleteUnreferencedFiles(fileStore, obsoletePaths);
 }

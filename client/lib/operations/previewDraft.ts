@@ -1,46 +1,56 @@
-import { sortBy } from "es-toolkit";
-
-import { PHOTO_SIZE_PX } from "@/constants/thresholds";
-import { assessSeries } from "@/lib/rules/assessment";
-import type { BorderTrend } from "@/types/attention";
+import {
+  type AssessmentContext,
+  assessPhoto,
+  assessSeries,
+  getSeries,
+} from "@/lib/rules/assessment";
+import { sortPhotos } from "@/lib/rules/photoOrder";
+import type { BorderTrend, Warning } from "@/types/attention";
+import type { CheckedPhoto } from "@/types/photo";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
-import { buildTimeline } from "./buildTimeline";
-import type { NewPhoto } from "./savePhoto";
+import { buildTimeline } from "./buildSpotDetail";
+import { addPhoto, buildPhoto, type NewPhoto } from "./savePhoto";
 
 const DRAFT_ID = "draft";
 
 export interface DraftPreview {
   photo: TimelinePhoto;
   borderTrend: BorderTrend;
+  /** Another photo's warning that still stands once the draft is saved. */
+  earlierWarning: Warning | null;
+  /** The stored photo whose later day contradicts the clock; null when there is none. */
+  conflictingPhoto: TimelinePhoto | null;
 }
 
 /** The values that `newPhoto` will show in its spot's timeline once it is saved. */
 export function previewDraft(
-  { photos, baseline }: Pick<SpotDetail, "photos" | "baseline">,
-  { analysis, isNewBaseline, ...fields }: NewPhoto,
-  isPro: boolean,
+  detail: SpotDetail,
+  newPhoto: NewPhoto,
+  context: AssessmentContext,
 ): DraftPreview {
-  const isBaseline = baseline === null || isNewBaseline;
-  const draft = {
-    ...fields,
-    id: DRAFT_ID,
-    filePath: "",
-    thumbnailPath: "",
-    widthPx: PHOTO_SIZE_PX,
-    isFileMissing: false,
-    measurement: analysis.measurement,
-    comparison: isBaseline ? null : analysis.comparison,
-  };
+  const draft = { ...buildPhoto(DRAFT_ID, newPhoto, detail.photos), isFileMissing: false };
+  const { baselinePhotoId } = addPhoto(detail, draft, newPhoto.isNewBaseline).spot;
   // The stored comparisons refer to the current baseline, so a new baseline stands alone.
-  const timeline = isBaseline
-    ? buildTimeline([draft], DRAFT_ID, isPro)
-    : buildTimeline(sortBy([...photos, draft], ["takenAt"]), baseline.id, isPro);
+  const photos =
+    baselinePhotoId === DRAFT_ID
+      ? [{ ...draft, comparison: null }]
+      : sortPhotos<CheckedPhoto>([...detail.photos, draft]);
 
-  const draftIndex = timeline.findIndex(({ id }) => id === DRAFT_ID);
-  const series = timeline.slice(0, draftIndex + 1).filter(({ attention }) => attention !== null);
+  const series = getSeries(photos, baselinePhotoId);
+  const seriesIndex = series.findIndex(({ id }) => id === DRAFT_ID);
+  const warning = assessSeries(series, context)?.warning ?? null;
+  const timeline = buildTimeline(photos, baselinePhotoId, context);
   return {
-    photo: timeline[draftIndex],
-    borderTrend: series.length > 0 ? assessSeries(series, isPro).borderTrend : "insufficient",
+    photo: timeline[photos.findIndex(({ id }) => id === DRAFT_ID)],
+    borderTrend:
+      seriesIndex === -1
+        ? "insufficient"
+        : assessPhoto(series, seriesIndex, context.isPro).borderTrend,
+    earlierWarning: warning?.photoId === DRAFT_ID ? null : warning,
+    conflictingPhoto:
+      detail.photos.find(
+        ({ id, takenOn }) => id === draft.conflictingPhotoId && takenOn > draft.takenOn,
+      ) ?? null,
   };
 }

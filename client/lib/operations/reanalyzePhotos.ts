@@ -2,7 +2,7 @@ import { delay } from "es-toolkit";
 
 import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
 import { comparePhotos } from "@/lib/analysis/comparePhotos";
-import { measurePhoto, type MeasureOptions } from "@/lib/analysis/measurePhoto";
+import { type MeasureOptions, measurePhoto } from "@/lib/analysis/measurePhoto";
 import type { ComparisonInput, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
@@ -10,22 +10,34 @@ import type { CoreServices } from "@/types/services";
 
 import { loadComparisonInput } from "./thumbnails";
 
+export interface ReanalysisOptions {
+  /** The photos whose stored comparison refers to another baseline, or to none. */
+  stalePhotoIds: Set<string>;
+  /** The 256 px copies that are not stored yet, by photo id. */
+  pendingThumbnails?: Map<string, Uint8Array>;
+  onProgress?: ProgressListener;
+}
+
 export function isMeasurementOutdated(measurement: Measurement): boolean {
   return measurement.algorithmVersion < ALGORITHM_VERSION;
 }
 
 /**
- * Compares each of a spot's `photos` with `baseline`, after remeasuring any that are outdated.
- * `photos` may include `baseline`. The result starts with the baseline, and nothing is stored.
+ * Compares `followUps` with `baseline`, after remeasuring any that are outdated. A comparison that
+ * is not stale is kept when either file is missing, because the pair could not be aligned again.
+ * The result starts with the baseline, and nothing is stored.
  */
 export async function reanalyzePhotos(
   services: CoreServices,
   baseline: AnalyzedPhoto,
-  photos: AnalyzedPhoto[],
-  onProgress?: ProgressListener,
+  followUps: AnalyzedPhoto[],
+  { stalePhotoIds, pendingThumbnails, onProgress }: ReanalysisOptions,
 ): Promise<AnalyzedPhoto[]> {
-  const followUps = photos.filter(({ id }) => id !== baseline.id);
-  const baselineInput = await loadCurrentInput(services, baseline);
+  const baselineInput = await loadCurrentInput(
+    services,
+    baseline,
+    pendingThumbnails?.get(baseline.id),
+  );
   const results: AnalyzedPhoto[] = [
     { ...baseline, measurement: baselineInput.measurement, comparison: null },
   ];
@@ -34,9 +46,17 @@ export async function reanalyzePhotos(
     onProgress?.({ completedCount: index, totalCount: followUps.length });
     // Yields to the event loop, so that progress renders between photos.
     await delay(0);
-    const input = await loadCurrentInput(services, photo);
-    const comparison = comparePhotos(baselineInput, input);
-    results.push({ ...photo, measurement: input.measurement, comparison });
+    const input = await loadCurrentInput(services, photo, pendingThumbnails?.get(photo.id));
+    const isImageMissing = baselineInput.image === null || input.image === null;
+    results.push(
+      isImageMissing && !stalePhotoIds.has(photo.id)
+        ? photo
+        : {
+            ...photo,
+            measurement: input.measurement,
+            comparison: comparePhotos(baselineInput, input),
+          },
+    );
   }
   return results;
 }
@@ -44,8 +64,9 @@ export async function reanalyzePhotos(
 async function loadCurrentInput(
   services: CoreServices,
   photo: AnalyzedPhoto,
+  pendingThumbnail: Uint8Array | undefined,
 ): Promise<ComparisonInput> {
-  const input = await loadComparisonInput(services, photo);
+  const input = await loadComparisonInput(services, photo, pendingThumbnail);
   if (input.image === null || !isMeasurementOutdated(photo.measurement)) return input;
 
   const measurement = measurePhoto(input.image, {

@@ -2,7 +2,6 @@ import { lightFormat } from "date-fns";
 
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { runExclusively, runTransaction } from "@/lib/database/connection";
-import { selectEarliestPhotoIds } from "@/lib/database/earliestPhotos";
 import { selectPhoto } from "@/lib/database/photos";
 import { deleteReportRows, selectReports, upsertReport } from "@/lib/database/reports";
 import { selectSpot } from "@/lib/database/spots";
@@ -76,11 +75,4 @@ export function deleteReport({ database, fileStore }: CoreServices, report: Repo
     await runTransaction(database, () => deleteReportRows(database, [report]));
     await deleteUnreferencedFiles(fileStore, [report.filePath]);
   });
-}
-
-/** By spot id; null for a spot without photos. */
-export function loadEarliestPhotoIds({
-  database,
-}: CoreServices): Promise<Record<string, string | null>> {
-  return runExclusively(() => selectEarliestPhotoIds(database));
 }

@@ -66,7 +66,7 @@ async function restoreContents(
   request: RestoreRequest & { isKeyAdopted: boolean },
   onProgress?: ProgressListener,
 ): Promise<RestoreSummary> {
-  const { services, counts, changedSpotIds } = context;
+  const { services, counts } = context;
   const { backup, recoveryKey, signal, isKeyAdopted, onComparisonProgress } = request;
   const secrets = deriveRecordSecrets(backup.header, recoveryKey);
   const reader = await openBackupReader(services.cipher, backup.reader, secrets);
@@ -76,7 +76,7 @@ async function restoreContents(
     assertNotCancelled(signal);
     onProgress?.(progress);
   });
-  await recompareSpots(services, changedSpotIds, (progress) => {
+  await recompareSpots(context, (progress) => {
     assertNotCancelled(signal);
     onComparisonProgress?.(progress);
   });

@@ -1,4 +1,5 @@
 import { TEST_NOW } from "@tests/setup/createTestServices";
+import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import {
   createOnboardedServices,
   prepareNewPhoto,
@@ -46,9 +47,9 @@ it("compares the stored photos with a new baseline", async () => {
 it("compares again when the baseline changed after the analysis", async () => {
   const { spotId, photoIds } = await seedSpot(services, { photos: [{}, { scene: GROWN_SCENE }] });
   const newPhoto = await prepareNewPhoto(services, spotId, { scene: GROWN_SCENE });
-  await setBaseline(services, photoIds[1]);
+  await setBaseline(services, photoIds[1], CONFIRMING_CONTROL);
 
-  await savePhoto(services, newPhoto);
+  await savePhoto(services, newPhoto, CONFIRMING_CONTROL);
 
   const { latestPhoto } = await loadSpotDetail(services, spotId);
   expect(latestPhoto.comparison.relativeAreaPct).toBeCloseTo(0, 0);

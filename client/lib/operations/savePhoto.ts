@@ -1,92 +1,136 @@
 import { v4 as createUuid } from "uuid";
 
 import { PHOTO_SIZE_PX } from "@/constants/thresholds";
-import { upsertAnalysis } from "@/lib/database/analyses";
-import { runExclusively, runTransaction } from "@/lib/database/connection";
-import { selectSpotPhotos, upsertPhoto } from "@/lib/database/photos";
-import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { runTransaction } from "@/lib/database/connection";
+import { getSeries } from "@/lib/rules/assessment";
+import { isUsableAsBaseline } from "@/lib/rules/baselineCandidate";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
-import type { AnalyzedPhoto, EncodedPhoto, Photo } from "@/types/photo";
-import type { ProgressListener } from "@/types/progress";
+import { getConflictingPhotoId, sortPhotos } from "@/lib/rules/photoOrder";
+import { isWarningReplacedBy } from "@/lib/rules/revisionEffects";
+import type { AnalyzedPhoto, CaptureSettings, EncodedPhoto, Photo, PhotoDate } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
-import type { Spot } from "@/types/spot";
+import type { SpotWithPhotos } from "@/types/spotRevision";
 import type { SymptomKind } from "@/types/symptom";
 
 import type { DraftAnalysis } from "./analyzePhoto";
-import { storeBaseline } from "./baseline";
 import { commitWithNewFiles, createPhotoPaths } from "./files";
-import { reanalyzePhotos } from "./reanalyzePhotos";
-import { syncRemindersAfterCommit } from "./syncReminders";
+import {
+  planRevision,
+  readSpotWithPhotos,
+  requireConfirmation,
+  type RevisionControl,
+  type SpotRevision,
+  storeRevision,
+} from "./reviseSpot";
 import { insertSymptoms } from "./symptoms";
+import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite } from "./writeQueue";
 
-export interface NewPhoto extends Omit<Photo, "id" | "filePath" | "thumbnailPath" | "widthPx"> {
+export interface NewPhoto
+  extends CaptureSettings, Pick<Photo, "spotId" | "takenAt" | "source" | "note" | "sizeReference"> {
   encodedPhoto: EncodedPhoto;
   analysis: DraftAnalysis;
   symptomKinds: SymptomKind[];
-  /** Replaces the spot's baseline. A spot's first photo always becomes its baseline. */
-  isNewBaseline: boolean;
+  /** `takenAt` is the phone's time at the shutter, and the user has not changed it. */
+  isDateFromClock: boolean;
+  /**
+   * The user's choice of whether it replaces the baseline. With null, it does if it is usable and
+   * older than a baseline that the user did not choose. A first photo is always the baseline.
+   */
+  isNewBaseline: boolean | null;
 }
 
-/** Returns the new photo's id. */
-export function savePhoto(
+/** Returns the new photo's id. Asks for confirmation only if the photo displaces a warning. */
+export async function savePhoto(
   services: CoreServices,
-  { encodedPhoto, analysis, symptomKinds, isNewBaseline, ...fields }: NewPhoto,
-  onProgress?: ProgressListener,
+  newPhoto: NewPhoto,
+  control: RevisionControl,
 ): Promise<string> {
   const { database, fileStore, clock } = services;
-  return enqueueWrite(async () => {
-    assertNotInFuture(fields.takenAt, clock.getNow());
-    const spot = await runExclusively(() => selectSpot(database, fields.spotId));
-    const id = createUuid();
-    const photo: AnalyzedPhoto = {
-      ...fields,
-      ...createPhotoPaths(id),
-      id,
-      widthPx: PHOTO_SIZE_PX,
-      measurement: analysis.measurement,
-      comparison: analysis.comparison,
-    };
-    const files = {
-      [photo.filePath]: encodedPhoto.jpeg,
-      [photo.thumbnailPath]: encodedPhoto.thumbnailJpeg,
-    };
-    const isComparisonCurrent =
-      !isNewBaseline &&
-      spot.baselinePhotoId !== null &&
-      spot.baselinePhotoId === analysis.baselinePhotoId;
+  const { spotId, takenAt, encodedPhoto, analysis, symptomKinds } = newPhoto;
+  assertNotInFuture(takenAt, clock.getNow());
 
-    await commitWithNewFiles(fileStore, files, async () => {
-      const reanalyzedPhotos = isComparisonCurrent
-        ? null
-        : await reanalyzeWithNewPhoto(services, { spot, photo, isNewBaseline }, onProgress);
-      await runTransaction(database, async () => {
-        await upsertPhoto(database, photo);
-        // The backup suggestion reads `updatedAt`, because an import's `takenAt` can be years old.
-        await upsertSpot(database, { ...spot, updatedAt: clock.getNow() });
-        if (reanalyzedPhotos === null) await upsertAnalysis(database, photo);
-        else await storeBaseline(services, spot, reanalyzedPhotos);
+  const stored = await readSpotWithPhotos(services, spotId);
+  const photo = buildPhoto(createUuid(), newPhoto, stored.photos);
+  const isComparisonCurrent = analysis.baselinePhotoId === stored.spot.baselinePhotoId;
+  const revision = await planRevision(
+    services,
+    { stored, edited: addPhoto(stored, photo, newPhoto.isNewBaseline) },
+    {
+      stalePhotoIds: new Set(isComparisonCurrent ? [] : [photo.id]),
+      pendingThumbnails: new Map([[photo.id, encodedPhoto.thumbnailJpeg]]),
+      onProgress: control.onProgress,
+    },
+  );
+  if (needsConfirmation(revision, photo.id)) await requireConfirmation(control, revision.effects);
+
+  const files = {
+    [photo.filePath]: encodedPhoto.jpeg,
+    [photo.thumbnailPath]: encodedPhoto.thumbnailJpeg,
+  };
+  await enqueueWrite(async () => {
+    await commitWithNewFiles(fileStore, files, () =>
+      runTransaction(database, async () => {
+        await storeRevision(database, revision, clock.getNow());
         await insertSymptoms(database, symptomKinds, {
-          spotId: spot.id,
-          photoId: id,
-          loggedAt: photo.takenAt,
+          spotId,
+          photoId: photo.id,
+          loggedAt: takenAt,
         });
-      });
-    });
+      }),
+    );
     await syncRemindersAfterCommit(services);
-    return id;
   });
+  return photo.id;
 }
 
-async function reanalyzeWithNewPhoto(
-  services: CoreServices,
-  { spot, photo, isNewBaseline }: { spot: Spot; photo: AnalyzedPhoto; isNewBaseline: boolean },
-  onProgress?: ProgressListener,
-): Promise<AnalyzedPhoto[]> {
-  const storedPhotos = await runExclusively(() => selectSpotPhotos(services.database, spot.id));
-  if (storedPhotos.length === 0) return [{ ...photo, comparison: null }];
+export function buildPhoto(
+  id: string,
+  newPhoto: NewPhoto,
+  storedPhotos: PhotoDate[],
+): AnalyzedPhoto {
+  const { encodedPhoto, analysis, symptomKinds, isDateFromClock, isNewBaseline, ...fields } =
+    newPhoto;
+  return {
+    ...fields,
+    ...createPhotoPaths(id),
+    id,
+    takenOn: getCalendarDay(fields.takenAt),
+    conflictingPhotoId: isDateFromClock
+      ? getConflictingPhotoId(storedPhotos, fields.takenAt)
+      : null,
+    widthPx: PHOTO_SIZE_PX,
+    measurement: analysis.measurement,
+    comparison: analysis.comparison,
+  };
+}
 
-  const storedBaseline = storedPhotos.find(({ id }) => id === spot.baselinePhotoId);
-  const baseline = isNewBaseline || storedBaseline === undefined ? photo : storedBaseline;
-  return reanalyzePhotos(services, baseline, [...storedPhotos, photo], onProgress);
+export function addPhoto(
+  { spot, photos }: SpotWithPhotos,
+  photo: AnalyzedPhoto,
+  isNewBaseline: boolean | null,
+): SpotWithPhotos {
+  const allPhotos = sortPhotos([...photos, photo]);
+  const isOlderThanBaseline = !getSeries(allPhotos, spot.baselinePhotoId).includes(photo);
+  const isUsable = isUsableAsBaseline({ measurement: photo.measurement, isFileMissing: false });
+  const isDefaultBaseline = isOlderThanBaseline && isUsable && !spot.isBaselineChosen;
+  const isBaseline = photos.length === 0 || (isNewBaseline ?? isDefaultBaseline);
+
+  return {
+    spot: {
+      ...spot,
+      baselinePhotoId: isBaseline ? photo.id : spot.baselinePhotoId,
+      isBaselineChosen:
+        spot.isBaselineChosen || (photos.length > 0 && isBaseline !== isDefaultBaseline),
+    },
+    photos: allPhotos,
+  };
+}
+
+function needsConfirmation({ revised, effects }: SpotRevision, photoId: string): boolean {
+  const { loweredWarning, newBaseline } = effects;
+  if (loweredWarning === null) return false;
+  const series = getSeries(revised.photos, revised.spot.baselinePhotoId);
+  return newBaseline !== null || !isWarningReplacedBy(series, loweredWarning, photoId);
 }

@@ -22,6 +22,7 @@ export function createSpot(
       id: createUuid(),
       status: "active",
       baselinePhotoId: null,
+      isBaselineChosen: false,
       locationPhoto: null,
       createdAt: now,
       updatedAt: now,

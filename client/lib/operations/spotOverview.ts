@@ -1,10 +1,12 @@
 import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSettings } from "@/lib/database/settings";
 import type { OlderSpotCounts } from "@/lib/database/spots";
-import { assessSeries } from "@/lib/rules/assessment";
-import { getNextReminderAt, isReminderOverdue } from "@/lib/rules/reminders";
+import { assessSeries, getSeries } from "@/lib/rules/assessment";
+import { getDateAnomaly, getLatestIndex, sortPhotos } from "@/lib/rules/photoOrder";
+import { getNextReminderAt, getReminderStartDay, isReminderOverdue } from "@/lib/rules/reminders";
 import { getCurrentSymptomKinds } from "@/lib/rules/symptoms";
 import { getPhotoRestriction, isProActive } from "@/lib/rules/tiers";
+import { getUrgency } from "@/lib/rules/urgency";
 import type { PhotoSummary } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
 import type { Spot } from "@/types/spot";
@@ -20,7 +22,6 @@ export interface OverviewContext {
 
 export interface SpotRecords extends OlderSpotCounts {
   spot: Spot;
-  /** Oldest first. */
   photos: PhotoSummary[];
   symptoms: Symptom[];
 }
@@ -33,19 +34,24 @@ export async function selectOverviewContext(services: CoreServices): Promise<Ove
 }
 
 export function buildSpotOverview(
-  { spot, photos, symptoms, olderSpotCount, olderActiveSpotCount }: SpotRecords,
+  { spot, photos: unsortedPhotos, symptoms, olderSpotCount, olderActiveSpotCount }: SpotRecords,
   { isPro, reminderHour, now }: OverviewContext,
 ): SpotOverview {
-  const latestPhoto = photos.at(-1) ?? null;
-  const baselineIndex = photos.findIndex(({ id }) => id === spot.baselinePhotoId);
-  const nextReminderAt = getNextReminderAt(spot, latestPhoto?.takenAt ?? null, reminderHour);
+  const photos = sortPhotos(unsortedPhotos);
+  const series = getSeries(photos, spot.baselinePhotoId);
+  const assessment = assessSeries(series, { isPro, now });
+  const currentSymptoms = getCurrentSymptomKinds(symptoms);
+  const nextReminderAt = getNextReminderAt(spot, getReminderStartDay(photos, now), reminderHour);
   return {
     spot,
     spotNumber: olderSpotCount + 1,
     photoCount: photos.length,
-    latestPhoto,
-    assessment: baselineIndex === -1 ? null : assessSeries(photos.slice(baselineIndex), isPro),
-    currentSymptoms: getCurrentSymptomKinds(symptoms),
+    latestPhoto: series.at(getLatestIndex(series, now)) ?? null,
+    earliestPhotoId: photos.at(0)?.id ?? null,
+    hasDateAnomaly: photos.some((photo) => getDateAnomaly(photo, photos, now) !== null),
+    assessment,
+    currentSymptoms,
+    urgency: getUrgency(assessment, currentSymptoms),
     nextReminderAt,
     isOverdue: isReminderOverdue(nextReminderAt, now),
     photoRestriction: getPhotoRestriction(spot.status, olderActiveSpotCount, isPro),

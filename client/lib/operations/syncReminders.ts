@@ -3,8 +3,12 @@ import { differenceBy } from "es-toolkit";
 import { runExclusively } from "@/lib/database/connection";
 import { selectSettings } from "@/lib/database/settings";
 import { selectReminderSources } from "@/lib/database/spots";
-import { getNextReminderAt, selectSchedulableReminders } from "@/lib/rules/reminders";
-import type { ScheduledReminder, CoreServices } from "@/types/services";
+import {
+  getNextReminderAt,
+  getReminderStartDay,
+  selectSchedulableReminders,
+} from "@/lib/rules/reminders";
+import type { CoreServices, ScheduledReminder } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
 
@@ -46,12 +50,13 @@ export function syncRemindersAfterCommit(services: CoreServices): Promise<void> 
 
 function listExpectedReminders({ database, clock }: CoreServices): Promise<ScheduledReminder[]> {
   return runExclusively(async () => {
+    const now = clock.getNow();
     const { reminderHour } = await selectSettings(database);
-    const reminders = (await selectReminderSources(database)).flatMap((source) => {
-      const fireAt = getNextReminderAt(source, source.latestTakenAt, reminderHour);
+    const reminders = (await selectReminderSources(database, now)).flatMap((source) => {
+      const fireAt = getNextReminderAt(source, getReminderStartDay([source], now), reminderHour);
       return fireAt === null ? [] : [{ spotId: source.id, fireAt }];
     });
-    return selectSchedulableReminders(reminders, clock.getNow());
+    return selectSchedulableReminders(reminders, now);
   });
 }
 

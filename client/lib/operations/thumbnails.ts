@@ -22,8 +22,9 @@ async function readThumbnailJpeg(
 export async function loadComparisonInput(
   services: CoreServices,
   photo: AnalyzedPhoto,
+  pendingThumbnail?: Uint8Array,
 ): Promise<ComparisonInput> {
-  const thumbnailJpeg = await readThumbnailJpeg(services, photo);
+  const thumbnailJpeg = pendingThumbnail ?? (await readThumbnailJpeg(services, photo));
   return {
     image: thumbnailJpeg === null ? null : decodeJpeg(thumbnailJpeg),
     measurement: photo.measurement,

@@ -1,25 +1,63 @@
-import { runTransaction } from "@/lib/database/connection";
+import { runExclusively, runTransaction } from "@/lib/database/connection";
 import { selectPhoto, upsertPhoto } from "@/lib/database/photos";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
 import type { Photo } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
 
+import { applyDefaultBaseline } from "./baseline";
+import {
+  planRevision,
+  readSpotWithPhotos,
+  requireConfirmation,
+  type RevisionControl,
+  storeRevision,
+} from "./reviseSpot";
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite } from "./writeQueue";
 
 export type PhotoChanges = Partial<Pick<Photo, "note" | "takenAt">>;
 
-export function updatePhoto(
+/** A new date can replace the baseline. The symptoms that were logged with the photo follow it. */
+export async function updatePhoto(
   services: CoreServices,
   photoId: string,
   changes: PhotoChanges,
+  control: RevisionControl,
 ): Promise<void> {
-  const { database, clock } = services;
-  return enqueueWrite(async () => {
-    if (changes.takenAt !== undefined) assertNotInFuture(changes.takenAt, clock.getNow());
-    await runTransaction(database, async () => {
-      await upsertPhoto(database, { ...(await selectPhoto(database, photoId)), ...changes });
-    });
+  const { database, fileStore, clock } = services;
+  const { takenAt } = changes;
+  if (takenAt === undefined) return updateFields(services, photoId, changes);
+  assertNotInFuture(takenAt, clock.getNow());
+
+  const { spotId } = await runExclusively(() => selectPhoto(database, photoId));
+  const stored = await readSpotWithPhotos(services, spotId);
+  const fields = { ...changes, takenOn: getCalendarDay(takenAt), conflictingPhotoId: null };
+  const photos = stored.photos.map((photo) =>
+    photo.id === photoId ? { ...photo, ...fields } : photo,
+  );
+  const edited = await applyDefaultBaseline(fileStore, { ...stored, photos });
+  const revision = await planRevision(services, { stored, edited }, control);
+
+  const { newBaseline, loweredWarning } = revision.effects;
+  if (newBaseline !== null || loweredWarning !== null)
+    await requireConfirmation(control, revision.effects);
+
+  await enqueueWrite(async () => {
+    await runTransaction(database, () => storeRevision(database, revision, clock.getNow()));
     await syncRemindersAfterCommit(services);
   });
+}
+
+/** For fields that affect no level. */
+function updateFields(
+  { database }: CoreServices,
+  photoId: string,
+  changes: Omit<PhotoChanges, "takenAt">,
+): Promise<void> {
+  return enqueueWrite(() =>
+    runTransaction(database, async () => {
+      await upsertPhoto(database, { ...(await selectPhoto(database, photoId)), ...changes });
+    }),
+  );
 }

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { getPhotoAttention } from "./attention";
 
 function getAttention(photo, { baseline = buildBaselineMetrics(), borderTrend = "stable" } = {}) {
-  return getPhotoAttention({ photo, baseline, borderTrend });
+  return getPhotoAttention({ photo, baseline, borderTrend, isBorderTrendLimited: false });
 }
 
 function listReasonKinds(attention) {
@@ -33,10 +33,10 @@ it("rates a rising border as elevated", () => {
   expect(getAttention(buildFollowUpMetrics(), { borderTrend: "rising" }).level).toBe("elevated");
 });
 
-it("rates a usable baseline as low with the first-photo reason", () => {
+it("rates a usable baseline as baseline only, never low", () => {
   expect(getAttention(buildBaselineMetrics())).toEqual({
-    level: "low",
-    isSizeUnchecked: false,
+    level: "unavailable",
+    status: "baselineOnly",
     reasons: [{ kind: "firstPhoto" }],
   });
 });
@@ -50,7 +50,7 @@ it("lists every reason, with the elevated ones first", () => {
 it("marks a low result with an unverified scale as size unchecked", () => {
   expect(getAttention(buildFollowUpMetrics({ isScaleVerified: false }))).toEqual({
     level: "low",
-    isSizeUnchecked: true,
+    status: "sizeUnchecked",
     reasons: [{ kind: "sizeUnchecked" }],
   });
 });

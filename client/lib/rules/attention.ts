@@ -15,6 +15,8 @@ export interface AttentionInput {
   photo: PhotoMetrics;
   baseline: PhotoMetrics;
   borderTrend: BorderTrend;
+  /** The free tier left usable photos out of `borderTrend`. */
+  isBorderTrendLimited: boolean;
 }
 
 export function getPhotoAttention(input: AttentionInput): Attention {
@@ -22,22 +24,25 @@ export function getPhotoAttention(input: AttentionInput): Attention {
 
   const unavailableReasons = getUnavailableReasons(input);
   if (unavailableReasons.length > 0) {
-    return { level: "unavailable", isSizeUnchecked: false, reasons: unavailableReasons };
+    return { level: "unavailable", status: "unavailable", reasons: unavailableReasons };
   }
   if (comparison === null) {
-    return { level: "low", isSizeUnchecked: false, reasons: [{ kind: "firstPhoto" }] };
+    return { level: "unavailable", status: "baselineOnly", reasons: [{ kind: "firstPhoto" }] };
   }
 
   const reasons = getChangeReasons(input, comparison);
   if (reasons.length === 0) {
+    const caveats: AttentionReason[] = input.isBorderTrendLimited
+      ? [{ kind: "borderTrendLimited" }]
+      : [];
     return comparison.isScaleVerified
-      ? { level: "low", isSizeUnchecked: false, reasons: [{ kind: "noChange" }] }
-      : { level: "low", isSizeUnchecked: true, reasons: [{ kind: "sizeUnchecked" }] };
+      ? { level: "low", status: "low", reasons: [{ kind: "noChange" }, ...caveats] }
+      : { level: "low", status: "sizeUnchecked", reasons: [{ kind: "sizeUnchecked" }, ...caveats] };
   }
 
   const level = reasons.some(isElevatedReason) ? "elevated" : "moderate";
   if (!comparison.isScaleVerified) reasons.push({ kind: "distanceUnchecked" });
-  return { level, isSizeUnchecked: false, reasons };
+  return { level, status: level, reasons };
 }
 
 export function isWarning({ level }: Attention): boolean {

@@ -16,10 +16,13 @@ export function shouldSuggestBackup(
   changeDates: Date[],
   now: Date,
 ): boolean {
-  const hasNewerChange = changeDates.some((date) => lastBackupAt === null || date > lastBackupAt);
+  // A date after the clock says nothing about when the backup was made.
+  const hasNewerChange = changeDates.some(
+    (date) => lastBackupAt === null || lastBackupAt > now || date > lastBackupAt,
+  );
   return hasNewerChange && !isRecent(lastBackupAt, now) && !isRecent(backupPromptDismissedAt, now);
 }
 
 function isRecent(date: Date | null, now: Date): boolean {
-  return date !== null && now < addDays(date, BACKUP_INTERVAL_DAYS);
+  return date !== null && date <= now && now < addDays(date, BACKUP_INTERVAL_DAYS);
 }

@@ -1,6 +1,6 @@
 import { buildBaselineMetrics } from "@tests/builders/photoMetrics";
 
-import { getBaselineOfferCause } from "./baselineOffer";
+import { getBaselineOffer } from "./baselineOffer";
 
 const BASELINE = { takenAt: new Date(2027, 0, 10) };
 const EARLIER = new Date(2027, 0, 9);
@@ -15,16 +15,34 @@ it.each([
 ])("returns the cause for %s", (_name, takenAt, luminance, baselineProblem, expectedCause) => {
   const { measurement } = buildBaselineMetrics({ luminance });
 
-  const cause = getBaselineOfferCause(
-    { baseline: BASELINE, baselineProblem },
+  const offer = getBaselineOffer(
+    { spot: { isBaselineChosen: false }, baseline: BASELINE, baselineProblem },
     { takenAt, measurement },
   );
 
-  expect(cause).toBe(expectedCause);
+  expect(offer?.cause ?? null).toBe(expectedCause);
 });
 
 it("returns null for a first photo", () => {
   const photo = { takenAt: EARLIER, ...buildBaselineMetrics() };
 
-  expect(getBaselineOfferCause({ baseline: null, baselineProblem: null }, photo)).toBeNull();
+  expect(getBaselineOffer({ baseline: null, baselineProblem: null }, photo)).toBeNull();
 });
+
+it.each([
+  [140, false, true],
+  [20, false, false],
+  [140, true, false],
+])(
+  "accepts an older photo with luminance=%d and isBaselineChosen=%s by default: %s",
+  (luminance, isBaselineChosen, expected) => {
+    const detail = { spot: { isBaselineChosen }, baseline: BASELINE, baselineProblem: null };
+
+    const offer = getBaselineOffer(detail, {
+      takenAt: EARLIER,
+      ...buildBaselineMetrics({ luminance }),
+    });
+
+    expect(offer.isAcceptedByDefault).toBe(expected);
+  },
+);

@@ -1,16 +1,31 @@
 import type { Measurement } from "@/types/analysis";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { isPhotoUsable } from "./usability";
+import { isUsableAsBaseline } from "./baselineCandidate";
 
-export type BaselineOfferCause = "olderPhoto" | "unusable" | "fileMissing";
+export interface BaselineOffer {
+  cause: "olderPhoto" | "unusable" | "fileMissing";
+  isAcceptedByDefault: boolean;
+}
 
-/** Why an unsaved photo is offered as its spot's new baseline; null when it is not. */
-export function getBaselineOfferCause(
-  { baseline, baselineProblem }: Pick<SpotDetail, "baseline" | "baselineProblem">,
-  { takenAt, measurement }: { takenAt: Date; measurement: Measurement },
-): BaselineOfferCause | null {
+interface OfferedPhoto {
+  takenAt: Date;
+  /** Such a photo follows every stored photo, whatever `takenAt` is. */
+  isDateFromClock: boolean;
+  measurement: Measurement;
+}
+
+/** Whether an unsaved photo is offered as its spot's new baseline; null when it is not. */
+export function getBaselineOffer(
+  { spot, baseline, baselineProblem }: Pick<SpotDetail, "spot" | "baseline" | "baselineProblem">,
+  { takenAt, isDateFromClock, measurement }: OfferedPhoto,
+): BaselineOffer | null {
   if (baseline === null) return null;
-  if (takenAt < baseline.takenAt) return "olderPhoto";
-  return isPhotoUsable({ measurement, comparison: null }) ? baselineProblem : null;
+  const isUsable = isUsableAsBaseline({ measurement, isFileMissing: false });
+  if (!isDateFromClock && takenAt < baseline.takenAt) {
+    return { cause: "olderPhoto", isAcceptedByDefault: isUsable && !spot.isBaselineChosen };
+  }
+  return isUsable && baselineProblem !== null
+    ? { cause: baselineProblem, isAcceptedByDefault: false }
+    : null;
 }

@@ -14,7 +14,7 @@ export interface BorderSample {
   irregularity: number;
 }
 
-/** Classifies the least-squares slope of irregularity over time. `samples` is oldest first. */
+/** Classifies the least-squares slope of irregularity over time.  */
 export function getBorderTrend(samples: BorderSample[]): BorderTrend {
   if (samples.length < MIN_SAMPLE_COUNT) return "insufficient";
 
@@ -23,7 +23,8 @@ export function getBorderTrend(samples: BorderSample[]): BorderTrend {
     x: (takenAt.getTime() - startTime) / MILLISECONDS_PER_MONTH,
     y: irregularity,
   }));
-  const spanMonths = points[points.length - 1].x;
+  const months = points.map(({ x }) => x);
+  const spanMonths = Math.max(...months) - Math.min(...months);
   if (spanMonths === 0) return "stable";
 
   const meanX = meanBy(points, ({ x }) => x);

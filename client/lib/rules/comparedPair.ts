@@ -9,11 +9,12 @@ import { isPhotoUsable } from "./usability";
  * latest, the earliest photo takes its role. `photos` is oldest first and has at least 2 entries.
  */
 export function selectComparedPair(photos: TimelinePhoto[], chosenIds: string[]): ComparedPair {
-  const latest = photos[photos.length - 1];
+  const latestIndex = photos.findLastIndex(({ dateAnomaly }) => dateAnomaly !== "future");
+  const latest = latestIndex > 0 ? photos[latestIndex] : photos[photos.length - 1];
   const chosenPhotos = photos.filter(({ id }) => chosenIds.includes(id));
   const reference = photos.find((photo) => photo.isBaseline && photo !== latest) ?? photos[0];
   const [earlier, later] = chosenPhotos.length === 2 ? chosenPhotos : [reference, latest];
-  return { earlier, later, isLaterLatest: later === latest };
+  return { earlier, later, isLaterLatest: later === latest && later.dateAnomaly !== "future" };
 }
 
 /** Applies the attention level's quality gates to the pair, with `earlier` as the baseline. */

@@ -10,7 +10,7 @@ function buildSpots(values) {
     spot: { pin: { view, position } },
     position,
     spotNumber: index + 1,
-    assessment: null,
+    urgency: hasSymptom ? "symptom" : "noPhotos",
     currentSymptoms: hasSymptom ? ["bleeding"] : [],
   }));
 }

@@ -3,7 +3,7 @@ import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { sortByUrgency } from "./reportOrder";
+import { sortByUrgency } from "./urgency";
 
 export interface PinnedSpot extends SpotOverview {
   position: Point;

@@ -1,6 +1,7 @@
 import { addDays, differenceInCalendarMonths } from "date-fns";
 import fc from "fast-check";
 
+import { getCalendarDay } from "./calendarDays";
 import { getNextReminderAt, selectSchedulableReminders } from "./reminders";
 
 const MONTHLY_SPOT = { status: "active", reminderMonths: 1 };
@@ -12,30 +13,30 @@ describe("getNextReminderAt", () => {
     [new Date(2028, 0, 31), new Date(2028, 1, 29, 19)],
     [new Date(2027, 11, 31, 23, 59), new Date(2028, 0, 31, 19)],
   ])("maps takenAt=%s to %s", (takenAt, expected) => {
-    expect(getNextReminderAt(MONTHLY_SPOT, takenAt, 19)).toEqual(expected);
+    expect(getNextReminderAt(MONTHLY_SPOT, getCalendarDay(takenAt), 19)).toEqual(expected);
   });
 
   it("keeps the local hour across a daylight-saving change", () => {
     const takenAt = new Date(2027, 1, 20, 19);
 
-    const reminderAt = getNextReminderAt(MONTHLY_SPOT, takenAt, 19);
+    const reminderAt = getNextReminderAt(MONTHLY_SPOT, getCalendarDay(takenAt), 19);
 
     expect(reminderAt.getTimezoneOffset()).not.toBe(takenAt.getTimezoneOffset());
     expect(reminderAt.getHours()).toBe(19);
   });
 
   it("moves a reminder in the skipped daylight-saving hour to the next hour", () => {
-    const reminderAt = getNextReminderAt(MONTHLY_SPOT, new Date(2027, 1, 14), 2);
+    const reminderAt = getNextReminderAt(MONTHLY_SPOT, "2027-02-14", 2);
 
     expect(reminderAt).toEqual(new Date(2027, 2, 14, 3));
   });
 
   it.each([
-    ["an archived spot", { ...MONTHLY_SPOT, status: "archived" }, new Date(2027, 0, 1)],
-    ["reminderMonths=0", { ...MONTHLY_SPOT, reminderMonths: 0 }, new Date(2027, 0, 1)],
+    ["an archived spot", { ...MONTHLY_SPOT, status: "archived" }, "2027-01-01"],
+    ["reminderMonths=0", { ...MONTHLY_SPOT, reminderMonths: 0 }, "2027-01-01"],
     ["a spot without photos", MONTHLY_SPOT, null],
-  ])("returns null for %s", (_description, spot, takenAt) => {
-    expect(getNextReminderAt(spot, takenAt, 19)).toBeNull();
+  ])("returns null for %s", (_description, spot, startDay) => {
+    expect(getNextReminderAt(spot, startDay, 19)).toBeNull();
   });
 
   it("always falls reminderMonths calendar months later", () => {
@@ -45,7 +46,11 @@ describe("getNextReminderAt", () => {
         fc.constantFrom(1, 3, 6, 12),
         fc.integer({ min: 0, max: 23 }),
         (takenAt, reminderMonths, hour) => {
-          const reminderAt = getNextReminderAt({ ...MONTHLY_SPOT, reminderMonths }, takenAt, hour);
+          const reminderAt = getNextReminderAt(
+            { ...MONTHLY_SPOT, reminderMonths },
+            getCalendarDay(takenAt),
+            hour,
+          );
           expect(differenceInCalendarMonths(reminderAt, takenAt)).toBe(reminderMonths);
         },
       ),

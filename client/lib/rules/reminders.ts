@@ -1,21 +1,39 @@
-import { addMonths, set } from "date-fns";
+import { addMonths, parseISO, set } from "date-fns";
+import { maxBy } from "es-toolkit";
 
+import type { CalendarDay } from "@/types/calendarDay";
+import type { Photo } from "@/types/photo";
 import type { ScheduledReminder } from "@/types/services";
 import type { Spot } from "@/types/spot";
+
+import { getCalendarDay } from "./calendarDays";
 
 /** iOS keeps at most this many pending notifications. */
 const MAX_SCHEDULED_REMINDER_COUNT = 64;
 
+/**
+ * The day from which a spot's reminder counts: its newest photo that is not dated after the clock,
+ * or today if all are. Null for no `photos`.
+ */
+export function getReminderStartDay(
+  photos: Pick<Photo, "takenAt" | "takenOn">[],
+  now: Date,
+): CalendarDay | null {
+  if (photos.length === 0) return null;
+  const pastPhotos = photos.filter(({ takenAt }) => takenAt <= now);
+  return maxBy(pastPhotos, ({ takenAt }) => takenAt.getTime())?.takenOn ?? getCalendarDay(now);
+}
+
 /** The result is in local time, and falls on the month's last day when the month is shorter. */
 export function getNextReminderAt(
   spot: Pick<Spot, "status" | "reminderMonths">,
-  latestTakenAt: Date | null,
+  startDay: CalendarDay | null,
   reminderHour: number,
 ): Date | null {
-  if (spot.status === "archived" || spot.reminderMonths === 0 || latestTakenAt === null) {
+  if (spot.status === "archived" || spot.reminderMonths === 0 || startDay === null) {
     return null;
   }
-  const reminderDay = addMonths(latestTakenAt, spot.reminderMonths);
+  const reminderDay = addMonths(parseISO(startDay), spot.reminderMonths);
   return set(reminderDay, { hours: reminderHour, minutes: 0, seconds: 0, milliseconds: 0 });
 }
 

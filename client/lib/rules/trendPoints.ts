@@ -1,23 +1,26 @@
+import type { CalendarDay } from "@/types/calendarDay";
 import type { MetricKind } from "@/types/metric";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-import { getMetricValues, isAreaUnverified } from "./metricValues";
+import { isAreaUnverified } from "./metricValues";
 
 const MINIMUM_DOMAINS = { area: [0, 20], color: [0, 10], border: [1, 1.4] };
 const SIZE_MARGIN_MM = 1;
 
 export interface TrendPoint {
   takenAt: Date;
+  takenOn: CalendarDay;
   value: number;
   isUnverified: boolean;
 }
 
-/** Omits the photos that have no value for `kind`. */
+/** Omits the photos that have no value for `kind`. Area and color start from 0 at the baseline. */
 export function getTrendPoints(photos: TimelinePhoto[], kind: MetricKind): TrendPoint[] {
   return photos.flatMap((photo) => {
-    const value = getMetricValues(photo)[kind];
+    const { takenAt, takenOn, isBaseline, values } = photo;
+    const value = isBaseline && (kind === "area" || kind === "color") ? 0 : values[kind];
     const isUnverified = kind === "area" && isAreaUnverified(photo);
-    return value === null ? [] : [{ takenAt: photo.takenAt, value, isUnverified }];
+    return value === null ? [] : [{ takenAt, takenOn, value, isUnverified }];
   });
 }
 

@@ -1,54 +1,67 @@
-import { chunk, sumBy } from "es-toolkit";
+import { difference, partition } from "es-toolkit";
 
 import { upsertAnalysis } from "@/lib/database/analyses";
-import { selectPhoto, selectSpotPhotoIds } from "@/lib/database/photos";
-import { selectSpot } from "@/lib/database/spots";
-import type { AnalyzedPhoto } from "@/types/photo";
+import { selectSpotPhotos } from "@/lib/database/photos";
+import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { applyDefaultBaseline } from "@/lib/operations/baseline";
+import { reanalyzePhotos } from "@/lib/operations/reanalyzePhotos";
+import { replacePhotos, updateComparisons } from "@/lib/operations/reviseSpot";
+import { selectOverviewContext } from "@/lib/operations/spotOverview";
+import { sortPhotos } from "@/lib/rules/photoOrder";
+import { getRevisionEffects } from "@/lib/rules/revisionEffects";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
+import type { SpotWithPhotos } from "@/types/spotRevision";
 
-import { reanalyzePhotos } from "../reanalyzePhotos";
+import type { RestoreContext, SpotGains } from "./restoreContext";
 
-/** Bounds the contours in memory, whatever the number of photos of a spot. */
-const BATCH_PHOTO_COUNT = 25;
-
-interface Batch {
-  baselinePhotoId: string;
-  photoIds: string[];
-}
-
-/** Compares every photo of the spots with its spot's baseline. Needs a transaction. */
+/** Updates the baseline and the comparisons of each spot that gained something. Needs a transaction. */
 export async function recompareSpots(
-  services: CoreServices,
-  spotIds: Set<string>,
+  { services, changedSpots }: RestoreContext,
   onProgress: ProgressListener,
 ): Promise<void> {
   const { database } = services;
-  const batches = await listBatches(services, spotIds);
-  const totalCount = sumBy(batches, ({ photoIds }) => photoIds.length);
-  let earlierCount = 0;
+  const context = await selectOverviewContext(services);
 
-  for (const { baselinePhotoId, photoIds } of batches) {
-    const baseline = await selectPhoto(database, baselinePhotoId);
-    const photos: AnalyzedPhoto[] = [];
-    for (const photoId of photoIds) photos.push(await selectPhoto(database, photoId));
+  for (const [spotId, gains] of changedSpots) {
+    const stored = {
+      spot: await selectSpot(database, spotId),
+      photos: sortPhotos(await selectSpotPhotos(database, spotId)),
+    };
+    const merged = await compareGainedPhotos(services, stored, gains, onProgress);
+    const edited = await applyDefaultBaseline(services.fileStore, merged);
+    const rebased = await updateComparisons(services, merged.spot.baselinePhotoId, edited, {
+      onProgress,
+    });
+    // A restore cannot ask about each spot, so it keeps a baseline whose replacement lowers a warning.
+    const { spot, photos } =
+      getRevisionEffects(merged, rebased, context).loweredWarning === null ? rebased : merged;
 
-    const results = await reanalyzePhotos(services, baseline, photos, ({ completedCount }) =>
-      onProgress({ completedCount: earlierCount + completedCount, totalCount }),
-    );
-    for (const photo of results) await upsertAnalysis(database, photo);
-    earlierCount += photoIds.length;
+    if (spot.baselinePhotoId !== stored.spot.baselinePhotoId) await upsertSpot(database, spot);
+    for (const photo of difference(photos, stored.photos)) await upsertAnalysis(database, photo);
   }
 }
 
-async function listBatches({ database }: CoreServices, spotIds: Set<string>): Promise<Batch[]> {
-  const batches: Batch[] = [];
-  for (const spotId of spotIds) {
-    const { baselinePhotoId } = await selectSpot(database, spotId);
-    if (baselinePhotoId === null) continue;
-    for (const photoIds of chunk(await selectSpotPhotoIds(database, spotId), BATCH_PHOTO_COUNT)) {
-      batches.push({ baselinePhotoId, photoIds });
-    }
-  }
-  return batches;
+/** Compares the added photos that refer to another baseline, and the pairs that regained a file. */
+async function compareGainedPhotos(
+  services: CoreServices,
+  { spot, photos }: SpotWithPhotos,
+  { backupBaselineId, addedPhotoIds, repairedPhotoIds }: SpotGains,
+  onProgress: ProgressListener,
+): Promise<SpotWithPhotos> {
+  const [[baseline], followUps] = partition(photos, ({ id }) => id === spot.baselinePhotoId);
+  const stalePhotoIds = backupBaselineId === baseline.id ? new Set<string>() : addedPhotoIds;
+  const isBaselineRepaired = repairedPhotoIds.has(baseline.id);
+  const affectedPhotos = followUps.filter(
+    ({ id, comparison }) =>
+      stalePhotoIds.has(id) ||
+      ((isBaselineRepaired || repairedPhotoIds.has(id)) && !comparison?.isScaleVerified),
+  );
+  if (affectedPhotos.length === 0) return { spot, photos };
+
+  const results = await reanalyzePhotos(services, baseline, affectedPhotos, {
+    stalePhotoIds,
+    onProgress,
+  });
+  return { spot, photos: replacePhotos(photos, results) };
 }

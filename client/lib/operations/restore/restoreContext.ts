@@ -1,14 +1,21 @@
 import type { RestoreCounts } from "@/types/backup";
 import type { CoreServices } from "@/types/services";
 
+export interface SpotGains {
+  /** The comparisons of the added photos refer to it. */
+  backupBaselineId: string | null;
+  addedPhotoIds: Set<string>;
+  repairedPhotoIds: Set<string>;
+}
+
 /** The state that the steps of one restore share. They all run inside its transaction. */
 export interface RestoreContext {
   services: CoreServices;
   counts: RestoreCounts;
   /** The files to delete if the transaction does not commit. */
   writtenPaths: string[];
-  /** The spots that the phone already had, and that gained a photo or a photo's file. */
-  changedSpotIds: Set<string>;
+  /** The spots that the phone already had, and that gained a photo or a photo's file, by id. */
+  changedSpots: Map<string, SpotGains>;
 }
 
 export function createRestoreContext(services: CoreServices): RestoreContext {
@@ -23,7 +30,7 @@ export function createRestoreContext(services: CoreServices): RestoreContext {
       repairedPhotoCount: 0,
     },
     writtenPaths: [],
-    changedSpotIds: new Set(),
+    changedSpots: new Map(),
   };
 }
 

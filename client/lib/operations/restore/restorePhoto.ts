@@ -3,32 +3,39 @@ import { v4 as createUuid } from "uuid";
 import type { PhotoEntry } from "@/lib/backup/entries";
 import { upsertAnalysis } from "@/lib/database/analyses";
 import { findPhoto, upsertPhoto } from "@/lib/database/photos";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 import { AppError } from "@/types/errors";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
 
 import { createPhotoPaths } from "../files";
-import { writeNewFile, type RestoreContext } from "./restoreContext";
+import { type RestoreContext, writeNewFile } from "./restoreContext";
 
-/** Adds the photo, or puts back its missing files. Returns whether anything changed. */
+/** Adds the photo, or puts back its missing files.  */
 export async function restorePhoto(
   context: RestoreContext,
   spotId: string,
   entry: PhotoEntry,
-): Promise<boolean> {
+): Promise<"added" | "repaired" | "unchanged"> {
   const { database } = context.services;
   const storedPhoto = await findPhoto(database, entry.photo.id);
   if (storedPhoto !== null && storedPhoto.spotId !== spotId) {
     throw new AppError("backupAltered", `photoId=${storedPhoto.id} belongs to another spot`);
   }
-  if (storedPhoto !== null) return repairPhoto(context, storedPhoto, entry);
+  if (storedPhoto !== null)
+    return (await repairPhoto(context, storedPhoto, entry)) ? "repaired" : "unchanged";
 
-  const photo: AnalyzedPhoto = { ...entry.photo, spotId, ...createPhotoPaths(entry.photo.id) };
+  const photo: AnalyzedPhoto = {
+    ...entry.photo,
+    spotId,
+    takenOn: entry.photo.takenOn ?? getCalendarDay(entry.photo.takenAt),
+    ...createPhotoPaths(entry.photo.id),
+  };
   await writeNewFile(context, photo.filePath, entry.jpeg);
   await writeNewFile(context, photo.thumbnailPath, entry.thumbnailJpeg);
   await upsertPhoto(database, photo);
   await upsertAnalysis(database, photo);
   context.counts.photoCount++;
-  return true;
+  return "added";
 }
 
 /** A file is put back under a new path, which takes effect only when the transaction commits. */

@@ -4,7 +4,7 @@ import { AppError } from "@/types/errors";
 import type { ProgressListener } from "@/types/progress";
 import type { Spot } from "@/types/spot";
 
-import type { RestoreContext } from "./restoreContext";
+import type { RestoreContext, SpotGains } from "./restoreContext";
 import { restorePhoto } from "./restorePhoto";
 import { addSpot, addSymptoms, completeSpot } from "./restoreSpot";
 
@@ -28,11 +28,19 @@ export async function restoreRecords(
     else await completeSpot(context, storedSpot, entry);
 
     const photoIds = new Set<string>();
+    const gains: SpotGains = {
+      backupBaselineId: entry.spot.baselinePhotoId,
+      addedPhotoIds: new Set(),
+      repairedPhotoIds: new Set(),
+    };
     for (let index = 0; index < entry.photoCount; index++) {
       const photoEntry = await reader.readPhoto();
       photoIds.add(photoEntry.photo.id);
-      const isChanged = await restorePhoto(context, spotId, photoEntry);
-      if (isChanged && storedSpot !== undefined) context.changedSpotIds.add(spotId);
+      const outcome = await restorePhoto(context, spotId, photoEntry);
+      if (outcome === "added") gains.addedPhotoIds.add(photoEntry.photo.id);
+      if (outcome === "repaired") gains.repairedPhotoIds.add(photoEntry.photo.id);
+      if (outcome !== "unchanged" && storedSpot !== undefined)
+        context.changedSpots.set(spotId, gains);
       onProgress({ completedCount: ++completedCount, totalCount });
     }
     assertValidReferences(entry, photoIds);

@@ -2,12 +2,13 @@ import { isEqual } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 
 import type { SpotEntry } from "@/lib/backup/entries";
+import { findPhoto } from "@/lib/database/photos";
 import { upsertSpot } from "@/lib/database/spots";
 import { hasSymptom, upsertSymptom } from "@/lib/database/symptoms";
 import type { LocationPhoto, Spot } from "@/types/spot";
 
 import { createLocationPhotoPath } from "../files";
-import { writeNewFile, type RestoreContext } from "./restoreContext";
+import { type RestoreContext, writeNewFile } from "./restoreContext";
 
 export async function addSpot(context: RestoreContext, entry: SpotEntry): Promise<void> {
   const locationPhoto = await addLocationPhoto(context, entry);
@@ -27,6 +28,8 @@ export async function completeSpot(
   const spot: Spot = {
     ...storedSpot,
     baselinePhotoId: storedSpot.baselinePhotoId ?? entry.spot.baselinePhotoId,
+    isBaselineChosen: (storedSpot.baselinePhotoId === null ? entry.spot : storedSpot)
+      .isBaselineChosen,
     pin: storedSpot.pin ?? (isPinValid ? entry.spot.pin : null),
     locationPhoto: await completeLocationPhoto(context, storedSpot.locationPhoto, entry),
   };
@@ -41,7 +44,12 @@ export async function addSymptoms(
 ): Promise<void> {
   for (const symptom of symptoms) {
     if (await hasSymptom(database, symptom.id)) continue;
-    await upsertSymptom(database, { ...symptom, spotId: spot.id });
+    const photo = symptom.photoId === null ? null : await findPhoto(database, symptom.photoId);
+    await upsertSymptom(database, {
+      ...symptom,
+      spotId: spot.id,
+      loggedAt: photo?.takenAt ?? symptom.loggedAt,
+    });
     counts.symptomCount++;
   }
 }

@@ -11,15 +11,17 @@ const TEXT_WIDTH = getColumnWidth(3) - 2 * PANEL_PADDING.x;
 export function createFacts({ photos, baseline, latestPhoto }: SpotDetail): Block | null {
   if (baseline === null || latestPhoto === null || latestPhoto.isBaseline) return null;
 
-  const sizedPhoto = photos.filter(({ longestDiameterMm }) => longestDiameterMm !== null).at(-1);
+  const sizedPhoto = photos
+    .filter(({ values, dateAnomaly }) => values.size !== null && dateAnomaly !== "future")
+    .at(-1);
   const facts = [
     createFact(
-      sizedPhoto ? formatMillimeters(sizedPhoto.longestDiameterMm) : DOCUMENT_TEXT.notMeasured,
+      sizedPhoto ? formatMillimeters(sizedPhoto.values.size) : DOCUMENT_TEXT.notMeasured,
       sizedPhoto && sizedPhoto !== latestPhoto
-        ? DOCUMENT_TEXT.formatDiameterOn(sizedPhoto.takenAt)
+        ? DOCUMENT_TEXT.formatDiameterOn(sizedPhoto.takenOn)
         : DOCUMENT_TEXT.longestDiameter,
     ),
-    createFact(formatInterval(baseline.takenAt, latestPhoto.takenAt), DOCUMENT_TEXT.interval),
+    createFact(formatInterval(baseline.takenOn, latestPhoto.takenOn), DOCUMENT_TEXT.interval),
     createFact(formatDistanceCheck(latestPhoto), DOCUMENT_TEXT.distance),
   ];
   return joinBlocks("panel neutral facts", facts, 2 * PANEL_PADDING.y);

@@ -4,7 +4,7 @@ import { ATTENTION_TEXT, getAttentionLabel, getReasonText } from "@/constants/te
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { formatSymptoms } from "@/constants/text/spot";
 import { isWarning } from "@/lib/rules/attention";
-import type { Attention, EarlierWarning } from "@/types/attention";
+import type { Attention, Warning } from "@/types/attention";
 import type { SpotDetail } from "@/types/spotViews";
 import type { SymptomKind } from "@/types/symptom";
 
@@ -30,19 +30,19 @@ function createSymptomPanel(kinds: SymptomKind[]): Block {
   return createPanel("symptom", title, [ATTENTION_TEXT.symptomAdvice]);
 }
 
-function createEarlierWarningPanel({ attention, takenAt }: EarlierWarning): Block {
-  const title = DOCUMENT_TEXT.formatEarlierWarning(getAttentionLabel(attention), takenAt);
+function createEarlierWarningPanel({ attention, takenOn }: Warning): Block {
+  const title = DOCUMENT_TEXT.formatEarlierWarning(getAttentionLabel(attention), takenOn);
   return createPanel(attention.level, title, [formatReasons(attention)]);
 }
 
-function createReasonPanel({ assessment, photos }: SpotDetail): Block {
+function createReasonPanel({ assessment, photos, uncountedPhotoCount }: SpotDetail): Block {
   if (assessment === null) return createPanel("neutral", null, [DOCUMENT_TEXT.noPhotosReason]);
 
   const { attention } = assessment;
-  const earlierPhotoCount = photos.findIndex(({ isBaseline }) => isBaseline);
+
   const baselineStatement =
-    earlierPhotoCount > 0 &&
-    DOCUMENT_TEXT.formatPhotosBeforeBaseline(earlierPhotoCount, photos[0].takenAt);
+    uncountedPhotoCount > 0 &&
+    DOCUMENT_TEXT.formatPhotosBeforeBaseline(uncountedPhotoCount, photos[0].takenOn);
   const [title, explanation] = isWarning(attention)
     ? [formatReasons(attention), ATTENTION_TEXT.warningAdvice]
     : [null, formatReasons(attention)];

@@ -9,11 +9,10 @@ import {
   MISSING_VALUE,
 } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { getMetricValues } from "@/lib/rules/metricValues";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
-import { CHIP_COLUMN_WIDTH, createChip, getAttentionStatus } from "../chips";
-import { createTextBlock, stackBlocks, type Block } from "../layout/blocks";
+import { CHIP_COLUMN_WIDTH, createChip } from "../chips";
+import { type Block, createTextBlock, stackBlocks } from "../layout/blocks";
 import { ROW_PADDING, RULE_WIDTH, TEXT_STYLES } from "../layout/metrics";
 import { addSectionTitle, type Section } from "../layout/sections";
 import { markup } from "../markup";
@@ -68,29 +67,31 @@ function createRow(photo: TimelinePhoto): Block {
   };
 }
 
-function createDateCell({ takenAt, measurement }: TimelinePhoto): Block {
+function createDateCell({ takenOn, measurement, dateAnomaly }: TimelinePhoto): Block {
   return stackBlocks([
-    createTextBlock(formatDate(takenAt), "body", COLUMN_WIDTHS.date),
+    createTextBlock(formatDate(takenOn), "body", COLUMN_WIDTHS.date),
+    dateAnomaly !== null &&
+      createTextBlock(DOCUMENT_TEXT.dateUncertain, "caption", COLUMN_WIDTHS.date),
     measurement.isTraced && createTextBlock(ATTENTION_TEXT.traced, "caption", COLUMN_WIDTHS.date),
   ]);
 }
 
-function createLevelCell({ attention, isBaseline }: TimelinePhoto): Block {
+function createLevelCell({ attention }: TimelinePhoto): Block {
   if (attention === null) {
     return createTextBlock(DOCUMENT_TEXT.beforeBaseline, "body", COLUMN_WIDTHS.level);
   }
-  return isBaseline && attention.level === "low"
+  return attention.status === "baselineOnly"
     ? createTextBlock(DOCUMENT_TEXT.baseline, "strong", COLUMN_WIDTHS.level)
-    : createChip(getAttentionStatus(attention));
+    : createChip(attention.status);
 }
 
 function formatValues(photo: TimelinePhoto): Record<Exclude<Column, "date" | "level">, string> {
   const { measurement, comparison } = photo;
-  const { size, area, color, border } = getMetricValues(photo);
+  const { size, area, color, border } = photo.values;
   return {
     size: formatMillimeters(size),
-    area: comparison === null ? MISSING_VALUE : formatAreaChange(area),
-    color: comparison === null ? MISSING_VALUE : formatColorDifference(color),
+    area: formatAreaChange(area),
+    color: formatColorDifference(color),
     border: formatIrregularity(border),
     confidence: measurement.isTraced
       ? MISSING_VALUE

@@ -1,6 +1,6 @@
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { SYMPTOM_LABELS } from "@/constants/text/spot";
-import type { Symptom } from "@/types/symptom";
+import type { TimelineSymptom } from "@/types/spotViews";
 
 import { createTextBlock } from "../layout/blocks";
 import { CONTENT_WIDTH, TEXT_STYLES } from "../layout/metrics";
@@ -9,10 +9,10 @@ import { wrapText } from "../layout/wrapText";
 import { markup } from "../markup";
 import type { ReportSpot } from "../reportContent";
 
-export function createSymptomHistory(symptoms: Symptom[]): Section {
-  const rows = symptoms.map(({ kind, loggedAt, clearedAt }) =>
+export function createSymptomHistory(symptoms: TimelineSymptom[]): Section {
+  const rows = symptoms.map(({ kind, loggedOn, clearedAt }) =>
     createTextBlock(
-      DOCUMENT_TEXT.formatSymptomPeriod(SYMPTOM_LABELS[kind], loggedAt, clearedAt),
+      DOCUMENT_TEXT.formatSymptomPeriod(SYMPTOM_LABELS[kind], loggedOn, clearedAt),
       "body",
     ),
   );
@@ -24,7 +24,7 @@ export function createNotes({ detail, photos }: ReportSpot): Section[] {
   return [
     createNote(DOCUMENT_TEXT.notes, detail.spot.notes),
     ...photos.map(({ photo }) =>
-      createNote(DOCUMENT_TEXT.formatPhotoNoteTitle(photo.takenAt), photo.note),
+      createNote(DOCUMENT_TEXT.formatPhotoNoteTitle(photo.takenOn), photo.note),
     ),
   ];
 }

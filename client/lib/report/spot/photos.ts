@@ -69,11 +69,11 @@ export function createGallery({ detail, photos, locationImage }: ReportSpot): Se
 }
 
 function createPhotoFigure(reportPhoto: ReportPhoto, role: string | false, width: number): Block {
-  const { takenAt, longestDiameterMm } = reportPhoto.photo;
+  const { takenOn, values } = reportPhoto.photo;
   const caption = compact([
     role,
-    formatDate(takenAt),
-    longestDiameterMm !== null && formatMillimeters(longestDiameterMm).replace(" ", NO_BREAK_SPACE),
+    formatDate(takenOn),
+    values.size !== null && formatMillimeters(values.size).replace(" ", NO_BREAK_SPACE),
   ]).join(" · ");
   return createFigure(renderPhotoFrame(reportPhoto, caption), caption, width);
 }

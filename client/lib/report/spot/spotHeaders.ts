@@ -5,14 +5,14 @@ import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { formatLocation } from "@/constants/text/spot";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getSpotStatus } from "../chips";
+import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getLatestStatus } from "../chips";
 import {
   addClassName,
+  type Block,
   createTextBlock,
   createUserTextBlock,
   joinBlocks,
   stackBlocks,
-  type Block,
 } from "../layout/blocks";
 import { CONTENT_WIDTH, ITEM_GAP } from "../layout/metrics";
 import { markup } from "../markup";
@@ -24,8 +24,7 @@ export function createSpotHeader(detail: SpotDetail): Block {
   const { spot, photoCount } = detail;
   const subtitle = compact([
     formatLocation(spot),
-    photoCount === 1 && DOCUMENT_TEXT.baselineOnly,
-    photoCount > 1 && formatCount(photoCount, "photo"),
+    photoCount > 0 && formatCount(photoCount, "photo"),
     spot.status === "archived" && DOCUMENT_TEXT.archived,
   ]).join(" · ");
   const label = createUserTextBlock(spot.label, "heading", LABEL_WIDTH);
@@ -36,7 +35,7 @@ export function createSpotHeader(detail: SpotDetail): Block {
       { ...label, content: markup`<div role="heading" aria-level="2">${label.content}</div>` },
       addClassName("muted", createTextBlock(subtitle, "body", LABEL_WIDTH)),
     ]),
-    createChip(getSpotStatus(detail)),
+    createChip(getLatestStatus(detail)),
   ]);
 }
 

@@ -43,7 +43,7 @@ describe("findings", () => {
 
   it("shows the earlier warning when the latest photo is unusable", () => {
     expect(renderSpotText({ photos: [{}, GROWN, TOO_DARK] })).toContain(
-      "Elevated on Feb 8, 2026, in the last usable photo. The area is 24% larger",
+      "Elevated on Feb 8, 2026, not replaced by a verified later photo. The area is 24% larger",
     );
   });
 

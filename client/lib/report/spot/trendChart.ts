@@ -25,9 +25,9 @@ export interface TrendSeries {
 export function renderTrendChart(series: TrendSeries, width: number): Markup {
   const { kind, points, formatTick } = series;
   const [left, right] = [MARGIN.left, width - MARGIN.right];
-  const [firstDate, lastDate] = [points[0].takenAt, points[points.length - 1].takenAt];
+  const [first, last] = [points[0], points[points.length - 1]];
   const values = [...getMinimumDomain(points, kind), ...points.map(({ value }) => value)];
-  const getX = scaleTime([firstDate, lastDate], [left, right]);
+  const getX = scaleTime([first.takenAt, last.takenAt], [left, right]);
   const getY = scaleLinear(
     [Math.min(...values), Math.max(...values)],
     [CHART_HEIGHT - MARGIN.bottom, MARGIN.top],
@@ -40,16 +40,19 @@ export function renderTrendChart(series: TrendSeries, width: number): Markup {
         markup`<path class="grid-line" d="M${left} ${getY(tick)}H${right}"/><text x="${left - LABEL_OFFSET}" y="${getY(tick)}" dy="0.35em" text-anchor="end">${formatTick(tick)}</text>`,
     );
   const dateY = CHART_HEIGHT - LABEL_OFFSET / 2;
-  const fullDatesWidth = measureTextWidth(formatDate(firstDate) + formatDate(lastDate), "caption");
+  const fullDatesWidth = measureTextWidth(
+    formatDate(first.takenOn) + formatDate(last.takenOn),
+    "caption",
+  );
   const formatAxisDate = fullDatesWidth <= width - left ? formatDate : formatMonth;
-  const dateLabels = markup`<text x="${left}" y="${dateY}">${formatAxisDate(firstDate)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatAxisDate(lastDate)}</text>`;
+  const dateLabels = markup`<text x="${left}" y="${dateY}">${formatAxisDate(first.takenOn)}</text><text x="${width}" y="${dateY}" text-anchor="end">${formatAxisDate(last.takenOn)}</text>`;
   const vertices = points.map(({ takenAt, value }) => markup`${getX(takenAt)},${getY(value)} `);
   const circles = points.map(
     ({ takenAt, value, isUnverified }) =>
       markup`<circle class="${isUnverified ? "hollow" : "solid"}" cx="${getX(takenAt)}" cy="${getY(value)}" r="${POINT_RADIUS}"/>`,
   );
   const description = points
-    .map(({ takenAt, value }) => `${formatDate(takenAt)}: ${METRIC_TEXT[kind].formatValue(value)}`)
+    .map(({ takenOn, value }) => `${formatDate(takenOn)}: ${METRIC_TEXT[kind].formatValue(value)}`)
     .join("; ");
 
   return markup`<svg class="chart" viewBox="0 0 ${width} ${CHART_HEIGHT}" role="img" aria-label="${DOCUMENT_TEXT.chartTitles[kind]}. ${description}">${gridLines}${dateLabels}<polyline points="${vertices}"/>${circles}</svg>`;

@@ -1,4 +1,5 @@
 import { COLORS } from "@/constants/theme";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 
 import { CHIP_HEIGHT, PANEL_PADDING, TEXT_STYLES, TITLE_GAP } from "../layout/metrics";
 import { markup } from "../markup";
@@ -21,6 +22,11 @@ const TEXT_CLASSES = Object.entries(TEXT_STYLES).map(
 .${name} { font-size: ${fontSize}px; line-height: ${lineHeight}px; font-weight: ${FONT_WEIGHTS[weight]}; }`,
 );
 
+const URGENCY_CLASSES = Object.entries(URGENCY_APPEARANCES).map(
+  ([urgency, { color, fill }]) => markup`
+.${urgency} { --fill: ${colors[fill]}; color: ${colors[color]}; }`,
+);
+
 export const COMMON_STYLES = markup`${FONT_FACES}${TEXT_CLASSES}
 body {
   font-family: Montserrat, Helvetica, Arial, sans-serif; font-kerning: none;
@@ -34,10 +40,7 @@ img { display: block; width: 100%; height: 100%; }
 .stack { display: flex; flex-direction: column; min-width: 0; }
 .icon { flex: none; fill: none; stroke: currentColor; stroke-width: 2.4; stroke-linecap: round; stroke-linejoin: round; }
 
-.low { --fill: ${colors.lowFill}; color: ${colors.low}; }
-.moderate { --fill: ${colors.moderateFill}; color: ${colors.moderate}; }
-.elevated, .symptom { --fill: ${colors.elevatedFill}; color: ${colors.elevated}; }
-.unavailable { --fill: ${colors.surfaceRaised}; color: ${colors.textMuted}; }
+${URGENCY_CLASSES}
 .neutral { --fill: ${colors.surface}; }
 
 .panel { padding: ${PANEL_PADDING.y}px ${PANEL_PADDING.x}px; border-radius: 16px; background: var(--fill); }

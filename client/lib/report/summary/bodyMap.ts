@@ -3,16 +3,15 @@ import { chunk, groupBy, range } from "es-toolkit";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { getSpotTone } from "../chips";
-import { createTextBlock, stackBlocks, type Block } from "../layout/blocks";
+import { type Block, createTextBlock, stackBlocks } from "../layout/blocks";
 import { TITLE_GAP } from "../layout/metrics";
 import { markup } from "../markup";
 import {
   getPinHalf,
+  type MapPin,
   MAX_CALLOUTS_PER_HALF,
   renderBodyView,
   VIEW_HEIGHT,
-  type MapPin,
 } from "./bodyView";
 
 /**
@@ -22,7 +21,7 @@ import {
 export function createBodyMaps(spots: SpotOverview[]): Block[] {
   const pins = spots.flatMap((overview) => {
     const { spot, spotNumber } = overview;
-    return spot.pin === null ? [] : [{ ...spot.pin, spotNumber, tone: getSpotTone(overview) }];
+    return spot.pin === null ? [] : [{ ...spot.pin, spotNumber, urgency: overview.urgency }];
   });
   const pinsByMap = distributePins(pins);
   const unpinnedCount = spots.length - pins.length;

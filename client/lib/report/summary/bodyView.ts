@@ -3,11 +3,12 @@ import { sortBy } from "es-toolkit";
 import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { getDrawnSides } from "@/lib/rules/bodyRegions";
+import type { Urgency } from "@/types/attention";
 import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 
-import type { Tone } from "../chips";
 import { renderIcon } from "../icons";
 import { getColumnWidth } from "../layout/metrics";
 import { markup, type Markup } from "../markup";
@@ -30,7 +31,7 @@ export const MAX_CALLOUTS_PER_HALF =
 
 export interface MapPin {
   spotNumber: number;
-  tone: Tone;
+  urgency: Urgency;
   view: BodyView;
   position: Point;
 }
@@ -79,9 +80,9 @@ function renderCallout(pin: MapPin, y: number): Markup {
   const [pinX, pinY] = getPinPoint(pin);
   const innerX = CENTER_X + getPinHalf(pin) * CALLOUT.offset;
   const left = getPinHalf(pin) === 1 ? innerX : innerX - CALLOUT.width;
-  return markup`<g class="callout ${pin.tone}">
+  return markup`<g class="callout ${pin.urgency}">
 <line x1="${pinX}" y1="${pinY}" x2="${innerX}" y2="${y}"/><circle cx="${pinX}" cy="${pinY}" r="${PIN_RADIUS}"/>
 <rect x="${left}" y="${y - CALLOUT.height / 2}" width="${CALLOUT.width}" height="${CALLOUT.height}" rx="${CALLOUT.height / 2}"/>
-<g transform="translate(${left + 27} ${y - 5})">${renderIcon(pin.tone, 10)}</g>
+<g transform="translate(${left + 27} ${y - 5})">${renderIcon(URGENCY_APPEARANCES[pin.urgency].icon, 10)}</g>
 <text x="${left + 15}" y="${y}" dy="0.35em" text-anchor="middle">${pin.spotNumber}</text></g>`;
 }

@@ -3,15 +3,15 @@ import { DOCUMENT_TEXT, getSummaryReasonText } from "@/constants/text/reportDocu
 import { formatLocation, formatSymptoms } from "@/constants/text/spot";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getSpotStatus } from "../chips";
+import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getLatestStatus } from "../chips";
 import { renderIcon } from "../icons";
 import {
   addClassName,
+  type Block,
   createTextBlock,
   createUserTextBlock,
   joinBlocks,
   stackBlocks,
-  type Block,
 } from "../layout/blocks";
 import { ROW_PADDING, RULE_WIDTH, TEXT_STYLES } from "../layout/metrics";
 import type { Section } from "../layout/sections";
@@ -41,7 +41,7 @@ export function createSpotList(spots: ReportSpot[], pageNumbers: number[]): Sect
 }
 
 function createSpotRow({ detail, thumbnail }: ReportSpot, pageNumber: number): Block {
-  const { spot, photoCount } = detail;
+  const { spot } = detail;
   const picture =
     thumbnail === null ? renderIcon("image", 16) : markup`<img src="${thumbnail}" alt="">`;
   const cells = [
@@ -54,14 +54,7 @@ function createSpotRow({ detail, thumbnail }: ReportSpot, pageNumber: number): B
       createUserTextBlock(spot.label, "strong", SPOT_LIST_COLUMNS.label),
       createTextBlock(formatLocation(spot), "caption", SPOT_LIST_COLUMNS.label),
     ]),
-    stackBlocks(
-      [
-        createChip(getSpotStatus(detail)),
-        photoCount === 1 &&
-          createTextBlock(DOCUMENT_TEXT.baselineOnly, "caption", SPOT_LIST_COLUMNS.level),
-      ],
-      2,
-    ),
+    createChip(getLatestStatus(detail)),
     createReasons(detail),
     {
       content: markup`<p class="caption page-reference">${pageNumber}</p>`,
@@ -79,10 +72,13 @@ function createReasons({ assessment, currentSymptoms }: SpotDetail): Block {
   const warning = assessment?.earlierWarning ?? null;
   const warningText =
     warning &&
-    DOCUMENT_TEXT.formatEarlierWarning(getAttentionLabel(warning.attention), warning.takenAt);
+    DOCUMENT_TEXT.formatEarlierWarning(getAttentionLabel(warning.attention), warning.takenOn);
   // The first reason is the most important, but must not appear without its caveat.
   const reasonText = assessment?.attention.reasons
-    .filter(({ kind }, index) => index === 0 || kind === "distanceUnchecked")
+    .filter(
+      ({ kind }, index) =>
+        index === 0 || kind === "distanceUnchecked" || kind === "borderTrendLimited",
+    )
     .map(getSummaryReasonText)
     .join(" ");
 

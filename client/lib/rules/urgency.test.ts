@@ -1,6 +1,6 @@
 import { buildReportContent } from "@tests/builders/reportContent";
 
-import { sortByUrgency } from "./reportOrder";
+import { sortByUrgency } from "./urgency";
 
 const ELEVATED = { comparison: { relativeAreaPct: 30 } };
 const MODERATE = { comparison: { relativeAreaPct: 12 } };

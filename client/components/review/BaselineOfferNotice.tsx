@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
+import { type Control, useController } from "react-hook-form";
 
 import { Checkbox } from "@/components/Checkbox";
 import { Notice } from "@/components/Notice";
@@ -7,24 +7,28 @@ import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { BASELINE_OFFER_TEXT } from "@/constants/text/review";
 import type { ReviewFormValues } from "@/hooks/review/useReviewForm";
 import { isUsableAsBaseline } from "@/lib/rules/baselineCandidate";
-import type { BaselineOfferCause } from "@/lib/rules/baselineOffer";
+import type { BaselineOffer } from "@/lib/rules/baselineOffer";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-interface BaselineOfferProps {
-  cause: BaselineOfferCause;
+interface BaselineOfferNoticeProps {
+  offer: BaselineOffer;
   photo: TimelinePhoto;
   control: Control<ReviewFormValues>;
 }
 
-export function BaselineOffer({ cause, photo, control }: BaselineOfferProps): ReactElement {
+export function BaselineOfferNotice({
+  offer,
+  photo,
+  control,
+}: BaselineOfferNoticeProps): ReactElement {
   const { field } = useController({ control, name: "isBaselineOfferAccepted" });
 
   return (
-    <Notice icon="flag" {...BASELINE_OFFER_TEXT[cause]}>
+    <Notice icon="flag" {...BASELINE_OFFER_TEXT[offer.cause]}>
       <Checkbox
         label={BASELINE_OFFER_TEXT.accept}
         subtitle={isUsableAsBaseline(photo) ? undefined : PHOTO_DETAIL_TEXT.unclearBaselineWarning}
-        isChecked={field.value}
+        isChecked={field.value ?? offer.isAcceptedByDefault}
         onChange={field.onChange}
       />
     </Notice>

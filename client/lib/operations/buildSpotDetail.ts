@@ -1,0 +1,80 @@
+import { getLongestDiameter } from "@/lib/analysis/geometry/polygon";
+import { type AssessmentContext, assessPhoto, getSeries } from "@/lib/rules/assessment";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
+import { getMetricValues } from "@/lib/rules/metricValues";
+import { getDateAnomaly, sortPhotos } from "@/lib/rules/photoOrder";
+import { getFrameWidthsMm } from "@/lib/rules/physicalScale";
+import { limitTrendPhotos } from "@/lib/rules/tiers";
+import { isPhotoUsable } from "@/lib/rules/usability";
+import type { CheckedPhoto } from "@/types/photo";
+import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
+
+import { buildSpotOverview, type OverviewContext, type SpotRecords } from "./spotOverview";
+
+/** Derives everything that the screens and the report display for one spot. */
+export function buildSpotDetail(
+  records: SpotRecords & { photos: CheckedPhoto[] },
+  context: OverviewContext,
+): SpotDetail {
+  const overview = buildSpotOverview(records, context);
+  const photos = buildTimeline(
+    sortPhotos<CheckedPhoto>(records.photos),
+    records.spot.baselinePhotoId,
+    context,
+  );
+  const baseline = photos.find(({ isBaseline }) => isBaseline) ?? null;
+  const chartablePhotos =
+    baseline !== null && isPhotoUsable(baseline)
+      ? photos.filter((photo) => isPhotoUsable(photo) && photo.dateAnomaly === null)
+      : [];
+  const trendPhotos = limitTrendPhotos(chartablePhotos, context.isPro);
+
+  return {
+    ...overview,
+    photos,
+    baseline,
+    latestPhoto: photos.find(({ id }) => id === overview.latestPhoto?.id) ?? null,
+    trendPhotos,
+    isTrendTruncated: trendPhotos.length < chartablePhotos.length,
+    baselineProblem: getBaselineProblem(baseline),
+    uncountedPhotoCount: baseline === null ? 0 : photos.indexOf(baseline),
+    symptoms: records.symptoms.map((symptom) => ({
+      ...symptom,
+      loggedOn:
+        photos.find(({ id }) => id === symptom.photoId)?.takenOn ??
+        getCalendarDay(symptom.loggedAt),
+    })),
+  };
+}
+
+/** Adds the derived values to all of a spot's sorted `photos`. */
+export function buildTimeline(
+  photos: CheckedPhoto[],
+  baselinePhotoId: string | null,
+  { isPro, now }: AssessmentContext,
+): TimelinePhoto[] {
+  const series = getSeries(photos, baselinePhotoId);
+  const baselineIndex = photos.length - series.length;
+  const frameWidthsMm = getFrameWidthsMm(photos);
+
+  return photos.map((photo, index) => {
+    const frameWidthMm = frameWidthsMm[index];
+    const longestDiameterMm =
+      frameWidthMm === null ? null : getLongestDiameter(photo.measurement.contour) * frameWidthMm;
+    return {
+      ...photo,
+      isBaseline: index === baselineIndex,
+      attention:
+        index < baselineIndex ? null : assessPhoto(series, index - baselineIndex, isPro).attention,
+      frameWidthMm,
+      values: getMetricValues(photo, series[0], longestDiameterMm),
+      dateAnomaly: getDateAnomaly(photo, photos, now),
+    };
+  });
+}
+
+function getBaselineProblem(baseline: TimelinePhoto | null): SpotDetail["baselineProblem"] {
+  if (baseline === null) return null;
+  if (baseline.isFileMissing) return "fileMissing";
+  return isPhotoUsable(baseline) ? null : "unusable";
+}

@@ -1,0 +1,37 @@
+import { sortBy } from "es-toolkit";
+
+import type { SpotAssessment, Urgency } from "@/types/attention";
+import type { SpotOverview } from "@/types/spotViews";
+import type { SymptomKind } from "@/types/symptom";
+
+/** A lower rank comes first. */
+const URGENCY_RANKS: Record<Urgency, number> = {
+  symptom: 0,
+  elevated: 0,
+  moderate: 1,
+  unavailable: 2,
+  sizeUnchecked: 3,
+  baselineOnly: 4,
+  low: 5,
+  noPhotos: 6,
+};
+
+export function getUrgency(
+  assessment: SpotAssessment | null,
+  currentSymptoms: SymptomKind[],
+): Urgency {
+  if (currentSymptoms.length > 0) return "symptom";
+  if (assessment === null) return "noPhotos";
+  return (assessment.warning ?? assessment).attention.status;
+}
+
+export function getUrgencyRank(urgency: Urgency): number {
+  return URGENCY_RANKS[urgency];
+}
+
+/** Most urgent first, and by spot number within one rank. */
+export function sortByUrgency<Ranked extends Pick<SpotOverview, "urgency" | "spotNumber">>(
+  spots: Ranked[],
+): Ranked[] {
+  return sortBy(spots, [({ urgency }) => getUrgencyRank(urgency), "spotNumber"]);
+}
