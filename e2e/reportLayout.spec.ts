@@ -1,17 +1,16 @@
-import { writeFile } from "node:fs/promises";
-
 import type { Page } from "@playwright/test";
 import {
-  buildDemandingSpots,
+  buildWorstCaseSpots,
   DEMANDING_TEXTS,
   repeatToLength,
 } from "@tests/builders/demandingSpots";
 import { buildReportContent } from "@tests/builders/reportContent";
+import { writeFile } from "node:fs/promises";
 
-import { MAX_LABEL_LENGTH } from "@/constants/thresholds";
 import { PAGE_SIZES } from "@/lib/report/layout/metrics";
 import { renderReport } from "@/lib/report/renderReport";
 import type { PaperSize } from "@/types/report";
+import { MAX_LABEL_LENGTH } from "@/types/spot";
 
 import { expect, test } from "./setup/fixtures";
 
@@ -55,7 +54,7 @@ for (const paperSize of PAPER_SIZES) {
         page,
       }, testInfo) => {
         const { html, pageCount } = renderReport(
-          buildReportContent(buildDemandingSpots(spotCount), {
+          buildReportContent(buildWorstCaseSpots(spotCount), {
             ...tierOptions,
             paperSize,
             personName: "Sample <b>'Name'</b> اسم",
@@ -75,7 +74,7 @@ for (const paperSize of PAPER_SIZES) {
 }
 
 test("the widest name and labels fit on the shorter paper", async ({ page }) => {
-  const content = buildReportContent(buildDemandingSpots(DEMANDING_TEXTS.length), {
+  const content = buildReportContent(buildWorstCaseSpots(DEMANDING_TEXTS.length), {
     paperSize: "letter",
     personName: repeatToLength("\ufdfd", MAX_LABEL_LENGTH),
   });
@@ -87,7 +86,7 @@ test("the widest name and labels fit on the shorter paper", async ({ page }) => 
 
 test("the preview fits a screen that is 320 px wide", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  const content = buildReportContent(buildDemandingSpots(DEMANDING_TEXTS.length));
+  const content = buildReportContent(buildWorstCaseSpots(DEMANDING_TEXTS.length));
 
   await loadDocument(page, renderReport(content).html, "screen");
 

@@ -1,19 +1,18 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import path from "node:path";
-import { parseArgs } from "node:util";
-
-import { subDays } from "date-fns";
-
-import { runExclusively } from "@/lib/database/connection";
-import { selectEntitlement } from "@/lib/database/entitlement";
-import { selectReports } from "@/lib/database/reports";
-import { refreshEntitlement } from "@/lib/operations/entitlement";
-import { loadSettings, updateSettings } from "@/lib/operations/settings";
-import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
 import { exportBackup, readSpotRecords } from "@tests/builders/backup";
 import { insertFixtureRecords } from "@tests/builders/fixtureRecords";
 import { TEST_NOW, type TestServices } from "@tests/setup/createTestServices";
 import { createOnboardedServices } from "@tests/setup/seedData";
+import { subDays } from "date-fns";
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import { runRead } from "@/lib/database/connection";
+import { selectEntitlement } from "@/lib/database/entitlement";
+import { selectReports } from "@/lib/database/reports";
+import { refreshEntitlement } from "@/lib/operations/entitlement";
+import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
+import { loadSettings, updateSettings } from "@/lib/operations/settings";
 
 /** Every setting differs from its default, so that a lost one shows. */
 async function prepareServices(): Promise<TestServices> {
@@ -50,8 +49,8 @@ async function generateFixtures(): Promise<void> {
     recoveryKey,
     records: await readSpotRecords(services),
     settings: await loadSettings(services),
-    reports: await runExclusively(() => selectReports(database)),
-    entitlement: await runExclusively(() => selectEntitlement(database)),
+    reports: await runRead(database, (reader) => selectReports(reader)),
+    entitlement: await runRead(database, (reader) => selectEntitlement(reader)),
   };
 
   const outputs = new Map<string, Uint8Array | string>([

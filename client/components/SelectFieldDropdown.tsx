@@ -6,7 +6,7 @@ import { RADII, SIZES, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { FieldLayout } from "./FieldLayout";
-import type { SelectFieldProps } from "./SelectField";
+import type { SelectFieldProps } from "./selectFieldProps";
 
 const PLACEHOLDER_VALUE = "";
 

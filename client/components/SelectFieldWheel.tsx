@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { COMMON_TEXT } from "@/constants/text/common";
 import { FONTS, TYPOGRAPHY } from "@/constants/theme";
@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { FieldButton } from "./FieldButton";
-import type { SelectFieldProps } from "./SelectField";
+import type { SelectFieldProps } from "./selectFieldProps";
 
 export function SelectFieldWheel<Value extends string | number>({
   options,

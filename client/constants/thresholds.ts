@@ -21,9 +21,6 @@ export const MAX_CENTER_OFFSET = 0.1;
 export const MIN_CONTOUR_CONFIDENCE = 0.5;
 export const MIN_COMPARABILITY = 0.5;
 
-export const MAX_LABEL_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 1000;
-
 export const MIN_IMPORT_SIDE_PX = 200;
 export const MAX_IMPORT_MEGAPIXELS = 210;
 export const MAX_REPORT_PHOTO_COUNT = 200;

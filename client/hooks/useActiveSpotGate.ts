@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { canActivateSpot } from "@/lib/rules/tiers";
 
 import { useEntitlement } from "./queries/entitlement";
@@ -19,7 +20,9 @@ export function useActiveSpotGate(): ActiveSpotGate {
 
   function runIfSlotFree(action: () => void): void {
     if (overviews === undefined) return;
-    const activeSpotCount = overviews.filter(({ spot }) => spot.status === "active").length;
+    const activeSpotCount = overviews.filter(
+      ({ spot }) => SPOT_STATUS_RULES[spot.status].usesActiveSlot,
+    ).length;
     if (canActivateSpot(activeSpotCount, isPro)) action();
     else navigation.navigate("Paywall", { gate: "activeSpots" });
   }

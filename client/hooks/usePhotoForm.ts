@@ -5,6 +5,7 @@ import { Keyboard } from "react-native";
 
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { REVISION_TEXT } from "@/constants/text/spotRevision";
+import { getValidationText } from "@/constants/text/validation";
 import { setCalendarDay } from "@/lib/rules/calendarDays";
 import { type Photo, photoSchema } from "@/types/photo";
 import type { Progress } from "@/types/progress";
@@ -33,7 +34,7 @@ export function usePhotoForm({ id, note, ...photo }: Photo): PhotoFormState {
   const takenAt = setCalendarDay(photo.takenAt, photo.takenOn);
   const { control, handleSubmit, reset } = useForm<PhotoFormValues>({
     defaultValues: { note, takenAt },
-    resolver: zodResolver(photoFormSchema),
+    resolver: zodResolver(photoFormSchema, { error: getValidationText }),
   });
   const { isDirty } = useFormState({ control });
   const { allowLeaving } = useUnsavedWorkGuard(isDirty);

@@ -1,6 +1,7 @@
 import { partition, xor } from "es-toolkit";
 import { useState } from "react";
 
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import {
   getDefaultPhotoIds,
   getIncludedPhotoIds,
@@ -42,7 +43,7 @@ export function useReportSelection({
 }: ReportSelectionOptions): ReportSelection {
   const [activeSpots, archivedSpots] = partition(
     sortByUrgency(spots),
-    ({ spot }) => spot.status === "active",
+    ({ spot }) => SPOT_STATUS_RULES[spot.status].isInDefaultReport,
   );
   const [selectedSpotIds, setSelectedSpotIds] = useState(
     initialSpotIds ?? activeSpots.map(({ spot }) => spot.id),

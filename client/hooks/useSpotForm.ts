@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { noop } from "es-toolkit";
-import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
+import { type DefaultValues, useForm, type UseFormReturn, useFormState } from "react-hook-form";
 
+import { getValidationText } from "@/constants/text/validation";
 import { spotFormSchema, type SpotFormValues } from "@/types/spot";
 
 import { useExclusiveAction } from "./useExclusiveAction";
@@ -25,7 +26,10 @@ export function useSpotForm<Result>({
   saveSpot,
   onSaved,
 }: SpotFormOptions<Result>): SpotFormState {
-  const form = useForm<SpotFormValues>({ defaultValues, resolver: zodResolver(spotFormSchema) });
+  const form = useForm<SpotFormValues>({
+    defaultValues,
+    resolver: zodResolver(spotFormSchema, { error: getValidationText }),
+  });
   const { isDirty } = useFormState({ control: form.control });
   const { allowLeaving } = useUnsavedWorkGuard(isDirty);
   const { playSuccess } = useHaptics();

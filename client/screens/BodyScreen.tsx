@@ -6,6 +6,7 @@ import { BodySkeleton } from "@/components/body/BodySkeleton";
 import { IconButton } from "@/components/IconButton";
 import { QueryState } from "@/components/QueryState";
 import { ScreenLayout } from "@/components/ScreenLayout";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { useMapFrame } from "@/hooks/body/useMapFrame";
 import { useSpotList } from "@/hooks/queries/spots";
@@ -37,7 +38,9 @@ export function BodyScreen({ navigation }: TabScreenProps<"Body">): ReactElement
           {(overviews) => (
             <ScreenLayout isScrollable={false}>
               <BodyContent
-                overviews={overviews.filter(({ spot }) => spot.status === "active")}
+                overviews={overviews.filter(
+                  ({ spot }) => SPOT_STATUS_RULES[spot.status].isOnBodyMap,
+                )}
                 mapFrame={mapFrame}
                 onAddSpot={openNewSpot}
               />

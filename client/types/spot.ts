@@ -1,8 +1,5 @@
 import { z } from "zod";
 
-import { VALIDATION_TEXT } from "@/constants/text/validation";
-import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/constants/thresholds";
-
 import { pointSchema } from "./geometry";
 
 /** In head-to-foot order, which lists and the skin check follow. */
@@ -44,16 +41,15 @@ export const locationPhotoSchema = z.object({
 });
 export type LocationPhoto = z.infer<typeof locationPhotoSchema>;
 
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH, VALIDATION_TEXT.noteTooLong);
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 
 /** The fields that the user edits. */
 export const spotFormSchema = z.object({
-  label: z
-    .string()
-    .trim()
-    .min(1, VALIDATION_TEXT.labelRequired)
-    .max(MAX_LABEL_LENGTH, VALIDATION_TEXT.labelTooLong),
-  bodyArea: z.enum(BODY_AREAS, VALIDATION_TEXT.bodyAreaRequired),
+  label: z.string().trim().min(1).max(MAX_LABEL_LENGTH),
+  bodyArea: z.enum(BODY_AREAS),
   side: z.enum(BODY_SIDES),
   notes: noteSchema,
   reminderMonths: z.literal(REMINDER_INTERVALS),
@@ -61,9 +57,13 @@ export const spotFormSchema = z.object({
 });
 export type SpotFormValues = z.infer<typeof spotFormSchema>;
 
+export const SPOT_STATUSES = ["active", "archived"] as const;
+
+export type SpotListFilter = "active" | "archived";
+
 export const spotSchema = spotFormSchema.extend({
   id: z.uuid(),
-  status: z.enum(["active", "archived"]),
+  status: z.enum(SPOT_STATUSES),
   baselinePhotoId: z.uuid().nullable(),
   /** The user chose the baseline, so an older photo does not replace it by default. */
   isBaselineChosen: z.boolean(),

@@ -51,7 +51,7 @@ export interface SpotDetail extends SpotOverview {
   /** The free tier omits usable photos from `trendPhotos`. */
   isTrendTruncated: boolean;
   /** The baseline is unusable or its file is missing, so the app offers a new one. */
-  baselineProblem: "unusable" | "fileMissing" | null;
+  baselineDefect: "unusable" | "fileMissing" | null;
   /** The photos that precede the baseline, whose change does not count. */
   uncountedPhotoCount: number;
   /** Current and cleared, oldest first. */

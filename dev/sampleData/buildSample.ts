@@ -4,6 +4,7 @@ import { seedSpot } from "@tests/setup/seedData";
 import { openPixels } from "@tests/setup/sharpImageProcessor";
 import { addMinutes } from "date-fns";
 
+import { runRead } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { createLocationPhotoPath, listPhotoPaths } from "@/lib/operations/files";
@@ -53,7 +54,7 @@ async function addSampleSpot(services: TestServices, sampleSpot: SampleSpot): Pr
   const { spotId, photoIds } = await seedSpot(services, seed);
   if (hasLocationPhoto) await addLocationPhoto(services, spotId);
   if (isBaselineFileMissing) {
-    const baseline = await selectPhoto(services.database, photoIds[0]);
+    const baseline = await runRead(services.database, (reader) => selectPhoto(reader, photoIds[0]));
     for (const path of listPhotoPaths(baseline)) await services.fileStore.deleteFile(path);
   }
 }

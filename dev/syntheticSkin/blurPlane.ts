@@ -30,10 +30,10 @@ function blurRowsTransposed(
       sum += source[rowStart + min(width - 1, max(0, x))];
     }
     for (let x = 0; x < width; x++) {
-      const before = source[rowStart + max(0, x - wholeRadius - 1)];
-      const after = source[rowStart + min(width - 1, x + wholeRadius + 1)];
-      target[x * height + y] = (sum + endWeight * (before + after)) / (2 * radius + 1);
-      sum += after - source[rowStart + max(0, x - wholeRadius)];
+      const previous = source[rowStart + max(0, x - wholeRadius - 1)];
+      const next = source[rowStart + min(width - 1, x + wholeRadius + 1)];
+      target[x * height + y] = (sum + endWeight * (previous + next)) / (2 * radius + 1);
+      sum += next - source[rowStart + max(0, x - wholeRadius)];
     }
   }
 }

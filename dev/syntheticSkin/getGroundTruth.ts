@@ -1,7 +1,7 @@
 import type { Circle, Point } from "@/types/geometry";
 
 import { DEFAULT_SCENE, type SkinScene } from "./scene";
-import { createSpotShape, getOutline, getOutlineDiameter } from "./spotShape";
+import { createSpotShape, getContour, getContourDiameter } from "./spotShape";
 import { createViewport, projectToPixels } from "./viewport";
 
 /** Points and radii are in frame widths on both axes, from the top left corner. */
@@ -21,7 +21,7 @@ export function getGroundTruth(overrides: Partial<SkinScene>, aspectRatio = 1): 
   const { coin, frameWidthMm, hasSpot } = scene;
   const viewport = createViewport(scene, 1, aspectRatio);
   const shape = createSpotShape(scene);
-  const outlineMm = hasSpot ? getOutline(shape) : [];
+  const contourMm = hasSpot ? getContour(shape) : [];
   const areaMm2 = hasSpot ? Math.PI * shape.equivalentRadiusMm ** 2 : 0;
 
   function projectToFrame(pointMm: Point): Point {
@@ -32,8 +32,8 @@ export function getGroundTruth(overrides: Partial<SkinScene>, aspectRatio = 1): 
 
   return {
     spotCenter: projectToFrame([0, 0]),
-    contour: outlineMm.map(projectToFrame),
-    longestDiameterMm: getOutlineDiameter(outlineMm),
+    contour: contourMm.map(projectToFrame),
+    longestDiameterMm: getContourDiameter(contourMm),
     areaRatio: areaMm2 / (frameWidthMm ** 2 * aspectRatio),
     coin: coin && {
       center: projectToFrame(coin.centerMm),

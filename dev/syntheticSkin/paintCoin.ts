@@ -29,12 +29,12 @@ export function paintCoin(
   coin: SceneCoin,
   seed: number,
 ): void {
-  const lightAngle = createRandom("coinLight", seed)(0, 2 * PI);
-  paintShadow(planes, viewport, coin, seed, lightAngle);
+  const illuminationAngle = createRandom("coinIllumination", seed)(0, 2 * PI);
+  paintShadow(planes, viewport, coin, seed, illuminationAngle);
 
   const radiusMm = coin.diameterMm / 2;
   const pixelSize = viewport.mmPerPx / radiusMm;
-  const getBrightness = createFaceShader(seed, pixelSize, lightAngle);
+  const getBrightness = createFaceShader(seed, pixelSize, illuminationAngle);
   const { ring, disc } = METAL_COLORS[coin.metal];
 
   visitPixelsNear(viewport, coin.centerMm, radiusMm + viewport.mmPerPx, (index, xMm, yMm) => {
@@ -56,15 +56,15 @@ function paintShadow(
   viewport: Viewport,
   coin: SceneCoin,
   seed: number,
-  lightAngle: number,
+  illuminationAngle: number,
 ): void {
   const getRandom = createRandom("coinShadow", seed);
   const radiusMm = coin.diameterMm / 2;
   const lengthMm = getRandom(0.4, 2.2);
   const penumbraMm = getRandom(0.2, 0.9);
   const opacity = getRandom(0.35, 0.75);
-  const shiftX = lengthMm * cos(lightAngle);
-  const shiftY = lengthMm * sin(lightAngle);
+  const shiftX = lengthMm * cos(illuminationAngle);
+  const shiftY = lengthMm * sin(illuminationAngle);
 
   visitPixelsNear(viewport, coin.centerMm, radiusMm + lengthMm + penumbraMm, (index, x, y) => {
     const castDistance = sqrt((x + shiftX) ** 2 + (y + shiftY) ** 2) - radiusMm;
@@ -78,7 +78,7 @@ function paintShadow(
 function createFaceShader(
   seed: number,
   pixelSize: number,
-  lightAngle: number,
+  illuminationAngle: number,
 ): (x: number, y: number) => number {
   const getRandom = createRandom("coinFace", seed);
   const polish = getRandom(0.55, 1.25);
@@ -86,8 +86,8 @@ function createFaceShader(
   const engraving = createTexture(getRandom, pixelSize, { featureMm: 0.09, amplitude: 1 });
   const tarnish = createTexture(getRandom, pixelSize, { featureMm: 0.6, amplitude: 0.09 });
   const bevel = max(0.015, pixelSize);
-  const stepX = RELIEF_STEP * cos(lightAngle);
-  const stepY = RELIEF_STEP * sin(lightAngle);
+  const stepX = RELIEF_STEP * cos(illuminationAngle);
+  const stepY = RELIEF_STEP * sin(illuminationAngle);
 
   function getHeight(x: number, y: number): number {
     const distance = sqrt(x * x + y * y);
@@ -106,7 +106,7 @@ function createFaceShader(
   return (x, y) => {
     const height = getHeight(x, y);
     const slope = height - getHeight(x + stepX, y + stepY);
-    const luster = 0.2 * cos(2 * (atan2(y, x) - lightAngle)) * sqrt(x * x + y * y);
+    const luster = 0.2 * cos(2 * (atan2(y, x) - illuminationAngle)) * sqrt(x * x + y * y);
     const shading = 0.85 + 0.18 * height + 1.1 * slope + luster + sampleTexture(tarnish, x, y);
     return polish * max(0.15, shading);
   };

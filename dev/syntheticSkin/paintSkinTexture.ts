@@ -57,14 +57,14 @@ export function paintCreases(surface: Surface, seed: number): void {
 
   const warps = rasterizeTexture(viewport, warp);
   const heights = rasterizeTexture(viewport, cells, warps);
-  const heightsTowardLight = rasterizeTexture(viewport, shiftTexture(cells, SLOPE_STEP_MM), warps);
+  const heightsTowardSource = rasterizeTexture(viewport, shiftTexture(cells, SLOPE_STEP_MM), warps);
   const roughness = rasterizeTexture(viewport, grain);
   const glossVariation = rasterizeTexture(viewport, gloss);
   addTexture(relief, viewport, folds, warps);
 
   for (let index = 0; index < relief.length; index++) {
     const height = heights[index];
-    const slope = height - heightsTowardLight[index];
+    const slope = height - heightsTowardSource[index];
     const highlight = getPositivePart(0.6 * slope + 0.3 * height + roughness[index]);
     const glossiness = 0.15 + getPositivePart(0.65 + glossVariation[index]);
     relief[index] += SLOPE_SHADING * slope + CREASE_SHADING * (height + roughness[index]);

@@ -32,22 +32,22 @@ export interface SpotShape {
 export function createSpotShape(scene: SkinScene): SpotShape {
   // The area is fixed at the default irregularity, so that irregularity and area are independent.
   const referenceRadii = createRadii(scene.seed, DEFAULT_SCENE.borderIrregularity);
-  const referenceOutline = getOutline({ equivalentRadiusMm: 1, radii: referenceRadii });
-  const radiusMm = scene.spotDiameterMm / getOutlineDiameter(referenceOutline);
+  const referenceContour = getContour({ equivalentRadiusMm: 1, radii: referenceRadii });
+  const radiusMm = scene.spotDiameterMm / getContourDiameter(referenceContour);
   return {
     equivalentRadiusMm: radiusMm * sqrt(1 + scene.areaGrowthPct / 100),
     radii: createRadii(scene.seed, scene.borderIrregularity),
   };
 }
 
-export function getOutline({ equivalentRadiusMm, radii }: SpotShape): Point[] {
+export function getContour({ equivalentRadiusMm, radii }: SpotShape): Point[] {
   return radii.map((radius, index) => [
     equivalentRadiusMm * radius * cos(index * ANGLE_STEP),
     equivalentRadiusMm * radius * sin(index * ANGLE_STEP),
   ]);
 }
 
-export function getOutlineDiameter(outline: Point[]): number {
+export function getContourDiameter(outline: Point[]): number {
   let longestSquared = 0;
   for (const first of outline) {
     for (const second of outline) {

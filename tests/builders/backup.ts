@@ -1,4 +1,7 @@
-import { runExclusively } from "@/lib/database/connection";
+import type { TestServices } from "@tests/setup/createTestServices";
+import { createHash } from "node:crypto";
+
+import { runRead } from "@/lib/database/connection";
 import { selectSpotPhotos } from "@/lib/database/photos";
 import { selectSettings } from "@/lib/database/settings";
 import { selectSpots } from "@/lib/database/spots";
@@ -9,8 +12,6 @@ import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
 import { restoreBackup, type RestoreRequest } from "@/lib/operations/restoreBackup";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
-import type { TestServices } from "@tests/setup/createTestServices";
-import { createHash } from "node:crypto";
 
 export interface ExportedBackup {
   bytes: Uint8Array;
@@ -40,11 +41,11 @@ export async function importBackup(
 
 /** Every spot with its photos and symptoms. */
 export function readSpotRecords({ database }: CoreServices) {
-  return runExclusively(async () => {
+  return runRead(database, async (reader) => {
     const records = [];
-    for (const spot of await selectSpots(database)) {
-      const photos = await selectSpotPhotos(database, spot.id);
-      records.push({ spot, photos, symptoms: await selectSpotSymptoms(database, spot.id) });
+    for (const spot of await selectSpots(reader)) {
+      const photos = await selectSpotPhotos(reader, spot.id);
+      records.push({ spot, photos, symptoms: await selectSpotSymptoms(reader, spot.id) });
     }
     return records;
   });
@@ -66,7 +67,7 @@ export async function readSnapshot(services: TestServices) {
   return {
     records: await readSpotRecords(services),
     files: await readFileHashes(services),
-    settings: await runExclusively(() => selectSettings(services.database)),
+    settings: await runRead(services.database, (reader) => selectSettings(reader)),
     reminders: await services.reminderScheduler.listReminders(),
     recoveryKey: await services.keyStore.readRecoveryKey(),
     cacheFileCount: services.fileStore.cacheFiles.size,

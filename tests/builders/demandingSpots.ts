@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 
-import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/constants/thresholds";
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/types/spot";
 import { SYMPTOM_KINDS } from "@/types/symptom";
 
 import type { PhotoValues, SpotValues } from "./reportContent";
@@ -59,7 +59,7 @@ const HISTORIES: SpotValues[] = [
 ];
 
 /** Spots that combine the longest texts with every kind of photo history. */
-export function buildDemandingSpots(spotCount: number): SpotValues[] {
+export function buildWorstCaseSpots(spotCount: number): SpotValues[] {
   return range(spotCount).map((index) => {
     const text = DEMANDING_TEXTS[index % DEMANDING_TEXTS.length];
     return {

@@ -77,8 +77,8 @@ async function insertReport(services: TestServices, spotId: string, photoIds: st
   const identity = { id: createUuid(), createdAt: clock.getNow() };
   const filePath = createReportPath(identity);
   await fileStore.writeFile(filePath, await pdfPrinter.printPdf({ html: "", paperSize: "a4" }));
-  await runTransaction(database, () =>
-    upsertReport(database, {
+  await runTransaction(database, (transaction) =>
+    upsertReport(transaction, {
       ...identity,
       filePath,
       spotIds: [spotId],

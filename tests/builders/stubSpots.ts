@@ -58,11 +58,11 @@ export async function insertStubSpot(
     await fileStore.writeFile(filePath, encodedPhoto?.jpeg ?? Buffer.from(`photo ${id}`));
     await fileStore.writeFile(thumbnailPath, encodedPhoto?.thumbnailJpeg ?? Buffer.from(id));
   }
-  await runTransaction(database, async () => {
-    await upsertSpot(database, spot);
+  await runTransaction(database, async (transaction) => {
+    await upsertSpot(transaction, spot);
     for (const photo of photos) {
-      await upsertPhoto(database, photo);
-      await upsertAnalysis(database, photo);
+      await upsertPhoto(transaction, photo);
+      await upsertAnalysis(transaction, photo);
     }
   });
   return { spot, photos };
@@ -82,8 +82,8 @@ export async function insertStubLocationPhoto(
 }
 
 export function updateSpotRow({ database }: CoreServices, spotId: string, changes: Partial<Spot>) {
-  return runTransaction(database, async () => {
-    await upsertSpot(database, { ...(await selectSpot(database, spotId)), ...changes });
+  return runTransaction(database, async (transaction) => {
+    await upsertSpot(transaction, { ...(await selectSpot(transaction, spotId)), ...changes });
   });
 }
 

@@ -21,20 +21,20 @@ import { restoreBackup } from "@/lib/operations/restoreBackup";
 import { savePhoto } from "@/lib/operations/savePhoto";
 
 import { injectFault } from "./faultInjection";
-import { clonePhone, maskNewIds, readPhoneState } from "./phoneState";
+import { cloneServices, maskNewIds, readDeviceState } from "./phoneState";
 
 jest.setTimeout(300_000);
 
 /** A recovery key, and a spot with two photos, a location photo, a symptom and a stored report. */
 async function createFixture() {
-  const phone = await createOnboardedServices();
-  const { spotId, photoIds } = await seedSpot(phone, {
+  const initialServices = await createOnboardedServices();
+  const { spotId, photoIds } = await seedSpot(initialServices, {
     photos: [{}, { scene: { areaGrowthPct: 15 }, symptomKinds: ["itchy"] }],
   });
-  await insertStubLocationPhoto(phone, spotId);
+  await insertStubLocationPhoto(initialServices, spotId);
   const filePath = "reports/report.pdf";
-  await phone.fileStore.writeFile(filePath, new Uint8Array(8));
-  await upsertReport(phone.database, {
+  await initialServices.fileStore.writeFile(filePath, new Uint8Array(8));
+  await upsertReport(initialServices.database, {
     id: "00000000-0000-4000-8000-000000000000",
     createdAt: TEST_NOW,
     spotIds: [spotId],
@@ -44,36 +44,36 @@ async function createFixture() {
     isSummaryOnly: true,
     filePath,
   });
-  const recoveryKey = generateRecoveryKey(phone.cipher);
-  await phone.keyStore.writeRecoveryKey(recoveryKey);
-  const newPhoto = await prepareNewPhoto(phone, spotId, { symptomKinds: ["bleeding"] });
+  const recoveryKey = generateRecoveryKey(initialServices.cipher);
+  await initialServices.keyStore.writeRecoveryKey(recoveryKey);
+  const newPhoto = await prepareNewPhoto(initialServices, spotId, { symptomKinds: ["bleeding"] });
 
   // The backup adds a photo to the existing spot, and a second spot.
-  const otherPhone = await clonePhone(phone);
-  await savePhoto(otherPhone, newPhoto, CONFIRMING_CONTROL);
-  await seedSpot(otherPhone, { label: "Second spot", photos: [{}] });
-  const { path } = await createBackup(otherPhone, { recoveryKey });
-  const backupBytes = await otherPhone.fileStore.readFile(path);
+  const otherServices = await cloneServices(initialServices);
+  await savePhoto(otherServices, newPhoto, CONFIRMING_CONTROL);
+  await seedSpot(otherServices, { label: "Second spot", photos: [{}] });
+  const { path } = await createBackup(otherServices, { recoveryKey });
+  const backupBytes = await otherServices.fileStore.readFile(path);
 
-  return { phone, spotId, photoIds, newPhoto, backupBytes, recoveryKey };
+  return { initialServices, spotId, photoIds, newPhoto, backupBytes, recoveryKey };
 }
 
 async function completeLaunch(services) {
   await runLaunchMaintenance(services, await launchApp(services));
 }
 
-/** Runs `operation` on a copy of `phone` with one fault, then relaunches. */
-async function runWithFault(phone, operation, mode, failingCallIndex) {
-  const services = await clonePhone(phone);
-  const faultyPhone = injectFault(services, mode, failingCallIndex);
-  const [{ status }] = await Promise.allSettled([operation(faultyPhone.services)]);
+/** Runs `operation` on a copy of `initialServices` with one fault, then relaunches. */
+async function runWithFault(initialServices, operation, mode, failingCallIndex) {
+  const services = await cloneServices(initialServices);
+  const faultInjection = injectFault(services, mode, failingCallIndex);
+  const [{ status }] = await Promise.allSettled([operation(faultInjection.services)]);
   // A process exit rolls back the open transaction. ROLLBACK rejects when there is none.
   await Promise.allSettled([services.database.executeScript("ROLLBACK")]);
   await completeLaunch(services);
   return {
     isResolved: status === "fulfilled",
-    callCount: faultyPhone.getCallCount(),
-    state: maskNewIds(await readPhoneState(services), await readPhoneState(phone)),
+    callCount: faultInjection.getCallCount(),
+    state: maskNewIds(await readDeviceState(services), await readDeviceState(initialServices)),
   };
 }
 
@@ -112,43 +112,68 @@ const OPERATIONS = {
 describe.each(["error", "crash"])("with a fault of mode=%s in each call in turn", (mode) => {
   it.each(Object.keys(OPERATIONS))("%s takes full effect or none", async (operationName) => {
     const operation = OPERATIONS[operationName];
-    const stateBefore = await readPhoneState(fixture.phone);
-    const faultFreeRun = await runWithFault(fixture.phone, operation, mode, Infinity);
+    const stateBefore = await readDeviceState(fixture.initialServices);
+    const faultFreeRun = await runWithFault(fixture.initialServices, operation, mode, Infinity);
     expect(faultFreeRun.state).not.toEqual(stateBefore);
 
     for (let callIndex = 0; callIndex < faultFreeRun.callCount; callIndex++) {
-      const { isResolved, state } = await runWithFault(fixture.phone, operation, mode, callIndex);
+      const { isResolved, state } = await runWithFault(
+        fixture.initialServices,
+        operation,
+        mode,
+        callIndex,
+      );
       const expectedState = isResolved ? faultFreeRun.state : stateBefore;
       expect({ callIndex, state }).toEqual({ callIndex, state: expectedState });
     }
   });
 
   it("the migration completes at the next launch", async () => {
-    const newPhone = createTestServices();
-    const faultFreeRun = await runWithFault(newPhone, launchApp, mode, Infinity);
+    const targetServices = createTestServices();
+    const faultFreeRun = await runWithFault(targetServices, launchApp, mode, Infinity);
     expect(faultFreeRun.state).toContain("table spots");
 
     for (let callIndex = 0; callIndex < faultFreeRun.callCount; callIndex++) {
-      const { state } = await runWithFault(newPhone, launchApp, mode, callIndex);
+      const { state } = await runWithFault(targetServices, launchApp, mode, callIndex);
       expect({ callIndex, state }).toEqual({ callIndex, state: faultFreeRun.state });
     }
   });
 
   it("the launch cleanup changes no stored data", async () => {
-    const stateBefore = await readPhoneState(fixture.phone);
-    const { callCount } = await runWithFault(fixture.phone, completeLaunch, mode, Infinity);
+    const stateBefore = await readDeviceState(fixture.initialServices);
+    const { callCount } = await runWithFault(
+      fixture.initialServices,
+      completeLaunch,
+      mode,
+      Infinity,
+    );
 
     for (let callIndex = 0; callIndex < callCount; callIndex++) {
-      const { state } = await runWithFault(fixture.phone, completeLaunch, mode, callIndex);
+      const { state } = await runWithFault(
+        fixture.initialServices,
+        completeLaunch,
+        mode,
+        callIndex,
+      );
       expect({ callIndex, state }).toEqual({ callIndex, state: stateBefore });
     }
   });
 });
 
 it("keeps a photo that is saved during the launch cleanup", async () => {
-  const expectedRun = await runWithFault(fixture.phone, OPERATIONS.savePhoto, "error", Infinity);
+  const expectedRun = await runWithFault(
+    fixture.initialServices,
+    OPERATIONS.savePhoto,
+    "error",
+    Infinity,
+  );
 
-  const { state } = await runWithFault(fixture.phone, saveDuringCleanup, "error", Infinity);
+  const { state } = await runWithFault(
+    fixture.initialServices,
+    saveDuringCleanup,
+    "error",
+    Infinity,
+  );
 
   expect(state).toEqual(expectedRun.state);
 });

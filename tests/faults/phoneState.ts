@@ -4,7 +4,7 @@ import { createHash } from "node:crypto";
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Returns an independent phone with the same database, files, reminders and recovery key. */
-export async function clonePhone(source: TestServices): Promise<TestServices> {
+export async function cloneServices(source: TestServices): Promise<TestServices> {
   const clone = createTestServices();
   clone.database.importBytes(await source.database.exportBytes());
   for (const path of await source.fileStore.listFiles()) {
@@ -20,7 +20,7 @@ export async function clonePhone(source: TestServices): Promise<TestServices> {
 }
 
 /** Returns one sorted line for every row, file, cache file and reminder. */
-export async function readPhoneState(services: TestServices): Promise<string[]> {
+export async function readDeviceState(services: TestServices): Promise<string[]> {
   const { database, fileStore, reminderScheduler, keyStore } = services;
   const lines = [`recoveryKey ${await keyStore.readRecoveryKey()}`];
 

@@ -25,24 +25,24 @@ async function preparePhone() {
 }
 
 it("gives a fresh install identical records and photo bytes", async () => {
-  const oldPhone = await createOnboardedServices();
-  const { spotId } = await seedSpot(oldPhone, {
+  const sourceServices = await createOnboardedServices();
+  const { spotId } = await seedSpot(sourceServices, {
     photos: [{}, { scene: { areaGrowthPct: 25 }, symptomKinds: ["itchy"] }],
   });
-  await insertStubLocationPhoto(oldPhone, spotId);
-  await openBackupScreen(oldPhone);
+  await insertStubLocationPhoto(sourceServices, spotId);
+  await openBackupScreen(sourceServices);
   await pressButton("Create backup");
   await pressButton("Save backup file");
   await pressButton("Yes, I saved it");
   await screen.findByText("Backup saved");
-  const [sharedFile] = oldPhone.shareSheet.sharedFiles;
-  await oldPhone.fileStore.deleteFile(sharedFile.path);
-  const expectedSnapshot = await readSnapshot(oldPhone);
+  const [sharedFile] = sourceServices.shareSheet.sharedFiles;
+  await sourceServices.fileStore.deleteFile(sharedFile.path);
+  const expectedSnapshot = await readSnapshot(sourceServices);
 
-  const newPhone = await createOnboardedServices();
-  await relaunchApp(newPhone);
+  const targetServices = await createOnboardedServices();
+  await relaunchApp(targetServices);
   await pressButton("Restore from a backup");
-  await chooseBackupFile(newPhone, sharedFile.bytes);
+  await chooseBackupFile(targetServices, sharedFile.bytes);
   await submitRecoveryKey(
     String(expectedSnapshot.recoveryKey).toLowerCase().replaceAll("-", " – "),
   );
@@ -50,7 +50,7 @@ it("gives a fresh install identical records and photo bytes", async () => {
   await pressButton("Done");
 
   expect(await screen.findByText("Left shoulder mole")).toBeVisible();
-  expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+  expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
 });
 
 describe("the recovery key", () => {

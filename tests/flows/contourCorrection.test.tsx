@@ -16,7 +16,7 @@ import { getCentroid } from "@/lib/analysis/geometry/polygon";
 /** In the default 20 mm frame, the neighbor's center is at [0.8, 0.7]. */
 const NEIGHBOR_SCENE = { neighborSpot: { centerMm: [6, 4], diameterMm: 3 } };
 
-async function launchOutlineEditor(setup = {}) {
+async function launchContourEditor(setup = {}) {
   const context = await launchCapture(setup);
   await takePhoto();
   await openEditor("Outline");
@@ -39,7 +39,7 @@ function createPointMatcher([x, y]) {
 
 describe("tap", () => {
   it("selects the tapped spot", async () => {
-    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+    const context = await launchContourEditor({ scene: NEIGHBOR_SCENE });
 
     await tapFrame([0.8, 0.7]);
     await screen.findByText(/^Found where you tapped/);
@@ -51,7 +51,7 @@ describe("tap", () => {
   });
 
   it("has an equivalent in the arrow buttons", async () => {
-    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+    const context = await launchContourEditor({ scene: NEIGHBOR_SCENE });
 
     for (const direction of ["right", "right", "right", "right", "down", "down"]) {
       await pressButton(`Move ${direction}`);
@@ -63,7 +63,7 @@ describe("tap", () => {
   });
 
   it("keeps its spot through a later rotation", async () => {
-    const context = await launchOutlineEditor({ scene: NEIGHBOR_SCENE });
+    const context = await launchContourEditor({ scene: NEIGHBOR_SCENE });
     await tapFrame([0.8, 0.7]);
     await applyEditor();
 
@@ -78,7 +78,7 @@ describe("tap", () => {
 
 describe("trace", () => {
   it("makes a photo without a detectable spot usable", async () => {
-    const { services, spotId } = await launchOutlineEditor({ scene: { hasSpot: false } });
+    const { services, spotId } = await launchContourEditor({ scene: { hasSpot: false } });
 
     await traceCircle([0.5, 0.5], 0.15);
     await applyEditor();
@@ -90,7 +90,7 @@ describe("trace", () => {
   });
 
   it("is named in place of the confidence and beside the area change", async () => {
-    await launchOutlineEditor({ spot: { photos: [{}] } });
+    await launchContourEditor({ spot: { photos: [{}] } });
 
     await traceCircle([0.5, 0.5], 0.2);
     await applyEditor();
@@ -101,7 +101,7 @@ describe("trace", () => {
   });
 
   it("is stored at the photo's scale when drawn in a zoomed view", async () => {
-    const context = await launchOutlineEditor();
+    const context = await launchContourEditor();
 
     await pinchFrame(2);
     await traceCircle([0.5, 0.5], 0.3);
@@ -111,7 +111,7 @@ describe("trace", () => {
   });
 
   it("covers the same skin after a later crop", async () => {
-    const context = await launchOutlineEditor();
+    const context = await launchContourEditor();
     await traceCircle([0.5, 0.5], 0.15);
     await applyEditor();
 
@@ -123,7 +123,7 @@ describe("trace", () => {
   });
 
   it("is set aside, with a notice, by a crop that cuts it", async () => {
-    const context = await launchOutlineEditor();
+    const context = await launchContourEditor();
     await traceCircle([0.5, 0.5], 0.3);
     await applyEditor();
 
@@ -136,7 +136,7 @@ describe("trace", () => {
   });
 
   it("cannot be applied when it encloses nothing", async () => {
-    await launchOutlineEditor();
+    await launchContourEditor();
 
     await dragInFrame([
       [0.2, 0.2],
@@ -148,7 +148,7 @@ describe("trace", () => {
   });
 
   it("is abandoned when a second finger lands", async () => {
-    const context = await launchOutlineEditor();
+    const context = await launchContourEditor();
     const points = getCirclePoints([0.5, 0.5], 0.2);
 
     await dragInFrame(
@@ -161,7 +161,7 @@ describe("trace", () => {
   });
 
   it("has an equivalent in the resize buttons", async () => {
-    const context = await launchOutlineEditor({ spot: { photos: [{}] } });
+    const context = await launchContourEditor({ spot: { photos: [{}] } });
 
     await pressButton("Larger outline");
     await pressButton("Larger outline");
@@ -175,7 +175,7 @@ describe("trace", () => {
 });
 
 it("returns to the automatic outline", async () => {
-  const context = await launchOutlineEditor();
+  const context = await launchContourEditor();
   await traceCircle([0.5, 0.5], 0.2);
   await applyEditor();
 
@@ -187,7 +187,7 @@ it("returns to the automatic outline", async () => {
 });
 
 it("discards a correction on Cancel", async () => {
-  const context = await launchOutlineEditor();
+  const context = await launchContourEditor();
   await traceCircle([0.5, 0.5], 0.2);
 
   await pressButton("Cancel");

@@ -12,9 +12,9 @@ import { HEADER_BYTE_COUNT, VERSION_OFFSET } from "@/lib/backup/header";
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
 
 async function openRestoreOnNewPhone() {
-  const oldPhone = await createOnboardedServices();
-  await insertStubSpot(oldPhone);
-  const backup = await exportBackup(oldPhone);
+  const sourceServices = await createOnboardedServices();
+  await insertStubSpot(sourceServices);
+  const backup = await exportBackup(sourceServices);
   const services = await createOnboardedServices();
   const expectedSnapshot = await readSnapshot(services);
   renderApp(services);

@@ -1,16 +1,20 @@
+import { range } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 
-import { range } from "es-toolkit";
-
 import { upsertAnalysis } from "@/lib/database/analyses";
+import { runTransaction, type Transaction } from "@/lib/database/connection";
 import { selectSpotPhotos, upsertPhoto } from "@/lib/database/photos";
 import { selectSpots, upsertSpot } from "@/lib/database/spots";
 import type { Database } from "@/types/services";
 
 /** Adds copies of the oldest spot that share its files, which is far faster than measuring them. */
-export async function cloneOldestSpot(database: Database, copyCount: number): Promise<void> {
-  const [spot] = await selectSpots(database);
-  const photos = await selectSpotPhotos(database, spot.id);
+export function cloneOldestSpot(database: Database, copyCount: number): Promise<void> {
+  return runTransaction(database, (transaction) => insertCopies(transaction, copyCount));
+}
+
+async function insertCopies(transaction: Transaction, copyCount: number): Promise<void> {
+  const [spot] = await selectSpots(transaction);
+  const photos = await selectSpotPhotos(transaction, spot.id);
   const baselineIndex = photos.findIndex(({ id }) => id === spot.baselinePhotoId);
 
   for (const copyNumber of range(1, copyCount + 1)) {
@@ -18,11 +22,11 @@ export async function cloneOldestSpot(database: Database, copyCount: number): Pr
     const copies = photos.map((photo) => ({ ...photo, id: randomUUID(), spotId }));
     const baselinePhotoId = copies.at(baselineIndex)?.id ?? null;
     const copy = { ...spot, id: spotId, label: `Mole ${copyNumber}` };
-    await upsertSpot(database, { ...copy, baselinePhotoId: null });
+    await upsertSpot(transaction, { ...copy, baselinePhotoId: null });
     for (const photo of copies) {
-      await upsertPhoto(database, photo);
-      await upsertAnalysis(database, photo);
+      await upsertPhoto(transaction, photo);
+      await upsertAnalysis(transaction, photo);
     }
-    await upsertSpot(database, { ...copy, baselinePhotoId });
+    await upsertSpot(transaction, { ...copy, baselinePhotoId });
   }
 }

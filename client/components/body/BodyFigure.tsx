@@ -6,7 +6,7 @@ import { useDerivedValue } from "react-native-reanimated";
 import {
   BODY_BOUNDARY_PATH,
   BODY_DETAIL_PATHS,
-  BODY_OUTLINE_PATH,
+  BODY_SILHOUETTE_PATH,
   BODY_VIEW_BOX,
 } from "@/constants/bodyFigure";
 import { OPACITY } from "@/constants/theme";
@@ -43,7 +43,7 @@ export function BodyFigure({ view, frame, zoom }: BodyFigureProps): ReactElement
     <View style={styles.layer}>
       <Canvas style={{ width, height }}>
         <Group transform={transform}>
-          <Path path={BODY_OUTLINE_PATH} color={colors.accentMuted} />
+          <Path path={BODY_SILHOUETTE_PATH} color={colors.accentMuted} />
           <Group style="stroke" strokeCap="round" strokeJoin="round" strokeWidth={strokeWidth}>
             <Path path={BODY_DETAIL_PATHS[view]} color={colors.accent} opacity={OPACITY.ghost} />
             <Path path={BODY_BOUNDARY_PATH} blendMode="clear" />

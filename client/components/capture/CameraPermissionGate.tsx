@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { useCameraPermission } from "@/hooks/capture/useCameraPermission";
-import type { PhotoSource } from "@/hooks/capture/usePhotoSource";
+import type { PhotoSource } from "@/hooks/capture/useImageSource";
 
 import { CameraStarting } from "./CameraPlaceholder";
 import { CaptureLayout } from "./CaptureLayout";

@@ -1,10 +1,12 @@
-import { useRef, useState, type ReactElement } from "react";
+import { type ReactElement, useRef, useState } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { useCameraSession } from "@/hooks/capture/useCameraSession";
-import type { PhotoSource } from "@/hooks/capture/usePhotoSource";
+import type { PhotoSource } from "@/hooks/capture/useImageSource";
 import { useSettings } from "@/hooks/queries/settings";
+import { DEFAULT_CAPTURE_SETTINGS } from "@/lib/rules/cameraControls";
+import { isPhotoUsable } from "@/lib/rules/usability";
 import type { CameraHandle } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";
 
@@ -23,11 +25,21 @@ interface LiveCameraProps {
 
 export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactElement {
   const { spot, baseline } = detail;
-  const { overlayGhost } = useSettings();
+  const { overlayGhost, captureTimerSeconds } = useSettings();
   const cameraRef = useRef<CameraHandle>(null);
   const [openSheet, setOpenSheet] = useState<"timer" | "location" | null>(null);
   const isCovered = openSheet !== null;
-  const session = useCameraSession({ cameraRef, baseline, photoSource, isCovered });
+  const initialSettings = baseline ?? DEFAULT_CAPTURE_SETTINGS;
+  const baselineAreaRatio =
+    baseline !== null && isPhotoUsable(baseline) ? baseline.measurement.areaRatio : null;
+  const session = useCameraSession({
+    cameraRef,
+    initialSettings,
+    framing: { cropFraction: initialSettings.cropFraction, baselineAreaRatio },
+    timerSeconds: captureTimerSeconds,
+    photoSource,
+    isCovered,
+  });
   const { settings, changeSettings } = session;
   const baselinePath = baseline === null || baseline.isFileMissing ? null : baseline.filePath;
 

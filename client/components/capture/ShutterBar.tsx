@@ -6,7 +6,7 @@ import { SpringPressable } from "@/components/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
-import type { PhotoSource } from "@/hooks/capture/usePhotoSource";
+import type { PhotoSource } from "@/hooks/capture/useImageSource";
 import { useTheme } from "@/hooks/useTheme";
 
 const SHUTTER_SIZE = 76;

@@ -19,13 +19,13 @@ import { selectComparedPair } from "@/lib/rules/comparedPair";
 import { canChooseComparedPhotos } from "@/lib/rules/tiers";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { OutlinesView } from "./OutlinesView";
+import { ContoursView } from "./OutlinesView";
 import { PairMetrics } from "./PairMetrics";
 import { PairPickers } from "./PairPickers";
 import { SideBySideView } from "./SideBySideView";
 import { SliderView } from "./SliderView";
 
-const PAIR_VIEWS = { sideBySide: SideBySideView, slider: SliderView, outlines: OutlinesView };
+const PAIR_VIEWS = { sideBySide: SideBySideView, slider: SliderView, outlines: ContoursView };
 const VIEW_OPTIONS = (["sideBySide", "slider", "outlines"] as const).map((value) => ({
   value,
   label: COMPARE_TEXT[value],

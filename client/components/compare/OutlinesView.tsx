@@ -12,7 +12,7 @@ import { ComparedPhoto } from "./ComparedPhoto";
 import { mapEarlierContour } from "./pairGeometry";
 import type { PairViewProps } from "./SideBySideView";
 
-export function OutlinesView({ pair, alignment }: PairViewProps): ReactElement {
+export function ContoursView({ pair, alignment }: PairViewProps): ReactElement {
   const zoom = useZoom();
   const { earlier, later } = pair;
   const laterName = getComparedPhotoName(later, pair);
@@ -23,10 +23,10 @@ export function OutlinesView({ pair, alignment }: PairViewProps): ReactElement {
 
   const overlay = (
     <>
-      <ContourOverlay contours={contours} label={COMPARE_TEXT.outlinesLabel} zoom={zoom} />
+      <ContourOverlay contours={contours} label={COMPARE_TEXT.contoursLabel} zoom={zoom} />
       {later.frameWidthMm !== null && <ScaleBar frameWidthMm={later.frameWidthMm} zoom={zoom} />}
       <PhotoCaption
-        text={COMPARE_TEXT.formatOutlineLegend(getComparedPhotoName(earlier, pair), laterName)}
+        text={COMPARE_TEXT.formatContourLegend(getComparedPhotoName(earlier, pair), laterName)}
       />
     </>
   );

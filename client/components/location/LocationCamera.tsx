@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -11,10 +11,11 @@ import { IconButton } from "@/components/IconButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
-import type { PhotoSource } from "@/hooks/capture/usePhotoSource";
-import { useLocationCamera } from "@/hooks/location/useLocationCamera";
+import { useCameraSession } from "@/hooks/capture/useCameraSession";
+import type { PhotoSource } from "@/hooks/capture/useImageSource";
 import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
 import { useToast } from "@/hooks/useToast";
+import { DEFAULT_CAPTURE_SETTINGS, ZOOM_BY_STEP } from "@/lib/rules/cameraControls";
 import type { CameraHandle } from "@/types/services";
 
 export function LocationCamera({ photoSource }: { photoSource: PhotoSource }): ReactElement {
@@ -24,7 +25,14 @@ export function LocationCamera({ photoSource }: { photoSource: PhotoSource }): R
   // Not stored, because stepping back for a wide photo takes longer than framing a close-up.
   const [timerSeconds, setTimerSeconds] = useState(captureTimerSeconds);
   const cameraRef = useRef<CameraHandle>(null);
-  const session = useLocationCamera({ cameraRef, photoSource, timerSeconds });
+  const session = useCameraSession({
+    cameraRef,
+    initialSettings: { ...DEFAULT_CAPTURE_SETTINGS, cameraZoom: ZOOM_BY_STEP.wide },
+    framing: null,
+    timerSeconds,
+    photoSource,
+    isCovered: false,
+  });
 
   const voiceButton = (
     <IconButton

@@ -42,7 +42,7 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
       {isContourShown && (
         <ContourOverlay
           contours={[{ points: contour }]}
-          label={PHOTO_DETAIL_TEXT.outlineLabel}
+          label={PHOTO_DETAIL_TEXT.contourLabel}
           zoom={zoom}
         />
       )}

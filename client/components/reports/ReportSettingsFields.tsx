@@ -6,8 +6,8 @@ import { Notice } from "@/components/Notice";
 import { SectionCard } from "@/components/SectionCard";
 import { TextField } from "@/components/TextField";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import { MAX_LABEL_LENGTH } from "@/constants/thresholds";
 import type { ReportOptions } from "@/types/navigation";
+import { MAX_LABEL_LENGTH } from "@/types/spot";
 
 export type ReportSettings = Omit<ReportOptions, "spotIds" | "photoIds">;
 

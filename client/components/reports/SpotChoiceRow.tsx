@@ -13,7 +13,7 @@ import { SpringPressable } from "@/components/SpringPressable";
 import { StoredPhoto } from "@/components/StoredPhoto";
 import { getAttentionLabel } from "@/constants/text/attention";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import { formatLocation } from "@/constants/text/spot";
+import { formatLocation, SPOT_STATUS_LABELS } from "@/constants/text/spot";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useServices } from "@/contexts/ServicesContext";
@@ -44,7 +44,7 @@ export function SpotChoiceRow({
   const { spot, latestPhoto, assessment } = choice.overview;
   const subtitle = compact([
     formatLocation(spot),
-    spot.status === "archived" && REPORT_BUILDER_TEXT.archived,
+    SPOT_STATUS_LABELS[spot.status],
     latestPhoto === null && REPORT_BUILDER_TEXT.noPhotos,
   ]).join(" · ");
   const level = assessment && getAttentionLabel(assessment.attention);

@@ -6,7 +6,7 @@ import type { PhotoEdits } from "@/types/photoEdits";
 import type { SpotDetail } from "@/types/spotViews";
 
 import { CropEditor } from "./editors/CropEditor";
-import { OutlineEditor } from "./editors/OutlineEditor";
+import { ContourEditor } from "./editors/OutlineEditor";
 import { ScaleEditor } from "./editors/ScaleEditor";
 import { ReviewSummary } from "./ReviewSummary";
 
@@ -33,8 +33,8 @@ export function ReviewContent({ draft, detail }: ReviewContentProps): ReactEleme
   switch (review.editorKind) {
     case "crop":
       return <CropEditor {...editorProps} initialCrop={initialCrop} baseline={baseline} />;
-    case "outline":
-      return <OutlineEditor {...editorProps} />;
+    case "contour":
+      return <ContourEditor {...editorProps} />;
     case "scale":
       return <ScaleEditor {...editorProps} />;
     case null:

@@ -37,7 +37,7 @@ export function ReviewPhoto({ review }: { review: Review }): ReactElement {
       {photo && (
         <ContourOverlay
           contours={[{ points: photo.measurement.contour }]}
-          label={REVIEW_TEXT.outlineLabel}
+          label={REVIEW_TEXT.contourLabel}
         />
       )}
       {photo && photo.frameWidthMm !== null && <ScaleBar frameWidthMm={photo.frameWidthMm} />}

@@ -12,7 +12,7 @@ export function ReviewTools({ review }: { review: Review }): ReactElement {
   const scaleLabel = review.edits.scaleMark === null ? REVIEW_TEXT.addScale : REVIEW_TEXT.editScale;
   const tools: { kind: EditorKind; icon: IconName; label: string }[] = [
     { kind: "crop", icon: "crop", label: REVIEW_TEXT.crop },
-    { kind: "outline", icon: "edit-3", label: REVIEW_TEXT.outline },
+    { kind: "contour", icon: "edit-3", label: REVIEW_TEXT.outline },
     { kind: "scale", icon: "disc", label: scaleLabel },
   ];
 

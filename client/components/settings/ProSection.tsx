@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
 import { SectionCard } from "@/components/SectionCard";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatEntitlement, PAYWALL_TEXT } from "@/constants/text/paywall";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
 import { useEntitlement } from "@/hooks/queries/entitlement";
@@ -14,7 +15,9 @@ export function ProSection(): ReactElement {
   const navigation = useNavigation();
   const entitlement = useEntitlement();
   const { isRestoring, startRestore } = usePurchaseFlow();
-  const activeSpots = useSpotList().data?.filter(({ spot }) => spot.status === "active");
+  const activeSpots = useSpotList().data?.filter(
+    ({ spot }) => SPOT_STATUS_RULES[spot.status].usesActiveSlot,
+  );
   const spotUsage =
     activeSpots && SETTINGS_TEXT.formatSpotUsage(activeSpots.length, FREE_ACTIVE_SPOT_LIMIT);
 

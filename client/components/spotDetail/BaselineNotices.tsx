@@ -6,7 +6,7 @@ import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { findBaselineCandidate } from "@/lib/rules/baselineCandidate";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
-const PROBLEM_TEXT = {
+const DEFECT_TEXT = {
   unusable: {
     title: SPOT_DETAIL_TEXT.baselineUnusableTitle,
     message: SPOT_DETAIL_TEXT.baselineUnusableMessage,
@@ -23,26 +23,26 @@ interface BaselineNoticesProps {
 }
 
 export function BaselineNotices({ detail, onOpenPhoto }: BaselineNoticesProps): ReactElement {
-  const { photos, baseline, baselineProblem, uncountedPhotoCount } = detail;
-  const problem = baselineProblem && PROBLEM_TEXT[baselineProblem];
+  const { photos, baseline, baselineDefect, uncountedPhotoCount } = detail;
+  const defect = baselineDefect && DEFECT_TEXT[baselineDefect];
   const candidate = findBaselineCandidate(photos);
 
   return (
     <>
-      {problem && candidate && (
+      {defect && candidate && (
         <Notice
           tone="warning"
-          {...problem}
+          {...defect}
           actions={[
             { label: SPOT_DETAIL_TEXT.chooseBaseline, onPress: () => onOpenPhoto(candidate) },
           ]}
         />
       )}
-      {problem && !candidate && (
+      {defect && !candidate && (
         <Notice
           tone="warning"
-          title={problem.title}
-          message={`${problem.message} ${SPOT_DETAIL_TEXT.retakeAdvice}`}
+          title={defect.title}
+          message={`${defect.message} ${SPOT_DETAIL_TEXT.retakeAdvice}`}
         />
       )}
       {uncountedPhotoCount > 0 && baseline && (

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
 import { SectionCard } from "@/components/SectionCard";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDate } from "@/constants/text/formats";
 import { formatLocation, REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
@@ -9,7 +10,7 @@ import type { SpotOverview } from "@/types/spotViews";
 
 export function SpotFactsCard({ overview }: { overview: SpotOverview }): ReactElement {
   const { spot } = overview;
-  const reminderMonths = spot.status === "archived" ? 0 : spot.reminderMonths;
+  const reminderMonths = SPOT_STATUS_RULES[spot.status].hasReminder ? spot.reminderMonths : 0;
 
   return (
     <SectionCard isList title={SPOT_DETAIL_TEXT.detailsTitle}>

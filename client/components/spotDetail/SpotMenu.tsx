@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
 import { IconButton } from "@/components/IconButton";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { useHeaderButton } from "@/hooks/useHeaderButton";
 import { useSpotStatus } from "@/hooks/useSpotStatus";
@@ -33,7 +34,7 @@ export function SpotMenu({ overview }: { overview: SpotOverview }): ReactElement
       icon: "file-text",
       onPress: () => navigation.navigate("ReportBuilder", { spotIds: [spot.id] }),
     },
-    spot.status === "active" && {
+    SPOT_STATUS_RULES[spot.status].listFilter === "active" && {
       label: SPOT_DETAIL_TEXT.archive,
       icon: "archive",
       onPress: () => setStatus("archived"),

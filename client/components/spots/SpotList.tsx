@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { BackupSuggestionCard } from "@/components/backup/BackupSuggestionCard";
 import { ListHeading } from "@/components/ListHeading";
@@ -7,18 +7,19 @@ import { ScreenLayout } from "@/components/ScreenLayout";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { DueSpotsCard } from "@/components/skinCheck/DueSpotsCard";
 import { VirtualList } from "@/components/VirtualList";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDecimal } from "@/constants/text/formats";
 import { BODY_AREA_LABELS } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spotGroups";
-import type { SpotStatus } from "@/types/spot";
+import type { SpotListFilter } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { SpotRow } from "./SpotRow";
 import { SpotsEmptyState } from "./SpotsEmptyState";
 
-const STATUS_OPTIONS = [
+const FILTER_OPTIONS = [
   { value: "active", label: SPOT_LIST_TEXT.active },
   { value: "archived", label: SPOT_LIST_TEXT.archived },
 ] as const;
@@ -31,8 +32,10 @@ interface SpotListProps {
 export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const [status, setStatus] = useState<SpotStatus>("active");
-  const items = groupSpotsByBodyArea(overviews.filter(({ spot }) => spot.status === status));
+  const [filter, setFilter] = useState<SpotListFilter>("active");
+  const items = groupSpotsByBodyArea(
+    overviews.filter(({ spot }) => SPOT_STATUS_RULES[spot.status].listFilter === filter),
+  );
 
   function renderItem(item: SpotListItem): ReactElement {
     if (item.type === "heading") {
@@ -55,9 +58,9 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
       <BackupSuggestionCard spots={overviews} />
       <SegmentedControl
         label={SPOT_LIST_TEXT.filterLabel}
-        options={STATUS_OPTIONS}
-        value={status}
-        onChange={setStatus}
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
       />
     </>
   );
@@ -66,7 +69,7 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
     return (
       <ScreenLayout>
         {header}
-        <SpotsEmptyState status={status} hasAnySpot={overviews.length > 0} onAddSpot={onAddSpot} />
+        <SpotsEmptyState filter={filter} hasAnySpot={overviews.length > 0} onAddSpot={onAddSpot} />
       </ScreenLayout>
     );
   }

@@ -4,22 +4,22 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
-import type { SpotStatus } from "@/types/spot";
+import type { SpotListFilter } from "@/types/spot";
 
 interface SpotsEmptyStateProps {
-  status: SpotStatus;
+  filter: SpotListFilter;
   hasAnySpot: boolean;
   onAddSpot: () => void;
 }
 
 export function SpotsEmptyState({
-  status,
+  filter,
   hasAnySpot,
   onAddSpot,
 }: SpotsEmptyStateProps): ReactElement {
   const navigation = useNavigation();
 
-  if (status === "archived") {
+  if (filter === "archived") {
     return (
       <EmptyState
         illustration="archived"

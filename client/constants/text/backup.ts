@@ -123,7 +123,7 @@ export const RESTORE_COUNT_TEXT: Record<keyof RestoreCounts, (count: number) => 
   symptomCount: (count) => formatCount(count, "symptom"),
 };
 
-export const KEY_PROBLEM_TEXT = {
+export const KEY_ERROR_TEXT = {
   tooShort: "This is too short. A key has 8 groups of 4 characters.",
   tooLong: "This is too long. A key has 8 groups of 4 characters.",
   mistyped: "There is a typo. Check each group against the key that you saved.",

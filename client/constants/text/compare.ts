@@ -9,9 +9,9 @@ export const COMPARE_TEXT = {
   sliderLabel: "Divider between the two photos",
   formatSliderValue: (percent: string): string => `${percent} of the earlier photo shown`,
   formatPhotoLabel: (name: string, date: string): string => `${name} photo, ${date}`,
-  formatOutlineLegend: (earlierName: string, laterName: string): string =>
+  formatContourLegend: (earlierName: string, laterName: string): string =>
     `Dashed: ${earlierName.toLowerCase()} · Solid: ${laterName.toLowerCase()}`,
-  outlinesLabel: "Both outlines, drawn on the later photo",
+  contoursLabel: "Both outlines, drawn on the later photo",
   showOriginals: "Show originals",
   showOriginalsSubtitle: "Not turned or resized",
   choosePhoto: "Choose a photo",

@@ -1,7 +1,7 @@
 export const PHOTO_DETAIL_TEXT = {
   formatPhotoLabel: (spotLabel: string, date: string): string => `${spotLabel}, ${date}`,
   outline: "Outline",
-  outlineLabel: "Outline of the spot",
+  contourLabel: "Outline of the spot",
   date: "Date taken",
   note: "Note",
   notePlaceholder: "Add a note",

@@ -32,7 +32,6 @@ export const DOCUMENT_TEXT = {
   pageColumn: "Page",
 
   continued: "continued",
-  archived: "Archived",
 
   noPhotosReason: "No photo has been taken yet.",
   formatCurrentSymptoms: (symptoms: string): string => `Symptoms: ${symptoms}.`,

@@ -43,7 +43,7 @@ export const REPORT_BUILDER_TEXT = {
   spots: "Spots",
   selectAll: "Select all",
   selectNone: "Select none",
-  archived: "Archived",
+
   noPhotos: "No photos",
   formatPhotoCount: (includedCount: number, photoCount: number): string =>
     `${formatDecimal(includedCount, 0)} of ${formatCount(photoCount, "photo")}`,

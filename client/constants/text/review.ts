@@ -1,6 +1,6 @@
 export const REVIEW_TEXT = {
   photoLabel: "Your new photo",
-  outlineLabel: "Outline of the spot",
+  contourLabel: "Outline of the spot",
   measuring: "Measuring…",
   crop: "Crop",
   outline: "Outline",

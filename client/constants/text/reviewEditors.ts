@@ -10,7 +10,7 @@ export const CROP_TEXT = {
   reset: "Reset",
 } as const;
 
-export const OUTLINE_TEXT = {
+export const CONTOUR_EDITOR_TEXT = {
   title: "Outline",
   instruction: "Tap the right spot, or trace around its edge with a finger. Pinch to zoom.",
   automatic: "Found automatically",
@@ -64,7 +64,7 @@ export const RULER_TEXT = {
   formatPointLabel: (pointNumber: number): string => `Point ${pointNumber}`,
 } as const;
 
-export const RULER_PROBLEM_TEXT = {
+export const RULER_ERROR_TEXT = {
   empty: "Type the length between the two points.",
   notANumber: "Type one number, such as 20 or 12.5.",
   unknownUnit: "Use millimeters, centimeters or inches.",

@@ -1,4 +1,4 @@
-import type { BodyArea, BodySide, ReminderMonths, Spot } from "@/types/spot";
+import type { BodyArea, BodySide, ReminderMonths, Spot, SpotStatus } from "@/types/spot";
 import type { SymptomKind } from "@/types/symptom";
 
 export const BODY_AREA_LABELS: Record<BodyArea, string> = {
@@ -51,3 +51,9 @@ export function formatSymptoms(kinds: SymptomKind[]): string {
     .map((kind, index) => (index === 0 ? SYMPTOM_LABELS[kind] : SYMPTOM_LABELS[kind].toLowerCase()))
     .join(", ");
 }
+
+/** Null for a status that needs no mention. */
+export const SPOT_STATUS_LABELS: Record<SpotStatus, string | null> = {
+  active: null,
+  archived: "Archived",
+};

@@ -1,8 +1,8 @@
 import { useForm, useController } from "react-hook-form";
 
-import { KEY_PROBLEM_TEXT } from "@/constants/text/backup";
+import { KEY_ERROR_TEXT } from "@/constants/text/backup";
 import { isMatchingKey } from "@/lib/backup/header";
-import { findRecoveryKeyProblem } from "@/lib/backup/recoveryKey";
+import { getRecoveryKeyErrorCode } from "@/lib/backup/recoveryKey";
 
 export interface RecoveryKeyForm {
   text: string;
@@ -40,7 +40,7 @@ export function useRecoveryKeyForm({
 }
 
 function findKeyError(header: Uint8Array, text: string): string | undefined {
-  const problem = findRecoveryKeyProblem(text);
-  if (problem !== null) return KEY_PROBLEM_TEXT[problem];
-  return isMatchingKey(header, text) ? undefined : KEY_PROBLEM_TEXT.wrongKey;
+  const errorCode = getRecoveryKeyErrorCode(text);
+  if (errorCode !== null) return KEY_ERROR_TEXT[errorCode];
+  return isMatchingKey(header, text) ? undefined : KEY_ERROR_TEXT.wrongKey;
 }

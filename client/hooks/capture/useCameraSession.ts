@@ -1,22 +1,26 @@
-import { useState, type RefObject } from "react";
+import { type RefObject, useState } from "react";
 
+import type { ExpectedFraming } from "@/lib/operations/analyzeCameraFrame";
 import { getCaptureSettings } from "@/lib/rules/cameraControls";
 import { getSpokenText } from "@/lib/rules/captureGuidance";
-import { isPhotoUsable } from "@/lib/rules/usability";
 import type { CameraStatus, HintStatus } from "@/types/capture";
-import type { AnalyzedPhoto, CaptureSettings } from "@/types/photo";
+import type { CaptureSettings } from "@/types/photo";
 import type { CameraHandle } from "@/types/services";
 
 import { useCameraStatus } from "./useCameraStatus";
 import { useCaptureHints } from "./useCaptureHints";
+import type { PhotoSource } from "./useImageSource";
 import { useIsScreenActive } from "./useIsScreenActive";
-import type { PhotoSource } from "./usePhotoSource";
-import { useShutter, type Shutter } from "./useShutter";
+import { type Shutter, useShutter } from "./useShutter";
 import { useSpokenGuidance } from "./useSpokenGuidance";
 
 interface CameraSessionOptions {
   cameraRef: RefObject<CameraHandle | null>;
-  baseline: AnalyzedPhoto | null;
+  initialSettings: CaptureSettings;
+  /** Null turns off the live hints and the automatic shutter, which suit only a close-up. */
+  framing: ExpectedFraming | null;
+  /** 0 takes the photo at once. */
+  timerSeconds: number;
   photoSource: PhotoSource;
   /** A sheet or a dialog covers the preview. */
   isCovered: boolean;
@@ -34,27 +38,31 @@ export interface CameraSession extends Shutter {
 
 export function useCameraSession({
   cameraRef,
-  baseline,
+  initialSettings,
+  framing,
+  timerSeconds,
   photoSource,
   isCovered,
 }: CameraSessionOptions): CameraSession {
   const [changedSettings, setChangedSettings] = useState<Partial<CaptureSettings>>({});
-  const settings = getCaptureSettings(baseline, changedSettings);
+  const settings = getCaptureSettings(initialSettings, changedSettings);
   // Changing `facing` in place rebinds the camera on Android, and a capture meanwhile can hang.
   const previewKey = useIsScreenActive() ? settings.cameraFacing : null;
   const [cameraStatus, setCameraStatus] = useCameraStatus(previewKey);
   const isLive = cameraStatus === "ready" && photoSource.pendingSource === null && !isCovered;
 
-  const baselineAreaRatio =
-    baseline !== null && isPhotoUsable(baseline) ? baseline.measurement.areaRatio : null;
-  const framing = { cropFraction: settings.cropFraction, baselineAreaRatio };
   const hintStatus = useCaptureHints(cameraRef, framing, isLive);
 
   function takePhoto(): void {
     if (cameraRef.current !== null) photoSource.takePhoto(cameraRef.current, settings);
   }
 
-  const shutter = useShutter({ isLive, areHintsClear: hintStatus === "ready", takePhoto });
+  const shutter = useShutter({
+    isLive,
+    timerSeconds,
+    areHintsClear: hintStatus === "ready",
+    takePhoto,
+  });
   useSpokenGuidance(isLive ? getSpokenText(hintStatus, shutter.remainingSeconds) : null);
 
   return {

@@ -13,16 +13,16 @@ export const HINT_DELAY_MS = 700;
 /** Analyzes about one frame a second while `isLive`. A failed frame does not end the loop. */
 export function useCaptureHints(
   cameraRef: RefObject<CameraHandle | null>,
-  framing: ExpectedFraming,
+  framing: ExpectedFraming | null,
   isLive: boolean,
 ): HintStatus {
   const { imageProcessor } = useServices();
-  const { isLiveHintsEnabled } = useSettings();
+  const areHintsEnabled = useSettings().isLiveHintsEnabled && framing !== null;
   const [status, setStatus] = useState<HintStatus>("checking");
-  const isRunning = isLive && isLiveHintsEnabled;
+  const isRunning = isLive && areHintsEnabled;
 
   const readStatus = useEffectEvent(async (): Promise<HintStatus> => {
-    if (cameraRef.current === null) return "checking";
+    if (cameraRef.current === null || framing === null) return "checking";
     return analyzeCameraFrame(imageProcessor, cameraRef.current, framing).then(
       (hints) => hints.at(0) ?? "ready",
       (error) => (hasErrorCode(error, "storageFull") ? "storageFull" : "failed"),
@@ -49,5 +49,5 @@ export function useCaptureHints(
     };
   }, [isRunning]);
 
-  return isLiveHintsEnabled ? status : "off";
+  return areHintsEnabled ? status : "off";
 }

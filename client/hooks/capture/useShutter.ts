@@ -12,6 +12,7 @@ interface ShutterOptions {
   /** The camera can take a photo now. */
   isLive: boolean;
   areHintsClear: boolean;
+  timerSeconds: number;
   takePhoto: () => void;
 }
 
@@ -23,8 +24,13 @@ export interface Shutter {
   cancelCountdown: () => void;
 }
 
-export function useShutter({ isLive, areHintsClear, takePhoto }: ShutterOptions): Shutter {
-  const { captureTimerSeconds, isAutoShutterEnabled } = useSettings();
+export function useShutter({
+  isLive,
+  areHintsClear,
+  timerSeconds,
+  takePhoto,
+}: ShutterOptions): Shutter {
+  const { isAutoShutterEnabled } = useSettings();
   const { playSelection } = useHaptics();
   const timer = useCountdown(isLive, takePhoto);
   const isAutoShutterArmed = isAutoShutterEnabled && isLive && areHintsClear;
@@ -39,9 +45,9 @@ export function useShutter({ isLive, areHintsClear, takePhoto }: ShutterOptions)
   }, [isAutoShutterArmed]);
 
   function pressShutter(): void {
-    if (captureTimerSeconds === 0) return takePhoto();
+    if (timerSeconds === 0) return takePhoto();
     playSelection();
-    timer.startCountdown(captureTimerSeconds);
+    timer.startCountdown(timerSeconds);
   }
 
   function cancelCountdown(): void {

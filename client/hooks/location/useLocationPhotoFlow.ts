@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { noop } from "es-toolkit";
-import { useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 
 import {
   LOCATION_PHOTO_TEXT,
   REMOVE_LOCATION_PHOTO_TEXT,
   REPLACE_LOCATION_PHOTO_TEXT,
 } from "@/constants/text/locationPhoto";
+import { type PhotoSource, useImageSource } from "@/hooks/capture/useImageSource";
 import { useDeleteLocationPhoto, useSaveLocationPhoto } from "@/hooks/queries/location";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
@@ -14,11 +15,15 @@ import { useHaptics } from "@/hooks/useHaptics";
 import { useToast } from "@/hooks/useToast";
 import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
 import type { Point } from "@/types/geometry";
+import type { LoadedImage } from "@/types/services";
 import type { Spot } from "@/types/spot";
 
-import { useLocationImage, type LocationImage } from "./useLocationImage";
-
-export interface LocationPhotoFlow extends LocationImage {
+export interface LocationPhotoFlow {
+  /** The unsaved image. It is released when it is replaced, and on unmount. */
+  image: LoadedImage | null;
+  /** Changes with `image`. */
+  imageKey: number;
+  photoSource: PhotoSource;
   isCameraOpen: boolean;
   openCamera: () => void;
   /** Null until the user marks a new image. */
@@ -42,7 +47,12 @@ export function useLocationPhotoFlow({ id: spotId, locationPhoto }: Spot): Locat
   const removal = useDeleteLocationPhoto(spotId);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [newMarker, setNewMarker] = useState<Point | null>(null);
-  const { image, imageKey, photoSource } = useLocationImage(() => {
+  const [image, setImage] = useState<LoadedImage | null>(null);
+  const [imageKey, setImageKey] = useState(0);
+  useEffect(() => () => image?.releaseMemory(), [image]);
+  const photoSource = useImageSource((acquired) => {
+    setImage(acquired.image);
+    setImageKey((key) => key + 1);
     setNewMarker(null);
     setIsCameraOpen(false);
   });

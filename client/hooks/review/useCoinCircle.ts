@@ -1,10 +1,11 @@
 import type { ComposedGesture } from "react-native-gesture-handler";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import { useFindCoin } from "@/hooks/queries/draft";
+import { getPointDistance, translatePoint } from "@/lib/geometry/points";
 import { clampPoint } from "@/lib/rules/crop";
 import { getGrabbedCirclePart, resizeCoinCircle } from "@/lib/rules/scaleMarks";
-import { convertToShotOffset, getPointDistance, translatePoint } from "@/lib/rules/shotCoordinates";
+import { convertToShotOffset } from "@/lib/rules/shotCoordinates";
 import type { Circle, Point } from "@/types/geometry";
 import type { LoadedImage } from "@/types/services";
 
@@ -54,10 +55,10 @@ export function useCoinCircle(
     return { center: clampPoint(translatePoint(center, offset), limits, 0), radius };
   }
 
-  function startDrag(point: Point, reach: number): boolean {
+  function startDrag(point: Point, touchRadius: number): boolean {
     "worklet";
     const current = liveValue.get();
-    grabbedPart.set(current && getGrabbedCirclePart(current, point, reach));
+    grabbedPart.set(current && getGrabbedCirclePart(current, point, touchRadius));
     return grabbedPart.get() !== null;
   }
 

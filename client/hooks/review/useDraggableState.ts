@@ -4,7 +4,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 export interface DraggableState<Value> {
   value: Value;
-  /** Follows the finger on the UI thread. */
+  /** Follows the pointer on the UI thread. */
   liveValue: SharedValue<Value>;
   setValue: (value: Value) => void;
   /** A worklet that commits `liveValue`, or reverts it for an interrupted drag. */

@@ -14,8 +14,8 @@ const DRAG_ACTIVATION_DISTANCE = 6;
 
 /** Worklets that handle a one-finger drag. Every value is in shot coordinates. */
 export interface DragHandlers {
-  /** Returning false makes the drag pan the viewport. `reach` is the radius of a touch. */
-  startDrag: (point: Point, reach: number) => boolean;
+  /** Returning false makes the drag pan the viewport. */
+  startDrag: (point: Point, touchRadius: number) => boolean;
   moveDrag: (point: Point, previousPoint: Point) => void;
   /** `isCompleted` is false when a second finger or the system interrupted the drag. */
   endDrag: (isCompleted: boolean) => void;
@@ -69,8 +69,8 @@ export function useEditorGesture(
     .onStart((event) => {
       "worklet";
       if (drag === undefined || event.numberOfPointers > 1) return;
-      const reach = (SIZES.touchTarget / 2 / cropSide) * crop.get().fraction;
-      isDragging.set(drag.startDrag(lastPoint.get(), reach));
+      const touchRadius = (SIZES.touchTarget / 2 / cropSide) * crop.get().fraction;
+      isDragging.set(drag.startDrag(lastPoint.get(), touchRadius));
     })
     .onChange((event) => {
       "worklet";

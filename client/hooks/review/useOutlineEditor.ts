@@ -1,18 +1,14 @@
 import { useState } from "react";
 import type { ComposedGesture } from "react-native-gesture-handler";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { useMeasuredDraft, type DraftTarget } from "@/hooks/queries/draft";
+import { type DraftTarget, useMeasuredDraft } from "@/hooks/queries/draft";
 import { getCentroid } from "@/lib/analysis/geometry/polygon";
+import { scalePoint, translatePoint } from "@/lib/geometry/points";
 import { clampPoint, getViewportLimits } from "@/lib/rules/crop";
 import { getCropCorrection } from "@/lib/rules/photoEdits";
-import {
-  convertToShotOffset,
-  convertToShotPoint,
-  scalePoint,
-  translatePoint,
-} from "@/lib/rules/shotCoordinates";
+import { convertToShotOffset, convertToShotPoint } from "@/lib/rules/shotCoordinates";
 import type { ContourCorrection, Measurement } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 import type { PhotoEdits } from "@/types/photoEdits";
@@ -24,7 +20,7 @@ import { useViewport, type Viewport } from "./useViewport";
 const TAP_STEP = 0.08;
 const TRACE_STEP = 0.01;
 
-export interface OutlineEditorState {
+export interface ContourEditorState {
   viewport: Viewport;
   gesture: ComposedGesture;
   correction: ContourCorrection | null;
@@ -42,7 +38,7 @@ export interface OutlineEditorState {
   clearCorrection: () => void;
 }
 
-export function useOutlineEditor(target: DraftTarget, edits: PhotoEdits): OutlineEditorState {
+export function useContourEditor(target: DraftTarget, edits: PhotoEdits): ContourEditorState {
   const { crop } = edits;
   const [correction, setCorrection] = useState(getCropCorrection(edits) && edits.correction);
   const query = useMeasuredDraft(target, { ...edits, correction });

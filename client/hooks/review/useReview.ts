@@ -22,7 +22,7 @@ import { type PhotoEditing, usePhotoEdits } from "./usePhotoEdits";
 import { type ReviewForm, useReviewForm } from "./useReviewForm";
 import { useReviewNavigation } from "./useReviewNavigation";
 
-export type EditorKind = "crop" | "outline" | "scale";
+export type EditorKind = "crop" | "contour" | "scale";
 
 export interface Review extends PhotoEditing {
   target: DraftTarget;

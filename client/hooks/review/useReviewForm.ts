@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, useFormState, useWatch, type Control } from "react-hook-form";
+import { type Control, useForm, useFormState, useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { REVIEW_TEXT } from "@/constants/text/review";
+import { getValidationText } from "@/constants/text/validation";
 import { noteSchema } from "@/types/spot";
 import { SYMPTOM_KINDS } from "@/types/symptom";
 
@@ -34,7 +35,7 @@ export function useReviewForm(initialTakenAt: Date | null): ReviewForm {
       symptomKinds: [],
       isBaselineOfferAccepted: null,
     },
-    resolver: zodResolver(reviewFormSchema),
+    resolver: zodResolver(reviewFormSchema, { error: getValidationText }),
   });
   const { isDirty } = useFormState({ control });
   const [takenAt, note, symptomKinds, isBaselineOfferAccepted] = useWatch({

@@ -1,16 +1,11 @@
 import { useState } from "react";
 import type { ComposedGesture } from "react-native-gesture-handler";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { findNearestIndex, getPointDistance, translatePoint } from "@/lib/geometry/points";
 import { clampPoint } from "@/lib/rules/crop";
-import { findNearestIndex } from "@/lib/rules/scaleMarks";
-import {
-  convertToShotOffset,
-  convertToShotPoint,
-  getPointDistance,
-  translatePoint,
-} from "@/lib/rules/shotCoordinates";
+import { convertToShotOffset, convertToShotPoint } from "@/lib/rules/shotCoordinates";
 import type { Point } from "@/types/geometry";
 
 import { useDraggableState } from "./useDraggableState";
@@ -58,10 +53,10 @@ export function useRulerPoints(viewport: Viewport, initialPoints: Point[]): Rule
     setSelectedIndex(index);
   }
 
-  function startDrag(point: Point, reach: number): boolean {
+  function startDrag(point: Point, touchRadius: number): boolean {
     "worklet";
     const index = findNearestIndex(liveValue.get(), point);
-    if (index < 0 || getPointDistance(liveValue.get()[index], point) > reach) return false;
+    if (index < 0 || getPointDistance(liveValue.get()[index], point) > touchRadius) return false;
     grabbedIndex.set(index);
     scheduleOnRN(setSelectedIndex, index);
     return true;

@@ -4,7 +4,7 @@ import type { Comparison, ComparisonInput } from "@/types/analysis";
 
 import { compareImages } from "./comparison/compareImages";
 import { getComparability } from "./comparison/getComparability";
-import { relightColor } from "./comparison/relightColor";
+import { normalizeIllumination } from "./comparison/relightColor";
 import { getDeltaE } from "./image/lab";
 
 /** Far beyond any two real photos; keeps every result finite. */
@@ -12,27 +12,32 @@ const MAX_RATIO = 1e6;
 
 /** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
 export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInput): Comparison {
-  const before = baseline.measurement;
-  const after = followUp.measurement;
-  const { alignment, hasLocalDarkening, hasSpread, lightCurves } = compareImages(
+  const baselineMeasurement = baseline.measurement;
+  const followUpMeasurement = followUp.measurement;
+  const { alignment, hasLocalDarkening, hasSpread, illuminationCurves } = compareImages(
     baseline,
     followUp,
   );
 
   // The scale never comes from the spot's own size, which would erase growth.
   const scale = alignment?.scale ?? getReferenceScale(baseline, followUp);
-  const hasContours = before.areaRatio > 0 && after.areaRatio > 0;
-  const spotAreaRatio = hasContours ? getRatio(after.areaRatio, before.areaRatio) : 1;
+  const hasContours = baselineMeasurement.areaRatio > 0 && followUpMeasurement.areaRatio > 0;
+  const spotAreaRatio = hasContours
+    ? getRatio(followUpMeasurement.areaRatio, baselineMeasurement.areaRatio)
+    : 1;
   const framingRatio = scale === null ? spotAreaRatio : 1 / scale ** 2;
   const growthRatio = scale === null ? spotAreaRatio : spotAreaRatio / framingRatio;
 
   return {
     relativeAreaPct: hasContours ? (growthRatio - 1) * 100 : null,
     colorDeltaE: hasContours
-      ? getDeltaE(before.meanLab, relightColor(after.meanLab, lightCurves))
+      ? getDeltaE(
+          baselineMeasurement.meanLab,
+          normalizeIllumination(followUpMeasurement.meanLab, illuminationCurves),
+        )
       : null,
     framingRatio,
-    comparability: getComparability(before, after, framingRatio),
+    comparability: getComparability(baselineMeasurement, followUpMeasurement, framingRatio),
     isScaleVerified: scale !== null,
     alignment,
     hasLocalDarkening,

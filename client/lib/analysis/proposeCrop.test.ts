@@ -1,6 +1,7 @@
 import { getGroundTruth, renderSkin, type SkinScene } from "@dev/syntheticSkin";
 
-import { getDistance } from "./geometry/polygon";
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { proposeCrop } from "./proposeCrop";
 
 it.each<Partial<SkinScene>>([
@@ -23,7 +24,7 @@ it.each<Partial<SkinScene>>([
 
   const { center, fraction } = proposeCrop(renderSkin(scene, 256))!;
 
-  expect(getDistance(center, spotCenter)).toBeLessThan(0.01);
+  expect(getPointDistance(center, spotCenter)).toBeLessThan(0.01);
   expect(Math.abs(areaRatio / fraction ** 2 - 0.07)).toBeLessThan(0.01);
 });
 

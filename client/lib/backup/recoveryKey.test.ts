@@ -2,7 +2,7 @@ import { nodeCipher } from "@tests/setup/nodeCipher";
 import fc from "fast-check";
 
 import {
-  findRecoveryKeyProblem,
+  getRecoveryKeyErrorCode,
   formatRecoveryKey,
   generateRecoveryKey,
   parseRecoveryKey,
@@ -46,7 +46,7 @@ it("ignores every character with the Unicode Dash property", () => {
     (character) => /\p{Dash}/u.test(character),
   );
 
-  expect(dashes.filter((dash) => findRecoveryKeyProblem(KEY.replaceAll("-", dash)))).toEqual([]);
+  expect(dashes.filter((dash) => getRecoveryKeyErrorCode(KEY.replaceAll("-", dash)))).toEqual([]);
 });
 
 it("reports every single wrong character as mistyped", () => {
@@ -55,7 +55,7 @@ it("reports every single wrong character as mistyped", () => {
     [...ALPHABET.replace(original, "")].map((typo) => characters.with(index, typo).join("")),
   );
 
-  expect(new Set(typos.map(findRecoveryKeyProblem))).toEqual(new Set(["mistyped"]));
+  expect(new Set(typos.map(getRecoveryKeyErrorCode))).toEqual(new Set(["mistyped"]));
 });
 
 it.each([
@@ -64,8 +64,8 @@ it.each([
   [`${KEY}7`, "tooLong"],
   [`U${KEY.slice(1)}`, "mistyped"],
   [`é${KEY.slice(1)}`, "mistyped"],
-])("reports %p as %s", (text, expectedProblem) => {
-  expect(findRecoveryKeyProblem(text)).toBe(expectedProblem);
+])("reports %p as %s", (text, expectedErrorCode) => {
+  expect(getRecoveryKeyErrorCode(text)).toBe(expectedErrorCode);
 });
 
 it("throws recoveryKeyMalformed for arbitrary text", () => {

@@ -20,7 +20,7 @@ const ALPHABET_PATTERN = /^[0-9A-TV-Z]*$/;
 const IGNORED_CHARACTERS =
   /[\s\-\u00ad\u058a\u05be\u1400\u1806\u200b-\u2015\u2043\u2053\u2060\u207b\u208b\u2212\u2500\u2e17\u2e1a\u2e3a\u2e3b\u2e40\u2e5d\u301c\u3030\u30a0\u30fc\ufe31\ufe32\ufe58\ufe63\uff0d]/g;
 
-export type RecoveryKeyProblem = "tooShort" | "tooLong" | "mistyped";
+export type RecoveryKeyErrorCode = "tooShort" | "tooLong" | "mistyped";
 
 export function generateRecoveryKey(cipher: Cipher): string {
   return formatRecoveryKey(cipher.getRandomBytes(SECRET_BYTE_COUNT));
@@ -40,7 +40,7 @@ function normalizeRecoveryKey(text: string): string {
 }
 
 /** Returns null for a well-formed key, which may still belong to another backup. */
-export function findRecoveryKeyProblem(text: string): RecoveryKeyProblem | null {
+export function getRecoveryKeyErrorCode(text: string): RecoveryKeyErrorCode | null {
   const characters = normalizeRecoveryKey(text);
   if (characters.length < RECOVERY_KEY_LENGTH) return "tooShort";
   if (characters.length > RECOVERY_KEY_LENGTH) return "tooLong";
@@ -50,9 +50,9 @@ export function findRecoveryKeyProblem(text: string): RecoveryKeyProblem | null 
 
 /** Returns the secret. Throws `recoveryKeyMalformed`, whose message never includes `text`. */
 export function parseRecoveryKey(text: string): Uint8Array {
-  const problem = findRecoveryKeyProblem(text);
-  if (problem !== null) {
-    throw new AppError("recoveryKeyMalformed", `recovery key has problem=${problem}`);
+  const errorCode = getRecoveryKeyErrorCode(text);
+  if (errorCode !== null) {
+    throw new AppError("recoveryKeyMalformed", `recovery key has errorCode=${errorCode}`);
   }
   return base32crockford.decode(normalizeRecoveryKey(text)).slice(0, SECRET_BYTE_COUNT);
 }

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { alignmentSchema, comparisonSchema, measurementSchema } from "@/types/analysis";
 import type { PhotoAnalysis } from "@/types/photo";
-import type { Database } from "@/types/services";
 
+import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, createJsonColumn, selectRecords, upsertRecord } from "./rows";
 
 export const measurementRowSchema = measurementSchema.extend({
@@ -25,23 +25,29 @@ const keyedComparisonSchema = comparisonSchema.extend({ photoId: z.uuid() });
 const spotIdRowSchema = z.object({ spotId: z.uuid() }).transform(({ spotId }) => spotId);
 
 export async function upsertAnalysis(
-  database: Database,
+  transaction: Transaction,
   { id: photoId, measurement, comparison }: PhotoAnalysis & { id: string },
 ): Promise<void> {
-  await upsertRecord(database, "measurements", keyedMeasurementSchema, { photoId, ...measurement });
+  await upsertRecord(transaction, "measurements", keyedMeasurementSchema, {
+    photoId,
+    ...measurement,
+  });
   if (comparison === null) {
-    await database.runStatement("DELETE FROM comparisons WHERE photoId = ?", [photoId]);
+    await transaction.runStatement("DELETE FROM comparisons WHERE photoId = ?", [photoId]);
   } else {
-    await upsertRecord(database, "comparisons", keyedComparisonSchema, { photoId, ...comparison });
+    await upsertRecord(transaction, "comparisons", keyedComparisonSchema, {
+      photoId,
+      ...comparison,
+    });
   }
 }
 
 export function selectOutdatedSpotIds(
-  database: Database,
+  reader: ReadHandle,
   algorithmVersion: number,
 ): Promise<string[]> {
   return selectRecords(
-    database,
+    reader,
     spotIdRowSchema,
     `SELECT DISTINCT spotId FROM photos
      WHERE id IN (SELECT photoId FROM measurements WHERE algorithmVersion < ?)`,

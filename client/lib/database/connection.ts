@@ -2,22 +2,35 @@ import pLimit from "p-limit";
 
 import type { Database } from "@/types/services";
 
-/** Reads and transactions share one connection, so a read must not run inside a transaction. */
+/** Proof that the caller holds the connection's lock. Repositories accept no bare `Database`. */
+export interface ReadHandle extends Pick<Database, "queryRows"> {
+  lock: "read" | "write";
+}
+
+/** Proof that the caller also has an open transaction. */
+export interface Transaction extends Database {
+  lock: "write";
+}
+
+/** Reads and transactions share one connection, so they run one at a time. */
 const connectionQueue = pLimit(1);
 
-/** Runs `action` with no other statement in between. Calls must not be nested. */
-export function runExclusively<Result>(action: () => Promise<Result>): Promise<Result> {
-  return connectionQueue(action);
+/** Runs `read` with no other statement in between, so that its queries see one state. */
+export function runRead<Result>(
+  database: Database,
+  read: (reader: ReadHandle) => Promise<Result>,
+): Promise<Result> {
+  return connectionQueue(() => read({ ...database, lock: "read" }));
 }
 
 export function runTransaction<Result>(
   database: Database,
-  write: () => Promise<Result>,
+  write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return runExclusively(async () => {
+  return connectionQueue(async () => {
     await database.executeScript("BEGIN IMMEDIATE");
     try {
-      const result = await write();
+      const result = await write({ ...database, lock: "write" });
       await database.executeScript("COMMIT");
       return result;
     } catch (error) {
@@ -25,6 +38,11 @@ export function runTransaction<Result>(
       throw error;
     }
   });
+}
+
+/** Removes deleted content from the free pages and the WAL. SQLite refuses it in a transaction. */
+export function compactDatabase(database: Database): Promise<void> {
+  return connectionQueue(() => database.executeScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);"));
 }
 
 /** SQLite rolls back by itself on a full disk. The failing ROLLBACK must not hide that error. */

@@ -1,13 +1,13 @@
 import { z } from "zod";
 
 import {
-  cachedEntitlementSchema,
-  NO_ENTITLEMENT,
   type CachedEntitlement,
+  cachedEntitlementSchema,
   type Entitlement,
+  NO_ENTITLEMENT,
 } from "@/types/entitlement";
-import type { Database } from "@/types/services";
 
+import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, selectRecords, timestampColumn, upsertRecord } from "./rows";
 
 const entitlementRowSchema = cachedEntitlementSchema.extend({
@@ -17,11 +17,14 @@ const entitlementRowSchema = cachedEntitlementSchema.extend({
 });
 const keyedEntitlementSchema = cachedEntitlementSchema.extend({ id: z.literal(1) });
 
-export async function selectEntitlement(database: Database): Promise<Entitlement> {
-  const rows = await selectRecords(database, entitlementRowSchema, "SELECT * FROM entitlement");
+export async function selectEntitlement(reader: ReadHandle): Promise<Entitlement> {
+  const rows = await selectRecords(reader, entitlementRowSchema, "SELECT * FROM entitlement");
   return rows.at(0) ?? NO_ENTITLEMENT;
 }
 
-export function upsertEntitlement(database: Database, cached: CachedEntitlement): Promise<void> {
-  return upsertRecord(database, "entitlement", keyedEntitlementSchema, { id: 1, ...cached });
+export function upsertEntitlement(
+  transaction: Transaction,
+  cached: CachedEntitlement,
+): Promise<void> {
+  return upsertRecord(transaction, "entitlement", keyedEntitlementSchema, { id: 1, ...cached });
 }

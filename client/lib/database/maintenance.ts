@@ -1,39 +1,40 @@
 import { z } from "zod";
 
-import type { Database } from "@/types/services";
-
+import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, selectRecord, selectRecords } from "./rows";
 
-const pathRowSchema = z.object({ path: z.string() }).transform(({ path }) => path);
+const textRowSchema = z.object({ text: z.string() }).transform(({ text }) => text);
 
-export function selectReferencedPaths(database: Database): Promise<string[]> {
-  return selectRecords(
-    database,
-    pathRowSchema,
-    `SELECT filePath AS path FROM photos
-     UNION ALL SELECT thumbnailPath FROM photos
-     UNION ALL SELECT filePath FROM reports
-     UNION ALL SELECT json_extract(locationPhoto, '$.filePath') FROM spots
-       WHERE locationPhoto IS NOT NULL`,
+const FROM_TABLES =
+  "FROM sqlite_schema AS tables WHERE type = 'table' AND name NOT LIKE 'sqlite_%'";
+
+/** Reads every column whose name ends in "Path", so that a new table's files need no listing here. */
+export async function selectReferencedPaths(reader: ReadHandle): Promise<string[]> {
+  const queries = await selectRecords(
+    reader,
+    textRowSchema,
+    `SELECT format('SELECT %s AS text FROM %s WHERE text IS NOT NULL', columns.name, tables.name) AS text
+     FROM (SELECT name ${FROM_TABLES}) AS tables, pragma_table_info(tables.name) AS columns
+     WHERE columns.name GLOB '*Path'`,
   );
+  return selectRecords(reader, textRowSchema, queries.join(" UNION ALL "));
 }
 
-export function deleteAllRows(database: Database): Promise<void> {
-  return database.executeScript(
-    "DELETE FROM spots; DELETE FROM reports; DELETE FROM entitlement; DELETE FROM settings;",
+/** Empties every table of the schema. */
+export async function deleteAllRows(transaction: Transaction): Promise<void> {
+  const tableNames = await selectRecords(
+    transaction,
+    textRowSchema,
+    `SELECT name AS text ${FROM_TABLES}`,
   );
+  await transaction.executeScript(tableNames.map((name) => `DELETE FROM ${name};`).join(""));
 }
 
-export async function isDatabaseErased(database: Database): Promise<boolean> {
+export async function isDatabaseErased(reader: ReadHandle): Promise<boolean> {
   const { isErased } = await selectRecord(
-    database,
+    reader,
     z.object({ isErased: booleanColumn }),
     "SELECT NOT EXISTS (SELECT 1 FROM settings UNION ALL SELECT 1 FROM spots) AS isErased",
   );
   return isErased;
-}
-
-/** Removes deleted content from the free pages and the WAL. Must run outside a transaction. */
-export function compactDatabase(database: Database): Promise<void> {
-  return database.executeScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
 }

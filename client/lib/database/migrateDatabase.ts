@@ -3,7 +3,7 @@ import { z } from "zod";
 import { AppError } from "@/types/errors";
 import type { Database } from "@/types/services";
 
-import { runExclusively, runTransaction } from "./connection";
+import { runRead, runTransaction } from "./connection";
 import { MIGRATIONS } from "./migrations";
 import { selectRecord } from "./rows";
 
@@ -11,8 +11,8 @@ const versionRowSchema = z.object({ user_version: z.int() });
 
 /** Applies the pending migrations in one transaction, and leaves a newer database untouched. */
 export async function migrateDatabase(database: Database): Promise<{ wasCreated: boolean }> {
-  const { user_version: storedVersion } = await runExclusively(() =>
-    selectRecord(database, versionRowSchema, "PRAGMA user_version"),
+  const { user_version: storedVersion } = await runRead(database, (reader) =>
+    selectRecord(reader, versionRowSchema, "PRAGMA user_version"),
   );
   if (storedVersion > MIGRATIONS.length) {
     throw new AppError(
@@ -21,11 +21,11 @@ export async function migrateDatabase(database: Database): Promise<{ wasCreated:
     );
   }
   if (storedVersion < MIGRATIONS.length) {
-    await runTransaction(database, async () => {
+    await runTransaction(database, async (transaction) => {
       for (const migration of MIGRATIONS.slice(storedVersion)) {
-        await database.executeScript(migration);
+        await transaction.executeScript(migration);
       }
-      await database.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
+      await transaction.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
   }
   return { wasCreated: storedVersion === 0 };

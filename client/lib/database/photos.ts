@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import { sizeReferenceSchema } from "@/types/analysis";
-import { photoSchema, type AnalyzedPhoto, type Photo, type PhotoSummary } from "@/types/photo";
-import type { Database } from "@/types/services";
+import { type AnalyzedPhoto, type Photo, photoSchema, type PhotoSummary } from "@/types/photo";
 
 import { comparisonRowSchema, measurementRowSchema } from "./analyses";
+import type { ReadHandle, Transaction } from "./connection";
 import {
   booleanColumn,
   createJsonColumn,
@@ -68,45 +68,45 @@ function nestAnalysisColumns(row: Record<string, unknown>): Record<string, unkno
   return { ...row, measurement: row, comparison: row.comparability === null ? null : row };
 }
 
-export function selectPhoto(database: Database, photoId: string): Promise<AnalyzedPhoto> {
+export function selectPhoto(reader: ReadHandle, photoId: string): Promise<AnalyzedPhoto> {
   const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE id = ?`;
-  return selectRecord(database, analyzedPhotoSchema, sql, [photoId]);
+  return selectRecord(reader, analyzedPhotoSchema, sql, [photoId]);
 }
 
 export async function findPhoto(
-  database: Database,
+  reader: ReadHandle,
   photoId: string,
 ): Promise<AnalyzedPhoto | null> {
   const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE id = ?`;
-  return (await selectRecords(database, analyzedPhotoSchema, sql, [photoId])).at(0) ?? null;
+  return (await selectRecords(reader, analyzedPhotoSchema, sql, [photoId])).at(0) ?? null;
 }
 
 /** Oldest first. */
-export function selectSpotPhotoIds(database: Database, spotId: string): Promise<string[]> {
+export function selectSpotPhotoIds(reader: ReadHandle, spotId: string): Promise<string[]> {
   const sql = "SELECT id FROM photos WHERE spotId = ? ORDER BY takenAt, rowid";
-  return selectRecords(database, photoIdRowSchema, sql, [spotId]);
+  return selectRecords(reader, photoIdRowSchema, sql, [spotId]);
 }
 
 /** Oldest first. */
-export function selectSpotPhotos(database: Database, spotId: string): Promise<AnalyzedPhoto[]> {
+export function selectSpotPhotos(reader: ReadHandle, spotId: string): Promise<AnalyzedPhoto[]> {
   const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE spotId = ? ORDER BY takenAt, photos.rowid`;
-  return selectRecords(database, analyzedPhotoSchema, sql, [spotId]);
+  return selectRecords(reader, analyzedPhotoSchema, sql, [spotId]);
 }
 
 /** The photos of all spots, oldest first within each spot. */
-export function selectPhotoSummaries(database: Database): Promise<PhotoSummary[]> {
+export function selectPhotoSummaries(reader: ReadHandle): Promise<PhotoSummary[]> {
   return selectRecords(
-    database,
+    reader,
     photoSummarySchema,
     `SELECT ${SUMMARY_COLUMNS} ${FROM_ANALYZED_PHOTOS} ORDER BY spotId, takenAt, photos.rowid`,
   );
 }
 
-export function upsertPhoto(database: Database, photo: Photo): Promise<void> {
-  return upsertRecord(database, "photos", photoSchema, photo);
+export function upsertPhoto(transaction: Transaction, photo: Photo): Promise<void> {
+  return upsertRecord(transaction, "photos", photoSchema, photo);
 }
 
 /** Cascades to the photo's analysis. Its symptoms stay, with `photoId` null. */
-export function deletePhotoRow(database: Database, photoId: string): Promise<void> {
-  return database.runStatement("DELETE FROM photos WHERE id = ?", [photoId]);
+export function deletePhotoRow(transaction: Transaction, photoId: string): Promise<void> {
+  return transaction.runStatement("DELETE FROM photos WHERE id = ?", [photoId]);
 }

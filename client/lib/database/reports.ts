@@ -1,6 +1,6 @@
-import { reportSchema, type Report } from "@/types/report";
-import type { Database } from "@/types/services";
+import { type Report, reportSchema } from "@/types/report";
 
+import type { ReadHandle, Transaction } from "./connection";
 import {
   booleanColumn,
   createJsonColumn,
@@ -19,27 +19,27 @@ const reportRowSchema = reportSchema.extend({
 });
 
 /** Newest first. */
-export function selectReports(database: Database): Promise<Report[]> {
+export function selectReports(reader: ReadHandle): Promise<Report[]> {
   const sql = "SELECT * FROM reports ORDER BY createdAt DESC, rowid DESC";
-  return selectRecords(database, reportRowSchema, sql);
+  return selectRecords(reader, reportRowSchema, sql);
 }
 
-export function upsertReport(database: Database, report: Report): Promise<void> {
-  return upsertRecord(database, "reports", reportSchema, report);
+export function upsertReport(transaction: Transaction, report: Report): Promise<void> {
+  return upsertRecord(transaction, "reports", reportSchema, report);
 }
 
-export async function deleteReportRows(database: Database, reports: Report[]): Promise<void> {
+export async function deleteReportRows(transaction: Transaction, reports: Report[]): Promise<void> {
   for (const { id } of reports) {
-    await database.runStatement("DELETE FROM reports WHERE id = ?", [id]);
+    await transaction.runStatement("DELETE FROM reports WHERE id = ?", [id]);
   }
 }
 
 /** Deletes the rows of the reports that show deleted data, and returns the paths of their PDFs. */
 export async function deleteDependentReports(
-  database: Database,
+  transaction: Transaction,
   isDependent: (report: Report) => boolean,
 ): Promise<string[]> {
-  const reports = (await selectReports(database)).filter(isDependent);
-  await deleteReportRows(database, reports);
+  const reports = (await selectReports(transaction)).filter(isDependent);
+  await deleteReportRows(transaction, reports);
   return reports.map(({ filePath }) => filePath);
 }

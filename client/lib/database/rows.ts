@@ -1,7 +1,9 @@
 import { z } from "zod";
 
 import { AppError } from "@/types/errors";
-import type { Database, SqlValue } from "@/types/services";
+import type { SqlValue } from "@/types/services";
+
+import type { ReadHandle, Transaction } from "./connection";
 
 export const timestampColumn = z.number().transform((milliseconds) => new Date(milliseconds));
 export const booleanColumn = z.literal([0, 1]).transform((value) => value === 1);
@@ -23,23 +25,23 @@ function parseRow<Value>(schema: z.ZodType<Value>, row: unknown): Value {
 }
 
 export async function selectRecords<Value>(
-  database: Database,
+  reader: ReadHandle,
   schema: z.ZodType<Value>,
   sql: string,
   parameters: SqlValue[] = [],
 ): Promise<Value[]> {
-  const rows = await database.queryRows(sql, parameters);
+  const rows = await reader.queryRows(sql, parameters);
   return rows.map((row) => parseRow(schema, row));
 }
 
 /** Rejects with `recordMissing` when the query returns no row. */
 export async function selectRecord<Value>(
-  database: Database,
+  reader: ReadHandle,
   schema: z.ZodType<Value>,
   sql: string,
   parameters: SqlValue[] = [],
 ): Promise<Value> {
-  const records = await selectRecords(database, schema, sql, parameters);
+  const records = await selectRecords(reader, schema, sql, parameters);
   if (records.length === 0) {
     throw new AppError("recordMissing", `no row for parameters=${parameters.join()}: ${sql}`);
   }
@@ -51,14 +53,14 @@ export async function selectRecord<Value>(
  * drops unknown keys, so only the schema's field names become column names.
  */
 export function upsertRecord<Value extends object>(
-  database: Database,
+  transaction: Transaction,
   table: string,
   schema: z.ZodType<Value>,
   record: Value,
 ): Promise<void> {
   const entries = Object.entries(schema.parse(record));
   const columns = entries.map(([column]) => column);
-  return database.runStatement(
+  return transaction.runStatement(
     `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => "?").join()})
      ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
     entries.map(([, value]) => encodeValue(value)),

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import type { Database } from "@/types/services";
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "@/types/settings";
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/types/settings";
 
+import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, selectRecords, timestampColumn, upsertRecord } from "./rows";
 
 const settingsRowSchema = settingsSchema.extend({
@@ -18,11 +18,11 @@ const settingsRowSchema = settingsSchema.extend({
 });
 const keyedSettingsSchema = settingsSchema.extend({ id: z.literal(1) });
 
-export async function selectSettings(database: Database): Promise<Settings> {
-  const rows = await selectRecords(database, settingsRowSchema, "SELECT * FROM settings");
+export async function selectSettings(reader: ReadHandle): Promise<Settings> {
+  const rows = await selectRecords(reader, settingsRowSchema, "SELECT * FROM settings");
   return rows.at(0) ?? DEFAULT_SETTINGS;
 }
 
-export function upsertSettings(database: Database, settings: Settings): Promise<void> {
-  return upsertRecord(database, "settings", keyedSettingsSchema, { id: 1, ...settings });
+export function upsertSettings(transaction: Transaction, settings: Settings): Promise<void> {
+  return upsertRecord(transaction, "settings", keyedSettingsSchema, { id: 1, ...settings });
 }

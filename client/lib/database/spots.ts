@@ -1,9 +1,16 @@
 import { z } from "zod";
 
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { calendarDaySchema } from "@/types/calendarDay";
-import type { Database } from "@/types/services";
-import { bodyPinSchema, locationPhotoSchema, type Spot, spotSchema } from "@/types/spot";
+import {
+  bodyPinSchema,
+  locationPhotoSchema,
+  type Spot,
+  SPOT_STATUSES,
+  spotSchema,
+} from "@/types/spot";
 
+import type { ReadHandle, Transaction } from "./connection";
 import {
   booleanColumn,
   createJsonColumn,
@@ -30,30 +37,31 @@ const reminderSourceSchema = spotSchema
 export type ReminderSource = z.infer<typeof reminderSourceSchema>;
 
 /** Oldest first. */
-export function selectSpots(database: Database): Promise<Spot[]> {
-  return selectRecords(database, spotRowSchema, "SELECT * FROM spots ORDER BY createdAt, rowid");
+export function selectSpots(reader: ReadHandle): Promise<Spot[]> {
+  return selectRecords(reader, spotRowSchema, "SELECT * FROM spots ORDER BY createdAt, rowid");
 }
 
-export function selectSpot(database: Database, spotId: string): Promise<Spot> {
-  return selectRecord(database, spotRowSchema, "SELECT * FROM spots WHERE id = ?", [spotId]);
+export function selectSpot(reader: ReadHandle, spotId: string): Promise<Spot> {
+  return selectRecord(reader, spotRowSchema, "SELECT * FROM spots WHERE id = ?", [spotId]);
 }
 
 /** Counts the spots that precede `spotId` in the order of `selectSpots`. */
-export function countOlderSpots(database: Database, spotId: string): Promise<OlderSpotCounts> {
+export function countOlderSpots(reader: ReadHandle, spotId: string): Promise<OlderSpotCounts> {
+  const slotStatuses = SPOT_STATUSES.filter((status) => SPOT_STATUS_RULES[status].usesActiveSlot);
   return selectRecord(
-    database,
+    reader,
     olderSpotCountsSchema,
     `SELECT COUNT(*) AS olderSpotCount,
-            COUNT(*) FILTER (WHERE status = 'active') AS olderActiveSpotCount
+            COUNT(*) FILTER (WHERE status IN (SELECT value FROM json_each(?))) AS olderActiveSpotCount
      FROM spots WHERE (createdAt, rowid) < (SELECT createdAt, rowid FROM spots WHERE id = ?)`,
-    [spotId],
+    [JSON.stringify(slotStatuses), spotId],
   );
 }
 
 /** Each spot that has a photo, with its newest one that is not after `now`, or else with any. */
-export function selectReminderSources(database: Database, now: Date): Promise<ReminderSource[]> {
+export function selectReminderSources(reader: ReadHandle, now: Date): Promise<ReminderSource[]> {
   return selectRecords(
-    database,
+    reader,
     reminderSourceSchema,
     `SELECT spots.id, status, reminderMonths, takenAt, takenOn FROM spots JOIN photos ON photos.id = COALESCE(
        (SELECT id FROM photos WHERE spotId = spots.id AND takenAt <= ? ORDER BY takenAt DESC LIMIT 1),
@@ -63,11 +71,11 @@ export function selectReminderSources(database: Database, now: Date): Promise<Re
   );
 }
 
-export function upsertSpot(database: Database, spot: Spot): Promise<void> {
-  return upsertRecord(database, "spots", spotSchema, spot);
+export function upsertSpot(transaction: Transaction, spot: Spot): Promise<void> {
+  return upsertRecord(transaction, "spots", spotSchema, spot);
 }
 
 /** Cascades to the spot's photos, analyses and symptoms. */
-export function deleteSpotRow(database: Database, spotId: string): Promise<void> {
-  return database.runStatement("DELETE FROM spots WHERE id = ?", [spotId]);
+export function deleteSpotRow(transaction: Transaction, spotId: string): Promise<void> {
+  return transaction.runStatement("DELETE FROM spots WHERE id = ?", [spotId]);
 }

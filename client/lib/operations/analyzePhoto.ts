@@ -1,7 +1,7 @@
 import { comparePhotos } from "@/lib/analysis/comparePhotos";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import { measurePhoto } from "@/lib/analysis/measurePhoto";
-import { runExclusively } from "@/lib/database/connection";
+import { runRead } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
 import { selectSpot } from "@/lib/database/spots";
 import type { Comparison, ContourCorrection, SizeReference } from "@/types/analysis";
@@ -64,8 +64,8 @@ async function readCurrentBaseline(
 }
 
 function readBaseline({ database }: CoreServices, spotId: string): Promise<AnalyzedPhoto | null> {
-  return runExclusively(async () => {
-    const { baselinePhotoId } = await selectSpot(database, spotId);
-    return baselinePhotoId === null ? null : selectPhoto(database, baselinePhotoId);
+  return runRead(database, async (reader) => {
+    const { baselinePhotoId } = await selectSpot(reader, spotId);
+    return baselinePhotoId === null ? null : selectPhoto(reader, baselinePhotoId);
   });
 }

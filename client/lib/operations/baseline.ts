@@ -1,4 +1,4 @@
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
 import { getDefaultBaselineId } from "@/lib/rules/baselineCandidate";
 import { sortPhotos } from "@/lib/rules/photoOrder";
@@ -21,14 +21,14 @@ export async function setBaseline(
   control: RevisionControl,
 ): Promise<void> {
   const { database, clock } = services;
-  const { spotId } = await runExclusively(() => selectPhoto(database, photoId));
+  const { spotId } = await runRead(database, (reader) => selectPhoto(reader, photoId));
   const stored = await readSpotWithPhotos(services, spotId);
   const spot = { ...stored.spot, baselinePhotoId: photoId, isBaselineChosen: true };
   const revision = await planRevision(services, { stored, edited: { ...stored, spot } }, control);
   await requireConfirmation(control, revision.effects);
 
   await enqueueWrite(() =>
-    runTransaction(database, () => storeRevision(database, revision, clock.getNow())),
+    runTransaction(database, (transaction) => storeRevision(transaction, revision, clock.getNow())),
   );
 }
 

@@ -36,7 +36,7 @@ export function buildSpotDetail(
     latestPhoto: photos.find(({ id }) => id === overview.latestPhoto?.id) ?? null,
     trendPhotos,
     isTrendTruncated: trendPhotos.length < chartablePhotos.length,
-    baselineProblem: getBaselineProblem(baseline),
+    baselineDefect: getBaselineDefect(baseline),
     uncountedPhotoCount: baseline === null ? 0 : photos.indexOf(baseline),
     symptoms: records.symptoms.map((symptom) => ({
       ...symptom,
@@ -73,7 +73,7 @@ export function buildTimeline(
   });
 }
 
-function getBaselineProblem(baseline: TimelinePhoto | null): SpotDetail["baselineProblem"] {
+function getBaselineDefect(baseline: TimelinePhoto | null): SpotDetail["baselineDefect"] {
   if (baseline === null) return null;
   if (baseline.isFileMissing) return "fileMissing";
   return isPhotoUsable(baseline) ? null : "unusable";

@@ -1,11 +1,7 @@
 import { difference } from "es-toolkit";
 
-import { runExclusively } from "@/lib/database/connection";
-import {
-  compactDatabase,
-  isDatabaseErased,
-  selectReferencedPaths,
-} from "@/lib/database/maintenance";
+import { compactDatabase, runRead } from "@/lib/database/connection";
+import { isDatabaseErased, selectReferencedPaths } from "@/lib/database/maintenance";
 import type { CoreServices } from "@/types/services";
 
 import { selectRetainedBackupPaths } from "./backupFiles";
@@ -15,8 +11,8 @@ import { runRecoverableStep } from "./writeQueue";
 /** Deletes nothing if any read fails. Must run in the write queue. */
 export async function deleteOrphanedFiles(services: CoreServices): Promise<void> {
   const { database, fileStore, clock } = services;
-  const referencedPaths = await runExclusively(() => selectReferencedPaths(database));
-  const isErased = await runExclusively(() => isDatabaseErased(database));
+  const referencedPaths = await runRead(database, (reader) => selectReferencedPaths(reader));
+  const isErased = await runRead(database, (reader) => isDatabaseErased(reader));
   const storedPaths = await fileStore.listFiles();
   const backupPaths = isErased ? [] : selectRetainedBackupPaths(storedPaths, clock.getNow());
   await deleteUnreferencedFiles(
@@ -30,7 +26,5 @@ export async function eraseResidualData(services: CoreServices): Promise<void> {
   const { database, keyStore, reminderScheduler } = services;
   await runRecoverableStep("deleteRecoveryKey", () => keyStore.deleteRecoveryKey());
   await runRecoverableStep("cancelAllReminders", () => reminderScheduler.cancelAllReminders());
-  await runRecoverableStep("compactDatabase", () =>
-    runExclusively(() => compactDatabase(database)),
-  );
+  await runRecoverableStep("compactDatabase", () => compactDatabase(database));
 }

@@ -91,19 +91,19 @@ describe("createBackup", () => {
   it("is unaffected by a deletion that starts while it runs", async () => {
     const { services, spot, recoveryKey } = await preparePhone();
     const expectedRecords = await readSpotRecords(services);
-    const newPhone = await createOnboardedServices();
+    const targetServices = await createOnboardedServices();
 
     const [file] = await Promise.all([
       createBackup(services, { recoveryKey }),
       deleteSpot(services, spot.id),
     ]);
-    await importBackup(newPhone, {
+    await importBackup(targetServices, {
       bytes: await services.fileStore.readFile(file.path),
       recoveryKey,
     });
 
-    expect(await readSpotRecords(newPhone)).toEqual(expectedRecords);
-    expect(await newPhone.fileStore.listFiles()).toHaveLength(6);
+    expect(await readSpotRecords(targetServices)).toEqual(expectedRecords);
+    expect(await targetServices.fileStore.listFiles()).toHaveLength(6);
   });
 });
 

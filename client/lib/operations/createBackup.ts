@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 
-import { openBackupWriter, type BackupWriter } from "@/lib/backup/backupWriter";
-import { runExclusively } from "@/lib/database/connection";
+import { type BackupWriter, openBackupWriter } from "@/lib/backup/backupWriter";
+import { runRead } from "@/lib/database/connection";
 import { selectPhoto, selectSpotPhotoIds } from "@/lib/database/photos";
 import { selectSpots } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
@@ -84,10 +84,10 @@ async function writeContents(
 }
 
 function listSpotPhotoIds({ database }: CoreServices): Promise<SpotPhotoIds[]> {
-  return runExclusively(async () => {
+  return runRead(database, async (reader) => {
     const entries: SpotPhotoIds[] = [];
-    for (const spot of await selectSpots(database)) {
-      entries.push({ spot, photoIds: await selectSpotPhotoIds(database, spot.id) });
+    for (const spot of await selectSpots(reader)) {
+      entries.push({ spot, photoIds: await selectSpotPhotoIds(reader, spot.id) });
     }
     return entries;
   });
@@ -105,7 +105,7 @@ async function writeSpot(
   const locationJpeg = locationPhoto && (await readOptionalFile(services, locationPhoto.filePath));
   await writer.writeSpot({
     spot: { ...spot, locationPhoto },
-    symptoms: await runExclusively(() => selectSpotSymptoms(services.database, spot.id)),
+    symptoms: await runRead(services.database, (reader) => selectSpotSymptoms(reader, spot.id)),
     photoCount: photoIds.length,
     locationJpeg,
   });
@@ -117,7 +117,7 @@ async function writePhoto(
   writer: BackupWriter,
   photoId: string,
 ): Promise<{ isFileMissing: boolean }> {
-  const photo = await runExclusively(() => selectPhoto(services.database, photoId));
+  const photo = await runRead(services.database, (reader) => selectPhoto(reader, photoId));
   const jpeg = await readOptionalFile(services, photo.filePath);
   const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
   await writer.writePhoto({ photo, jpeg, thumbnailJpeg });

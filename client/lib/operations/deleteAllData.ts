@@ -8,7 +8,7 @@ import { enqueueWrite, runRecoverableStep } from "./writeQueue";
 export function deleteAllData(services: CoreServices): Promise<void> {
   const { database, fileStore } = services;
   return enqueueWrite(async () => {
-    await runTransaction(database, () => deleteAllRows(database));
+    await runTransaction(database, (transaction) => deleteAllRows(transaction));
     await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
     await runRecoverableStep("clearCache", () => fileStore.clearCache());
     await eraseResidualData(services);

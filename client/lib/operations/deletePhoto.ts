@@ -1,4 +1,4 @@
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
 import { deletePhotoRow, selectPhoto } from "@/lib/database/photos";
 import { deleteDependentReports } from "@/lib/database/reports";
 import { sortPhotos } from "@/lib/rules/photoOrder";
@@ -26,7 +26,7 @@ export async function deletePhoto(
   control: RevisionControl,
 ): Promise<void> {
   const { database, fileStore, clock } = services;
-  const photo = await runExclusively(() => selectPhoto(database, photoId));
+  const photo = await runRead(database, (reader) => selectPhoto(reader, photoId));
   const stored = await readSpotWithPhotos(services, photo.spotId);
   const revision = await planRevision(
     services,
@@ -36,10 +36,10 @@ export async function deletePhoto(
   await requireConfirmation(control, revision.effects);
 
   await enqueueWrite(async () => {
-    const reportPaths = await runTransaction(database, async () => {
-      await storeRevision(database, revision, clock.getNow());
-      await deletePhotoRow(database, photoId);
-      return deleteDependentReports(database, ({ photoIds }) => photoIds.includes(photoId));
+    const reportPaths = await runTransaction(database, async (transaction) => {
+      await storeRevision(transaction, revision, clock.getNow());
+      await deletePhotoRow(transaction, photoId);
+      return deleteDependentReports(transaction, ({ photoIds }) => photoIds.includes(photoId));
     });
     await deleteUnreferencedFiles(fileStore, [...listPhotoPaths(photo), ...reportPaths]);
     await syncRemindersAfterCommit(services);

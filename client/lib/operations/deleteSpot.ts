@@ -14,9 +14,9 @@ export function deleteSpot(services: CoreServices, spotId: string): Promise<void
   return enqueueWrite(async () => {
     const { spot, photos } = await readSpotWithPhotos(services, spotId);
 
-    const reportPaths = await runTransaction(database, async () => {
-      await deleteSpotRow(database, spotId);
-      return deleteDependentReports(database, ({ spotIds }) => spotIds.includes(spotId));
+    const reportPaths = await runTransaction(database, async (transaction) => {
+      await deleteSpotRow(transaction, spotId);
+      return deleteDependentReports(transaction, ({ spotIds }) => spotIds.includes(spotId));
     });
     await deleteUnreferencedFiles(fileStore, [
       ...photos.flatMap(listPhotoPaths),

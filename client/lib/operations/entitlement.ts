@@ -1,4 +1,4 @@
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
 import { selectEntitlement, upsertEntitlement } from "@/lib/database/entitlement";
 import { isProActive } from "@/lib/rules/tiers";
 import type { Entitlement } from "@/types/entitlement";
@@ -9,7 +9,7 @@ import { enqueueWrite } from "./writeQueue";
 
 /** Returns the cached entitlement, with `isPro` false once its grace period has ended. */
 export async function loadEntitlement({ database, clock }: CoreServices): Promise<Entitlement> {
-  const entitlement = await runExclusively(() => selectEntitlement(database));
+  const entitlement = await runRead(database, (reader) => selectEntitlement(reader));
   return { ...entitlement, isPro: isProActive(entitlement, clock.getNow()) };
 }
 
@@ -40,8 +40,8 @@ function cacheEntitlement(
   entitlement: Entitlement,
 ): Promise<void> {
   return enqueueWrite(() =>
-    runTransaction(database, () =>
-      upsertEntitlement(database, { ...entitlement, lastCheckedAt: clock.getNow() }),
+    runTransaction(database, (transaction) =>
+      upsertEntitlement(transaction, { ...entitlement, lastCheckedAt: clock.getNow() }),
     ),
   );
 }

@@ -1,6 +1,6 @@
 import { PHOTO_SIZE_PX, THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import type { EncodedPhoto } from "@/types/photo";
-import type { ImageProcessor, ImageTransform, LoadedImage, CoreServices } from "@/types/services";
+import type { FileServices, ImageProcessor, ImageTransform, LoadedImage } from "@/types/services";
 
 /** High enough that JPEG artifacts do not move the measurements. */
 const JPEG_QUALITY = 0.92;
@@ -31,7 +31,7 @@ export function renderJpeg(
 
 /** Downscales a stored image. `path` must exist. */
 export function renderStoredJpeg(
-  { imageProcessor, fileStore }: CoreServices,
+  { imageProcessor, fileStore }: FileServices,
   path: string,
   outputWidth: number,
   quality: number = JPEG_QUALITY,

@@ -1,4 +1,4 @@
-import { runExclusively } from "@/lib/database/connection";
+import { runRead } from "@/lib/database/connection";
 import { isDatabaseErased } from "@/lib/database/maintenance";
 import { migrateDatabase } from "@/lib/database/migrateDatabase";
 import type { Entitlement } from "@/types/entitlement";
@@ -56,6 +56,6 @@ export function refreshReminders(services: CoreServices): Promise<void> {
 }
 
 async function resumeErasure(services: CoreServices): Promise<void> {
-  const isErased = await runExclusively(() => isDatabaseErased(services.database));
+  const isErased = await runRead(services.database, (reader) => isDatabaseErased(reader));
   if (isErased) await eraseResidualData(services);
 }

@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit";
 
-import { runExclusively } from "@/lib/database/connection";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
+import { runRead } from "@/lib/database/connection";
 import { selectPhotoSummaries } from "@/lib/database/photos";
 import { selectSpots } from "@/lib/database/spots";
 import { selectCurrentSymptoms } from "@/lib/database/symptoms";
@@ -11,12 +12,12 @@ import { buildSpotOverview, selectOverviewContext } from "./spotOverview";
 
 /** Returns active and archived spots, oldest first, with a fixed number of queries. */
 export async function listSpots(services: CoreServices): Promise<SpotOverview[]> {
-  const { database } = services;
-  const { context, spots, photos, symptoms } = await runExclusively(async () => ({
-    context: await selectOverviewContext(services),
-    spots: await selectSpots(database),
-    photos: await selectPhotoSummaries(database),
-    symptoms: await selectCurrentSymptoms(database),
+  const { clock, database } = services;
+  const { context, spots, photos, symptoms } = await runRead(database, async (reader) => ({
+    context: await selectOverviewContext(reader, clock.getNow()),
+    spots: await selectSpots(reader),
+    photos: await selectPhotoSummaries(reader),
+    symptoms: await selectCurrentSymptoms(reader),
   }));
   const photosBySpotId = groupBy(photos, ({ spotId }) => spotId);
   const symptomsBySpotId = groupBy(symptoms, ({ spotId }) => spotId);
@@ -32,7 +33,7 @@ export async function listSpots(services: CoreServices): Promise<SpotOverview[]>
       olderActiveSpotCount,
     };
     overviews.push(buildSpotOverview(records, context));
-    if (spot.status === "active") olderActiveSpotCount += 1;
+    if (SPOT_STATUS_RULES[spot.status].usesActiveSlot) olderActiveSpotCount += 1;
   }
   return overviews;
 }

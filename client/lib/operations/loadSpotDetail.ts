@@ -1,4 +1,4 @@
-import { runExclusively } from "@/lib/database/connection";
+import { runRead } from "@/lib/database/connection";
 import { selectSpotPhotos } from "@/lib/database/photos";
 import { countOlderSpots, selectSpot } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
@@ -11,13 +11,13 @@ import { selectOverviewContext } from "./spotOverview";
 
 /** Rejects with `recordMissing` for a deleted spot. */
 export async function loadSpotDetail(services: CoreServices, spotId: string): Promise<SpotDetail> {
-  const { database, fileStore } = services;
-  const { context, ...records } = await runExclusively(async () => ({
-    context: await selectOverviewContext(services),
-    spot: await selectSpot(database, spotId),
-    photos: await selectSpotPhotos(database, spotId),
-    symptoms: await selectSpotSymptoms(database, spotId),
-    ...(await countOlderSpots(database, spotId)),
+  const { clock, database, fileStore } = services;
+  const { context, ...records } = await runRead(database, async (reader) => ({
+    context: await selectOverviewContext(reader, clock.getNow()),
+    spot: await selectSpot(reader, spotId),
+    photos: await selectSpotPhotos(reader, spotId),
+    symptoms: await selectSpotSymptoms(reader, spotId),
+    ...(await countOlderSpots(reader, spotId)),
   }));
   return buildSpotDetail(
     { ...records, photos: await checkPhotoFiles(fileStore, records.photos) },

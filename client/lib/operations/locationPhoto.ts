@@ -59,13 +59,13 @@ export function moveLocationMarker(
   marker: Point,
 ): Promise<void> {
   return enqueueWrite(() =>
-    runTransaction(database, async () => {
-      const spot = await selectSpot(database, spotId);
+    runTransaction(database, async (transaction) => {
+      const spot = await selectSpot(transaction, spotId);
       if (spot.locationPhoto === null) {
         throw new AppError("recordMissing", `spot has no locationPhoto, spotId=${spotId}`);
       }
       const locationPhoto = { ...spot.locationPhoto, marker };
-      await upsertSpot(database, { ...spot, locationPhoto, updatedAt: clock.getNow() });
+      await upsertSpot(transaction, { ...spot, locationPhoto, updatedAt: clock.getNow() });
     }),
   );
 }
@@ -76,12 +76,12 @@ async function replaceLocationPhoto(
   spotId: string,
   locationPhoto: LocationPhoto | null,
 ): Promise<void> {
-  const obsoletePaths = await runTransaction(database, async () => {
-    const spot = await selectSpot(database, spotId);
-    await upsertSpot(database, { ...spot, locationPhoto, updatedAt: clock.getNow() });
+  const obsoletePaths = await runTransaction(database, async (transaction) => {
+    const spot = await selectSpot(transaction, spotId);
+    await upsertSpot(transaction, { ...spot, locationPhoto, updatedAt: clock.getNow() });
     if (spot.locationPhoto === null) return [];
 
-    const reportPaths = await deleteDependentReports(database, ({ spotIds }) =>
+    const reportPaths = await deleteDependentReports(transaction, ({ spotIds }) =>
       spotIds.includes(spotId),
     );
     return [spot.locationPhoto.filePath, ...reportPaths];

@@ -6,7 +6,7 @@ import { type MeasureOptions, measurePhoto } from "@/lib/analysis/measurePhoto";
 import type { ComparisonInput, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
-import type { CoreServices } from "@/types/services";
+import type { FileServices } from "@/types/services";
 
 import { loadComparisonInput } from "./thumbnails";
 
@@ -28,7 +28,7 @@ export function isMeasurementOutdated(measurement: Measurement): boolean {
  * The result starts with the baseline, and nothing is stored.
  */
 export async function reanalyzePhotos(
-  services: CoreServices,
+  services: FileServices,
   baseline: AnalyzedPhoto,
   followUps: AnalyzedPhoto[],
   { stalePhotoIds, pendingThumbnails, onProgress }: ReanalysisOptions,
@@ -62,7 +62,7 @@ export async function reanalyzePhotos(
 }
 
 async function loadCurrentInput(
-  services: CoreServices,
+  services: FileServices,
   photo: AnalyzedPhoto,
   pendingThumbnail: Uint8Array | undefined,
 ): Promise<ComparisonInput> {

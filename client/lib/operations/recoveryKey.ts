@@ -12,9 +12,9 @@ export function ensureRecoveryKey({ database, keyStore, cipher }: CoreServices):
     if (storedKey !== null) return storedKey;
 
     // The system can lose a stored key. Its confirmation must not carry over to the new one.
-    await runTransaction(database, async () => {
-      const settings = await selectSettings(database);
-      await upsertSettings(database, { ...settings, isRecoveryKeyConfirmed: false });
+    await runTransaction(database, async (transaction) => {
+      const settings = await selectSettings(transaction);
+      await upsertSettings(transaction, { ...settings, isRecoveryKeyConfirmed: false });
     });
     const recoveryKey = generateRecoveryKey(cipher);
     await keyStore.writeRecoveryKey(recoveryKey);

@@ -2,7 +2,7 @@ import { partition } from "es-toolkit";
 
 import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
 import { selectOutdatedSpotIds, upsertAnalysis } from "@/lib/database/analyses";
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
 import type { CoreServices } from "@/types/services";
 
 import { checkPhotoFiles } from "./files";
@@ -23,16 +23,16 @@ export function remeasureSpot(services: CoreServices, spotId: string): Promise<v
     const results = await reanalyzePhotos(services, baseline, followUps, {
       stalePhotoIds: new Set(),
     });
-    await runTransaction(database, async () => {
-      for (const photo of results) await upsertAnalysis(database, photo);
+    await runTransaction(database, async (transaction) => {
+      for (const photo of results) await upsertAnalysis(transaction, photo);
     });
   });
 }
 
 /** Returns the number of outdated spots. */
 export async function remeasureOutdatedSpots(services: CoreServices): Promise<number> {
-  const spotIds = await runExclusively(() =>
-    selectOutdatedSpotIds(services.database, ALGORITHM_VERSION),
+  const spotIds = await runRead(services.database, (reader) =>
+    selectOutdatedSpotIds(reader, ALGORITHM_VERSION),
   );
   for (const spotId of spotIds) await remeasureSpot(services, spotId);
   return spotIds.length;

@@ -1,13 +1,13 @@
 import { lightFormat } from "date-fns";
 
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { type ReadHandle, runRead, runTransaction } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
 import { deleteReportRows, selectReports, upsertReport } from "@/lib/database/reports";
 import { selectSpot } from "@/lib/database/spots";
 import { AppError } from "@/types/errors";
 import type { Report } from "@/types/report";
-import type { CoreServices, Database } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 
 import type { ReportDraft } from "./buildReport";
 import { commitWithNewFiles, deleteUnreferencedFiles } from "./files";
@@ -26,25 +26,25 @@ export function createReportPath({ id, createdAt }: Pick<Report, "id" | "created
 export async function storeReport(services: CoreServices, draft: ReportDraft): Promise<Report> {
   const { database, fileStore, pdfPrinter } = services;
   const report = { ...draft.record, filePath: createReportPath(draft.record) };
-  const storedReports = await runExclusively(() => selectReports(database));
+  const storedReports = await runRead(database, (reader) => selectReports(reader));
   const isStored = storedReports.some(({ id }) => id === report.id);
   if (isStored && (await fileStore.hasFile(report.filePath))) return report;
 
   // Printing is slow and writes no record, so it stays outside the write queue.
   const pdf = await pdfPrinter.printPdf({ html: draft.html, paperSize: draft.paperSize });
   await enqueueWrite(async () => {
-    await runExclusively(() => assertContentsExist(database, report));
+    await runRead(database, (reader) => assertContentsExist(reader, report));
     await commitWithNewFiles(fileStore, { [report.filePath]: pdf }, () =>
-      runTransaction(database, () => upsertReport(database, report)),
+      runTransaction(database, (transaction) => upsertReport(transaction, report)),
     );
   });
   return report;
 }
 
 /** A spot or photo that was deleted after the draft was built must not survive in a stored PDF. */
-async function assertContentsExist(database: Database, report: Report): Promise<void> {
-  for (const spotId of report.spotIds) await selectSpot(database, spotId);
-  for (const photoId of report.photoIds) await selectPhoto(database, photoId);
+async function assertContentsExist(reader: ReadHandle, report: Report): Promise<void> {
+  for (const spotId of report.spotIds) await selectSpot(reader, spotId);
+  for (const photoId of report.photoIds) await selectPhoto(reader, photoId);
 }
 
 /** Opens the system share sheet. Rejects with `fileMissing`. */
@@ -61,7 +61,7 @@ export async function shareReport(
 
 /** Newest first. */
 export async function listReports({ database, fileStore }: CoreServices): Promise<StoredReport[]> {
-  const reports = await runExclusively(() => selectReports(database));
+  const reports = await runRead(database, (reader) => selectReports(reader));
   return Promise.all(
     reports.map(async (report) => ({
       ...report,
@@ -72,7 +72,7 @@ export async function listReports({ database, fileStore }: CoreServices): Promis
 
 export function deleteReport({ database, fileStore }: CoreServices, report: Report): Promise<void> {
   return enqueueWrite(async () => {
-    await runTransaction(database, () => deleteReportRows(database, [report]));
+    await runTransaction(database, (transaction) => deleteReportRows(transaction, [report]));
     await deleteUnreferencedFiles(fileStore, [report.filePath]);
   });
 }

@@ -9,37 +9,44 @@ import { ensureRecoveryKey } from "./recoveryKey";
 import { loadSettings, updateSettings } from "./settings";
 import { logSymptoms } from "./symptoms";
 
-async function preparePhones() {
-  const oldPhone = await createOnboardedServices({ isPro: true });
-  const { spot, photos } = await insertStubSpot(oldPhone, {
+async function prepareServicePair() {
+  const sourceServices = await createOnboardedServices({ isPro: true });
+  const { spot, photos } = await insertStubSpot(sourceServices, {
     label: "Épaule 肩 🌞",
     pin: { view: "back", position: [0.4, 0.25] },
   });
-  await insertStubLocationPhoto(oldPhone, spot.id);
-  await logSymptoms(oldPhone, spot.id, ["itchy"]);
-  await insertStubSpot(oldPhone, { photoCount: 1, status: "archived" });
-  await insertStubSpot(oldPhone, { photoCount: 0 });
-  await updateSettings(oldPhone, { reminderHour: 8, isVoiceEnabled: true, isAppLockEnabled: true });
-  return { oldPhone, newPhone: await createOnboardedServices(), spot, photos };
+  await insertStubLocationPhoto(sourceServices, spot.id);
+  await logSymptoms(sourceServices, spot.id, ["itchy"]);
+  await insertStubSpot(sourceServices, { photoCount: 1, status: "archived" });
+  await insertStubSpot(sourceServices, { photoCount: 0 });
+  await updateSettings(sourceServices, {
+    reminderHour: 8,
+    isVoiceEnabled: true,
+    isAppLockEnabled: true,
+  });
+  return { sourceServices, targetServices: await createOnboardedServices(), spot, photos };
 }
 
 describe("on a fresh install", () => {
   it("gives identical records, files, settings, reminders and key", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    const backup = await exportBackup(oldPhone);
-    await updateSettings(oldPhone, { isRecoveryKeyConfirmed: true, lastBackupAt: TEST_NOW });
+    const { sourceServices, targetServices } = await prepareServicePair();
+    const backup = await exportBackup(sourceServices);
+    await updateSettings(sourceServices, { isRecoveryKeyConfirmed: true, lastBackupAt: TEST_NOW });
 
-    await importBackup(newPhone, { ...backup, recoveryKey: backup.recoveryKey.toLowerCase() });
+    await importBackup(targetServices, {
+      ...backup,
+      recoveryKey: backup.recoveryKey.toLowerCase(),
+    });
 
-    const snapshot = await readSnapshot(newPhone);
-    expect(snapshot).toEqual(await readSnapshot(oldPhone));
+    const snapshot = await readSnapshot(targetServices);
+    expect(snapshot).toEqual(await readSnapshot(sourceServices));
     expect(snapshot.reminders).toHaveLength(1);
   });
 
   it("summarizes what it added", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
+    const { sourceServices, targetServices } = await prepareServicePair();
 
-    expect(await importBackup(newPhone, await exportBackup(oldPhone))).toEqual({
+    expect(await importBackup(targetServices, await exportBackup(sourceServices))).toEqual({
       backupCreatedAt: TEST_NOW,
       counts: {
         spotCount: 3,
@@ -55,97 +62,100 @@ describe("on a fresh install", () => {
   });
 
   it("changes nothing the second time", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    const backup = await exportBackup(oldPhone);
-    await importBackup(newPhone, backup);
-    const expectedSnapshot = await readSnapshot(newPhone);
+    const { sourceServices, targetServices } = await prepareServicePair();
+    const backup = await exportBackup(sourceServices);
+    await importBackup(targetServices, backup);
+    const expectedSnapshot = await readSnapshot(targetServices);
 
-    const { counts } = await importBackup(newPhone, backup);
+    const { counts } = await importBackup(targetServices, backup);
 
-    expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+    expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
     expect(new Set(Object.values(counts))).toEqual(new Set([0]));
   });
 
   it("restores spots beyond the free limit, but not the entitlement", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    await Promise.all(range(4).map(() => insertStubSpot(oldPhone)));
+    const { sourceServices, targetServices } = await prepareServicePair();
+    await Promise.all(range(4).map(() => insertStubSpot(sourceServices)));
 
-    const { counts } = await importBackup(newPhone, await exportBackup(oldPhone));
+    const { counts } = await importBackup(targetServices, await exportBackup(sourceServices));
 
     expect(counts.spotCount).toBe(7);
-    expect((await loadEntitlement(newPhone)).isPro).toBe(false);
+    expect((await loadEntitlement(targetServices)).isPro).toBe(false);
   });
 
   it("restores the record of a photo whose file was missing", async () => {
-    const { oldPhone, newPhone, photos } = await preparePhones();
-    await oldPhone.fileStore.deleteFile(photos[1].filePath);
+    const { sourceServices, targetServices, photos } = await prepareServicePair();
+    await sourceServices.fileStore.deleteFile(photos[1].filePath);
 
-    await importBackup(newPhone, await exportBackup(oldPhone));
+    await importBackup(targetServices, await exportBackup(sourceServices));
 
-    const { records, files } = await readSnapshot(oldPhone);
-    expect(await readSnapshot(newPhone)).toMatchObject({ records, files });
+    const { records, files } = await readSnapshot(sourceServices);
+    expect(await readSnapshot(targetServices)).toMatchObject({ records, files });
   });
 
   it("leaves the app lock off when the phone has no passcode", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    newPhone.authenticator.mode = "notSecured";
+    const { sourceServices, targetServices } = await prepareServicePair();
+    targetServices.authenticator.mode = "notSecured";
 
-    await importBackup(newPhone, await exportBackup(oldPhone));
+    await importBackup(targetServices, await exportBackup(sourceServices));
 
-    expect((await loadSettings(newPhone)).isAppLockEnabled).toBe(false);
+    expect((await loadSettings(targetServices)).isAppLockEnabled).toBe(false);
   });
 });
 
 describe("on a phone with its own data", () => {
   it("keeps the phone's recovery key", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    const ownKey = await ensureRecoveryKey(newPhone);
+    const { sourceServices, targetServices } = await prepareServicePair();
+    const ownKey = await ensureRecoveryKey(targetServices);
 
-    await importBackup(newPhone, await exportBackup(oldPhone));
+    await importBackup(targetServices, await exportBackup(sourceServices));
 
-    expect(await readSnapshot(newPhone)).toMatchObject({
+    expect(await readSnapshot(targetServices)).toMatchObject({
       recoveryKey: ownKey,
       settings: { isRecoveryKeyConfirmed: false },
     });
   });
 
   it("does not count the phone's own spots as backed up", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    await insertStubSpot(newPhone);
+    const { sourceServices, targetServices } = await prepareServicePair();
+    await insertStubSpot(targetServices);
 
-    await importBackup(newPhone, await exportBackup(oldPhone));
+    await importBackup(targetServices, await exportBackup(sourceServices));
 
-    expect((await loadSettings(newPhone)).lastBackupAt).toBeNull();
+    expect((await loadSettings(targetServices)).lastBackupAt).toBeNull();
   });
 });
 
 describe("a failure", () => {
   it("from a wrong key changes nothing", async () => {
-    const { oldPhone, newPhone } = await preparePhones();
-    const recoveryKey = await ensureRecoveryKey(newPhone);
-    const expectedSnapshot = await readSnapshot(newPhone);
+    const { sourceServices, targetServices } = await prepareServicePair();
+    const recoveryKey = await ensureRecoveryKey(targetServices);
+    const expectedSnapshot = await readSnapshot(targetServices);
 
-    const restore = importBackup(newPhone, { ...(await exportBackup(oldPhone)), recoveryKey });
+    const restore = importBackup(targetServices, {
+      ...(await exportBackup(sourceServices)),
+      recoveryKey,
+    });
 
     await expect(restore).rejects.toMatchObject({ code: "backupWrongKey" });
-    expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+    expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
   });
 
   it.each(["cancelled", "storageFull"])(
     "with %s after the first photo changes nothing",
     async (code) => {
-      const { oldPhone, newPhone } = await preparePhones();
+      const { sourceServices, targetServices } = await prepareServicePair();
       const controller = new AbortController();
-      const backup = { ...(await exportBackup(oldPhone)), signal: controller.signal };
-      const expectedSnapshot = await readSnapshot(newPhone);
+      const backup = { ...(await exportBackup(sourceServices)), signal: controller.signal };
+      const expectedSnapshot = await readSnapshot(targetServices);
 
-      const restore = importBackup(newPhone, backup, () => {
+      const restore = importBackup(targetServices, backup, () => {
         if (code === "cancelled") controller.abort();
-        else newPhone.disk.isFull = true;
+        else targetServices.disk.isFull = true;
       });
 
       await expect(restore).rejects.toMatchObject({ code });
-      expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+      expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
     },
   );
 });

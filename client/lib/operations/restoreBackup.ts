@@ -3,6 +3,7 @@ import { deriveRecordSecrets } from "@/lib/backup/header";
 import { formatRecoveryKey, parseRecoveryKey } from "@/lib/backup/recoveryKey";
 import { runTransaction } from "@/lib/database/connection";
 import { selectSpots } from "@/lib/database/spots";
+import { createRestoreState } from "@/lib/operations/restore/restoreContext";
 import type { PickedBackup, RestoreSummary } from "@/types/backup";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
@@ -11,7 +12,7 @@ import { assertNotCancelled } from "./cancellation";
 import { deleteUnreferencedFiles } from "./files";
 import { closeBackupReader } from "./pickBackup";
 import { recompareSpots } from "./restore/recompareSpots";
-import { createRestoreContext, type RestoreContext } from "./restore/restoreContext";
+import type { RestoreContext } from "./restore/restoreContext";
 import { restoreRecords } from "./restore/restoreRecords";
 import { restoreSettings } from "./restore/restoreSettings";
 import { syncRemindersAfterCommit } from "./syncReminders";
@@ -36,15 +37,15 @@ export function restoreBackup(
 ): Promise<RestoreSummary> {
   const { database, fileStore, keyStore } = services;
   return enqueueWrite(async () => {
-    const context = createRestoreContext(services);
+    const state = createRestoreState(services);
     const isKeyAdopted = await hasNoStoredKey(services);
     let summary: RestoreSummary;
     try {
-      summary = await runTransaction(database, () =>
-        restoreContents(context, { ...request, isKeyAdopted }, onProgress),
+      summary = await runTransaction(database, (transaction) =>
+        restoreContents({ ...state, transaction }, { ...request, isKeyAdopted }, onProgress),
       );
     } catch (error) {
-      await deleteUnreferencedFiles(fileStore, context.writtenPaths);
+      await deleteUnreferencedFiles(fileStore, state.writtenPaths);
       throw error;
     } finally {
       await closeBackupReader(request.backup.reader);
@@ -70,7 +71,7 @@ async function restoreContents(
   const { backup, recoveryKey, signal, isKeyAdopted, onComparisonProgress } = request;
   const secrets = deriveRecordSecrets(backup.header, recoveryKey);
   const reader = await openBackupReader(services.cipher, backup.reader, secrets);
-  const storedSpots = await selectSpots(services.database);
+  const storedSpots = await selectSpots(context.transaction);
 
   const { hasSharedSpot } = await restoreRecords(context, { reader, storedSpots }, (progress) => {
     assertNotCancelled(signal);
@@ -80,10 +81,10 @@ async function restoreContents(
     assertNotCancelled(signal);
     onComparisonProgress?.(progress);
   });
-  const settingsSummary = await restoreSettings(services, {
+  const settingsSummary = await restoreSettings(context, {
     manifest: reader.manifest,
     hasSharedSpot,
-    wasPhoneEmpty: storedSpots.length === 0,
+    wasDatabaseEmpty: storedSpots.length === 0,
     isKeyAdopted,
   });
   assertNotCancelled(signal);

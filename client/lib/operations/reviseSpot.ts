@@ -1,7 +1,7 @@
 import { difference, isEqual, keyBy, partition } from "es-toolkit";
 
 import { upsertAnalysis } from "@/lib/database/analyses";
-import { runExclusively } from "@/lib/database/connection";
+import { runRead, type Transaction } from "@/lib/database/connection";
 import { selectSpotPhotos, upsertPhoto } from "@/lib/database/photos";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { updateSymptomDates } from "@/lib/database/symptoms";
@@ -10,7 +10,7 @@ import { getRevisionEffects } from "@/lib/rules/revisionEffects";
 import { AppError } from "@/types/errors";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
-import type { CoreServices, Database } from "@/types/services";
+import type { CoreServices, FileServices } from "@/types/services";
 import type { RevisionEffects, SpotWithPhotos } from "@/types/spotRevision";
 
 import { loadEntitlement } from "./entitlement";
@@ -35,9 +35,9 @@ export function readSpotWithPhotos(
   { database }: CoreServices,
   spotId: string,
 ): Promise<SpotWithPhotos> {
-  return runExclusively(async () => ({
-    spot: await selectSpot(database, spotId),
-    photos: sortPhotos(await selectSpotPhotos(database, spotId)),
+  return runRead(database, async (reader) => ({
+    spot: await selectSpot(reader, spotId),
+    photos: sortPhotos(await selectSpotPhotos(reader, spotId)),
   }));
 }
 
@@ -58,7 +58,7 @@ export async function planRevision(
 
 /** A new baseline makes every comparison stale. */
 export async function updateComparisons(
-  services: CoreServices,
+  services: FileServices,
   previousBaselineId: string | null,
   { spot, photos }: SpotWithPhotos,
   options: Partial<ReanalysisOptions>,
@@ -88,14 +88,14 @@ export async function requireConfirmation(
     throw new AppError("cancelled", "confirmRevision resolved to false");
 }
 
-/** Needs a transaction. Rejects with `recordChanged` if the baseline or a photo changed since the plan. */
+/**  Rejects with `recordChanged` if the baseline or a photo changed since the plan. */
 export async function storeRevision(
-  database: Database,
+  transaction: Transaction,
   { stored, revised }: SpotRevision,
   now: Date,
 ): Promise<void> {
-  const spot = await selectSpot(database, stored.spot.id);
-  const currentPhotos = sortPhotos(await selectSpotPhotos(database, spot.id));
+  const spot = await selectSpot(transaction, stored.spot.id);
+  const currentPhotos = sortPhotos(await selectSpotPhotos(transaction, spot.id));
   if (
     spot.baselinePhotoId !== stored.spot.baselinePhotoId ||
     !isEqual(currentPhotos, stored.photos)
@@ -104,13 +104,13 @@ export async function storeRevision(
   }
 
   for (const photo of difference(revised.photos, stored.photos)) {
-    await upsertPhoto(database, photo);
-    await upsertAnalysis(database, photo);
-    await updateSymptomDates(database, photo);
+    await upsertPhoto(transaction, photo);
+    await upsertAnalysis(transaction, photo);
+    await updateSymptomDates(transaction, photo);
   }
   const { baselinePhotoId, isBaselineChosen } = revised.spot;
   // The backup suggestion reads `updatedAt`, because an import's `takenAt` can be years old.
-  await upsertSpot(database, { ...spot, baselinePhotoId, isBaselineChosen, updatedAt: now });
+  await upsertSpot(transaction, { ...spot, baselinePhotoId, isBaselineChosen, updatedAt: now });
 }
 
 /** Replaces each of `photos` that has a version in `newPhotos`, and sorts the result. */

@@ -63,7 +63,7 @@ it("saves a follow-up with an unverified scale when the baseline's files are gon
   await seedPhoto(services, spotId);
 
   expect(await loadSpotDetail(services, spotId)).toMatchObject({
-    baselineProblem: "fileMissing",
+    baselineDefect: "fileMissing",
     latestPhoto: { comparison: { isScaleVerified: false } },
   });
 });

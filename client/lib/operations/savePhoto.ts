@@ -71,9 +71,9 @@ export async function savePhoto(
   };
   await enqueueWrite(async () => {
     await commitWithNewFiles(fileStore, files, () =>
-      runTransaction(database, async () => {
-        await storeRevision(database, revision, clock.getNow());
-        await insertSymptoms(database, symptomKinds, {
+      runTransaction(database, async (transaction) => {
+        await storeRevision(transaction, revision, clock.getNow());
+        await insertSymptoms(transaction, symptomKinds, {
           spotId,
           photoId: photo.id,
           loggedAt: takenAt,

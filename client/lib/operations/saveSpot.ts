@@ -27,7 +27,7 @@ export function createSpot(
       createdAt: now,
       updatedAt: now,
     };
-    await runTransaction(database, () => upsertSpot(database, spot));
+    await runTransaction(database, (transaction) => upsertSpot(transaction, spot));
     return spot.id;
   });
 }
@@ -39,9 +39,9 @@ export function updateSpot(
 ): Promise<void> {
   const { database, clock } = services;
   return enqueueWrite(async () => {
-    await runTransaction(database, async () => {
-      const spot = await selectSpot(database, spotId);
-      await upsertSpot(database, { ...spot, ...changes, updatedAt: clock.getNow() });
+    await runTransaction(database, async (transaction) => {
+      const spot = await selectSpot(transaction, spotId);
+      await upsertSpot(transaction, { ...spot, ...changes, updatedAt: clock.getNow() });
     });
     await syncRemindersAfterCommit(services);
   });

@@ -1,3 +1,4 @@
+import type { ReadHandle } from "@/lib/database/connection";
 import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSettings } from "@/lib/database/settings";
 import type { OlderSpotCounts } from "@/lib/database/spots";
@@ -8,7 +9,6 @@ import { getCurrentSymptomKinds } from "@/lib/rules/symptoms";
 import { getPhotoRestriction, isProActive } from "@/lib/rules/tiers";
 import { getUrgency } from "@/lib/rules/urgency";
 import type { PhotoSummary } from "@/types/photo";
-import type { CoreServices } from "@/types/services";
 import type { Spot } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 import type { Symptom } from "@/types/symptom";
@@ -26,10 +26,12 @@ export interface SpotRecords extends OlderSpotCounts {
   symptoms: Symptom[];
 }
 
-export async function selectOverviewContext(services: CoreServices): Promise<OverviewContext> {
-  const now = services.clock.getNow();
-  const isPro = isProActive(await selectEntitlement(services.database), now);
-  const { reminderHour } = await selectSettings(services.database);
+export async function selectOverviewContext(
+  reader: ReadHandle,
+  now: Date,
+): Promise<OverviewContext> {
+  const isPro = isProActive(await selectEntitlement(reader), now);
+  const { reminderHour } = await selectSettings(reader);
   return { isPro, reminderHour, now };
 }
 

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from "uuid";
 
-import { runTransaction } from "@/lib/database/connection";
+import { runTransaction, type Transaction } from "@/lib/database/connection";
 import { markSymptomCleared, upsertSymptom } from "@/lib/database/symptoms";
-import type { Database, CoreServices } from "@/types/services";
+import type { CoreServices } from "@/types/services";
 import type { Symptom, SymptomKind } from "@/types/symptom";
 
 import { enqueueWrite } from "./writeQueue";
@@ -13,8 +13,8 @@ export function logSymptoms(
   kinds: SymptomKind[],
 ): Promise<void> {
   return enqueueWrite(() =>
-    runTransaction(database, () =>
-      insertSymptoms(database, kinds, { spotId, photoId: null, loggedAt: clock.getNow() }),
+    runTransaction(database, (transaction) =>
+      insertSymptoms(transaction, kinds, { spotId, photoId: null, loggedAt: clock.getNow() }),
     ),
   );
 }
@@ -26,19 +26,18 @@ export function clearSymptom(
   kind: SymptomKind,
 ): Promise<void> {
   return enqueueWrite(() =>
-    runTransaction(database, () =>
-      markSymptomCleared(database, { spotId, kind, clearedAt: clock.getNow() }),
+    runTransaction(database, (transaction) =>
+      markSymptomCleared(transaction, { spotId, kind, clearedAt: clock.getNow() }),
     ),
   );
 }
 
-/** Needs a transaction. */
 export async function insertSymptoms(
-  database: Database,
+  transaction: Transaction,
   kinds: SymptomKind[],
   fields: Pick<Symptom, "spotId" | "photoId" | "loggedAt">,
 ): Promise<void> {
   for (const kind of kinds) {
-    await upsertSymptom(database, { ...fields, id: createUuid(), kind, clearedAt: null });
+    await upsertSymptom(transaction, { ...fields, id: createUuid(), kind, clearedAt: null });
   }
 }

@@ -1,6 +1,6 @@
 import { differenceBy } from "es-toolkit";
 
-import { runExclusively } from "@/lib/database/connection";
+import { runRead } from "@/lib/database/connection";
 import { selectSettings } from "@/lib/database/settings";
 import { selectReminderSources } from "@/lib/database/spots";
 import {
@@ -49,10 +49,10 @@ export function syncRemindersAfterCommit(services: CoreServices): Promise<void> 
 }
 
 function listExpectedReminders({ database, clock }: CoreServices): Promise<ScheduledReminder[]> {
-  return runExclusively(async () => {
+  return runRead(database, async (reader) => {
     const now = clock.getNow();
-    const { reminderHour } = await selectSettings(database);
-    const reminders = (await selectReminderSources(database, now)).flatMap((source) => {
+    const { reminderHour } = await selectSettings(reader);
+    const reminders = (await selectReminderSources(reader, now)).flatMap((source) => {
       const fireAt = getNextReminderAt(source, getReminderStartDay([source], now), reminderHour);
       return fireAt === null ? [] : [{ spotId: source.id, fireAt }];
     });

@@ -2,7 +2,7 @@ import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import type { ComparisonInput } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
-import type { CoreServices } from "@/types/services";
+import type { CoreServices, FileServices } from "@/types/services";
 
 import type { PhotoPaths } from "./files";
 import { renderStoredJpeg } from "./images";
@@ -10,7 +10,7 @@ import { enqueueWrite } from "./writeQueue";
 
 /** Falls back to downscaling the full-size file. Returns null when both files are missing. */
 async function readThumbnailJpeg(
-  services: CoreServices,
+  services: FileServices,
   { filePath, thumbnailPath }: PhotoPaths,
 ): Promise<Uint8Array | null> {
   const { fileStore } = services;
@@ -20,7 +20,7 @@ async function readThumbnailJpeg(
 }
 
 export async function loadComparisonInput(
-  services: CoreServices,
+  services: FileServices,
   photo: AnalyzedPhoto,
   pendingThumbnail?: Uint8Array,
 ): Promise<ComparisonInput> {

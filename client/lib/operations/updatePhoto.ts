@@ -1,4 +1,4 @@
-import { runExclusively, runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
 import { selectPhoto, upsertPhoto } from "@/lib/database/photos";
 import { getCalendarDay } from "@/lib/rules/calendarDays";
 import { assertNotInFuture } from "@/lib/rules/photoImport";
@@ -30,7 +30,7 @@ export async function updatePhoto(
   if (takenAt === undefined) return updateFields(services, photoId, changes);
   assertNotInFuture(takenAt, clock.getNow());
 
-  const { spotId } = await runExclusively(() => selectPhoto(database, photoId));
+  const { spotId } = await runRead(database, (reader) => selectPhoto(reader, photoId));
   const stored = await readSpotWithPhotos(services, spotId);
   const fields = { ...changes, takenOn: getCalendarDay(takenAt), conflictingPhotoId: null };
   const photos = stored.photos.map((photo) =>
@@ -44,7 +44,9 @@ export async function updatePhoto(
     await requireConfirmation(control, revision.effects);
 
   await enqueueWrite(async () => {
-    await runTransaction(database, () => storeRevision(database, revision, clock.getNow()));
+    await runTransaction(database, (transaction) =>
+      storeRevision(transaction, revision, clock.getNow()),
+    );
     await syncRemindersAfterCommit(services);
   });
 }
@@ -56,8 +58,8 @@ function updateFields(
   changes: Omit<PhotoChanges, "takenAt">,
 ): Promise<void> {
   return enqueueWrite(() =>
-    runTransaction(database, async () => {
-      await upsertPhoto(database, { ...(await selectPhoto(database, photoId)), ...changes });
+    runTransaction(database, async (transaction) => {
+      await upsertPhoto(transaction, { ...(await selectPhoto(transaction, photoId)), ...changes });
     }),
   );
 }

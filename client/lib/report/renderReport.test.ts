@@ -1,10 +1,10 @@
-import { buildDemandingSpots, DEMANDING_TEXTS } from "@tests/builders/demandingSpots";
+import { buildWorstCaseSpots, DEMANDING_TEXTS } from "@tests/builders/demandingSpots";
 import { buildReportContent } from "@tests/builders/reportContent";
 import { extractText, splitPages } from "@tests/setup/reportText";
 import { range, sumBy } from "es-toolkit";
 import fc from "fast-check";
 
-import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/constants/thresholds";
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/types/spot";
 
 import { getContentHeight, SECTION_GAP } from "./layout/metrics";
 import { layoutPages } from "./layoutPages";
@@ -20,7 +20,7 @@ function createTextArbitrary(maxLength: number) {
 }
 
 describe("every page", () => {
-  const spots = buildDemandingSpots(8);
+  const spots = buildWorstCaseSpots(8);
 
   it("has the disclaimer", () => {
     expect(renderPages(spots).filter((page) => !page.includes("It is not a diagnosis"))).toEqual(
@@ -109,7 +109,7 @@ describe("the document", () => {
 
 describe("the summary", () => {
   it("refers to the first page of each of 40 spots", () => {
-    const spots = buildDemandingSpots(40).map((spot, index) => ({
+    const spots = buildWorstCaseSpots(40).map((spot, index) => ({
       ...spot,
       label: `Mole ${index}.`,
     }));

@@ -12,11 +12,11 @@ it.each([
   ["a usable photo after an unusable baseline", LATER, 140, "unusable", "unusable"],
   ["a usable photo after a missing baseline", LATER, 140, "fileMissing", "fileMissing"],
   ["an unusable photo after an unusable baseline", LATER, 20, "unusable", null],
-])("returns the cause for %s", (_name, takenAt, luminance, baselineProblem, expectedCause) => {
+])("returns the cause for %s", (_name, takenAt, luminance, baselineDefect, expectedCause) => {
   const { measurement } = buildBaselineMetrics({ luminance });
 
   const offer = getBaselineOffer(
-    { spot: { isBaselineChosen: false }, baseline: BASELINE, baselineProblem },
+    { spot: { isBaselineChosen: false }, baseline: BASELINE, baselineDefect },
     { takenAt, measurement },
   );
 
@@ -26,7 +26,7 @@ it.each([
 it("returns null for a first photo", () => {
   const photo = { takenAt: EARLIER, ...buildBaselineMetrics() };
 
-  expect(getBaselineOffer({ baseline: null, baselineProblem: null }, photo)).toBeNull();
+  expect(getBaselineOffer({ baseline: null, baselineDefect: null }, photo)).toBeNull();
 });
 
 it.each([
@@ -36,7 +36,7 @@ it.each([
 ])(
   "accepts an older photo with luminance=%d and isBaselineChosen=%s by default: %s",
   (luminance, isBaselineChosen, expected) => {
-    const detail = { spot: { isBaselineChosen }, baseline: BASELINE, baselineProblem: null };
+    const detail = { spot: { isBaselineChosen }, baseline: BASELINE, baselineDefect: null };
 
     const offer = getBaselineOffer(detail, {
       takenAt: EARLIER,

@@ -17,7 +17,7 @@ interface OfferedPhoto {
 
 /** Whether an unsaved photo is offered as its spot's new baseline; null when it is not. */
 export function getBaselineOffer(
-  { spot, baseline, baselineProblem }: Pick<SpotDetail, "spot" | "baseline" | "baselineProblem">,
+  { spot, baseline, baselineDefect }: Pick<SpotDetail, "spot" | "baseline" | "baselineDefect">,
   { takenAt, isDateFromClock, measurement }: OfferedPhoto,
 ): BaselineOffer | null {
   if (baseline === null) return null;
@@ -25,7 +25,7 @@ export function getBaselineOffer(
   if (!isDateFromClock && takenAt < baseline.takenAt) {
     return { cause: "olderPhoto", isAcceptedByDefault: isUsable && !spot.isBaselineChosen };
   }
-  return isUsable && baselineProblem !== null
-    ? { cause: baselineProblem, isAcceptedByDefault: false }
+  return isUsable && baselineDefect !== null
+    ? { cause: baselineDefect, isAcceptedByDefault: false }
     : null;
 }

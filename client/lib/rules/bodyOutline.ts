@@ -1,12 +1,14 @@
+import { polygonContains } from "d3-polygon";
 import { chunk, minBy, range } from "es-toolkit";
 
-import { BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import { BODY_SILHOUETTE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import { getPointDistance } from "@/lib/geometry/points";
 import type { Point } from "@/types/geometry";
 
-/** In screen points. A wrist is drawn thinner than a fingertip. */
+/** In screen points. The drawn wrist is narrower than a touch target. */
 const TAP_TOLERANCE = 14;
 const VERTICES_PER_CURVE = 12;
-const OUTLINE_VERTICES = flattenPath(BODY_OUTLINE_PATH);
+const SILHOUETTE_VERTICES = flattenPath(BODY_SILHOUETTE_PATH);
 
 /**
  * Returns `position` when it is on the body, the nearest point of the outline when it is close, and
@@ -15,26 +17,12 @@ const OUTLINE_VERTICES = flattenPath(BODY_OUTLINE_PATH);
 export function snapTapToBody(position: Point, figureScale: number): Point | null {
   const { width, height } = BODY_VIEW_BOX;
   const point: Point = [position[0] * width, position[1] * height];
-  if (isInsideOutline(point)) return position;
+  if (polygonContains(SILHOUETTE_VERTICES, point)) return position;
 
-  const nearest = minBy(OUTLINE_VERTICES, (vertex) => getDistance(vertex, point));
-  if (nearest === undefined || getDistance(nearest, point) * figureScale > TAP_TOLERANCE)
+  const nearest = minBy(SILHOUETTE_VERTICES, (vertex) => getPointDistance(vertex, point));
+  if (nearest === undefined || getPointDistance(nearest, point) * figureScale > TAP_TOLERANCE)
     return null;
   return [nearest[0] / width, nearest[1] / height];
-}
-
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first[0] - second[0], first[1] - second[1]);
-}
-
-/** The even-odd rule. */
-function isInsideOutline([x, y]: Point): boolean {
-  const crossings = OUTLINE_VERTICES.filter(([startX, startY], index) => {
-    const [endX, endY] = OUTLINE_VERTICES[(index + 1) % OUTLINE_VERTICES.length];
-    if (startY > y === endY > y) return false;
-    return x < startX + ((endX - startX) * (y - startY)) / (endY - startY);
-  });
-  return crossings.length % 2 === 1;
 }
 
 function flattenPath(path: string): Point[] {

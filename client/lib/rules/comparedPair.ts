@@ -28,7 +28,7 @@ export function isPairMeasurable(
   );
 }
 
-/** Null when either contour is traced, because its irregularity reflects the finger. */
+/** Null when either contour is traced, because its irregularity is that of the user's stroke. */
 export function getIrregularityChange({ earlier, later }: ComparedPair): number | null {
   if (earlier.measurement.isTraced || later.measurement.isTraced) return null;
   return later.measurement.irregularity - earlier.measurement.irregularity;

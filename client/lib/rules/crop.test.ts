@@ -6,6 +6,8 @@ import {
 } from "@tests/builders/cropArbitraries";
 import fc from "fast-check";
 
+import { getPointDistance } from "@/lib/geometry/points";
+
 import {
   clampCrop,
   getCropLimits,
@@ -15,7 +17,7 @@ import {
   rotateCrop,
   zoomCrop,
 } from "./crop";
-import { convertToCropPoint, convertToShotPoint, getPointDistance } from "./shotCoordinates";
+import { convertToCropPoint, convertToShotPoint } from "./shotCoordinates";
 
 const UNLIMITED = { center: [0, 0], extent: [1e6, 1e6], minFraction: 0, maxFraction: 1e3 };
 const cropPointArbitrary = createPointArbitrary(0, 1);

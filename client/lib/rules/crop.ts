@@ -1,14 +1,10 @@
 import { MIN_IMPORT_SIDE_PX } from "@/constants/thresholds";
+import { rotatePoint, translatePoint } from "@/lib/geometry/points";
 import type { PixelRect, Point } from "@/types/geometry";
 import type { Photo } from "@/types/photo";
 import type { Crop, ShotSize } from "@/types/photoEdits";
 
-import {
-  convertToShotOffset,
-  convertToShotPoint,
-  rotatePoint,
-  translatePoint,
-} from "./shotCoordinates";
+import { convertToShotOffset, convertToShotPoint } from "./shotCoordinates";
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 

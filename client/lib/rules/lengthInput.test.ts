@@ -29,8 +29,8 @@ it.each([
   ["0", "tooShort"],
   ["0,9", "tooShort"],
   ["31 cm", "tooLong"],
-])("refuses %j as %s", (text, problem) => {
-  expect(parseLength(text)).toEqual({ problem });
+])("refuses %j as %s", (text, errorCode) => {
+  expect(parseLength(text)).toEqual({ errorCode });
 });
 
 it("reads a length with either separator, an optional unit and stray spaces", () => {
@@ -50,12 +50,12 @@ it("reads a length with either separator, an optional unit and stray spaces", ()
   fc.assert(property, { seed: 1 });
 });
 
-it("returns a problem or a length within a ruler's range for any text", () => {
+it("returns a errorCode or a length within a ruler's range for any text", () => {
   const textArbitrary = fc.string({ unit: fc.constantFrom(..."0123456789., -cmin/e") });
   const property = fc.property(textArbitrary, (text) => {
     const result = parseLength(text);
 
-    expect("problem" in result || (result.lengthMm >= 1 && result.lengthMm <= 300)).toBe(true);
+    expect("errorCode" in result || (result.lengthMm >= 1 && result.lengthMm <= 300)).toBe(true);
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });

@@ -9,24 +9,24 @@ const MILLIMETERS_BY_UNIT: [RegExp, number][] = [
 /** Digits around an optional decimal separator, then the unit. Spaces never join two numbers. */
 const LENGTH_PATTERN = /^(\d*)\s*(?:[.,]\s*(\d*))?\s*(\D*?)\.?$/;
 
-export type LengthProblem = "empty" | "notANumber" | "unknownUnit" | "tooShort" | "tooLong";
+export type LengthErrorCode = "empty" | "notANumber" | "unknownUnit" | "tooShort" | "tooLong";
 
-export type ParsedLength = { lengthMm: number } | { problem: LengthProblem };
+export type ParsedLength = { lengthMm: number } | { errorCode: LengthErrorCode };
 
 /** Reads a typed length such as "12,5", " 2.5 cm" or "1in". The default unit is the millimeter. */
 export function parseLength(text: string): ParsedLength {
   const normalizedText = text.trim().toLowerCase();
-  if (normalizedText === "") return { problem: "empty" };
+  if (normalizedText === "") return { errorCode: "empty" };
 
   const [, integerDigits = "", fractionDigits = "", unit = ""] =
     LENGTH_PATTERN.exec(normalizedText) ?? [];
-  if (integerDigits === "" && fractionDigits === "") return { problem: "notANumber" };
+  if (integerDigits === "" && fractionDigits === "") return { errorCode: "notANumber" };
 
   const unitEntry = MILLIMETERS_BY_UNIT.find(([pattern]) => pattern.test(unit.trim()));
-  if (unitEntry === undefined) return { problem: "unknownUnit" };
+  if (unitEntry === undefined) return { errorCode: "unknownUnit" };
 
   const lengthMm = Number(`${integerDigits}.${fractionDigits}`) * unitEntry[1];
-  if (lengthMm < MIN_RULER_LENGTH_MM) return { problem: "tooShort" };
-  if (lengthMm > MAX_RULER_LENGTH_MM) return { problem: "tooLong" };
+  if (lengthMm < MIN_RULER_LENGTH_MM) return { errorCode: "tooShort" };
+  if (lengthMm > MAX_RULER_LENGTH_MM) return { errorCode: "tooLong" };
   return { lengthMm };
 }

@@ -1,8 +1,10 @@
 import { createPointArbitrary, cropArbitrary } from "@tests/builders/cropArbitraries";
 import fc from "fast-check";
 
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { getCropCorrection, getSizeReference } from "./photoEdits";
-import { convertToCropPoint, convertToShotPoint, getPointDistance } from "./shotCoordinates";
+import { convertToCropPoint, convertToShotPoint } from "./shotCoordinates";
 
 const HALF_CROP = { center: [0, 0], fraction: 0.5, rotationDegrees: 0 };
 

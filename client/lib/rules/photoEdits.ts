@@ -1,8 +1,9 @@
+import { getPointDistance } from "@/lib/geometry/points";
 import type { ContourCorrection, SizeReference } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 import type { Crop, PhotoEdits, ScaleMark } from "@/types/photoEdits";
 
-import { convertToCropPoint, getPointDistance } from "./shotCoordinates";
+import { convertToCropPoint } from "./shotCoordinates";
 
 /** In crop widths. A point on the edge can land outside it after a round trip through the shot. */
 const EDGE_TOLERANCE = 1e-6;

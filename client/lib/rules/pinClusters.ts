@@ -1,4 +1,5 @@
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import { getPointDistance } from "@/lib/geometry/points";
 import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
@@ -64,8 +65,9 @@ export function findNearestItem<Item>(
 
 /** In view box units. */
 export function getPinDistance(first: Point, second: Point): number {
-  return Math.hypot(
-    (first[0] - second[0]) * BODY_VIEW_BOX.width,
-    (first[1] - second[1]) * BODY_VIEW_BOX.height,
+  const { width, height } = BODY_VIEW_BOX;
+  return getPointDistance(
+    [first[0] * width, first[1] * height],
+    [second[0] * width, second[1] * height],
   );
 }

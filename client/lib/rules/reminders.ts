@@ -1,6 +1,7 @@
 import { addMonths, parseISO, set } from "date-fns";
 import { maxBy } from "es-toolkit";
 
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import type { CalendarDay } from "@/types/calendarDay";
 import type { Photo } from "@/types/photo";
 import type { ScheduledReminder } from "@/types/services";
@@ -30,7 +31,11 @@ export function getNextReminderAt(
   startDay: CalendarDay | null,
   reminderHour: number,
 ): Date | null {
-  if (spot.status === "archived" || spot.reminderMonths === 0 || startDay === null) {
+  if (
+    !SPOT_STATUS_RULES[spot.status].hasReminder ||
+    spot.reminderMonths === 0 ||
+    startDay === null
+  ) {
     return null;
   }
   const reminderDay = addMonths(parseISO(startDay), spot.reminderMonths);

@@ -1,6 +1,7 @@
+import { findNearestIndex } from "@/lib/geometry/points";
+
 import {
   createRulerMark,
-  findNearestIndex,
   getCoinRegion,
   getGrabbedCirclePart,
   resizeCoinCircle,
@@ -26,8 +27,8 @@ it.each([
   [0, "20", "pointsTooClose"],
   [0.5, "2", "shotTooNarrow"],
   [0.1, "200", "shotTooWide"],
-])("refuses points %d apart with length %j as %s", (distance, text, problem) => {
-  expect(createRulerMark(createEndpoints(distance), text)).toEqual({ problem });
+])("refuses points %d apart with length %j as %s", (distance, text, errorCode) => {
+  expect(createRulerMark(createEndpoints(distance), text)).toEqual({ errorCode });
 });
 
 it.each([

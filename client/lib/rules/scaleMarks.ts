@@ -1,11 +1,11 @@
 import { COIN_REGIONS, type CoinRegion } from "@/constants/coins";
+import { getPointDistance } from "@/lib/geometry/points";
 import type { Circle, Point } from "@/types/geometry";
 import type { RulerMark } from "@/types/photoEdits";
 
 import { clampValue } from "./crop";
-import { parseLength, type LengthProblem } from "./lengthInput";
+import { type LengthErrorCode, parseLength } from "./lengthInput";
 import { getShotSideMm } from "./photoEdits";
-import { getPointDistance } from "./shotCoordinates";
 
 /** In shot coordinates. On a shorter mark, a placement error of a few pixels exceeds 5%. */
 const MIN_MARK_LENGTH = 0.04;
@@ -22,20 +22,20 @@ const REGION_BY_CURRENCY: Partial<Record<string, CoinRegion["id"]>> = {
   AUD: "australia",
 };
 
-export type RulerProblem = LengthProblem | "pointsTooClose" | "shotTooNarrow" | "shotTooWide";
+export type RulerErrorCode = LengthErrorCode | "pointsTooClose" | "shotTooNarrow" | "shotTooWide";
 
 export function createRulerMark(
   endpoints: [Point, Point],
   lengthText: string,
-): { mark: RulerMark } | { problem: RulerProblem } {
+): { mark: RulerMark } | { errorCode: RulerErrorCode } {
   const length = parseLength(lengthText);
-  if ("problem" in length) return length;
-  if (getPointDistance(...endpoints) < MIN_MARK_LENGTH) return { problem: "pointsTooClose" };
+  if ("errorCode" in length) return length;
+  if (getPointDistance(...endpoints) < MIN_MARK_LENGTH) return { errorCode: "pointsTooClose" };
 
   const mark: RulerMark = { kind: "ruler", endpoints, lengthMm: length.lengthMm };
   const shotSideMm = getShotSideMm(mark);
-  if (shotSideMm < MIN_SHOT_SIDE_MM) return { problem: "shotTooNarrow" };
-  if (shotSideMm > MAX_SHOT_SIDE_MM) return { problem: "shotTooWide" };
+  if (shotSideMm < MIN_SHOT_SIDE_MM) return { errorCode: "shotTooNarrow" };
+  if (shotSideMm > MAX_SHOT_SIDE_MM) return { errorCode: "shotTooWide" };
   return { mark };
 }
 
@@ -44,24 +44,17 @@ export function resizeCoinCircle({ center }: Circle, radius: number): Circle {
   return { center, radius: clampValue(radius, MIN_MARK_LENGTH / 2, MAX_COIN_RADIUS) };
 }
 
-/** The part of `circle` that a drag from `point` grabs. `reach` is the radius of a touch. */
+/** The part of `circle` that a drag from `point` grabs. */
 export function getGrabbedCirclePart(
   circle: Circle,
   point: Point,
-  reach: number,
+  touchRadius: number,
 ): "center" | "edge" | null {
   "worklet";
   const distance = getPointDistance(point, circle.center);
-  if (distance > circle.radius + reach) return null;
+  if (distance > circle.radius + touchRadius) return null;
   // A small circle keeps its inner half for moving.
-  return distance < Math.max(circle.radius - reach, circle.radius / 2) ? "center" : "edge";
-}
-
-/** Returns −1 for no `points`. */
-export function findNearestIndex(points: Point[], target: Point): number {
-  "worklet";
-  const distances = points.map((point) => getPointDistance(point, target));
-  return distances.indexOf(Math.min(...distances));
+  return distance < Math.max(circle.radius - touchRadius, circle.radius / 2) ? "center" : "edge";
 }
 
 /** The region of `coinId` if there is one, else the region that uses `currencyCode`. */

@@ -1,7 +1,9 @@
 import { createPointArbitrary, cropArbitrary } from "@tests/builders/cropArbitraries";
 import fc from "fast-check";
 
-import { convertToCropPoint, convertToShotPoint, getPointDistance } from "./shotCoordinates";
+import { getPointDistance } from "@/lib/geometry/points";
+
+import { convertToCropPoint, convertToShotPoint } from "./shotCoordinates";
 
 const pointArbitrary = createPointArbitrary(-1, 2);
 

@@ -1,5 +1,6 @@
 import { addDays } from "date-fns";
 
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { FREE_TREND_PHOTO_LIMIT } from "@/constants/thresholds";
 import type { Entitlement } from "@/types/entitlement";
 import type { SpotStatus } from "@/types/spot";
@@ -27,7 +28,7 @@ export function getPhotoRestriction(
   olderActiveSpotCount: number,
   isPro: boolean,
 ): SpotOverview["photoRestriction"] {
-  if (status === "archived") return "archived";
+  if (!SPOT_STATUS_RULES[status].takesPhotos) return "archived";
   return canActivateSpot(olderActiveSpotCount, isPro) ? null : "overFreeLimit";
 }
 

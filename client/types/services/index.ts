@@ -36,6 +36,9 @@ export interface CoreServices {
   clock: Clock;
 }
 
+/** The services that read stored images. Without `database`, they are safe inside a transaction. */
+export type FileServices = Pick<CoreServices, "fileStore" | "imageProcessor">;
+
 /** Everything that the app needs from the phone. An entry point passes it to `App`. */
 export interface Services extends CoreServices {
   CameraPreview: ComponentType<CameraPreviewProps>;

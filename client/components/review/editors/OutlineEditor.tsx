@@ -7,8 +7,8 @@ import { PhotoCaption } from "@/components/PhotoCaption";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { formatFraction } from "@/constants/text/formats";
 import { REVIEW_TEXT } from "@/constants/text/review";
-import { OUTLINE_TEXT } from "@/constants/text/reviewEditors";
-import { useOutlineEditor } from "@/hooks/review/useOutlineEditor";
+import { CONTOUR_EDITOR_TEXT } from "@/constants/text/reviewEditors";
+import { useContourEditor } from "@/hooks/review/useOutlineEditor";
 import type { Measurement } from "@/types/analysis";
 
 import { BusyCaption } from "../BusyCaption";
@@ -21,8 +21,8 @@ import { buildCrossPath, buildLinePath, EMPTY_PATH } from "./markPaths";
 
 const RESIZE_FACTOR = 1.02;
 
-export function OutlineEditor({ target, edits, onApply, onCancel }: EditorProps): ReactElement {
-  const editor = useOutlineEditor(target, edits);
+export function ContourEditor({ target, edits, onApply, onCancel }: EditorProps): ReactElement {
+  const editor = useContourEditor(target, edits);
   const { viewport, correction, measurement, contour, stroke } = editor;
   const { crop, cropSide } = viewport;
   const path = useDerivedValue(() => {
@@ -33,11 +33,11 @@ export function OutlineEditor({ target, edits, onApply, onCancel }: EditorProps)
   });
   const hasCorrectionFailed = correction !== null && measurement?.contour.length === 0;
   const failureText =
-    correction?.kind === "tap" ? OUTLINE_TEXT.noSpotAtTap : OUTLINE_TEXT.emptyTrace;
+    correction?.kind === "tap" ? CONTOUR_EDITOR_TEXT.noSpotAtTap : CONTOUR_EDITOR_TEXT.emptyTrace;
 
   return (
     <EditorLayout
-      title={OUTLINE_TEXT.title}
+      title={CONTOUR_EDITOR_TEXT.title}
       isDoneDisabled={hasCorrectionFailed}
       onDone={() => onApply({ correction })}
       onCancel={onCancel}
@@ -51,19 +51,19 @@ export function OutlineEditor({ target, edits, onApply, onCancel }: EditorProps)
         <MarkOverlay
           path={path}
           side={cropSide}
-          label={contour.length > 0 ? REVIEW_TEXT.outlineLabel : null}
+          label={contour.length > 0 ? REVIEW_TEXT.contourLabel : null}
         />
         {measurement && <PhotoCaption text={getStatusText(measurement)} />}
         {!measurement && editor.error === null && <BusyCaption text={REVIEW_TEXT.measuring} />}
       </EditorFrame>
       <ErrorNotice error={editor.error} onRetry={editor.retryMeasurement} />
       <EditorInstruction
-        text={hasCorrectionFailed ? failureText : OUTLINE_TEXT.instruction}
+        text={hasCorrectionFailed ? failureText : CONTOUR_EDITOR_TEXT.instruction}
         isWarning={hasCorrectionFailed}
       />
       <AdjustmentControls onMove={editor.moveCorrection}>
         <ResizeButtons
-          labels={OUTLINE_TEXT}
+          labels={CONTOUR_EDITOR_TEXT}
           factor={RESIZE_FACTOR}
           isDisabled={contour.length === 0}
           onResize={editor.resizeContour}
@@ -73,7 +73,7 @@ export function OutlineEditor({ target, edits, onApply, onCancel }: EditorProps)
         <Button
           variant="text"
           icon="refresh-ccw"
-          label={OUTLINE_TEXT.backToAutomatic}
+          label={CONTOUR_EDITOR_TEXT.backToAutomatic}
           onPress={editor.clearCorrection}
         />
       )}
@@ -82,8 +82,8 @@ export function OutlineEditor({ target, edits, onApply, onCancel }: EditorProps)
 }
 
 function getStatusText({ contour, isTraced, seedPoint, contourConfidence }: Measurement): string {
-  if (contour.length === 0) return OUTLINE_TEXT.noSpot;
+  if (contour.length === 0) return CONTOUR_EDITOR_TEXT.noSpot;
   if (isTraced) return ATTENTION_TEXT.traced;
-  const origin = seedPoint === null ? OUTLINE_TEXT.automatic : OUTLINE_TEXT.tapped;
-  return OUTLINE_TEXT.formatStatus(origin, formatFraction(contourConfidence));
+  const origin = seedPoint === null ? CONTOUR_EDITOR_TEXT.automatic : CONTOUR_EDITOR_TEXT.tapped;
+  return CONTOUR_EDITOR_TEXT.formatStatus(origin, formatFraction(contourConfidence));
 }

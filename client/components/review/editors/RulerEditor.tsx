@@ -6,7 +6,7 @@ import { useDerivedValue } from "react-native-reanimated";
 import { Button } from "@/components/Button";
 import { ChipButton } from "@/components/ChipButton";
 import { TextField } from "@/components/TextField";
-import { RULER_PROBLEM_TEXT, RULER_TEXT, SCALE_TEXT } from "@/constants/text/reviewEditors";
+import { RULER_ERROR_TEXT, RULER_TEXT, SCALE_TEXT } from "@/constants/text/reviewEditors";
 import { SPACING } from "@/constants/theme";
 import { useRulerPoints } from "@/hooks/review/useRulerPoints";
 import { createRulerMark } from "@/lib/rules/scaleMarks";
@@ -45,7 +45,8 @@ export function RulerEditor({
     return point ? buildEndpointPath(point, { crop: crop.get(), cropSide }) : EMPTY_PATH;
   });
   const result = points.length === 2 ? createRulerMark([points[0], points[1]], lengthText) : null;
-  const problem = isSubmitted && result !== null && "problem" in result ? result.problem : null;
+  const errorCode =
+    isSubmitted && result !== null && "errorCode" in result ? result.errorCode : null;
 
   function submitMark(): void {
     setIsSubmitted(true);
@@ -65,7 +66,7 @@ export function RulerEditor({
         returnKeyType="done"
         label={RULER_TEXT.length}
         placeholder={RULER_TEXT.lengthPlaceholder}
-        error={problem === null ? undefined : RULER_PROBLEM_TEXT[problem]}
+        error={errorCode === null ? undefined : RULER_ERROR_TEXT[errorCode]}
         value={lengthText}
         onChangeText={setLengthText}
       />

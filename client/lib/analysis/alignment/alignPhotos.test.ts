@@ -2,7 +2,8 @@ import { SKIN_TONES } from "@dev/syntheticSkin";
 import { buildPreparedPhoto, getTrueAffine } from "@tests/builders/skinPhotos";
 import fc from "fast-check";
 
-import { getDistance } from "../geometry/polygon";
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { applyAffine } from "./affine";
 import { alignPhotos } from "./alignPhotos";
 
@@ -19,7 +20,7 @@ function getErrorPx(skinScene, viewScene) {
   const affine = alignPhotos(buildPreparedPhoto(skinScene), followUp);
   const edgePoint = [0.65, 0.5];
   const expected = applyAffine(getTrueAffine(viewScene), edgePoint);
-  return 256 * getDistance(applyAffine(affine, edgePoint), expected);
+  return 256 * getPointDistance(applyAffine(affine, edgePoint), expected);
 }
 
 it("registers the spot's edge within a pixel at any rotation and distance", () => {

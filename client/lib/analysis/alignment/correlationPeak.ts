@@ -64,9 +64,9 @@ function getChanceDeviation(
 
 /** Offset, in steps, of the vertex of the parabola through a peak and its two neighbors. */
 function interpolatePeak(correlation: Float64Array, peakIndex: number, stride: number): number {
-  const [before, peak, after] = [-stride, 0, stride].map(
+  const [previous, peak, next] = [-stride, 0, stride].map(
     (offset) => correlation[(peakIndex + offset) % SAMPLE_COUNT],
   );
-  const curvature = before - 2 * peak + after;
-  return curvature < 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
+  const curvature = previous - 2 * peak + next;
+  return curvature < 0 ? clamp((previous - next) / (2 * curvature), -0.5, 0.5) : 0;
 }

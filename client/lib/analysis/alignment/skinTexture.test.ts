@@ -9,9 +9,9 @@ function getCovariance(first, second) {
 }
 
 it("is the same under another exposure and white balance", () => {
-  const relit = buildSkinTexture({ exposure: 0.6, warmth: 0.8, noiseSeed: 2 });
+  const normalizedLab = buildSkinTexture({ exposure: 0.6, warmth: 0.8, noiseSeed: 2 });
 
-  expect(getCovariance(buildSkinTexture(), relit)).toBeGreaterThan(0.85);
+  expect(getCovariance(buildSkinTexture(), normalizedLab)).toBeGreaterThan(0.85);
 });
 
 it("is unrelated on different skin", () => {

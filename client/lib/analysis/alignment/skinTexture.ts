@@ -4,10 +4,10 @@ import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
 import {
-  fitLightSurface,
+  fitIlluminationSurface,
   getValueAtSpot,
-  subtractLightSurface,
-  type LightSurface,
+  subtractIlluminationSurface,
+  type IlluminationSurface,
 } from "../comparison/lightSurface";
 import type { PreparedPhoto } from "../comparison/preparePhoto";
 import { applyBoxBlur } from "../image/blur";
@@ -48,7 +48,7 @@ export function getSkinTexture(photo: PreparedPhoto): SkinTexture {
   const shading = fitShading(shadedPigment, photo);
   // A band-pass turns a gradient into a line along the frame's edge, which two photos would share.
   const pigment = downsamplePlane(
-    subtractLightSurface(shadedPigment, photo, shading),
+    subtractIlluminationSurface(shadedPigment, photo, shading),
     TEXTURE_SIZE_PX,
   );
   const noiseVariance = (NOISE_LEVELS / Math.exp(getValueAtSpot(shading))) ** 2;
@@ -74,11 +74,11 @@ function getPigment({ width, height, data }: RgbaImage): Plane {
   return { width, height, data: pigment };
 }
 
-function fitShading(pigment: Plane, photo: PreparedPhoto): LightSurface {
+function fitShading(pigment: Plane, photo: PreparedPhoto): IlluminationSurface {
   const indices = range(0, pigment.data.length, SHADING_SAMPLE_STRIDE).filter(
     (index) => photo.skinMask.data[index] === 1,
   );
-  return fitLightSurface(
+  return fitIlluminationSurface(
     photo,
     indices,
     indices.map((index) => pigment.data[index]),

@@ -51,9 +51,9 @@ function findRings(profile: number[], { startRadius, step }: AlignedFan): Ring[]
   const minStrength = MIN_RELATIVE_STRENGTH * max(...profile);
   const rings: Ring[] = [];
   for (let index = 1; index < profile.length - 1; index++) {
-    const [before, strength, after] = profile.slice(index - 1, index + 2);
-    if (strength < minStrength || strength <= before || strength < after) continue;
-    const parabolaVertex = (before - after) / (2 * (before - 2 * strength + after));
+    const [previous, strength, next] = profile.slice(index - 1, index + 2);
+    if (strength < minStrength || strength <= previous || strength < next) continue;
+    const parabolaVertex = (previous - next) / (2 * (previous - 2 * strength + next));
     rings.push({ index, strength, radius: startRadius + (index + parabolaVertex) * step });
   }
   return rings;

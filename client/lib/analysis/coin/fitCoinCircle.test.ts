@@ -1,10 +1,11 @@
+import { createCoinScene, getGroundTruth, renderSkin, SKIN_TONES } from "@dev/syntheticSkin";
 import { range } from "es-toolkit";
 import fc from "fast-check";
 import sharp from "sharp";
 
-import { createCoinScene, getGroundTruth, renderSkin, SKIN_TONES } from "@dev/syntheticSkin";
+import { getPointDistance } from "@/lib/geometry/points";
 
-import { getDistance, getLongestDiameter } from "../geometry/polygon";
+import { getLongestDiameter } from "../geometry/polygon";
 import { measurePhoto } from "../measurePhoto";
 import { fitCoinCircle } from "./fitCoinCircle";
 
@@ -15,7 +16,7 @@ const TOLERANCE_RADII = 0.03;
 function expectSameCircle(actual, expected) {
   expect(actual).not.toBeNull();
   expect(Math.abs(actual.radius / expected.radius - 1)).toBeLessThan(TOLERANCE_RADII);
-  expect(getDistance(actual.center, expected.center) / expected.radius).toBeLessThan(
+  expect(getPointDistance(actual.center, expected.center) / expected.radius).toBeLessThan(
     TOLERANCE_RADII,
   );
 }

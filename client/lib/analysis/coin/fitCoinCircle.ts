@@ -1,14 +1,14 @@
+import { getPointDistance } from "@/lib/geometry/points";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { getDistance } from "../geometry/polygon";
 import { alignRays } from "./alignRays";
 import { convertToLogPlanes } from "./convertToLogPlanes";
 import { estimateRadius } from "./estimateRadius";
 import { findEdgePoints } from "./findEdgePoints";
 import { findOuterEdge } from "./findOuterEdge";
 import { sampleRays } from "./sampleRays";
-import { voteForCenters, type SearchArea } from "./voteForCenters";
+import { type SearchArea, voteForCenters } from "./voteForCenters";
 
 /** Bounds of the coin's radius, as fractions of the image's short side. A smaller one is too coarse. */
 const MIN_RADIUS = 0.05;
@@ -45,5 +45,5 @@ export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null 
 }
 
 function isPlausibleCoin({ center, radius }: Circle, { tap, minRadius }: SearchArea): boolean {
-  return radius >= minRadius && getDistance(center, tap) <= MAX_TAP_DISTANCE_RADII * radius;
+  return radius >= minRadius && getPointDistance(center, tap) <= MAX_TAP_DISTANCE_RADII * radius;
 }

@@ -48,8 +48,8 @@ function castVotes(votes: Plane, point: EdgePoint, direction: number, area: Sear
     const x = point.x + direction * radius * point.normalX;
     const y = point.y + direction * radius * point.normalY;
     if (x < 0 || y < 0 || x >= width || y >= height) return;
-    const reach = MAX_TAP_DISTANCE_RADII * radius;
-    if ((x - tapX) * (x - tapX) + (y - tapY) * (y - tapY) > reach * reach) continue;
+    const searchRadius = MAX_TAP_DISTANCE_RADII * radius;
+    if ((x - tapX) * (x - tapX) + (y - tapY) * (y - tapY) > searchRadius * searchRadius) continue;
     // A large circle collects more votes by chance.
     votes.data[floor(y / CELL_SIZE_PX) * votes.width + floor(x / CELL_SIZE_PX)] += 1 / sqrt(radius);
   }

@@ -15,7 +15,7 @@ import { registerPair } from "./registerPair";
 
 /** What only the pixels of two photos can tell. */
 export type ImageComparison = Pick<Comparison, "alignment" | "hasLocalDarkening" | "hasSpread"> & {
-  lightCurves: ChannelCurve[];
+  illuminationCurves: ChannelCurve[];
 };
 
 const UNALIGNED = { alignment: null, hasLocalDarkening: false, hasSpread: false };
@@ -26,17 +26,18 @@ export function compareImages(
 ): ImageComparison {
   const baseline = preparePhoto(baselineInput);
   const followUp = preparePhoto(followUpInput);
-  if (baseline === null || followUp === null) return { ...UNALIGNED, lightCurves: IDENTITY_CURVES };
+  if (baseline === null || followUp === null)
+    return { ...UNALIGNED, illuminationCurves: IDENTITY_CURVES };
 
   const pair = registerPair(baseline, followUp);
   if (pair === null)
-    return { ...UNALIGNED, lightCurves: getUnregisteredCurves(baseline, followUp) };
+    return { ...UNALIGNED, illuminationCurves: getUnregisteredCurves(baseline, followUp) };
 
   const darkeningMap = getDarkeningMap(pair);
   return {
     alignment: convertToAlignment(pair.affine, baseline.spotCenter),
     hasLocalDarkening: detectLocalDarkening(pair, darkeningMap),
     hasSpread: detectSpread(pair, darkeningMap),
-    lightCurves: getRegisteredCurves(pair),
+    illuminationCurves: getRegisteredCurves(pair),
   };
 }

@@ -23,13 +23,13 @@ const MAX_EXPONENT = 1.3;
  */
 export function getContrastExponent(baseline: Plane, followUp: Plane, skinMask: Mask): number {
   const cells = getSkinCells(skinMask);
-  const before = getCellDetail(baseline, cells);
-  const after = getCellDetail(followUp, cells);
-  const covariance = getDotProduct(before, after);
+  const baselineDetail = getCellDetail(baseline, cells);
+  const followUpDetail = getCellDetail(followUp, cells);
+  const covariance = getDotProduct(baselineDetail, followUpDetail);
   if (covariance <= 0) return 1;
 
-  const baselineEnergy = getDotProduct(before, before);
-  const followUpEnergy = getDotProduct(after, after);
+  const baselineEnergy = getDotProduct(baselineDetail, baselineDetail);
+  const followUpEnergy = getDotProduct(followUpDetail, followUpDetail);
   const sharedVarianceFraction = covariance ** 2 / (baselineEnergy * followUpEnergy);
   const coverage = cells.length / (cells.length + HALF_WEIGHT_CELL_COUNT);
   const weight = MAX_WEIGHT * sharedVarianceFraction * coverage;

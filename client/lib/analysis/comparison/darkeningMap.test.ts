@@ -1,6 +1,7 @@
 import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
 
-import { getDistance } from "../geometry/polygon";
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { getPercentile } from "../image/statistics";
 import { getDarkeningMap } from "./darkeningMap";
 
@@ -19,7 +20,7 @@ it("measures a darkened area in log luminance", () => {
   const followUp = shadeRegion(
     buildTracedPhoto(),
     0.8,
-    (point) => getDistance(point, [0.85, 0.85]) < 0.08,
+    (point) => getPointDistance(point, [0.85, 0.85]) < 0.08,
   );
 
   const { width, data } = getMap(followUp).darkening;

@@ -6,7 +6,7 @@ import { SRGB_TO_LINEAR } from "../image/lab";
 import { closePlane, erodePlane } from "../image/morphology";
 import type { Plane } from "../image/plane";
 import { getMaskedValues, getMean, getMedian } from "../image/statistics";
-import { fitLightSurface, subtractLightSurface } from "./lightSurface";
+import { fitIlluminationSurface, subtractIlluminationSurface } from "./lightSurface";
 import type { RegisteredPair } from "./registerPair";
 
 /**
@@ -36,21 +36,33 @@ export interface DarkeningMap {
 export function getDarkeningMap(pair: RegisteredPair): DarkeningMap {
   const { baseline, followUp, affine, skinRing } = pair;
   const sigma = BLUR_RADII * baseline.spotRadiusPx;
-  const before = applyGaussianBlur(getLogLuminance(baseline.image), sigma);
+  const baselineLuminance = applyGaussianBlur(getLogLuminance(baseline.image), sigma);
   const warped = warpPlane(getLogLuminance(followUp.image), affine);
-  const after = applyGaussianBlur(closePlane(warped, HAIR_RADIUS_PX), sigma);
+  const followUpLuminance = applyGaussianBlur(closePlane(warped, HAIR_RADIUS_PX), sigma);
 
-  const skinChanges = skinRing.map((index) => after.data[index] - before.data[index]);
-  const lightChange = fitLightSurface(baseline, skinRing, skinChanges);
-  const relitAfter = subtractLightSurface(after, baseline, lightChange);
+  const skinChanges = skinRing.map(
+    (index) => followUpLuminance.data[index] - baselineLuminance.data[index],
+  );
+  const illuminationChange = fitIlluminationSurface(baseline, skinRing, skinChanges);
+  const normalizedFollowUp = subtractIlluminationSurface(
+    followUpLuminance,
+    baseline,
+    illuminationChange,
+  );
 
-  const skinLevel = getMedian(skinRing.map((index) => before.data[index]));
-  const spotChanges = getMaskedValues(subtractPlane(before, relitAfter), baseline.spotMask);
+  const skinLevel = getMedian(skinRing.map((index) => baselineLuminance.data[index]));
+  const spotChanges = getMaskedValues(
+    subtractPlane(baselineLuminance, normalizedFollowUp),
+    baseline.spotMask,
+  );
   return {
-    darkening: subtractPlane(erodePlane(before, REGISTRATION_TOLERANCE_PX), relitAfter),
+    darkening: subtractPlane(
+      erodePlane(baselineLuminance, REGISTRATION_TOLERANCE_PX),
+      normalizedFollowUp,
+    ),
     medianDarkening: getMedian(spotChanges),
-    spotContrast: skinLevel - getMedian(getMaskedValues(before, baseline.spotMask)),
-    skinNoise: lightChange.noise,
+    spotContrast: skinLevel - getMedian(getMaskedValues(baselineLuminance, baseline.spotMask)),
+    skinNoise: illuminationChange.noise,
   };
 }
 

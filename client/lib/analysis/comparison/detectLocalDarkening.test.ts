@@ -1,6 +1,7 @@
 import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
 
-import { getDistance } from "../geometry/polygon";
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { getDarkeningMap } from "./darkeningMap";
 import { detectLocalDarkening } from "./detectLocalDarkening";
 
@@ -20,7 +21,11 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
   });
 
   it("detects a patch over most of the spot", () => {
-    const followUp = shadeRegion(retake, 0.65, (point) => getDistance(point, [0.5, 0.5]) < 0.11);
+    const followUp = shadeRegion(
+      retake,
+      0.65,
+      (point) => getPointDistance(point, [0.5, 0.5]) < 0.11,
+    );
 
     expect(hasLocalDarkening(followUp)).toBe(true);
   });

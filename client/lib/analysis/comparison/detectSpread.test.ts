@@ -1,6 +1,7 @@
 import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
 
-import { getDistance } from "../geometry/polygon";
+import { getPointDistance } from "@/lib/geometry/points";
+
 import { getDarkeningMap } from "./darkeningMap";
 import { detectSpread } from "./detectSpread";
 
@@ -16,7 +17,7 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
   }
 
   function addPaleDisc(center, radius) {
-    return shadeRegion(retake, PALE_FACTOR, (point) => getDistance(point, center) < radius);
+    return shadeRegion(retake, PALE_FACTOR, (point) => getPointDistance(point, center) < radius);
   }
 
   it("detects a pale lobe on one side", () => {

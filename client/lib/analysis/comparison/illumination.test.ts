@@ -6,7 +6,7 @@ import {
 
 import { getDeltaE, getMeanLab } from "../image/lab";
 import { getRegisteredCurves, getUnregisteredCurves, IDENTITY_CURVES } from "./illumination";
-import { relightColor } from "./relightColor";
+import { normalizeIllumination } from "./relightColor";
 
 /** The synthetic camera's gains of 0.5 · [1.2, 1, 0.72]. */
 const DIM_WARM_LIGHT = { exposure: 0.5, warmth: 1, noiseSeed: 2 };
@@ -35,14 +35,14 @@ it("brings the color change of a steeper tone curve under 5", () => {
   const photo = buildTracedPhoto();
   const data = photo.image.data.map((level) => 210 * (level / 210) ** 1.3);
   const pair = buildRegisteredPair(photo, { ...photo, image: { ...photo.image, data } });
-  const [before, after] = [pair.baseline, pair.followUp].map(({ image, spotMask }) =>
+  const [baselineLab, followUpLab] = [pair.baseline, pair.followUp].map(({ image, spotMask }) =>
     getMeanLab(image, spotMask),
   );
 
-  const relit = relightColor(after, getRegisteredCurves(pair));
+  const normalizedLab = normalizeIllumination(followUpLab, getRegisteredCurves(pair));
 
-  expect(getDeltaE(before, after)).toBeGreaterThan(8);
-  expect(getDeltaE(before, relit)).toBeLessThan(5);
+  expect(getDeltaE(baselineLab, followUpLab)).toBeGreaterThan(8);
+  expect(getDeltaE(baselineLab, normalizedLab)).toBeLessThan(5);
 });
 
 it("does not take a darker spot for dimmer light", () => {

@@ -5,7 +5,7 @@ import { SRGB_TO_LINEAR } from "../image/lab";
 import type { Plane } from "../image/plane";
 import { getMedian } from "../image/statistics";
 import { getContrastExponent } from "./contrastExponent";
-import { fitLightSurface, getValueAtSpot } from "./lightSurface";
+import { fitIlluminationSurface, getValueAtSpot } from "./lightSurface";
 import type { PreparedPhoto } from "./preparePhoto";
 import type { RegisteredPair } from "./registerPair";
 import { getSkinRing } from "./skinRing";
@@ -28,12 +28,12 @@ const LOG_LINEAR = SRGB_TO_LINEAR.map((value) => Math.log(Math.max(value, SRGB_T
 export function getRegisteredCurves(pair: RegisteredPair): ChannelCurve[] {
   const { baseline, followUp, affine, skinMask, skinRing } = pair;
   return CHANNELS.map((channel) => {
-    const before = getLogChannel(baseline.image, channel);
-    const after = warpPlane(getLogChannel(followUp.image, channel), affine);
-    const logRatios = skinRing.map((index) => before.data[index] - after.data[index]);
-    const logRatio = getValueAtSpot(fitLightSurface(baseline, skinRing, logRatios));
-    const logSkin = getMedian(skinRing.map((index) => after.data[index]));
-    const exponent = getContrastExponent(before, after, skinMask);
+    const baselineLog = getLogChannel(baseline.image, channel);
+    const followUpLog = warpPlane(getLogChannel(followUp.image, channel), affine);
+    const logRatios = skinRing.map((index) => baselineLog.data[index] - followUpLog.data[index]);
+    const logRatio = getValueAtSpot(fitIlluminationSurface(baseline, skinRing, logRatios));
+    const logSkin = getMedian(skinRing.map((index) => followUpLog.data[index]));
+    const exponent = getContrastExponent(baselineLog, followUpLog, skinMask);
     // The exponent pivots about the skin's color, which the ratio alone already matches.
     return { gain: Math.exp(logRatio + (1 - exponent) * logSkin), exponent };
   });
@@ -44,11 +44,11 @@ export function getUnregisteredCurves(
   baseline: PreparedPhoto,
   followUp: PreparedPhoto,
 ): ChannelCurve[] {
-  const before = getLogSkinColor(baseline);
-  const after = getLogSkinColor(followUp);
-  if (before === null || after === null) return IDENTITY_CURVES;
+  const baselineLog = getLogSkinColor(baseline);
+  const followUpLog = getLogSkinColor(followUp);
+  if (baselineLog === null || followUpLog === null) return IDENTITY_CURVES;
   return CHANNELS.map((channel) => ({
-    gain: Math.exp(before[channel] - after[channel]),
+    gain: Math.exp(baselineLog[channel] - followUpLog[channel]),
     exponent: 1,
   }));
 }

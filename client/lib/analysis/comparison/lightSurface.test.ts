@@ -1,6 +1,10 @@
 import { buildPreparedPhoto } from "@tests/builders/skinPhotos";
 
-import { fitLightSurface, getValueAtSpot, subtractLightSurface } from "./lightSurface";
+import {
+  fitIlluminationSurface,
+  getValueAtSpot,
+  subtractIlluminationSurface,
+} from "./lightSurface";
 import { COMPARISON_SIZE_PX } from "./preparePhoto";
 import { getSkinRing } from "./skinRing";
 
@@ -18,7 +22,7 @@ function getGradient(index) {
 it("interpolates a gradient from one side of the spot", () => {
   const leftHalf = ring.filter((index) => getColumnOffset(index) < 0);
 
-  const surface = fitLightSurface(photo, leftHalf, leftHalf.map(getGradient));
+  const surface = fitIlluminationSurface(photo, leftHalf, leftHalf.map(getGradient));
 
   expect(getValueAtSpot(surface)).toBeCloseTo(0.3, 3);
 });
@@ -26,13 +30,13 @@ it("interpolates a gradient from one side of the spot", () => {
 it("interpolates light that is brightest on the spot", () => {
   const values = ring.map((index) => 0.3 - getColumnOffset(index) ** 2);
 
-  expect(getValueAtSpot(fitLightSurface(photo, ring, values))).toBeCloseTo(0.3, 2);
+  expect(getValueAtSpot(fitIlluminationSurface(photo, ring, values))).toBeCloseTo(0.3, 2);
 });
 
 it("ignores outliers in a tenth of the samples", () => {
   const values = ring.map((index, position) => getGradient(index) + (position % 10 === 0 ? 2 : 0));
 
-  expect(getValueAtSpot(fitLightSurface(photo, ring, values))).toBeCloseTo(0.3, 3);
+  expect(getValueAtSpot(fitIlluminationSurface(photo, ring, values))).toBeCloseTo(0.3, 3);
 });
 
 it("subtracts the fitted surface from the whole plane", () => {
@@ -41,10 +45,10 @@ it("subtracts the fitted surface from the whole plane", () => {
     data: photo.spotDistance.data.map((_, index) => getGradient(index)),
   };
 
-  const { data } = subtractLightSurface(
+  const { data } = subtractIlluminationSurface(
     plane,
     photo,
-    fitLightSurface(photo, ring, ring.map(getGradient)),
+    fitIlluminationSurface(photo, ring, ring.map(getGradient)),
   );
 
   expect(Math.max(...data.map(Math.abs))).toBeLessThan(0.001);

@@ -14,7 +14,7 @@ const CURVATURE_RIDGE = 0.01;
 type SpotGeometry = Pick<PreparedPhoto, "spotCenter" | "spotRadiusPx" | "spotMask">;
 
 /** A quadratic model of how a quantity varies across the skin, and so across the spot. */
-export interface LightSurface {
+export interface IlluminationSurface {
   /** Its x and y are in spot diameters from the spot's center. */
   coefficients: Quadratic;
   /** Standard deviation of the skin about the surface. */
@@ -22,11 +22,11 @@ export interface LightSurface {
 }
 
 /** Fits `values`, which were sampled at the pixel `indices` of `photo`. */
-export function fitLightSurface(
+export function fitIlluminationSurface(
   photo: SpotGeometry,
   indices: number[],
   values: number[],
-): LightSurface {
+): IlluminationSurface {
   const { width } = photo.spotMask;
   const [columnOffsets, rowOffsets] = getAxes(photo);
   const xs = Float32Array.from(indices, (index) => columnOffsets[index % width]);
@@ -34,7 +34,7 @@ export function fitLightSurface(
   const samples = Float32Array.from(values);
 
   let weights = samples.map(() => 1);
-  let surface: LightSurface = { coefficients: [], noise: 0 };
+  let surface: IlluminationSurface = { coefficients: [], noise: 0 };
   for (let fitIndex = 0; fitIndex < FIT_COUNT; fitIndex++) {
     const coefficients = createQuadraticFitter(xs, ys, weights, CURVATURE_RIDGE)(samples);
     const errors = samples.map((value, index) =>
@@ -47,15 +47,15 @@ export function fitLightSurface(
   return surface;
 }
 
-export function getValueAtSpot({ coefficients }: LightSurface): number {
+export function getValueAtSpot({ coefficients }: IlluminationSurface): number {
   return coefficients[0];
 }
 
 /** `plane` has the size of `photo`. */
-export function subtractLightSurface(
+export function subtractIlluminationSurface(
   plane: Plane,
   photo: SpotGeometry,
-  { coefficients }: LightSurface,
+  { coefficients }: IlluminationSurface,
 ): Plane {
   const [columnOffsets, rowOffsets] = getAxes(photo);
   const data = plane.data.slice();

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { convertLinearToLab, getDeltaE } from "../image/lab";
-import { relightColor } from "./relightColor";
+import { normalizeIllumination } from "./relightColor";
 
 function generateTriple(min, max) {
   const value = fc.double({ min, max, noNaN: true });
@@ -20,7 +20,7 @@ it("equals applying the curves in linear RGB", () => {
           ...color.map((value, channel) => gains[channel] * value ** exponents[channel]),
         );
 
-        const actual = relightColor(convertLinearToLab(...color), curves);
+        const actual = normalizeIllumination(convertLinearToLab(...color), curves);
 
         expect(getDeltaE(actual, expected)).toBeLessThan(0.05);
       },

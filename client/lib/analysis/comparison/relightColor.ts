@@ -2,7 +2,7 @@ import { convertLinearToLab, type Lab } from "../image/lab";
 import type { ChannelCurve } from "./illumination";
 
 /** Returns `color` with one of `curves` applied to each linear sRGB channel. */
-export function relightColor(color: Lab, curves: ChannelCurve[]): Lab {
+export function normalizeIllumination(color: Lab, curves: ChannelCurve[]): Lab {
   const [red, green, blue] = convertLabToLinear(color).map((value, channel) => {
     const { gain, exponent } = curves[channel];
     // A mean taken in Lab can lie just outside the sRGB gamut.

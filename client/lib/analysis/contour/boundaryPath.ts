@@ -53,11 +53,13 @@ function sweepRays(grid: PathGrid, likelihoods: Float64Array, direction: 1 | -1)
   const messages = new Float64Array(likelihoods.length);
   let message = new Float64Array(ringCount).fill(1);
   for (let step = -Math.round(WARM_UP_TURNS * rayCount); step < rayCount; step++) {
-    const first = ((direction * step + rayCount) % rayCount) * ringCount;
-    messages.set(message, first);
+    const rayIndex = (direction * step + rayCount) % rayCount;
+    const rayOffset = rayIndex * ringCount;
+    messages.set(message, rayOffset);
     let total = 0;
     for (let ring = 0; ring < ringCount; ring++) {
-      total += message[ring] *= likelihoods[first + ring];
+      message[ring] *= likelihoods[rayOffset + ring];
+      total += message[ring];
     }
     const padded = new Float64Array(ringCount + 2 * MAX_RING_JUMP).fill(MIN_LIKELIHOOD);
     for (let ring = 0; ring < ringCount; ring++) {

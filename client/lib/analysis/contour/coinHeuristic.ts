@@ -1,4 +1,5 @@
 import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
+import { getPointDistance } from "@/lib/geometry/points";
 import type { Circle, Point } from "@/types/geometry";
 
 import {
@@ -36,6 +37,6 @@ export function isSpotBesideCoin(
     confidence >= MIN_CONTOUR_CONFIDENCE &&
     contrast >= MIN_SPOT_CONTRAST &&
     getEquivalentRadius(contour) >= MIN_SPOT_RADIUS_RATIO * coin.radius &&
-    getCenterOffset(contour) < Math.hypot(coin.center[0] - 0.5, coin.center[1] - 0.5)
+    getCenterOffset(contour) < getPointDistance(coin.center, [0.5, 0.5])
   );
 }

@@ -1,7 +1,6 @@
 import type { Point } from "@/types/geometry";
 
-import { getSolidity } from "../geometry/convexHull";
-import { getCenterOffset, getPolygonArea } from "../geometry/polygon";
+import { getCenterOffset, getPolygonArea, getSolidity } from "../geometry/polygon";
 import type { SkinDistance } from "./skinDistance";
 
 /**

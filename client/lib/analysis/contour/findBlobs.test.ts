@@ -1,9 +1,9 @@
+import { buildDiscImage, SKIN_COLOR } from "@tests/builders/discImages";
 import { maxBy } from "es-toolkit";
 
-import { buildDiscImage, SKIN_COLOR } from "@tests/builders/discImages";
+import { getPointDistance } from "@/lib/geometry/points";
 
-import { getDistance } from "../geometry/polygon";
-import { findBlobs, type Blob } from "./findBlobs";
+import { type Blob, findBlobs } from "./findBlobs";
 import { buildIntegralImage, sumBox } from "./integralImage";
 import { maskCoin } from "./maskCoin";
 
@@ -20,7 +20,9 @@ it("sums only the part of a box that is inside the image", () => {
 it("scores highest inside a disc", () => {
   const image = buildDiscImage([{ center: [0.6, 0.45], radius: 0.1 }], 64);
 
-  expect(getDistance(getStrongest(findBlobs(image, null)).center, [0.6, 0.45])).toBeLessThan(0.05);
+  expect(getPointDistance(getStrongest(findBlobs(image, null)).center, [0.6, 0.45])).toBeLessThan(
+    0.05,
+  );
 });
 
 it("scores a disc far above a shadow's edge of the same darkness", () => {
@@ -41,9 +43,9 @@ it("searches around seedPoint instead of the center", () => {
     64,
   );
 
-  expect(getDistance(getStrongest(findBlobs(image, [0.1, 0.9])).center, [0.1, 0.9])).toBeLessThan(
-    0.03,
-  );
+  expect(
+    getPointDistance(getStrongest(findBlobs(image, [0.1, 0.9])).center, [0.1, 0.9]),
+  ).toBeLessThan(0.03);
 });
 
 it("replaces a coin with the skin's color", () => {

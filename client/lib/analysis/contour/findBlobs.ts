@@ -17,7 +17,7 @@ const RADIUS_PER_SIDE = 0.65;
 const HALF_WEIGHT_OFFSET = 0.1;
 /** No box is centered farther than this from the frame's center along an axis. */
 const MAX_OFFSET = 0.36;
-/** How far a finger may miss the spot, in frame widths. */
+/** The largest distance between a tap and the spot, in frame widths. */
 export const TAP_TOLERANCE = 0.03;
 
 /** A round region that differs from all that surrounds it. */
@@ -37,9 +37,9 @@ function findBestBlob(integral: IntegralImage, side: number, seedPoint: Point | 
   const { size } = integral;
   const [focusX, focusY] = seedPoint ?? [0.5, 0.5];
   const radius = (RADIUS_PER_SIDE * side) / size;
-  const reach = seedPoint === null ? MAX_OFFSET : radius + TAP_TOLERANCE;
+  const searchRadius = seedPoint === null ? MAX_OFFSET : radius + TAP_TOLERANCE;
   const step = Math.max(1, Math.round(BOX_STEP * side));
-  const stepCount = Math.floor((reach * size) / step);
+  const stepCount = Math.floor((searchRadius * size) / step);
   const originX = Math.round(focusX * size - side / 2);
   const originY = Math.round(focusY * size - side / 2);
 
@@ -55,7 +55,8 @@ function findBestBlob(integral: IntegralImage, side: number, seedPoint: Point | 
       const y = originY + offsetY;
       if (x < 0 || y < 0 || x + side > size || y + side > size) continue;
       const offset = Math.sqrt(offsetX * offsetX + offsetY * offsetY) / size;
-      const weight = seedPoint === null ? getCenterWeight(offset) : 1 - (offset / reach) ** 2;
+      const weight =
+        seedPoint === null ? getCenterWeight(offset) : 1 - (offset / searchRadius) ** 2;
       if (weight * estimateContrast(integral, x, y, side) <= bestScore) continue;
       const score = weight * measureContrast(integral, x, y, side);
       if (score > bestScore) {

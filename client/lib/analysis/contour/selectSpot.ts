@@ -54,7 +54,7 @@ export function selectCentralSpot(detections: Detection[]): Detection | null {
   return maxBy(detections, getDetectionRank) ?? null;
 }
 
-/** The clearest detection under `seedPoint`; null when none is within a finger's error. */
+/** The clearest detection under `seedPoint`; null when none is within the tap tolerance. */
 export function selectTappedSpot(detections: Detection[], seedPoint: Point): Detection | null {
   const candidates = detections
     .map((detection) => ({ detection, miss: getDistanceToPolygon(seedPoint, detection.contour) }))

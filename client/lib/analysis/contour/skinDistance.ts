@@ -76,9 +76,12 @@ export function getSkinDistance(grid: PolarGrid, relative: RelativeColors): Skin
   const distances = new Float32Array(lightness.length);
   for (let index = 0, count = distances.length; index < count; index++) {
     if (grid.isUsable[index] === 0) continue;
-    const first = (firsts[index] = lightness[index] / l00);
-    const second = (seconds[index] = (redGreen[index] - l10 * first) / l11);
-    const third = (thirds[index] = (yellowBlue[index] - l20 * first - l21 * second) / l22);
+    const first = lightness[index] / l00;
+    const second = (redGreen[index] - l10 * first) / l11;
+    const third = (yellowBlue[index] - l20 * first - l21 * second) / l22;
+    firsts[index] = first;
+    seconds[index] = second;
+    thirds[index] = third;
     distances[index] = Math.sqrt(first * first + second * second + third * third);
   }
 

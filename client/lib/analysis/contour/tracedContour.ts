@@ -2,17 +2,16 @@ import { clamp } from "es-toolkit";
 
 import type { Point } from "@/types/geometry";
 
-import { getConvexHull } from "../geometry/convexHull";
-import { getEquivalentRadius } from "../geometry/polygon";
+import { getConvexHull, getEquivalentRadius } from "../geometry/polygon";
 import { smoothPolygon } from "../geometry/smoothPolygon";
 
-/** In equivalent radii: enough to remove a finger's tremor and the tail where the ends overlap. */
+/** In equivalent radii: enough to remove the jitter of a stroke and the tail where the ends overlap. */
 const SMOOTHING_SIGMA = 0.03;
 const RASTER_SIZE_PX = 160;
 /** One pixel of the analyzed copy, in frame widths. A smaller loop encloses no color to measure. */
 const MIN_RADIUS = 1 / 256;
 
-/** Closes a finger's `path` into a simple polygon in the frame; empty when it encloses nothing. */
+/** Closes a traced `path` into a simple polygon in the frame; empty when it encloses nothing. */
 export function closeTracedPath(path: Point[]): Point[] {
   const clamped = path.map(([x, y]): Point => [clamp(x, 0, 1), clamp(y, 0, 1)]);
   // The hull's area is meaningful even where the path crosses itself or goes around twice.

@@ -1,15 +1,15 @@
+import { buildCircleContour } from "@tests/builders/discImages";
 import fc from "fast-check";
 
 import type { Point } from "@/types/geometry";
-import { buildCircleContour } from "@tests/builders/discImages";
 
 import { countMaskPixels } from "../image/plane";
-import { getSolidity } from "./convexHull";
 import {
   getCentroid,
   getDistanceToPolygon,
   getLongestDiameter,
   getPolygonArea,
+  getSolidity,
   resamplePolygon,
 } from "./polygon";
 import { createRadialPolygon, getRadialProfile } from "./radialProfile";

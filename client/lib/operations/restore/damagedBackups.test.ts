@@ -18,15 +18,15 @@ const FILE_ERROR_CODES = [
   "backupRecordTooLarge",
 ];
 
-async function preparePhones() {
-  const oldPhone = await createOnboardedServices();
-  const { spot } = await insertStubSpot(oldPhone);
-  await insertStubLocationPhoto(oldPhone, spot.id);
-  await logSymptoms(oldPhone, spot.id, ["itchy"]);
-  await insertStubSpot(oldPhone);
-  const newPhone = await createOnboardedServices();
-  const ownSpot = await insertStubSpot(newPhone);
-  return { oldPhone, newPhone, ownSpot };
+async function prepareServicePair() {
+  const sourceServices = await createOnboardedServices();
+  const { spot } = await insertStubSpot(sourceServices);
+  await insertStubLocationPhoto(sourceServices, spot.id);
+  await logSymptoms(sourceServices, spot.id, ["itchy"]);
+  await insertStubSpot(sourceServices);
+  const targetServices = await createOnboardedServices();
+  const ownSpot = await insertStubSpot(targetServices);
+  return { sourceServices, targetServices, ownSpot };
 }
 
 function createDamageArbitrary(bytes: Uint8Array, otherBytes: Uint8Array) {
@@ -64,19 +64,19 @@ function createDamageArbitrary(bytes: Uint8Array, otherBytes: Uint8Array) {
 }
 
 it("rejects every truncated or altered file with its cause, and changes nothing", async () => {
-  const { oldPhone, newPhone } = await preparePhones();
-  const { bytes, recoveryKey } = await exportBackup(oldPhone);
-  const otherBackup = await exportBackup(oldPhone);
-  const expectedSnapshot = await readSnapshot(newPhone);
+  const { sourceServices, targetServices } = await prepareServicePair();
+  const { bytes, recoveryKey } = await exportBackup(sourceServices);
+  const otherBackup = await exportBackup(sourceServices);
+  const expectedSnapshot = await readSnapshot(targetServices);
 
   await fc.assert(
     fc.asyncProperty(createDamageArbitrary(bytes, otherBackup.bytes), async (damagedBytes) => {
-      const error = await importBackup(newPhone, { bytes: damagedBytes, recoveryKey }).catch(
+      const error = await importBackup(targetServices, { bytes: damagedBytes, recoveryKey }).catch(
         (cause) => cause,
       );
 
       expect(FILE_ERROR_CODES).toContain(error.code);
-      expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+      expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
     }),
     { seed: 6, numRuns: 400 },
   );
@@ -107,25 +107,27 @@ describe("a correctly encrypted file", () => {
     ["two spots with one id", /"spot":\{"id":"[^"]+"/, `"spot":{"id":"${createUuid()}"`],
     ["a date out of range", /"takenAt":\d+/, '"takenAt":9000000000000000'],
   ])("with %s is rejected and changes nothing", async (_, pattern, replacement) => {
-    const { oldPhone, newPhone } = await preparePhones();
+    const { sourceServices, targetServices } = await prepareServicePair();
     const backup = await exportBackup({
-      ...oldPhone,
+      ...sourceServices,
       cipher: createEditingCipher(pattern, replacement),
     });
-    const expectedSnapshot = await readSnapshot(newPhone);
+    const expectedSnapshot = await readSnapshot(targetServices);
 
-    await expect(importBackup(newPhone, backup)).rejects.toMatchObject({ code: "backupAltered" });
-    expect(await readSnapshot(newPhone)).toEqual(expectedSnapshot);
+    await expect(importBackup(targetServices, backup)).rejects.toMatchObject({
+      code: "backupAltered",
+    });
+    expect(await readSnapshot(targetServices)).toEqual(expectedSnapshot);
   });
 
   it("with a filePath field cannot replace that file", async () => {
-    const { oldPhone, newPhone, ownSpot } = await preparePhones();
+    const { sourceServices, targetServices, ownSpot } = await prepareServicePair();
     const { filePath } = ownSpot.photos[0];
     const cipher = createEditingCipher(/"photo":\{/, `"photo":{"filePath":"${filePath}",`);
-    const expectedHash = (await readSnapshot(newPhone)).files[filePath];
+    const expectedHash = (await readSnapshot(targetServices)).files[filePath];
 
-    await importBackup(newPhone, await exportBackup({ ...oldPhone, cipher }));
+    await importBackup(targetServices, await exportBackup({ ...sourceServices, cipher }));
 
-    expect((await readSnapshot(newPhone)).files[filePath]).toBe(expectedHash);
+    expect((await readSnapshot(targetServices)).files[filePath]).toBe(expectedHash);
   });
 });

@@ -13,7 +13,7 @@ import { updatePhoto } from "../updatePhoto";
 
 const PIN: BodyPin = { view: "back", position: [0.4, 0.25] };
 
-async function prepareStubPhone() {
+async function prepareStubServices() {
   const services = await createOnboardedServices();
   const { spot, photos } = await insertStubSpot(services, { pin: PIN });
   const locationPhoto = await insertStubLocationPhoto(services, spot.id);
@@ -21,7 +21,7 @@ async function prepareStubPhone() {
   return { services, spotId: spot.id, photos, locationPhoto, backup: await exportBackup(services) };
 }
 
-async function prepareMeasuredPhone() {
+async function prepareMeasuredServices() {
   const services = await createOnboardedServices();
   const seeded = await seedSpot(services, { photos: [{}, { scene: { areaGrowthPct: 25 } }] });
   const [{ photos }] = await readSpotRecords(services);
@@ -29,7 +29,7 @@ async function prepareMeasuredPhone() {
 }
 
 it("keeps every edit that was made after the backup", async () => {
-  const { services, spotId, photos, backup } = await prepareStubPhone();
+  const { services, spotId, photos, backup } = await prepareStubServices();
   await updateSpot(services, spotId, {
     label: "Renamed",
     status: "archived",
@@ -46,7 +46,7 @@ it("keeps every edit that was made after the backup", async () => {
 
 describe("photos", () => {
   it("compares a returning photo with the baseline that the user chose", async () => {
-    const { services, photoIds, backup } = await prepareMeasuredPhone();
+    const { services, photoIds, backup } = await prepareMeasuredServices();
     await setBaseline(services, photoIds[1], CONFIRMING_CONTROL);
     await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
 
@@ -59,7 +59,7 @@ describe("photos", () => {
   });
 
   it("gives a spot without photos the backup's baseline", async () => {
-    const { services, photoIds, photos, backup } = await prepareMeasuredPhone();
+    const { services, photoIds, photos, backup } = await prepareMeasuredServices();
     for (const photoId of photoIds) await deletePhoto(services, photoId, CONFIRMING_CONTROL);
 
     await importBackup(services, backup);
@@ -70,7 +70,7 @@ describe("photos", () => {
   });
 
   it("puts back a missing file", async () => {
-    const { services, photos, backup } = await prepareMeasuredPhone();
+    const { services, photos, backup } = await prepareMeasuredServices();
     const expectedBytes = await services.fileStore.readFile(photos[1].filePath);
     await services.fileStore.deleteFile(photos[1].filePath);
 
@@ -83,7 +83,7 @@ describe("photos", () => {
   });
 
   it("verifies a follow-up's scale once the baseline's file is back", async () => {
-    const { services, spotId, photos, backup } = await prepareMeasuredPhone();
+    const { services, spotId, photos, backup } = await prepareMeasuredServices();
     await services.fileStore.deleteFile(photos[0].filePath);
     await services.fileStore.deleteFile(photos[0].thumbnailPath);
     await seedPhoto(services, spotId);
@@ -97,7 +97,7 @@ describe("photos", () => {
   });
 
   it("keeps the comparison of a returning photo whose baseline is unchanged", async () => {
-    const { services, photos, backup } = await prepareStubPhone();
+    const { services, photos, backup } = await prepareStubServices();
     await deletePhoto(services, photos[1].id, CONFIRMING_CONTROL);
 
     await importBackup(services, backup);
@@ -106,7 +106,7 @@ describe("photos", () => {
   });
 
   it("changes nothing when cancelled while comparing", async () => {
-    const { services, photoIds, photos, backup } = await prepareMeasuredPhone();
+    const { services, photoIds, photos, backup } = await prepareMeasuredServices();
     await deletePhoto(services, photoIds[0], CONFIRMING_CONTROL);
     await services.fileStore.deleteFile(photos[1].filePath);
     const expectedSnapshot = await readSnapshot(services);
@@ -130,7 +130,7 @@ describe("pins", () => {
   ] as const)(
     "gives an unpinned spot on $bodyArea the pin $expectedPin",
     async ({ bodyArea, expectedPin }) => {
-      const { services, spotId, backup } = await prepareStubPhone();
+      const { services, spotId, backup } = await prepareStubServices();
       await updateSpot(services, spotId, { pin: null, bodyArea });
 
       await importBackup(services, backup);
@@ -142,7 +142,7 @@ describe("pins", () => {
 
 describe("location photos", () => {
   it("adds one to a spot that has none", async () => {
-    const { services, spotId, locationPhoto, backup } = await prepareStubPhone();
+    const { services, spotId, locationPhoto, backup } = await prepareStubServices();
     const expectedSnapshot = await readSnapshot(services);
     await updateSpotRow(services, spotId, { locationPhoto: null });
     await services.fileStore.deleteFile(locationPhoto.filePath);
@@ -155,7 +155,7 @@ describe("location photos", () => {
   });
 
   it("keeps a newer one", async () => {
-    const { services, spotId, backup } = await prepareStubPhone();
+    const { services, spotId, backup } = await prepareStubServices();
     const newerPhoto = await insertStubLocationPhoto(services, spotId);
 
     await importBackup(services, backup);
@@ -164,7 +164,7 @@ describe("location photos", () => {
   });
 
   it("puts back a missing file and keeps the phone's marker", async () => {
-    const { services, spotId, locationPhoto, backup } = await prepareStubPhone();
+    const { services, spotId, locationPhoto, backup } = await prepareStubServices();
     await updateSpotRow(services, spotId, {
       locationPhoto: { ...locationPhoto, marker: [0.1, 0.1] },
     });

@@ -10,23 +10,22 @@ import { selectOverviewContext } from "@/lib/operations/spotOverview";
 import { sortPhotos } from "@/lib/rules/photoOrder";
 import { getRevisionEffects } from "@/lib/rules/revisionEffects";
 import type { ProgressListener } from "@/types/progress";
-import type { CoreServices } from "@/types/services";
+import type { FileServices } from "@/types/services";
 import type { SpotWithPhotos } from "@/types/spotRevision";
 
 import type { RestoreContext, SpotGains } from "./restoreContext";
 
-/** Updates the baseline and the comparisons of each spot that gained something. Needs a transaction. */
+/** Updates the baseline and the comparisons of each spot that gained something.  */
 export async function recompareSpots(
-  { services, changedSpots }: RestoreContext,
+  { transaction, services, changedSpots }: RestoreContext,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { database } = services;
-  const context = await selectOverviewContext(services);
+  const context = await selectOverviewContext(transaction, services.clock.getNow());
 
   for (const [spotId, gains] of changedSpots) {
     const stored = {
-      spot: await selectSpot(database, spotId),
-      photos: sortPhotos(await selectSpotPhotos(database, spotId)),
+      spot: await selectSpot(transaction, spotId),
+      photos: sortPhotos(await selectSpotPhotos(transaction, spotId)),
     };
     const merged = await compareGainedPhotos(services, stored, gains, onProgress);
     const edited = await applyDefaultBaseline(services.fileStore, merged);
@@ -37,14 +36,14 @@ export async function recompareSpots(
     const { spot, photos } =
       getRevisionEffects(merged, rebased, context).loweredWarning === null ? rebased : merged;
 
-    if (spot.baselinePhotoId !== stored.spot.baselinePhotoId) await upsertSpot(database, spot);
-    for (const photo of difference(photos, stored.photos)) await upsertAnalysis(database, photo);
+    if (spot.baselinePhotoId !== stored.spot.baselinePhotoId) await upsertSpot(transaction, spot);
+    for (const photo of difference(photos, stored.photos)) await upsertAnalysis(transaction, photo);
   }
 }
 
 /** Compares the added photos that refer to another baseline, and the pairs that regained a file. */
 async function compareGainedPhotos(
-  services: CoreServices,
+  services: FileServices,
   { spot, photos }: SpotWithPhotos,
   { backupBaselineId, addedPhotoIds, repairedPhotoIds }: SpotGains,
   onProgress: ProgressListener,

@@ -1,3 +1,4 @@
+import type { Transaction } from "@/lib/database/connection";
 import type { RestoreCounts } from "@/types/backup";
 import type { CoreServices } from "@/types/services";
 
@@ -10,7 +11,8 @@ export interface SpotGains {
 
 /** The state that the steps of one restore share. They all run inside its transaction. */
 export interface RestoreContext {
-  services: CoreServices;
+  transaction: Transaction;
+  services: Omit<CoreServices, "database">;
   counts: RestoreCounts;
   /** The files to delete if the transaction does not commit. */
   writtenPaths: string[];
@@ -18,7 +20,9 @@ export interface RestoreContext {
   changedSpots: Map<string, SpotGains>;
 }
 
-export function createRestoreContext(services: CoreServices): RestoreContext {
+export type RestoreState = Omit<RestoreContext, "transaction">;
+
+export function createRestoreState(services: CoreServices): RestoreState {
   return {
     services,
     counts: {

@@ -16,8 +16,8 @@ export async function restorePhoto(
   spotId: string,
   entry: PhotoEntry,
 ): Promise<"added" | "repaired" | "unchanged"> {
-  const { database } = context.services;
-  const storedPhoto = await findPhoto(database, entry.photo.id);
+  const { transaction } = context;
+  const storedPhoto = await findPhoto(transaction, entry.photo.id);
   if (storedPhoto !== null && storedPhoto.spotId !== spotId) {
     throw new AppError("backupAltered", `photoId=${storedPhoto.id} belongs to another spot`);
   }
@@ -32,8 +32,8 @@ export async function restorePhoto(
   };
   await writeNewFile(context, photo.filePath, entry.jpeg);
   await writeNewFile(context, photo.thumbnailPath, entry.thumbnailJpeg);
-  await upsertPhoto(database, photo);
-  await upsertAnalysis(database, photo);
+  await upsertPhoto(transaction, photo);
+  await upsertAnalysis(transaction, photo);
   context.counts.photoCount++;
   return "added";
 }
@@ -44,7 +44,8 @@ async function repairPhoto(
   photo: Photo,
   { jpeg, thumbnailJpeg }: PhotoEntry,
 ): Promise<boolean> {
-  const { database, fileStore } = context.services;
+  const { transaction } = context;
+  const { fileStore } = context.services;
   const needsJpeg = jpeg !== null && !(await fileStore.hasFile(photo.filePath));
   const needsThumbnail = thumbnailJpeg !== null && !(await fileStore.hasFile(photo.thumbnailPath));
   if (!needsJpeg && !needsThumbnail) return false;
@@ -52,7 +53,7 @@ async function repairPhoto(
   const newPaths = createPhotoPaths(createUuid());
   if (needsJpeg) await writeNewFile(context, newPaths.filePath, jpeg);
   if (needsThumbnail) await writeNewFile(context, newPaths.thumbnailPath, thumbnailJpeg);
-  await upsertPhoto(database, {
+  await upsertPhoto(transaction, {
     ...photo,
     filePath: needsJpeg ? newPaths.filePath : photo.filePath,
     thumbnailPath: needsThumbnail ? newPaths.thumbnailPath : photo.thumbnailPath,

@@ -4,24 +4,24 @@ import type { Manifest } from "@/lib/backup/recordSchemas";
 import { selectRestoredSettings } from "@/lib/backup/restoredSettings";
 import { selectSettings, upsertSettings } from "@/lib/database/settings";
 import type { RestoreSummary } from "@/types/backup";
-import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
+
+import type { RestoreContext } from "./restoreContext";
 
 interface SettingsRestore {
   manifest: Manifest;
   hasSharedSpot: boolean;
   /** The phone had no spots, so the backup now holds everything that is on it. */
-  wasPhoneEmpty: boolean;
+  wasDatabaseEmpty: boolean;
   /** The backup's key becomes this phone's key. Typing it has shown that the user saved it. */
   isKeyAdopted: boolean;
 }
 
-/** Needs a transaction. */
 export async function restoreSettings(
-  { database, authenticator }: CoreServices,
-  { manifest, hasSharedSpot, wasPhoneEmpty, isKeyAdopted }: SettingsRestore,
+  { transaction, services: { authenticator } }: RestoreContext,
+  { manifest, hasSharedSpot, wasDatabaseEmpty, isKeyAdopted }: SettingsRestore,
 ): Promise<Pick<RestoreSummary, "arePreferencesRestored" | "isAppLockRestored">> {
-  const settings = await selectSettings(database);
+  const settings = await selectSettings(transaction);
   const changes = selectRestoredSettings(manifest.settings, {
     settings,
     hasSharedSpot,
@@ -30,10 +30,10 @@ export async function restoreSettings(
   const newSettings: Settings = {
     ...settings,
     ...changes,
-    lastBackupAt: settings.lastBackupAt ?? (wasPhoneEmpty ? manifest.createdAt : null),
+    lastBackupAt: settings.lastBackupAt ?? (wasDatabaseEmpty ? manifest.createdAt : null),
     isRecoveryKeyConfirmed: settings.isRecoveryKeyConfirmed || isKeyAdopted,
   };
-  if (!isEqual(newSettings, settings)) await upsertSettings(database, newSettings);
+  if (!isEqual(newSettings, settings)) await upsertSettings(transaction, newSettings);
 
   const { isAppLockEnabled, disclaimerAcceptedAt, backupPromptDismissedAt, ...preferences } =
     changes;

@@ -12,7 +12,7 @@ import { type RestoreContext, writeNewFile } from "./restoreContext";
 
 export async function addSpot(context: RestoreContext, entry: SpotEntry): Promise<void> {
   const locationPhoto = await addLocationPhoto(context, entry);
-  await upsertSpot(context.services.database, { ...entry.spot, locationPhoto });
+  await upsertSpot(context.transaction, { ...entry.spot, locationPhoto });
   context.counts.spotCount++;
 }
 
@@ -34,18 +34,18 @@ export async function completeSpot(
     locationPhoto: await completeLocationPhoto(context, storedSpot.locationPhoto, entry),
   };
   if (spot.pin !== storedSpot.pin) context.counts.pinCount++;
-  if (!isEqual(spot, storedSpot)) await upsertSpot(context.services.database, spot);
+  if (!isEqual(spot, storedSpot)) await upsertSpot(context.transaction, spot);
 }
 
 /** The spot's photos must already be stored. */
 export async function addSymptoms(
-  { services: { database }, counts }: RestoreContext,
+  { transaction, counts }: RestoreContext,
   { spot, symptoms }: SpotEntry,
 ): Promise<void> {
   for (const symptom of symptoms) {
-    if (await hasSymptom(database, symptom.id)) continue;
-    const photo = symptom.photoId === null ? null : await findPhoto(database, symptom.photoId);
-    await upsertSymptom(database, {
+    if (await hasSymptom(transaction, symptom.id)) continue;
+    const photo = symptom.photoId === null ? null : await findPhoto(transaction, symptom.photoId);
+    await upsertSymptom(transaction, {
       ...symptom,
       spotId: spot.id,
       loggedAt: photo?.takenAt ?? symptom.loggedAt,

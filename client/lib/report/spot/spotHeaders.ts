@@ -2,7 +2,7 @@ import { compact } from "es-toolkit";
 
 import { formatCount } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { formatLocation } from "@/constants/text/spot";
+import { formatLocation, SPOT_STATUS_LABELS } from "@/constants/text/spot";
 import type { SpotDetail } from "@/types/spotViews";
 
 import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getLatestStatus } from "../chips";
@@ -25,7 +25,7 @@ export function createSpotHeader(detail: SpotDetail): Block {
   const subtitle = compact([
     formatLocation(spot),
     photoCount > 0 && formatCount(photoCount, "photo"),
-    spot.status === "archived" && DOCUMENT_TEXT.archived,
+    SPOT_STATUS_LABELS[spot.status],
   ]).join(" · ");
   const label = createUserTextBlock(spot.label, "heading", LABEL_WIDTH);
 

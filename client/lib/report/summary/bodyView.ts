@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 
-import { BODY_DETAIL_PATHS, BODY_OUTLINE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import { BODY_DETAIL_PATHS, BODY_SILHOUETTE_PATH, BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
@@ -59,7 +59,7 @@ export function renderBodyView(view: BodyView, allPins: MapPin[]): Markup {
 <text class="strong" x="${CENTER_X}" y="${TITLE.y}" text-anchor="middle">${title}</text>
 <text class="caption" x="${VIEW_WIDTH - TITLE.inset}" y="${TITLE.y}" text-anchor="end">${rightText}</text>
 <svg x="${CENTER_X - FIGURE_WIDTH / 2}" y="${FIGURE.top}" width="${FIGURE_WIDTH}" height="${FIGURE.height}" viewBox="0 0 ${BODY_VIEW_BOX.width} ${BODY_VIEW_BOX.height}">
-<path class="body-outline" d="${BODY_OUTLINE_PATH}"/><path class="body-detail" d="${BODY_DETAIL_PATHS[view]}"/>
+<path class="body-outline" d="${BODY_SILHOUETTE_PATH}"/><path class="body-detail" d="${BODY_DETAIL_PATHS[view]}"/>
 </svg>${callouts}</svg>`;
 }
 

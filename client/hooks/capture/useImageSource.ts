@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { CAPTURE_TEXT } from "@/constants/text/capture";
+import { useServices } from "@/contexts/ServicesContext";
+import { useSettings } from "@/hooks/queries/settings";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useHaptics } from "@/hooks/useHaptics";
+import { useToast } from "@/hooks/useToast";
+import { importPhoto } from "@/lib/operations/importPhoto";
+import type { CaptureSettings, Photo } from "@/types/photo";
+import type { CameraHandle, LoadedImage } from "@/types/services";
+
+/** An unsaved image. Its receiver owns `image`. */
+export interface AcquiredImage {
+  image: LoadedImage;
+  source: Photo["source"];
+  /** Null for an imported file that has no usable date. */
+  takenAt: Date | null;
+  /** Null for an import. */
+  captureSettings: CaptureSettings | null;
+}
+
+export interface PhotoSource {
+  /** The source that is producing a photo now. */
+  pendingSource: Photo["source"] | null;
+  takePhoto: (camera: CameraHandle, captureSettings: CaptureSettings) => void;
+  choosePhoto: () => void;
+}
+
+/** Gets an image from the camera or the library, one at a time, while the screen is focused. */
+export function useImageSource(onAcquired: (acquired: AcquiredImage) => void): PhotoSource {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { isVoiceEnabled } = useSettings();
+  const { playImpact } = useHaptics();
+  const { showError } = useToast();
+  const [pendingSource, setPendingSource] = useState<Photo["source"] | null>(null);
+
+  async function captureImage(
+    camera: CameraHandle,
+    captureSettings: CaptureSettings,
+  ): Promise<AcquiredImage> {
+    playImpact();
+    const image = await camera.captureImage({ isSilent: false });
+    if (isVoiceEnabled) services.speaker.speakText(CAPTURE_TEXT.photoTaken);
+    return { image, source: "camera", takenAt: services.clock.getNow(), captureSettings };
+  }
+
+  async function importImage(): Promise<AcquiredImage | null> {
+    const importedPhoto = await importPhoto(services);
+    return importedPhoto && { ...importedPhoto, source: "library", captureSettings: null };
+  }
+
+  function deliverImage(acquired: AcquiredImage | null): void {
+    if (acquired === null) return;
+    // The user may have left the screen while the image loaded.
+    if (navigation.isFocused()) onAcquired(acquired);
+    else acquired.image.releaseMemory();
+  }
+
+  function reportError(error: unknown): void {
+    if (navigation.isFocused()) showError(error);
+  }
+
+  const acquireImage = useExclusiveAction(
+    async (source: Photo["source"], loadImage: () => Promise<AcquiredImage | null>) => {
+      if (!navigation.isFocused()) return;
+      setPendingSource(source);
+      await loadImage().then(deliverImage, reportError);
+      setPendingSource(null);
+    },
+  );
+
+  return {
+    pendingSource,
+    takePhoto: (camera, settings) => acquireImage("camera", () => captureImage(camera, settings)),
+    choosePhoto: () => acquireImage("library", importImage),
+  };
+}
