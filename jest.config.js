@@ -36,7 +36,10 @@ const sharedConfig = {
   sandboxInjectedGlobals: ["Math"],
 };
 
-function createPlatformProject(platform) {
+/** The flows that reach every `Platform.OS` branch of the UI: overlays, toasts, pickers and tabs. */
+const PLATFORM_FLOWS = ["appLock", "launch", "reviewDates", "settings", "spotForm"];
+
+function createPlatformProject(platform, flowPattern) {
   const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     ...sharedConfig,
@@ -44,7 +47,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironment: "<rootDir>/tests/setup/skiaEnvironment.js",
     testMatch: [
-      "<rootDir>/{client,dev,tests}/**/*.test.tsx",
+      flowPattern,
+      "<rootDir>/{client,dev}/**/*.test.tsx",
       "<rootDir>/client/lib/device/**/*.test.ts",
     ],
     resolver: "react-native-worklets/jest/resolver",
@@ -71,7 +75,7 @@ module.exports = {
       testMatch: ["<rootDir>/{client,dev,plugins,scripts,tests}/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "/client/lib/device/"],
     },
-    createPlatformProject("ios"),
-    createPlatformProject("android"),
+    createPlatformProject("ios", "<rootDir>/tests/**/*.test.tsx"),
+    createPlatformProject("android", `<rootDir>/tests/flows/{${PLATFORM_FLOWS.join()}}.test.tsx`),
   ],
 };

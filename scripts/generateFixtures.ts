@@ -1,4 +1,4 @@
-import { exportBackup, readSpotRecords } from "@tests/builders/backup";
+import { exportBackup, readSpotRecords, readZoneRecords } from "@tests/builders/backup";
 import { insertFixtureRecords } from "@tests/builders/fixtureRecords";
 import { TEST_NOW, type TestServices } from "@tests/setup/createTestServices";
 import { createOnboardedServices } from "@tests/setup/seedData";
@@ -23,6 +23,10 @@ async function prepareServices(): Promise<TestServices> {
   await ensureRecoveryKey(services);
   await updateSettings(services, {
     reminderHour: 8,
+    reminderMinute: 45,
+    reportPersonName: "Name",
+    reportBirthDay: "1980-05-17",
+    reportHistory: "Sunburns as a child",
     overlayGhost: true,
     isLiveHintsEnabled: false,
     captureTimerSeconds: 3,
@@ -48,6 +52,7 @@ async function generateFixtures(): Promise<void> {
   const expected = {
     recoveryKey,
     records: await readSpotRecords(services),
+    zones: await readZoneRecords(services),
     settings: await loadSettings(services),
     reports: await runRead(database, (reader) => selectReports(reader)),
     entitlement: await runRead(database, (reader) => selectEntitlement(reader)),

@@ -4,7 +4,7 @@ import { useWatch, type UseFormReturn } from "react-hook-form";
 import { getBodyRegion } from "@/lib/rules/bodyRegions";
 import type { BodyArea, BodyPin, BodySide, SpotFormValues } from "@/types/spot";
 
-export interface SpotLocation {
+export interface SpotLocationState {
   /** Undefined until the user chooses one. */
   bodyArea: BodyArea | undefined;
   side: BodySide;
@@ -22,7 +22,7 @@ const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 export function useSpotLocation({
   control,
   setValue,
-}: UseFormReturn<SpotFormValues>): SpotLocation {
+}: UseFormReturn<SpotFormValues>): SpotLocationState {
   const [bodyArea, side, pin] = useWatch({ control, name: ["bodyArea", "side", "pin"] });
   const [clearedPin, setClearedPin] = useState<BodyPin | null>(null);
   const pinRegion = pin && getBodyRegion(pin);

@@ -11,7 +11,7 @@ export function LocationPhotoScreen({ route }: RootScreenProps<"LocationPhoto">)
 
   return (
     <QueryState query={spotDetail} skeleton={<PhotoSkeleton />}>
-      {({ spot }) => <LocationPhotoContent spot={spot} />}
+      {(detail) => <LocationPhotoContent overview={detail} />}
     </QueryState>
   );
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { circleSchema, pointSchema, type Point } from "./geometry";
+import { circleSchema, pointSchema } from "./geometry";
 
 /** 8-bit sRGB pixels, 4 bytes each, in row-major order. */
 export interface RgbaImage {
@@ -18,8 +18,11 @@ export const sizeReferenceSchema = z.object({
 });
 export type SizeReference = z.infer<typeof sizeReferenceSchema>;
 
-export type ContourCorrection =
-  { kind: "tap"; seedPoint: Point } | { kind: "trace"; contour: Point[] };
+export const contourCorrectionSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("tap"), seedPoint: pointSchema }),
+  z.object({ kind: z.literal("trace"), contour: z.array(pointSchema) }),
+]);
+export type ContourCorrection = z.infer<typeof contourCorrectionSchema>;
 
 /** Everything that is measured on one photo alone. */
 export const measurementSchema = z.object({

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { type Comparison, type Measurement, sizeReferenceSchema } from "./analysis";
 import { calendarDaySchema } from "./calendarDay";
+import { photoEditsSchema } from "./photoEdits";
 import { noteSchema } from "./spot";
 
 /** How a shot was framed. A follow-up starts from its baseline's values. */
@@ -28,9 +29,15 @@ export const photoSchema = captureSettingsSchema.extend({
    * it. One of the two dates is then wrong, and this photo is known to be the later one.
    */
   conflictingPhotoId: z.uuid().nullable(),
-  /** Both paths are relative to the data directory. */
+  /** All paths are relative to the data directory. */
   filePath: z.string(),
   thumbnailPath: z.string(),
+  /** The uncropped shot; null for a photo that has only its square. */
+  shotPath: z.string().nullable(),
+  /** Relative to the shot; null without one. */
+  edits: photoEditsSchema.nullable(),
+  /** Identifies the imported picture, so that a second import of it is recognized. */
+  sourceHash: z.string().nullable(),
   widthPx: z.int().positive(),
   source: z.enum(["camera", "library"]),
   note: noteSchema,

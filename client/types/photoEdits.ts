@@ -1,5 +1,7 @@
-import type { ContourCorrection } from "./analysis";
-import type { Circle, Point } from "./geometry";
+import { z } from "zod";
+
+import { contourCorrectionSchema } from "./analysis";
+import { circleSchema, pointSchema } from "./geometry";
 
 /*
  * Shot coordinates locate a point on the uncropped, unrotated shot. The origin is its center and
@@ -12,35 +14,39 @@ export interface ShotSize {
 }
 
 /** A square region of the shot: the stored crop, or the part that an editor shows. */
-export interface Crop {
+const cropSchema = z.object({
   /** In shot coordinates. */
-  center: Point;
+  center: pointSchema,
   /** The square's side divided by the shot's short side. */
-  fraction: number;
+  fraction: z.number().positive(),
   /** Clockwise. */
-  rotationDegrees: 0 | 90 | 180 | 270;
-}
+  rotationDegrees: z.literal([0, 90, 180, 270]),
+});
+export type Crop = z.infer<typeof cropSchema>;
 
-export interface CoinMark {
-  kind: "coin";
-  coinId: string;
-  circle: Circle;
+const coinMarkSchema = z.object({
+  kind: z.literal("coin"),
+  coinId: z.string(),
+  circle: circleSchema,
   /** The coin's diameter. */
-  lengthMm: number;
-}
+  lengthMm: z.number().positive(),
+});
+export type CoinMark = z.infer<typeof coinMarkSchema>;
 
-export interface RulerMark {
-  kind: "ruler";
-  endpoints: [Point, Point];
-  lengthMm: number;
-}
+const rulerMarkSchema = z.object({
+  kind: z.literal("ruler"),
+  endpoints: z.tuple([pointSchema, pointSchema]),
+  lengthMm: z.number().positive(),
+});
+export type RulerMark = z.infer<typeof rulerMarkSchema>;
 
 /** An object of known size, in shot coordinates. */
 export type ScaleMark = CoinMark | RulerMark;
 
-/** The user's changes to an unsaved photo, in shot coordinates. */
-export interface PhotoEdits {
-  crop: Crop;
-  correction: ContourCorrection | null;
-  scaleMark: ScaleMark | null;
-}
+/** How the stored square and its measurement derive from the shot, in shot coordinates. */
+export const photoEditsSchema = z.object({
+  crop: cropSchema,
+  correction: contourCorrectionSchema.nullable(),
+  scaleMark: z.discriminatedUnion("kind", [coinMarkSchema, rulerMarkSchema]).nullable(),
+});
+export type PhotoEdits = z.infer<typeof photoEditsSchema>;

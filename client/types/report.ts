@@ -6,6 +6,7 @@ export const reportSchema = z.object({
   spotIds: z.array(z.uuid()),
   /** Every photo that appears in the PDF. */
   photoIds: z.array(z.uuid()),
+  zonePhotoIds: z.array(z.uuid()),
   includeMeasurements: z.boolean(),
   includeTrends: z.boolean(),
   filePath: z.string(),

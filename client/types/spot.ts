@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { calendarDaySchema } from "./calendarDay";
 import { pointSchema } from "./geometry";
 
 /** In head-to-foot order, which lists and the skin check follow. */
@@ -33,14 +34,6 @@ export const bodyPinSchema = z.object({
 export type BodyPin = z.infer<typeof bodyPinSchema>;
 export type BodyView = BodyPin["view"];
 
-export const locationPhotoSchema = z.object({
-  filePath: z.string(),
-  /** Width divided by height. */
-  aspectRatio: z.number().positive(),
-  marker: pointSchema,
-});
-export type LocationPhoto = z.infer<typeof locationPhotoSchema>;
-
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -61,13 +54,23 @@ export const SPOT_STATUSES = ["active", "archived"] as const;
 
 export type SpotListFilter = "active" | "archived";
 
+export const remeasuredWarningSchema = z.object({
+  level: z.enum(["moderate", "elevated"]),
+  takenOn: calendarDaySchema,
+});
+
 export const spotSchema = spotFormSchema.extend({
   id: z.uuid(),
+  /** Shown on pins and in reports. It is assigned once and never changes. */
+  spotNumber: z.int().positive(),
   status: z.enum(SPOT_STATUSES),
   baselinePhotoId: z.uuid().nullable(),
   /** The user chose the baseline, so an older photo does not replace it by default. */
   isBaselineChosen: z.boolean(),
-  locationPhoto: locationPhotoSchema.nullable(),
+  /** When the user last chose "Looked, no change". It postpones the reminder and affects no level. */
+  selfCheckedAt: z.date().nullable(),
+  /** A warning that a remeasurement lowered, until the user has seen that. */
+  remeasuredWarning: remeasuredWarningSchema.nullable(),
   createdAt: z.date(),
   updatedAt: z.date(),
 });

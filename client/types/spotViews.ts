@@ -4,12 +4,14 @@ import type { MetricValues } from "./metric";
 import type { CheckedPhoto, DateAnomaly, PhotoSummary } from "./photo";
 import type { Spot } from "./spot";
 import type { Symptom, SymptomKind } from "./symptom";
+import type { Visit } from "./visit";
+import type { LocationPhoto } from "./zone";
 
 /** A spot with the values that are derived on read, as lists show it. */
 export interface SpotOverview {
   spot: Spot;
-  /** 1-based creation order, shown on body map pins and in reports. */
-  spotNumber: number;
+  /** On the newest zone photo that shows the spot. */
+  location: LocationPhoto | null;
   photoCount: number;
   /** A photo that is dated after the clock is the latest only if all of them are. */
   latestPhoto: PhotoSummary | null;
@@ -56,4 +58,6 @@ export interface SpotDetail extends SpotOverview {
   uncountedPhotoCount: number;
   /** Current and cleared, oldest first. */
   symptoms: TimelineSymptom[];
+  /** Oldest first. */
+  visits: Visit[];
 }

@@ -6,11 +6,10 @@ import { addMinutes } from "date-fns";
 
 import { runRead } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
-import { selectSpot, upsertSpot } from "@/lib/database/spots";
-import { createLocationPhotoPath, listPhotoPaths } from "@/lib/operations/files";
+import { listPhotoPaths } from "@/lib/operations/files";
 import { launchApp } from "@/lib/operations/launchApp";
+import { saveLocationPhoto } from "@/lib/operations/locationPhoto";
 import { updateSettings } from "@/lib/operations/settings";
-import type { LocationPhoto } from "@/types/spot";
 
 import { renderSkin } from "../syntheticSkin";
 import { dumpDatabase } from "./dumpDatabase";
@@ -38,15 +37,13 @@ const SAMPLES: Record<SampleName, { isOnboarded: boolean; isPro: boolean; spots:
 };
 
 async function addLocationPhoto(services: TestServices, spotId: string): Promise<void> {
-  const { database, fileStore } = services;
   const pixels = renderSkin({ frameWidthMm: 140 }, 576, 768);
-  const locationPhoto: LocationPhoto = {
-    filePath: createLocationPhotoPath(spotId),
+  const jpeg = await openPixels(pixels).jpeg().toBuffer();
+  await saveLocationPhoto(services, spotId, {
+    jpeg,
     aspectRatio: pixels.width / pixels.height,
     marker: [0.5, 0.5],
-  };
-  await fileStore.writeFile(locationPhoto.filePath, await openPixels(pixels).jpeg().toBuffer());
-  await upsertSpot(database, { ...(await selectSpot(database, spotId)), locationPhoto });
+  });
 }
 
 async function addSampleSpot(services: TestServices, sampleSpot: SampleSpot): Promise<void> {

@@ -4,8 +4,11 @@ import { createHash } from "node:crypto";
 import { runRead } from "@/lib/database/connection";
 import { selectSpotPhotos } from "@/lib/database/photos";
 import { selectSettings } from "@/lib/database/settings";
+import { selectSpotLocations } from "@/lib/database/spotLocations";
 import { selectSpots } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
+import { selectSpotVisits } from "@/lib/database/visits";
+import { selectZoneMarks, selectZonePhotos, selectZones } from "@/lib/database/zones";
 import { createBackup } from "@/lib/operations/createBackup";
 import { pickBackup } from "@/lib/operations/pickBackup";
 import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
@@ -39,13 +42,19 @@ export async function importBackup(
   return restoreBackup(services, { ...request, backup }, onProgress);
 }
 
-/** Every spot with its photos and symptoms. */
+/** Every spot with its photos, symptoms, visits and locations. */
 export function readSpotRecords({ database }: CoreServices) {
   return runRead(database, async (reader) => {
     const records = [];
     for (const spot of await selectSpots(reader)) {
       const photos = await selectSpotPhotos(reader, spot.id);
-      records.push({ spot, photos, symptoms: await selectSpotSymptoms(reader, spot.id) });
+      records.push({
+        spot,
+        photos,
+        symptoms: await selectSpotSymptoms(reader, spot.id),
+        visits: await selectSpotVisits(reader, spot.id),
+        locations: await selectSpotLocations(reader, spot.id),
+      });
     }
     return records;
   });
@@ -66,10 +75,26 @@ export async function readFileHashes({ fileStore }: CoreServices) {
 export async function readSnapshot(services: TestServices) {
   return {
     records: await readSpotRecords(services),
+    zones: await readZoneRecords(services),
     files: await readFileHashes(services),
     settings: await runRead(services.database, (reader) => selectSettings(reader)),
     reminders: await services.reminderScheduler.listReminders(),
     recoveryKey: await services.keyStore.readRecoveryKey(),
     cacheFileCount: services.fileStore.cacheFiles.size,
   };
+}
+
+/** Every zone with its photos and marks. */
+export function readZoneRecords({ database }: CoreServices) {
+  return runRead(database, async (reader) => {
+    const records = [];
+    for (const zone of await selectZones(reader)) {
+      records.push({
+        zone,
+        photos: await selectZonePhotos(reader, zone.id),
+        marks: await selectZoneMarks(reader, zone.id),
+      });
+    }
+    return records;
+  });
 }

@@ -46,7 +46,7 @@ const HISTORIES: SpotValues[] = [
     photos: [{}, SCALED, CHANGED, { measurement: { luminance: 20, sharpness: 0.1, areaRatio: 0 } }],
     baselineIndex: 1,
     symptomKinds: ["itchy"],
-    locationPhoto: { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] },
+    location: { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] },
   },
   { photos: [] },
   {

@@ -5,10 +5,16 @@ import { openPixels } from "@tests/setup/sharpImageProcessor";
 import sharp from "sharp";
 import { v4 as createUuid } from "uuid";
 
-import { runTransaction } from "@/lib/database/connection";
+import { runRead, runTransaction } from "@/lib/database/connection";
+import { selectPhoto, upsertPhoto } from "@/lib/database/photos";
 import { upsertReport } from "@/lib/database/reports";
+import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { upsertVisit } from "@/lib/database/visits";
+import { upsertMark, upsertZone, upsertZonePhoto } from "@/lib/database/zones";
+import { createShotPath, createZonePhotoPaths } from "@/lib/operations/files";
 import { createReportPath } from "@/lib/operations/reports";
 import { clearSymptom, logSymptoms } from "@/lib/operations/symptoms";
+import { getCalendarDay } from "@/lib/rules/calendarDays";
 
 import { insertStubLocationPhoto } from "./stubSpots";
 
@@ -59,8 +65,95 @@ export async function insertFixtureRecords(services: TestServices): Promise<void
   });
   await seedSpot(services, { label: "Right hand", bodyArea: "hand", side: "right" });
 
+  await insertVersion2Records(services, spotId, photoIds);
   await recompressPhotos(services);
   await insertReport(services, spotId, photoIds);
+}
+
+/** Sets the columns that the seeding operations leave null. */
+async function insertVersion2Records(
+  { database, fileStore, clock }: TestServices,
+  spotId: string,
+  photoIds: string[],
+): Promise<void> {
+  const now = clock.getNow();
+  const today = getCalendarDay(now);
+  const photo = await runRead(database, (reader) => selectPhoto(reader, photoIds[1]));
+  const [zoneId, earlierPhotoId, zonePhotoId] = [createUuid(), createUuid(), createUuid()];
+  const shotPath = createShotPath(photo.id);
+  const jpeg = await fileStore.readFile(photo.thumbnailPath);
+  const zonePaths = [earlierPhotoId, zonePhotoId].flatMap((id) =>
+    Object.values(createZonePhotoPaths(id)),
+  );
+  for (const path of [shotPath, ...zonePaths]) await fileStore.writeFile(path, jpeg);
+
+  await runTransaction(database, async (transaction) => {
+    const spot = await selectSpot(transaction, spotId);
+    await upsertSpot(transaction, {
+      ...spot,
+      isBaselineChosen: true,
+      selfCheckedAt: now,
+      remeasuredWarning: { level: "moderate", takenOn: today },
+    });
+    await upsertPhoto(transaction, {
+      ...photo,
+      shotPath,
+      sourceHash: "0f3a",
+      conflictingPhotoId: photoIds[0],
+      edits: {
+        crop: { center: [0.1, 0], fraction: 0.5, rotationDegrees: 90 },
+        correction: { kind: "tap", seedPoint: [0.1, 0] },
+        scaleMark: {
+          kind: "ruler",
+          endpoints: [
+            [0, 0],
+            [0.25, 0],
+          ],
+          lengthMm: 10,
+        },
+      },
+    });
+    await upsertVisit(transaction, {
+      id: createUuid(),
+      spotId,
+      visitedAt: now,
+      visitedOn: today,
+      outcome: "examined",
+      note: "Return in June",
+    });
+    await upsertZone(transaction, {
+      id: zoneId,
+      name: "Chest",
+      bodyArea: "chest",
+      side: "center",
+      reminderMonths: 6,
+      suggestionId: "chest",
+      selfCheckedAt: now,
+      createdAt: now,
+      updatedAt: now,
+    });
+    for (const id of [earlierPhotoId, zonePhotoId]) {
+      const searchStatus = id === earlierPhotoId ? "first" : "aligned";
+      await upsertZonePhoto(transaction, {
+        id,
+        zoneId,
+        takenAt: now,
+        takenOn: today,
+        ...createZonePhotoPaths(id),
+        aspectRatio: 1,
+        searchStatus,
+      });
+    }
+    await upsertMark(transaction, {
+      id: createUuid(),
+      zonePhotoId,
+      earlierPhotoId,
+      position: [0.2, 0.3],
+      earlierPosition: [0.25, 0.3],
+      strength: 0.2,
+      answer: "dismissed",
+    });
+  });
 }
 
 async function recompressPhotos({ fileStore }: TestServices): Promise<void> {
@@ -83,6 +176,7 @@ async function insertReport(services: TestServices, spotId: string, photoIds: st
       filePath,
       spotIds: [spotId],
       photoIds,
+      zonePhotoIds: [],
       includeMeasurements: true,
       includeTrends: true,
       isSummaryOnly: false,

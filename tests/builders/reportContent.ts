@@ -2,11 +2,15 @@ import { addMonths, max } from "date-fns";
 
 import { buildSpotDetail } from "@/lib/operations/buildSpotDetail";
 import type { ReportContent, ReportSpot } from "@/lib/report/reportContent";
-import { getCalendarDay } from "@/lib/rules/calendarDays";
 import type { Comparison, Measurement } from "@/types/analysis";
+import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 import type { SymptomKind } from "@/types/symptom";
+import type { LocationPhoto } from "@/types/zone";
+
+import { buildComparison, buildMeasurement } from "./analysisRecords";
+import { buildPhotoRecord, buildSpotRecord } from "./records";
 
 const FIRST_PHOTO_DATE = new Date(2026, 0, 8, 12);
 const REPORT_DATE = new Date(2027, 0, 10, 12);
@@ -24,6 +28,7 @@ export interface SpotValues extends Partial<Spot> {
   baselineIndex?: number;
   symptomKinds?: SymptomKind[];
   isImageMissing?: boolean;
+  location?: Pick<LocationPhoto, "filePath" | "aspectRatio" | "marker">;
 }
 
 /** A Pro report on A4 that includes every photo. Derived values come from the app's own rules. */
@@ -49,24 +54,17 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     baselineIndex = 0,
     symptomKinds = [],
     isImageMissing = false,
+    location,
     ...fields
   } = values;
-  const spot: Spot = {
+  const spot = buildSpotRecord({
     id: `spot-${spotIndex}`,
-    label: "Left shoulder mole",
-    bodyArea: "upperBack",
-    side: "left",
-    notes: "",
+    spotNumber: spotIndex + 1,
     reminderMonths: 0,
-    pin: null,
-    status: "active",
     baselinePhotoId: photoValues.length > 0 ? `photo-${baselineIndex}` : null,
-    isBaselineChosen: false,
-    locationPhoto: null,
     createdAt: FIRST_PHOTO_DATE,
-    updatedAt: FIRST_PHOTO_DATE,
     ...fields,
-  };
+  });
   const storedPhotos = photoValues.map((photo, index) => ({
     ...buildPhoto(photo, index, index === baselineIndex),
     isFileMissing: isImageMissing,
@@ -85,7 +83,16 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
       spot,
       photos: storedPhotos,
       symptoms,
-      olderSpotCount: spotIndex,
+      visits: [],
+      location: location
+        ? {
+            spotId: spot.id,
+            zoneId: "zone",
+            zonePhotoId: "zone-photo",
+            thumbnailPath: null,
+            ...location,
+          }
+        : null,
       olderActiveSpotCount: spotIndex,
     },
     {
@@ -104,56 +111,26 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
   };
 }
 
-function buildPhoto(values: PhotoValues, index: number, isBaseline: boolean): AnalyzedPhoto {
-  const comparison: Comparison = {
-    relativeAreaPct: 1,
-    colorDeltaE: 1,
-    framingRatio: 1,
-    comparability: 0.9,
-    isScaleVerified: true,
-    alignment: { scale: 1, rotationRadians: 0, translation: [0, 0] },
-    hasLocalDarkening: false,
-    hasSpread: false,
-    ...values.comparison,
-  };
-  const takenAt = values.takenAt ?? addMonths(FIRST_PHOTO_DATE, index);
+function buildPhoto(
+  { measurement, comparison, ...fields }: PhotoValues,
+  index: number,
+  isBaseline: boolean,
+): AnalyzedPhoto {
+  // The longest diameter is 0.3 of the frame.
+  const contour: Point[] = [
+    [0.35, 0.5],
+    [0.5, 0.4],
+    [0.65, 0.5],
+    [0.5, 0.6],
+  ];
   return {
-    id: `photo-${index}`,
-    spotId: "spot",
-    takenAt,
-    takenOn: getCalendarDay(takenAt),
-    conflictingPhotoId: null,
-    filePath: "photo.jpg",
-    thumbnailPath: "thumbnail.jpg",
-    widthPx: 1024,
-    source: "camera",
-    note: "",
-    cameraZoom: 0,
-    isTorchOn: false,
-    cameraFacing: "back",
-    cropFraction: 1,
-    sizeReference: null,
-    ...values,
-    measurement: {
-      // The longest diameter is 0.3 of the frame.
-      contour: [
-        [0.35, 0.5],
-        [0.5, 0.4],
-        [0.65, 0.5],
-        [0.5, 0.6],
-      ],
-      seedPoint: null,
-      isTraced: false,
-      contourConfidence: 0.9,
-      luminance: 140,
-      sharpness: 0.8,
-      centerOffset: 0,
-      areaRatio: 0.03,
-      meanLab: [40, 10, 15],
-      irregularity: 1.1,
-      algorithmVersion: 1,
-      ...values.measurement,
-    },
-    comparison: isBaseline ? null : comparison,
+    ...buildPhotoRecord({
+      id: `photo-${index}`,
+      spotId: "spot",
+      takenAt: addMonths(FIRST_PHOTO_DATE, index),
+      ...fields,
+    }),
+    measurement: buildMeasurement({ contour, areaRatio: 0.03, ...measurement }),
+    comparison: isBaseline ? null : buildComparison(comparison),
   };
 }

@@ -39,6 +39,7 @@ async function createFixture() {
     createdAt: TEST_NOW,
     spotIds: [spotId],
     photoIds,
+    zonePhotoIds: [],
     includeMeasurements: false,
     includeTrends: false,
     isSummaryOnly: true,

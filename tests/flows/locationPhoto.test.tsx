@@ -41,7 +41,7 @@ async function markAndSave() {
 /** Waits for the return to Spot detail. */
 async function readLocationPhoto(services) {
   await screen.findByRole("button", { name: "More actions" });
-  return (await listSpots(services))[0].spot.locationPhoto;
+  return (await listSpots(services))[0].location;
 }
 
 describe("adding", () => {

@@ -21,7 +21,7 @@ export function BackupSuggestionCard({ spots }: { spots: SpotOverview[] }): Reac
   const { showError } = useToast();
 
   const changeDates = spots
-    .filter(({ spot, photoCount }) => photoCount > 0 || spot.locationPhoto !== null)
+    .filter(({ location, photoCount }) => photoCount > 0 || location !== null)
     .map(({ spot }) => spot.updatedAt);
   if (!shouldSuggestBackup(settings, changeDates, clock.getNow())) return null;
 

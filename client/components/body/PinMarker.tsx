@@ -40,9 +40,9 @@ export function PinMarker({
           variant="captionStrong"
           color="background"
           allowFontScaling={false}
-          style={overview.spotNumber >= 100 && SMALL_TEXT}
+          style={overview.spot.spotNumber >= 100 && SMALL_TEXT}
         >
-          {overview.spotNumber}
+          {overview.spot.spotNumber}
         </AppText>
       </View>
       <PinBadge appearance={level} style={styles.levelBadge} />

@@ -22,10 +22,10 @@ export function getPinAppearance({ assessment, urgency }: SpotOverview): PinAppe
 
 /** Everything that a pin and its position show, for a screen reader. */
 export function formatPinLabel(overview: SpotOverview, nearbyCount = 0): string {
-  const { spot, spotNumber, assessment, currentSymptoms } = overview;
+  const { spot, assessment, currentSymptoms } = overview;
   const earlierAttention = assessment?.earlierWarning?.attention;
   return [
-    BODY_TEXT.formatSpotNumber(spotNumber),
+    BODY_TEXT.formatSpotNumber(spot.spotNumber),
     spot.label,
     formatLocation(spot),
     assessment ? getAttentionLabel(assessment.attention) : SPOT_LIST_TEXT.noPhotos,

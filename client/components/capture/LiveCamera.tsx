@@ -24,7 +24,7 @@ interface LiveCameraProps {
 }
 
 export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactElement {
-  const { spot, baseline } = detail;
+  const { spot, baseline, location } = detail;
   const { overlayGhost, captureTimerSeconds } = useSettings();
   const cameraRef = useRef<CameraHandle>(null);
   const [openSheet, setOpenSheet] = useState<"timer" | "location" | null>(null);
@@ -61,11 +61,8 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
         session={session}
         ghostPath={overlayGhost ? baselinePath : null}
       >
-        {spot.locationPhoto && (
-          <LocationThumbnail
-            locationPhoto={spot.locationPhoto}
-            onPress={() => setOpenSheet("location")}
-          />
+        {location && (
+          <LocationThumbnail locationPhoto={location} onPress={() => setOpenSheet("location")} />
         )}
       </Viewfinder>
       <HintBanner
@@ -83,9 +80,9 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
       />
       <ShutterBar session={session} photoSource={photoSource} />
       <TimerSheet isVisible={openSheet === "timer"} onClose={() => setOpenSheet(null)} />
-      {spot.locationPhoto && (
+      {location && (
         <LocationSheet
-          locationPhoto={spot.locationPhoto}
+          locationPhoto={location}
           isVisible={openSheet === "location"}
           onClose={() => setOpenSheet(null)}
         />

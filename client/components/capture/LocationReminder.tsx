@@ -8,7 +8,7 @@ import { SpringPressable } from "@/components/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-import type { LocationPhoto } from "@/types/spot";
+import type { LocationPhoto } from "@/types/zone";
 
 const THUMBNAIL_SIDE = 68;
 const MAX_SHEET_HEIGHT_FRACTION = 0.65;

@@ -9,15 +9,15 @@ import { SectionCard } from "@/components/SectionCard";
 import { SpringPressable } from "@/components/SpringPressable";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { RADII } from "@/constants/theme";
-import type { Spot } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
 
 import { LocationPhotoView } from "./LocationPhotoView";
 
 const MAX_PHOTO_HEIGHT = 360;
 
-export function LocationPhotoCard({ spot }: { spot: Spot }): ReactElement {
+export function LocationPhotoCard({ overview }: { overview: SpotOverview }): ReactElement {
   const navigation = useNavigation();
-  const { locationPhoto } = spot;
+  const { spot, location: locationPhoto } = overview;
 
   function openLocationPhoto(): void {
     navigation.navigate("LocationPhoto", { spotId: spot.id });

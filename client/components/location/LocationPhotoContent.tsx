@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { CameraPermissionGate } from "@/components/capture/CameraPermissionGate";
 import { Notice } from "@/components/Notice";
@@ -9,17 +9,18 @@ import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useLocationPhotoFlow } from "@/hooks/location/useLocationPhotoFlow";
-import type { Spot } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
 
 import { LocationCamera } from "./LocationCamera";
 import { LocationPhotoActions } from "./LocationPhotoActions";
 import { LocationPhotoPrompt } from "./LocationPhotoPrompt";
 import { MarkerEditor } from "./MarkerEditor";
 
-export function LocationPhotoContent({ spot }: { spot: Spot }): ReactElement {
+export function LocationPhotoContent({ overview }: { overview: SpotOverview }): ReactElement {
+  const { spot, location } = overview;
   const { fileStore } = useServices();
   const isFocused = useIsFocused();
-  const flow = useLocationPhotoFlow(spot);
+  const flow = useLocationPhotoFlow(spot.id, location);
   const [isFileMissing, setIsFileMissing] = useState(false);
   const { image, photoSource, marker } = flow;
   const text = LOCATION_PHOTO_TEXT;
@@ -35,9 +36,9 @@ export function LocationPhotoContent({ spot }: { spot: Spot }): ReactElement {
     );
   }
 
-  const storedPhoto = spot.locationPhoto && {
-    source: { uri: fileStore.getUri(spot.locationPhoto.filePath) },
-    aspectRatio: spot.locationPhoto.aspectRatio,
+  const storedPhoto = location && {
+    source: { uri: fileStore.getUri(location.filePath) },
+    aspectRatio: location.aspectRatio,
     onLoadError: () => setIsFileMissing(true),
   };
   const newPhoto = image && { source: image.source, aspectRatio: image.width / image.height };

@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { type ReactElement, useState } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -11,7 +11,7 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTheme } from "@/hooks/useTheme";
-import type { LocationPhoto } from "@/types/spot";
+import type { LocationPhoto } from "@/types/zone";
 
 import { LocationMarker } from "./LocationMarker";
 

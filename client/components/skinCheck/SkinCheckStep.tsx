@@ -51,7 +51,7 @@ export function SkinCheckStep({ overview, skinCheck }: SkinCheckStepProps): Reac
         </View>
         <ProgressBar fraction={position / totalCount} label={progressText} />
       </View>
-      <SpotLocator spot={spot} />
+      <SpotLocator overview={overview} />
       <SpotRow
         overview={overview}
         onPress={() => navigation.navigate("SpotDetail", { spotId: spot.id })}

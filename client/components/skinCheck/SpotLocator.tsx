@@ -12,31 +12,33 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useSpotDetail } from "@/hooks/queries/spots";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useTheme } from "@/hooks/useTheme";
-import type { BodyPin, Spot } from "@/types/spot";
+import type { BodyPin } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
 
 const MIN_HEIGHT = 160;
 
 /** Fills the free height with the best aid to finding the spot: location photo, pin or baseline. */
-export function SpotLocator({ spot }: { spot: Spot }): ReactElement {
+export function SpotLocator({ overview }: { overview: SpotOverview }): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
 
   return (
     <View onLayout={onLayout} style={styles.container}>
       <View style={styles.content}>
-        {width > 0 && <LocatorImage spot={spot} width={width} height={height} />}
+        {width > 0 && <LocatorImage overview={overview} width={width} height={height} />}
       </View>
     </View>
   );
 }
 
 interface LocatorImageProps {
-  spot: Spot;
+  overview: SpotOverview;
   width: number;
   height: number;
 }
 
-function LocatorImage({ spot, width, height }: LocatorImageProps): ReactElement {
-  const { locationPhoto, pin } = spot;
+function LocatorImage({ overview, width, height }: LocatorImageProps): ReactElement {
+  const { spot, location: locationPhoto } = overview;
+  const { pin } = spot;
   if (locationPhoto !== null) {
     const style = { width: Math.min(width, height * locationPhoto.aspectRatio) };
     return <LocationPhotoView locationPhoto={locationPhoto} style={style} />;

@@ -59,7 +59,7 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
       )}
       <SymptomsCard spotId={spot.id} symptoms={symptoms} />
       <SpotFactsCard overview={detail} />
-      <LocationPhotoCard spot={spot} />
+      <LocationPhotoCard overview={detail} />
     </>
   );
 }

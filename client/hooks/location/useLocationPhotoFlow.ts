@@ -16,7 +16,7 @@ import { useToast } from "@/hooks/useToast";
 import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
 import type { Point } from "@/types/geometry";
 import type { LoadedImage } from "@/types/services";
-import type { Spot } from "@/types/spot";
+import type { LocationPhoto } from "@/types/zone";
 
 export interface LocationPhotoFlow {
   /** The unsaved image. It is released when it is replaced, and on unmount. */
@@ -38,7 +38,10 @@ export interface LocationPhotoFlow {
   error: Error | null;
 }
 
-export function useLocationPhotoFlow({ id: spotId, locationPhoto }: Spot): LocationPhotoFlow {
+export function useLocationPhotoFlow(
+  spotId: string,
+  locationPhoto: LocationPhoto | null,
+): LocationPhotoFlow {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { showToast } = useToast();

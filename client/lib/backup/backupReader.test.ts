@@ -3,6 +3,7 @@ import { flipBits, splitBackup } from "@tests/builders/backupBytes";
 import { nodeCipher } from "@tests/setup/nodeCipher";
 import { range } from "es-toolkit";
 
+import { manifestSchema } from "@/lib/backup/records/manifest";
 import { DEFAULT_SETTINGS } from "@/types/settings";
 
 import { openBackupReader } from "./backupReader";
@@ -14,14 +15,19 @@ import {
   readHeader,
   VERSION_OFFSET,
 } from "./header";
-import { manifestSchema } from "./recordSchemas";
 import { createRecordReader, createRecordWriter, MAX_RECORD_BYTE_COUNT } from "./recordStream";
 import { generateRecoveryKey } from "./recoveryKey";
 
 const KEY = generateRecoveryKey(nodeCipher);
 const TEXTS = ["first", "other", "third"];
 const MANIFEST = JSON.stringify(
-  manifestSchema.encode({ createdAt: new Date(0), photoCount: 0, settings: DEFAULT_SETTINGS }),
+  manifestSchema.encode({
+    createdAt: new Date(0),
+    photoCount: 0,
+    zoneCount: 0,
+    maxSpotNumber: 0,
+    settings: DEFAULT_SETTINGS,
+  }),
 );
 
 async function writeFile(texts = TEXTS) {

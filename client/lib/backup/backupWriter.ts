@@ -1,21 +1,26 @@
 import { utf8 } from "@scure/base";
+import { compact } from "es-toolkit";
 import type { z } from "zod";
 
+import { type Manifest, manifestSchema } from "@/lib/backup/records/manifest";
+import { photoRecordSchema } from "@/lib/backup/records/photo";
+import { type SpotRecord, spotRecordSchema } from "@/lib/backup/records/spot";
+import {
+  zonePhotoRecordSchema,
+  type ZoneRecord,
+  zoneRecordSchema,
+} from "@/lib/backup/records/zone";
 import type { Cipher, FileWriter } from "@/types/services";
 
-import type { PhotoEntry, SpotEntry } from "./entries";
+import type { PhotoEntry, ZonePhotoEntry } from "./entries";
 import { createHeader } from "./header";
-import {
-  manifestSchema,
-  photoRecordSchema,
-  spotRecordSchema,
-  type Manifest,
-} from "./recordSchemas";
 import { createRecordWriter } from "./recordStream";
 
-/** Write each spot followed by its photos, and then the end. */
+/** Write each zone and then each spot, followed by its photos, and then the end. */
 export interface BackupWriter {
-  writeSpot(entry: SpotEntry): Promise<void>;
+  writeZone(record: ZoneRecord): Promise<void>;
+  writeZonePhoto(entry: ZonePhotoEntry): Promise<void>;
+  writeSpot(record: SpotRecord): Promise<void>;
   writePhoto(entry: PhotoEntry): Promise<void>;
   writeEnd(): Promise<void>;
 }
@@ -34,23 +39,36 @@ export async function openBackupWriter(
     return records.writeRecord(utf8.decode(JSON.stringify(schema.encode(value))));
   }
 
+  async function writeJpegs(jpegs: (Uint8Array | null)[]): Promise<void> {
+    for (const jpeg of compact(jpegs)) await records.writeRecord(jpeg);
+  }
+
   await file.writeBytes(secrets.header);
   await writeJson(manifestSchema, manifest);
 
   return {
-    async writeSpot({ locationJpeg, ...fields }) {
-      await writeJson(spotRecordSchema, { ...fields, hasLocationJpeg: locationJpeg !== null });
-      if (locationJpeg !== null) await records.writeRecord(locationJpeg);
-    },
-    async writePhoto({ photo, jpeg, thumbnailJpeg }) {
-      await writeJson(photoRecordSchema, {
+    writeZone: (record) => writeJson(zoneRecordSchema, record),
+    writeSpot: (record) => writeJson(spotRecordSchema, record),
+
+    async writeZonePhoto({ photo, jpeg, thumbnailJpeg }) {
+      await writeJson(zonePhotoRecordSchema, {
         photo,
         hasJpeg: jpeg !== null,
         hasThumbnailJpeg: thumbnailJpeg !== null,
       });
-      if (jpeg !== null) await records.writeRecord(jpeg);
-      if (thumbnailJpeg !== null) await records.writeRecord(thumbnailJpeg);
+      await writeJpegs([jpeg, thumbnailJpeg]);
     },
+
+    async writePhoto({ photo, jpeg, thumbnailJpeg, shotJpeg }) {
+      await writeJson(photoRecordSchema, {
+        photo,
+        hasJpeg: jpeg !== null,
+        hasThumbnailJpeg: thumbnailJpeg !== null,
+        hasShotJpeg: shotJpeg !== null,
+      });
+      await writeJpegs([jpeg, thumbnailJpeg, shotJpeg]);
+    },
+
     writeEnd: records.writeFinalRecord,
   };
 }

@@ -1,12 +1,18 @@
-import type { PhotoRecord, SpotRecord } from "./recordSchemas";
+import type { PhotoRecord } from "@/lib/backup/records/photo";
+import type { SpotRecord } from "@/lib/backup/records/spot";
+import type { ZonePhotoRecord, ZoneRecord } from "@/lib/backup/records/zone";
 
-/** A spot with its file. In a backup, `photoCount` photo entries follow it. */
 export interface SpotEntry extends Omit<SpotRecord, "hasLocationJpeg"> {
-  locationJpeg: Uint8Array | null;
+  /** The zone that a version 1 location photo becomes. `locations` refers to its photo. */
+  locationZone?: { record: ZoneRecord; photoEntry: ZonePhotoEntry };
 }
 
-/** A photo with its files. Null stands for a file that was missing when the backup was made. */
+/** A photo with its files. Null stands for a file that it lacked when the backup was made. */
 export interface PhotoEntry extends Pick<PhotoRecord, "photo"> {
   jpeg: Uint8Array | null;
   thumbnailJpeg: Uint8Array | null;
+  shotJpeg: Uint8Array | null;
 }
+
+export type ZonePhotoEntry = Pick<ZonePhotoRecord, "photo"> &
+  Pick<PhotoEntry, "jpeg" | "thumbnailJpeg">;

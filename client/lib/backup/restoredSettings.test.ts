@@ -1,6 +1,6 @@
+import { manifestSchema } from "@/lib/backup/records/manifest";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/types/settings";
 
-import { manifestSchema } from "./recordSchemas";
 import { selectRestoredSettings } from "./restoredSettings";
 
 const NEW_PHONE = { settings: DEFAULT_SETTINGS, hasSharedSpot: false, isDeviceSecured: true };

@@ -1,8 +1,7 @@
 import { isEqual, pickBy } from "es-toolkit";
 
+import type { Manifest } from "@/lib/backup/records/manifest";
 import { DEFAULT_SETTINGS, type Settings } from "@/types/settings";
-
-import type { Manifest } from "./recordSchemas";
 
 export interface RestoreTarget {
   settings: Settings;

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { sizeReferenceSchema } from "@/types/analysis";
 import { type AnalyzedPhoto, type Photo, photoSchema, type PhotoSummary } from "@/types/photo";
+import { photoEditsSchema } from "@/types/photoEdits";
 
 import { comparisonRowSchema, measurementRowSchema } from "./analyses";
 import type { ReadHandle, Transaction } from "./connection";
@@ -17,6 +18,7 @@ import {
 const photoRowSchema = photoSchema.extend({
   takenAt: timestampColumn,
   isTorchOn: booleanColumn,
+  edits: createJsonColumn(photoEditsSchema).nullable(),
   sizeReference: createJsonColumn(sizeReferenceSchema).nullable(),
 });
 

@@ -13,6 +13,7 @@ const reportRowSchema = reportSchema.extend({
   createdAt: timestampColumn,
   spotIds: createJsonColumn(reportSchema.shape.spotIds),
   photoIds: createJsonColumn(reportSchema.shape.photoIds),
+  zonePhotoIds: createJsonColumn(reportSchema.shape.zonePhotoIds),
   includeMeasurements: booleanColumn,
   includeTrends: booleanColumn,
   isSummaryOnly: booleanColumn,

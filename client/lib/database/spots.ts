@@ -4,7 +4,7 @@ import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { calendarDaySchema } from "@/types/calendarDay";
 import {
   bodyPinSchema,
-  locationPhotoSchema,
+  remeasuredWarningSchema,
   type Spot,
   SPOT_STATUSES,
   spotSchema,
@@ -22,14 +22,14 @@ import {
 
 const spotRowSchema = spotSchema.extend({
   pin: createJsonColumn(bodyPinSchema).nullable(),
-  locationPhoto: createJsonColumn(locationPhotoSchema).nullable(),
+  selfCheckedAt: timestampColumn.nullable(),
+  remeasuredWarning: createJsonColumn(remeasuredWarningSchema).nullable(),
   isBaselineChosen: booleanColumn,
   createdAt: timestampColumn,
   updatedAt: timestampColumn,
 });
 
-const olderSpotCountsSchema = z.object({ olderSpotCount: z.int(), olderActiveSpotCount: z.int() });
-export type OlderSpotCounts = z.infer<typeof olderSpotCountsSchema>;
+const countRowSchema = z.object({ count: z.int() }).transform(({ count }) => count);
 
 const reminderSourceSchema = spotSchema
   .pick({ id: true, status: true, reminderMonths: true })
@@ -45,15 +45,15 @@ export function selectSpot(reader: ReadHandle, spotId: string): Promise<Spot> {
   return selectRecord(reader, spotRowSchema, "SELECT * FROM spots WHERE id = ?", [spotId]);
 }
 
-/** Counts the spots that precede `spotId` in the order of `selectSpots`. */
-export function countOlderSpots(reader: ReadHandle, spotId: string): Promise<OlderSpotCounts> {
+/** Counts the active spots that precede `spotId` in the order of `selectSpots`. */
+export function countOlderActiveSpots(reader: ReadHandle, spotId: string): Promise<number> {
   const slotStatuses = SPOT_STATUSES.filter((status) => SPOT_STATUS_RULES[status].usesActiveSlot);
   return selectRecord(
     reader,
-    olderSpotCountsSchema,
-    `SELECT COUNT(*) AS olderSpotCount,
-            COUNT(*) FILTER (WHERE status IN (SELECT value FROM json_each(?))) AS olderActiveSpotCount
-     FROM spots WHERE (createdAt, rowid) < (SELECT createdAt, rowid FROM spots WHERE id = ?)`,
+    countRowSchema,
+    `SELECT COUNT(*) AS count FROM spots
+     WHERE status IN (SELECT value FROM json_each(?))
+       AND (createdAt, rowid) < (SELECT createdAt, rowid FROM spots WHERE id = ?)`,
     [JSON.stringify(slotStatuses), spotId],
   );
 }
@@ -78,4 +78,13 @@ export function upsertSpot(transaction: Transaction, spot: Spot): Promise<void> 
 /** Cascades to the spot's photos, analyses and symptoms. */
 export function deleteSpotRow(transaction: Transaction, spotId: string): Promise<void> {
   return transaction.runStatement("DELETE FROM spots WHERE id = ?", [spotId]);
+}
+
+/** 0 when there is no spot. */
+export function selectMaxSpotNumber(reader: ReadHandle): Promise<number> {
+  return selectRecord(
+    reader,
+    countRowSchema,
+    "SELECT COALESCE(MAX(spotNumber), 0) AS count FROM spots",
+  );
 }

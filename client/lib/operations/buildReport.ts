@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 
 import { type RenderedReport, renderReport } from "@/lib/report/renderReport";
@@ -54,6 +54,7 @@ export async function buildReport(
     createdAt: services.clock.getNow(),
     spotIds: selections.map(({ detail }) => detail.spot.id),
     photoIds: selections.flatMap(({ photos }) => photos.map(({ id }) => id)),
+    zonePhotoIds: compact(selections.map(({ detail }) => detail.location?.zonePhotoId)),
     includeMeasurements: request.includeMeasurements && !isSummaryOnly,
     includeTrends: request.includeTrends && !isSummaryOnly,
     isSummaryOnly,

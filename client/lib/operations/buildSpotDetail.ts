@@ -38,6 +38,7 @@ export function buildSpotDetail(
     isTrendTruncated: trendPhotos.length < chartablePhotos.length,
     baselineDefect: getBaselineDefect(baseline),
     uncountedPhotoCount: baseline === null ? 0 : photos.indexOf(baseline),
+    visits: records.visits,
     symptoms: records.symptoms.map((symptom) => ({
       ...symptom,
       loggedOn:

@@ -3,12 +3,16 @@ import { sumBy } from "es-toolkit";
 import { type BackupWriter, openBackupWriter } from "@/lib/backup/backupWriter";
 import { runRead } from "@/lib/database/connection";
 import { selectPhoto, selectSpotPhotoIds } from "@/lib/database/photos";
-import { selectSpots } from "@/lib/database/spots";
+import { selectSpotLocations } from "@/lib/database/spotLocations";
+import { selectMaxSpotNumber, selectSpots } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
+import { selectSpotVisits } from "@/lib/database/visits";
+import { selectZoneMarks, selectZonePhotos, selectZones } from "@/lib/database/zones";
 import type { BackupFile } from "@/types/backup";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices, FileWriter } from "@/types/services";
 import type { Spot } from "@/types/spot";
+import type { Zone } from "@/types/zone";
 
 import { createBackupPath, deleteEarlierBackups } from "./backupFiles";
 import { assertNotCancelled } from "./cancellation";
@@ -24,8 +28,6 @@ interface SpotPhotoIds {
   spot: Spot;
   photoIds: string[];
 }
-
-const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 /** Holds the write queue throughout, so the file is a snapshot of one moment. */
 export function createBackup(
@@ -58,7 +60,15 @@ async function writeContents(
 ): Promise<Omit<BackupFile, "path" | "createdAt">> {
   const spots = await listSpotPhotoIds(services);
   const photoCount = sumBy(spots, ({ photoIds }) => photoIds.length);
-  const manifest = { createdAt, photoCount, settings: await loadSettings(services) };
+  const zones = await runRead(services.database, selectZones);
+  const maxSpotNumber = await runRead(services.database, selectMaxSpotNumber);
+  const manifest = {
+    createdAt,
+    photoCount,
+    zoneCount: zones.length,
+    maxSpotNumber,
+    settings: await loadSettings(services),
+  };
   let byteCount = 0;
   let completedCount = 0;
   let missingFileCount = 0;
@@ -70,9 +80,9 @@ async function writeContents(
   }
 
   const writer = await openBackupWriter(services.cipher, { writeBytes }, { recoveryKey, manifest });
+  for (const zone of zones) missingFileCount += await writeZone(services, writer, zone);
   for (const { spot, photoIds } of spots) {
-    const spotResult = await writeSpot(services, writer, { spot, photoIds });
-    if (spotResult.isFileMissing) missingFileCount++;
+    await writeSpot(services, writer, { spot, photoIds });
     for (const photoId of photoIds) {
       const photoResult = await writePhoto(services, writer, photoId);
       if (photoResult.isFileMissing) missingFileCount++;
@@ -93,23 +103,39 @@ function listSpotPhotoIds({ database }: CoreServices): Promise<SpotPhotoIds[]> {
   });
 }
 
-async function writeSpot(
+/** Returns the number of its photos whose file is missing. */
+async function writeZone(
   services: CoreServices,
   writer: BackupWriter,
+  zone: Zone,
+): Promise<number> {
+  const { photos, marks } = await runRead(services.database, async (reader) => ({
+    photos: await selectZonePhotos(reader, zone.id),
+    marks: await selectZoneMarks(reader, zone.id),
+  }));
+  await writer.writeZone({ zone, marks, photoCount: photos.length });
+
+  let missingFileCount = 0;
+  for (const photo of photos) {
+    const jpeg = await readOptionalFile(services, photo.filePath);
+    const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
+    await writer.writeZonePhoto({ photo, jpeg, thumbnailJpeg });
+    if (jpeg === null) missingFileCount++;
+  }
+  return missingFileCount;
+}
+
+async function writeSpot(
+  { database }: CoreServices,
+  writer: BackupWriter,
   { spot, photoIds }: SpotPhotoIds,
-): Promise<{ isFileMissing: boolean }> {
-  const locationPhoto = spot.locationPhoto && {
-    ...spot.locationPhoto,
-    fileId: UUID_PATTERN.exec(spot.locationPhoto.filePath)?.[0] ?? spot.id,
-  };
-  const locationJpeg = locationPhoto && (await readOptionalFile(services, locationPhoto.filePath));
-  await writer.writeSpot({
-    spot: { ...spot, locationPhoto },
-    symptoms: await runRead(services.database, (reader) => selectSpotSymptoms(reader, spot.id)),
-    photoCount: photoIds.length,
-    locationJpeg,
-  });
-  return { isFileMissing: locationPhoto !== null && locationJpeg === null };
+): Promise<void> {
+  const records = await runRead(database, async (reader) => ({
+    symptoms: await selectSpotSymptoms(reader, spot.id),
+    visits: await selectSpotVisits(reader, spot.id),
+    locations: await selectSpotLocations(reader, spot.id),
+  }));
+  await writer.writeSpot({ spot, ...records, photoCount: photoIds.length });
 }
 
 async function writePhoto(
@@ -120,14 +146,15 @@ async function writePhoto(
   const photo = await runRead(services.database, (reader) => selectPhoto(reader, photoId));
   const jpeg = await readOptionalFile(services, photo.filePath);
   const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
-  await writer.writePhoto({ photo, jpeg, thumbnailJpeg });
+  const shotJpeg = await readOptionalFile(services, photo.shotPath);
+  await writer.writePhoto({ photo, jpeg, thumbnailJpeg, shotJpeg });
   return { isFileMissing: jpeg === null };
 }
 
 /** Any other read error fails the backup, which must not omit a photo that still exists. */
 async function readOptionalFile(
   { fileStore }: CoreServices,
-  path: string,
+  path: string | null,
 ): Promise<Uint8Array | null> {
-  return (await fileStore.hasFile(path)) ? fileStore.readFile(path) : null;
+  return path !== null && (await fileStore.hasFile(path)) ? fileStore.readFile(path) : null;
 }

@@ -4,6 +4,7 @@ import { deleteSpotRow } from "@/lib/database/spots";
 import type { CoreServices } from "@/types/services";
 
 import { deleteUnreferencedFiles, listPhotoPaths } from "./files";
+import { deleteLocationZones } from "./locationPhoto";
 import { readSpotWithPhotos } from "./reviseSpot";
 import { syncRemindersAfterCommit } from "./syncReminders";
 import { enqueueWrite, runRecoverableStep } from "./writeQueue";
@@ -12,17 +13,17 @@ import { enqueueWrite, runRecoverableStep } from "./writeQueue";
 export function deleteSpot(services: CoreServices, spotId: string): Promise<void> {
   const { database, fileStore, reminderScheduler } = services;
   return enqueueWrite(async () => {
-    const { spot, photos } = await readSpotWithPhotos(services, spotId);
+    const { photos } = await readSpotWithPhotos(services, spotId);
 
-    const reportPaths = await runTransaction(database, async (transaction) => {
+    const obsoletePaths = await runTransaction(database, async (transaction) => {
+      const locationPaths = await deleteLocationZones(transaction, spotId);
       await deleteSpotRow(transaction, spotId);
-      return deleteDependentReports(transaction, ({ spotIds }) => spotIds.includes(spotId));
+      const reportPaths = await deleteDependentReports(transaction, ({ spotIds }) =>
+        spotIds.includes(spotId),
+      );
+      return [...locationPaths, ...reportPaths];
     });
-    await deleteUnreferencedFiles(fileStore, [
-      ...photos.flatMap(listPhotoPaths),
-      ...reportPaths,
-      ...(spot.locationPhoto === null ? [] : [spot.locationPhoto.filePath]),
-    ]);
+    await deleteUnreferencedFiles(fileStore, [...photos.flatMap(listPhotoPaths), ...obsoletePaths]);
     // The sync only sees pending reminders, and this also dismisses one that is on display.
     await runRecoverableStep("cancelReminder", () => reminderScheduler.cancelReminder(spotId));
     await syncRemindersAfterCommit(services);

@@ -60,7 +60,7 @@ export async function embedReportImages(
       detail,
       photos: reportPhotos,
       thumbnail,
-      locationImage: await embedImage(detail.spot.locationPhoto?.filePath, IMAGE_WIDTHS_PX.gallery),
+      locationImage: await embedImage(detail.location?.filePath, IMAGE_WIDTHS_PX.gallery),
     });
   }
   return spots;

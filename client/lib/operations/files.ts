@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import type { AnalyzedPhoto, CheckedPhoto, Photo } from "@/types/photo";
 import type { FileStore } from "@/types/services";
 
@@ -9,12 +11,18 @@ export function createPhotoPaths(photoId: string): PhotoPaths {
   return { filePath: `photos/${photoId}.jpg`, thumbnailPath: `thumbnails/${photoId}.jpg` };
 }
 
-export function createLocationPhotoPath(fileId: string): string {
-  return `locations/${fileId}.jpg`;
+export function createShotPath(fileId: string): string {
+  return `shots/${fileId}.jpg`;
 }
 
-export function listPhotoPaths({ filePath, thumbnailPath }: PhotoPaths): string[] {
-  return [filePath, thumbnailPath];
+export function createZonePhotoPaths(fileId: string): PhotoPaths {
+  return { filePath: `zones/${fileId}.jpg`, thumbnailPath: `thumbnails/${fileId}.jpg` };
+}
+
+export function listPhotoPaths(
+  photo: Pick<Photo, "filePath" | "thumbnailPath" | "shotPath">,
+): string[] {
+  return compact([photo.filePath, photo.thumbnailPath, photo.shotPath]);
 }
 
 /** Deletes files that no row references. The launch cleanup removes any that remain. */
@@ -28,14 +36,14 @@ export async function deleteUnreferencedFiles(
 }
 
 /** Writes `files` by path and then runs `commit`. If either fails, the files are deleted. */
-export async function commitWithNewFiles(
+export async function commitWithNewFiles<Result>(
   fileStore: FileStore,
   files: Record<string, Uint8Array>,
-  commit: () => Promise<void>,
-): Promise<void> {
+  commit: () => Promise<Result>,
+): Promise<Result> {
   try {
     for (const [path, bytes] of Object.entries(files)) await fileStore.writeFile(path, bytes);
-    await commit();
+    return await commit();
   } catch (error) {
     await deleteUnreferencedFiles(fileStore, Object.keys(files));
     throw error;

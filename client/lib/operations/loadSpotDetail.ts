@@ -1,7 +1,9 @@
 import { runRead } from "@/lib/database/connection";
 import { selectSpotPhotos } from "@/lib/database/photos";
-import { countOlderSpots, selectSpot } from "@/lib/database/spots";
+import { selectSpotLocations } from "@/lib/database/spotLocations";
+import { countOlderActiveSpots, selectSpot } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
+import { selectSpotVisits } from "@/lib/database/visits";
 import type { CoreServices } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";
 
@@ -17,7 +19,9 @@ export async function loadSpotDetail(services: CoreServices, spotId: string): Pr
     spot: await selectSpot(reader, spotId),
     photos: await selectSpotPhotos(reader, spotId),
     symptoms: await selectSpotSymptoms(reader, spotId),
-    ...(await countOlderSpots(reader, spotId)),
+    visits: await selectSpotVisits(reader, spotId),
+    location: (await selectSpotLocations(reader, spotId)).at(-1) ?? null,
+    olderActiveSpotCount: await countOlderActiveSpots(reader, spotId),
   }));
   return buildSpotDetail(
     { ...records, photos: await checkPhotoFiles(fileStore, records.photos) },

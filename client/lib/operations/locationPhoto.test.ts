@@ -5,9 +5,9 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
 import { selectReports, upsertReport } from "@/lib/database/reports";
-import { selectSpot } from "@/lib/database/spots";
 
 import { importPhoto } from "./importPhoto";
+import { loadSpotDetail } from "./loadSpotDetail";
 import {
   deleteLocationPhoto,
   encodeLocationPhoto,
@@ -24,6 +24,7 @@ async function insertReport({ database, fileStore }, spotId) {
     createdAt: TEST_NOW,
     spotIds: [spotId],
     photoIds: [],
+    zonePhotoIds: [],
     includeMeasurements: false,
     includeTrends: false,
     isSummaryOnly: true,
@@ -119,8 +120,8 @@ describe("moveLocationMarker", () => {
 
     await moveLocationMarker(services, spotId, [0.9, 0.1]);
 
-    const spot = await selectSpot(services.database, spotId);
-    expect(spot.locationPhoto).toEqual({ ...locationPhoto, marker: [0.9, 0.1] });
+    const { location } = await loadSpotDetail(services, spotId);
+    expect(location).toEqual({ ...locationPhoto, marker: [0.9, 0.1] });
     expect(await selectReports(services.database)).toHaveLength(2);
   });
 

@@ -1,15 +1,17 @@
 import { v4 as createUuid } from "uuid";
 
 import { LOCATION_PHOTO_SIZE_PX } from "@/constants/thresholds";
-import { runTransaction } from "@/lib/database/connection";
+import { buildLocationZone } from "@/lib/backup/locationZone";
+import { runTransaction, type Transaction } from "@/lib/database/connection";
 import { deleteDependentReports } from "@/lib/database/reports";
+import { selectSpotLocations, upsertSpotLocation } from "@/lib/database/spotLocations";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { deleteZoneRow, upsertZone, upsertZonePhoto } from "@/lib/database/zones";
 import { AppError } from "@/types/errors";
 import type { Point } from "@/types/geometry";
 import type { CoreServices, ImageProcessor, LoadedImage } from "@/types/services";
-import type { LocationPhoto } from "@/types/spot";
 
-import { commitWithNewFiles, createLocationPhotoPath, deleteUnreferencedFiles } from "./files";
+import { commitWithNewFiles, createZonePhotoPaths, deleteUnreferencedFiles } from "./files";
 import { renderJpeg } from "./images";
 import { enqueueWrite } from "./writeQueue";
 
@@ -34,57 +36,73 @@ export async function encodeLocationPhoto(
   };
 }
 
-/** Replacing a location photo has the same effects on the old one as `deleteLocationPhoto`. */
+/** Stores the photo as a zone. Replacing one has the same effects as `deleteLocationPhoto`. */
 export function saveLocationPhoto(
-  services: CoreServices,
+  { database, fileStore, clock }: CoreServices,
   spotId: string,
   { jpeg, aspectRatio, marker }: EncodedLocationPhoto & { marker: Point },
 ): Promise<void> {
-  return enqueueWrite(() => {
-    const filePath = createLocationPhotoPath(createUuid());
-    return commitWithNewFiles(services.fileStore, { [filePath]: jpeg }, () =>
-      replaceLocationPhoto(services, spotId, { filePath, aspectRatio, marker }),
+  return enqueueWrite(async () => {
+    const id = createUuid();
+    const { filePath } = createZonePhotoPaths(id);
+    const obsoletePaths = await commitWithNewFiles(fileStore, { [filePath]: jpeg }, () =>
+      runTransaction(database, async (transaction) => {
+        const spot = { ...(await selectSpot(transaction, spotId)), updatedAt: clock.getNow() };
+        const paths = await deleteLocationZones(transaction, spotId);
+        const { zone, photo } = buildLocationZone(spot, { id, aspectRatio });
+        await upsertSpot(transaction, spot);
+        await upsertZone(transaction, zone);
+        await upsertZonePhoto(transaction, {
+          ...photo,
+          zoneId: zone.id,
+          filePath,
+          thumbnailPath: null,
+        });
+        await upsertSpotLocation(transaction, { spotId, zonePhotoId: id, marker });
+        return paths;
+      }),
     );
+    await deleteUnreferencedFiles(fileStore, obsoletePaths);
   });
 }
 
-/** Also deletes the stored reports that contain the spot, because they embed the photo. */
-export function deleteLocationPhoto(services: CoreServices, spotId: string): Promise<void> {
-  return enqueueWrite(() => replaceLocationPhoto(services, spotId, null));
+export function deleteLocationPhoto(
+  { database, fileStore }: CoreServices,
+  spotId: string,
+): Promise<void> {
+  return enqueueWrite(async () => {
+    const paths = await runTransaction(database, (transaction) =>
+      deleteLocationZones(transaction, spotId),
+    );
+    await deleteUnreferencedFiles(fileStore, paths);
+  });
 }
 
 export function moveLocationMarker(
-  { database, clock }: CoreServices,
+  { database }: CoreServices,
   spotId: string,
   marker: Point,
 ): Promise<void> {
   return enqueueWrite(() =>
     runTransaction(database, async (transaction) => {
-      const spot = await selectSpot(transaction, spotId);
-      if (spot.locationPhoto === null) {
-        throw new AppError("recordMissing", `spot has no locationPhoto, spotId=${spotId}`);
-      }
-      const locationPhoto = { ...spot.locationPhoto, marker };
-      await upsertSpot(transaction, { ...spot, locationPhoto, updatedAt: clock.getNow() });
+      const location = (await selectSpotLocations(transaction, spotId)).at(-1);
+      if (location === undefined)
+        throw new AppError("recordMissing", `no location for spotId=${spotId}`);
+      await upsertSpotLocation(transaction, { ...location, marker });
     }),
   );
 }
 
-/** Never rejects after the commit, so a rejection means that `locationPhoto` is unreferenced. */
-async function replaceLocationPhoto(
-  { database, fileStore, clock }: CoreServices,
+/** Also deletes the stored reports of the spot, which embed the photo. Returns the obsolete paths. */
+export async function deleteLocationZones(
+  transaction: Transaction,
   spotId: string,
-  locationPhoto: LocationPhoto | null,
-): Promise<void> {
-  const obsoletePaths = await runTransaction(database, async (transaction) => {
-    const spot = await selectSpot(transaction, spotId);
-    await upsertSpot(transaction, { ...spot, locationPhoto, updatedAt: clock.getNow() });
-    if (spot.locationPhoto === null) return [];
-
-    const reportPaths = await deleteDependentReports(transaction, ({ spotIds }) =>
-      spotIds.includes(spotId),
-    );
-    return [spot.locationPhoto.filePath, ...reportPaths];
-  });
-  await deleteUnreferencedFiles(fileStore, obsoletePaths);
+): Promise<string[]> {
+  const locations = await selectSpotLocations(transaction, spotId);
+  if (locations.length === 0) return [];
+  for (const { zoneId } of locations) await deleteZoneRow(transaction, zoneId);
+  const reportPaths = await deleteDependentReports(transaction, ({ spotIds }) =>
+    spotIds.includes(spotId),
+  );
+  return [...locations.map(({ filePath }) => filePath), ...reportPaths];
 }

@@ -100,6 +100,9 @@ export function buildPhoto(
     conflictingPhotoId: isDateFromClock
       ? getConflictingPhotoId(storedPhotos, fields.takenAt)
       : null,
+    shotPath: null,
+    edits: null,
+    sourceHash: null,
     widthPx: PHOTO_SIZE_PX,
     measurement: analysis.measurement,
     comparison: analysis.comparison,

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
 
 import { runTransaction } from "@/lib/database/connection";
-import { selectSpot, upsertSpot } from "@/lib/database/spots";
+import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import type { CoreServices } from "@/types/services";
 import type { Spot, SpotFormValues } from "@/types/spot";
 
@@ -17,17 +17,21 @@ export function createSpot(
 ): Promise<string> {
   return enqueueWrite(async () => {
     const now = clock.getNow();
-    const spot: Spot = {
+    const spot: Omit<Spot, "spotNumber"> = {
       ...values,
       id: createUuid(),
       status: "active",
       baselinePhotoId: null,
       isBaselineChosen: false,
-      locationPhoto: null,
+      selfCheckedAt: null,
+      remeasuredWarning: null,
       createdAt: now,
       updatedAt: now,
     };
-    await runTransaction(database, (transaction) => upsertSpot(transaction, spot));
+    await runTransaction(database, async (transaction) => {
+      const spotNumber = (await selectMaxSpotNumber(transaction)) + 1;
+      await upsertSpot(transaction, { ...spot, spotNumber });
+    });
     return spot.id;
   });
 }

@@ -1,7 +1,6 @@
 import type { ReadHandle } from "@/lib/database/connection";
 import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSettings } from "@/lib/database/settings";
-import type { OlderSpotCounts } from "@/lib/database/spots";
 import { assessSeries, getSeries } from "@/lib/rules/assessment";
 import { getDateAnomaly, getLatestIndex, sortPhotos } from "@/lib/rules/photoOrder";
 import { getNextReminderAt, getReminderStartDay, isReminderOverdue } from "@/lib/rules/reminders";
@@ -12,6 +11,8 @@ import type { PhotoSummary } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 import type { Symptom } from "@/types/symptom";
+import type { Visit } from "@/types/visit";
+import type { LocationPhoto } from "@/types/zone";
 
 /** The app-wide values that derived spot fields depend on. */
 export interface OverviewContext {
@@ -20,10 +21,14 @@ export interface OverviewContext {
   now: Date;
 }
 
-export interface SpotRecords extends OlderSpotCounts {
+export interface SpotRecords {
   spot: Spot;
   photos: PhotoSummary[];
   symptoms: Symptom[];
+  /** Oldest first. */
+  visits: Visit[];
+  location: LocationPhoto | null;
+  olderActiveSpotCount: number;
 }
 
 export async function selectOverviewContext(
@@ -36,7 +41,7 @@ export async function selectOverviewContext(
 }
 
 export function buildSpotOverview(
-  { spot, photos: unsortedPhotos, symptoms, olderSpotCount, olderActiveSpotCount }: SpotRecords,
+  { spot, photos: unsortedPhotos, symptoms, location, olderActiveSpotCount }: SpotRecords,
   { isPro, reminderHour, now }: OverviewContext,
 ): SpotOverview {
   const photos = sortPhotos(unsortedPhotos);
@@ -46,7 +51,7 @@ export function buildSpotOverview(
   const nextReminderAt = getNextReminderAt(spot, getReminderStartDay(photos, now), reminderHour);
   return {
     spot,
-    spotNumber: olderSpotCount + 1,
+    location,
     photoCount: photos.length,
     latestPhoto: series.at(getLatestIndex(series, now)) ?? null,
     earliestPhotoId: photos.at(0)?.id ?? null,

@@ -25,9 +25,9 @@ export function getLatestStatus({ assessment }: SpotOverview): Urgency {
   return assessment?.attention.status ?? "noPhotos";
 }
 
-export function createSpotNumber({ urgency, spotNumber }: SpotOverview): Block {
+export function createSpotNumber({ urgency, spot }: SpotOverview): Block {
   return {
-    content: markup`<span class="spot-number ${urgency}">${spotNumber}</span>`,
+    content: markup`<span class="spot-number ${urgency}">${spot.spotNumber}</span>`,
     height: CHIP_HEIGHT,
   };
 }

@@ -7,16 +7,15 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 50 };
 
 function buildSpots(values) {
   return values.map(({ position = [0.5, 0.3], view = "back", hasSymptom = false }, index) => ({
-    spot: { pin: { view, position } },
+    spot: { spotNumber: index + 1, pin: { view, position } },
     position,
-    spotNumber: index + 1,
     urgency: hasSymptom ? "symptom" : "noPhotos",
     currentSymptoms: hasSymptom ? ["bleeding"] : [],
   }));
 }
 
 function getSpotNumbers(clusters) {
-  return clusters.map((cluster) => cluster.map(({ spotNumber }) => spotNumber));
+  return clusters.map((cluster) => cluster.map(({ spot }) => spot.spotNumber));
 }
 
 const coordinate = fc.integer({ min: 0, max: 20 }).map((step) => step / 20);

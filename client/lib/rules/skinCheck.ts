@@ -21,7 +21,7 @@ export function selectDueSpots(overviews: SpotOverview[]): SpotOverview[] {
   return sortBy(dueSpots, [
     ({ spot }) => BODY_AREAS.indexOf(spot.bodyArea),
     ({ spot }) => spot.pin?.position[1] ?? Infinity,
-    "spotNumber",
+    ({ spot }) => spot.spotNumber,
   ]);
 }
 

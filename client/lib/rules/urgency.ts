@@ -30,8 +30,8 @@ export function getUrgencyRank(urgency: Urgency): number {
 }
 
 /** Most urgent first, and by spot number within one rank. */
-export function sortByUrgency<Ranked extends Pick<SpotOverview, "urgency" | "spotNumber">>(
+export function sortByUrgency<Ranked extends Pick<SpotOverview, "urgency" | "spot">>(
   spots: Ranked[],
 ): Ranked[] {
-  return sortBy(spots, [({ urgency }) => getUrgencyRank(urgency), "spotNumber"]);
+  return sortBy(spots, [({ urgency }) => getUrgencyRank(urgency), ({ spot }) => spot.spotNumber]);
 }

@@ -1,5 +1,11 @@
+import { PHOTOS_VERSION_2 } from "@/lib/database/migrations/002/photos";
+import { SETTINGS_VERSION_2 } from "@/lib/database/migrations/002/settings";
+import { SPOTS_VERSION_2 } from "@/lib/database/migrations/002/spots";
+import { ZONES_VERSION_2 } from "@/lib/database/migrations/002/zones";
+
 import { INITIAL_SCHEMA } from "./001-initialSchema";
-import { SCHEMA_VERSION_2 } from "./002-schemaVersion2";
+
+const VERSION_2_PARTS = [SPOTS_VERSION_2, PHOTOS_VERSION_2, ZONES_VERSION_2, SETTINGS_VERSION_2];
 
 /** Entry `n` upgrades `user_version` `n` to `n + 1`. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA, SCHEMA_VERSION_2];
+export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA, VERSION_2_PARTS.join("")];

@@ -96,7 +96,7 @@ describe("a correctly encrypted file", () => {
 
   it.each([
     ["a path as a photo's id", /"photo":\{"id":"[^"]+"/, '"photo":{"id":"../../database/dapple"'],
-    ["a path as a location photo's id", /"fileId":"[^"]+"/, '"fileId":"../outside"'],
+    ["a path as a zone's id", /"zone":\{"id":"[^"]+"/, '"zone":{"id":"../outside"'],
     [
       "a baseline that the spot lacks",
       /"baselinePhotoId":"[^"]+"/,

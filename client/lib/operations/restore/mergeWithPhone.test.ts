@@ -1,9 +1,11 @@
 import { exportBackup, importBackup, readSnapshot, readSpotRecords } from "@tests/builders/backup";
-import { insertStubLocationPhoto, insertStubSpot, updateSpotRow } from "@tests/builders/stubSpots";
+import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpots";
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
 
 import { setBaseline } from "@/lib/operations/baseline";
+import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { deleteLocationPhoto, moveLocationMarker } from "@/lib/operations/locationPhoto";
 import type { BodyPin } from "@/types/spot";
 
 import { deletePhoto } from "../deletePhoto";
@@ -142,10 +144,9 @@ describe("pins", () => {
 
 describe("location photos", () => {
   it("adds one to a spot that has none", async () => {
-    const { services, spotId, locationPhoto, backup } = await prepareStubServices();
+    const { services, spotId, backup } = await prepareStubServices();
     const expectedSnapshot = await readSnapshot(services);
-    await updateSpotRow(services, spotId, { locationPhoto: null });
-    await services.fileStore.deleteFile(locationPhoto.filePath);
+    await deleteLocationPhoto(services, spotId);
 
     await importBackup(services, backup);
 
@@ -160,20 +161,18 @@ describe("location photos", () => {
 
     await importBackup(services, backup);
 
-    expect((await readSpotRecords(services))[0].spot.locationPhoto).toEqual(newerPhoto);
+    expect((await loadSpotDetail(services, spotId)).location).toEqual(newerPhoto);
   });
 
   it("puts back a missing file and keeps the phone's marker", async () => {
     const { services, spotId, locationPhoto, backup } = await prepareStubServices();
-    await updateSpotRow(services, spotId, {
-      locationPhoto: { ...locationPhoto, marker: [0.1, 0.1] },
-    });
+    await moveLocationMarker(services, spotId, [0.1, 0.1]);
     await services.fileStore.deleteFile(locationPhoto.filePath);
 
     await importBackup(services, backup);
 
     const { records, files } = await readSnapshot(services);
-    expect(records[0].spot.locationPhoto?.marker).toEqual([0.1, 0.1]);
-    expect(Object.keys(files)).toContain(records[0].spot.locationPhoto?.filePath);
+    expect(records[0].locations[0].marker).toEqual([0.1, 0.1]);
+    expect(Object.keys(files)).toContain(records[0].locations[0].filePath);
   });
 });

@@ -3,6 +3,7 @@ import { v4 as createUuid } from "uuid";
 import type { PhotoEntry } from "@/lib/backup/entries";
 import { upsertAnalysis } from "@/lib/database/analyses";
 import { findPhoto, upsertPhoto } from "@/lib/database/photos";
+import { createShotPath } from "@/lib/operations/files";
 import { getCalendarDay } from "@/lib/rules/calendarDays";
 import { AppError } from "@/types/errors";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
@@ -29,9 +30,11 @@ export async function restorePhoto(
     spotId,
     takenOn: entry.photo.takenOn ?? getCalendarDay(entry.photo.takenAt),
     ...createPhotoPaths(entry.photo.id),
+    shotPath: entry.shotJpeg && createShotPath(entry.photo.id),
   };
   await writeNewFile(context, photo.filePath, entry.jpeg);
   await writeNewFile(context, photo.thumbnailPath, entry.thumbnailJpeg);
+  if (photo.shotPath !== null) await writeNewFile(context, photo.shotPath, entry.shotJpeg);
   await upsertPhoto(transaction, photo);
   await upsertAnalysis(transaction, photo);
   context.counts.photoCount++;

@@ -6,7 +6,8 @@ import type { Spot } from "@/types/spot";
 
 import type { RestoreContext, SpotGains } from "./restoreContext";
 import { restorePhoto } from "./restorePhoto";
-import { addSpot, addSymptoms, completeSpot } from "./restoreSpot";
+import { addLocations, addSpot, addSymptoms, addVisits, completeSpot } from "./restoreSpot";
+import { restoreZone } from "./restoreZone";
 
 /** Reads `reader` to its end, and stores each record before it reads the next. */
 export async function restoreRecords(
@@ -14,9 +15,13 @@ export async function restoreRecords(
   { reader, storedSpots }: { reader: BackupReader; storedSpots: Spot[] },
   onProgress: ProgressListener,
 ): Promise<{ hasSharedSpot: boolean }> {
-  const totalCount = reader.manifest.photoCount;
+  const { photoCount: totalCount, zoneCount, maxSpotNumber } = reader.manifest;
   const readSpotIds = new Set<string>();
   let completedCount = 0;
+
+  for (let index = 0; index < zoneCount; index++) {
+    await restoreZone(context, await reader.readZone(), reader.readZonePhoto);
+  }
 
   for (let entry = await reader.readSpot(); entry !== null; entry = await reader.readSpot()) {
     const spotId = entry.spot.id;
@@ -24,7 +29,7 @@ export async function restoreRecords(
     readSpotIds.add(spotId);
 
     const storedSpot = storedSpots.find(({ id }) => id === spotId);
-    if (storedSpot === undefined) await addSpot(context, entry);
+    if (storedSpot === undefined) await addSpot(context, entry, { storedSpots, maxSpotNumber });
     else await completeSpot(context, storedSpot, entry);
 
     const photoIds = new Set<string>();
@@ -45,6 +50,12 @@ export async function restoreRecords(
     }
     assertValidReferences(entry, photoIds);
     await addSymptoms(context, entry);
+    await addVisits(context, entry);
+    if (entry.locationZone !== undefined) {
+      const { record, photoEntry } = entry.locationZone;
+      await restoreZone(context, record, () => Promise.resolve(photoEntry));
+    }
+    await addLocations(context, entry);
   }
   return { hasSharedSpot: storedSpots.some(({ id }) => readSpotIds.has(id)) };
 }

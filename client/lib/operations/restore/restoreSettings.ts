@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 
-import type { Manifest } from "@/lib/backup/recordSchemas";
+import type { Manifest } from "@/lib/backup/records/manifest";
 import { selectRestoredSettings } from "@/lib/backup/restoredSettings";
 import { selectSettings, upsertSettings } from "@/lib/database/settings";
 import type { RestoreSummary } from "@/types/backup";

@@ -1,22 +1,31 @@
-import { isEqual } from "es-toolkit";
-import { v4 as createUuid } from "uuid";
+import { differenceBy, isEqual } from "es-toolkit";
 
 import type { SpotEntry } from "@/lib/backup/entries";
 import { findPhoto } from "@/lib/database/photos";
-import { upsertSpot } from "@/lib/database/spots";
+import { selectSpotLocations, upsertSpotLocation } from "@/lib/database/spotLocations";
+import { selectMaxSpotNumber, upsertSpot } from "@/lib/database/spots";
 import { hasSymptom, upsertSymptom } from "@/lib/database/symptoms";
-import type { LocationPhoto, Spot } from "@/types/spot";
+import { selectSpotVisits, upsertVisit } from "@/lib/database/visits";
+import type { Spot } from "@/types/spot";
 
-import { createLocationPhotoPath } from "../files";
-import { type RestoreContext, writeNewFile } from "./restoreContext";
+import type { RestoreContext } from "./restoreContext";
 
-export async function addSpot(context: RestoreContext, entry: SpotEntry): Promise<void> {
-  const locationPhoto = await addLocationPhoto(context, entry);
-  await upsertSpot(context.transaction, { ...entry.spot, locationPhoto });
-  context.counts.spotCount++;
+/** Keeps the spot's number unless another spot has it. `maxSpotNumber` is the backup's highest. */
+export async function addSpot(
+  { transaction, counts }: RestoreContext,
+  { spot }: SpotEntry,
+  { storedSpots, maxSpotNumber }: { storedSpots: Spot[]; maxSpotNumber: number },
+): Promise<void> {
+  const isNumberTaken = storedSpots.some(({ spotNumber }) => spotNumber === spot.spotNumber);
+  const nextNumber = Math.max(maxSpotNumber, await selectMaxSpotNumber(transaction)) + 1;
+  await upsertSpot(transaction, {
+    ...spot,
+    spotNumber: isNumberTaken ? nextNumber : (spot.spotNumber ?? nextNumber),
+  });
+  counts.spotCount++;
 }
 
-/** Fills in the baseline, pin and location photo that `storedSpot` lacks. Its other fields stay. */
+/** Fills in the baseline and the pin that `storedSpot` lacks. Its other fields stay. */
 export async function completeSpot(
   context: RestoreContext,
   storedSpot: Spot,
@@ -31,7 +40,6 @@ export async function completeSpot(
     isBaselineChosen: (storedSpot.baselinePhotoId === null ? entry.spot : storedSpot)
       .isBaselineChosen,
     pin: storedSpot.pin ?? (isPinValid ? entry.spot.pin : null),
-    locationPhoto: await completeLocationPhoto(context, storedSpot.locationPhoto, entry),
   };
   if (spot.pin !== storedSpot.pin) context.counts.pinCount++;
   if (!isEqual(spot, storedSpot)) await upsertSpot(context.transaction, spot);
@@ -54,34 +62,27 @@ export async function addSymptoms(
   }
 }
 
-async function completeLocationPhoto(
-  context: RestoreContext,
-  storedPhoto: LocationPhoto | null,
-  entry: SpotEntry,
-): Promise<LocationPhoto | null> {
-  const backupPhoto = entry.spot.locationPhoto;
-  if (backupPhoto === null || entry.locationJpeg === null) return storedPhoto;
-  if (storedPhoto === null) return addLocationPhoto(context, entry);
-  if (await context.services.fileStore.hasFile(storedPhoto.filePath)) return storedPhoto;
-
-  const filePath = createLocationPhotoPath(createUuid());
-  await writeNewFile(context, filePath, entry.locationJpeg);
-  context.counts.repairedPhotoCount++;
-  // The phone's marker is meaningful only on the image on which it was placed.
-  const isSameImage = storedPhoto.filePath === createLocationPhotoPath(backupPhoto.fileId);
-  const { aspectRatio, marker } = isSameImage ? storedPhoto : backupPhoto;
-  return { filePath, aspectRatio, marker };
+export async function addVisits(
+  { transaction }: RestoreContext,
+  { spot, visits }: SpotEntry,
+): Promise<void> {
+  const storedVisits = await selectSpotVisits(transaction, spot.id);
+  for (const visit of differenceBy(visits, storedVisits, ({ id }) => id)) {
+    await upsertVisit(transaction, { ...visit, spotId: spot.id });
+  }
 }
 
-async function addLocationPhoto(
-  context: RestoreContext,
-  { spot, locationJpeg }: SpotEntry,
-): Promise<LocationPhoto | null> {
-  if (spot.locationPhoto === null) return null;
-  const { fileId, aspectRatio, marker } = spot.locationPhoto;
-  const isPathTaken = await context.services.fileStore.hasFile(createLocationPhotoPath(fileId));
-  const filePath = createLocationPhotoPath(isPathTaken ? createUuid() : fileId);
-  await writeNewFile(context, filePath, locationJpeg);
-  context.counts.locationPhotoCount++;
-  return { filePath, aspectRatio, marker };
+/** The zone photos must already be stored. */
+export async function addLocations(
+  { transaction }: RestoreContext,
+  { spot, locations }: SpotEntry,
+): Promise<void> {
+  const storedLocations = await selectSpotLocations(transaction, spot.id);
+  for (const location of differenceBy(
+    locations,
+    storedLocations,
+    ({ zonePhotoId }) => zonePhotoId,
+  )) {
+    await upsertSpotLocation(transaction, { ...location, spotId: spot.id });
+  }
 }

@@ -1,6 +1,6 @@
 import { COMMON_TEXT } from "@/constants/text/common";
 import { getScaleBarLengthMm } from "@/lib/rules/scaleBar";
-import type { LocationPhoto } from "@/types/spot";
+import type { LocationPhoto } from "@/types/zone";
 
 import { renderIcon } from "../icons";
 import { markup, type Markup } from "../markup";

@@ -46,7 +46,7 @@ export function createFeaturedPhotos({ detail, photos }: ReportSpot): Block | nu
 
 /** The location photo, and the included photos other than the baseline and the latest. */
 export function createGallery({ detail, photos, locationImage }: ReportSpot): Section {
-  const { locationPhoto } = detail.spot;
+  const locationPhoto = detail.location;
   const photoFigures = photos
     .filter(({ photo }) => !isFeaturedPhoto(photo, detail))
     .map((reportPhoto) => {

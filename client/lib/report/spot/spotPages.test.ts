@@ -94,9 +94,9 @@ describe("photos", () => {
   });
 
   it("places the marker on the location photo", () => {
-    const locationPhoto = { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] };
+    const location = { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] };
 
-    expect(renderSpotHtml({ locationPhoto })).toContain('class="marker" style="left:30%;top:40%"');
+    expect(renderSpotHtml({ location })).toContain('class="marker" style="left:30%;top:40%"');
   });
 });
 

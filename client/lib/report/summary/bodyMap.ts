@@ -21,7 +21,9 @@ import {
 export function createBodyMaps(spots: SpotOverview[]): Block[] {
   const pins = spots.flatMap((overview) => {
     const { spot, spotNumber } = overview;
-    return spot.pin === null ? [] : [{ ...spot.pin, spotNumber, urgency: overview.urgency }];
+    return spot.pin === null
+      ? []
+      : [{ ...spot.pin, spotNumber: spot.spotNumber, urgency: overview.urgency }];
   });
   const pinsByMap = distributePins(pins);
   const unpinnedCount = spots.length - pins.length;

@@ -1,0 +1,6 @@
+export const SETTINGS_VERSION_2 = `
+ALTER TABLE settings ADD COLUMN reminderMinute INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE settings ADD COLUMN reportPersonName TEXT NOT NULL DEFAULT '';
+ALTER TABLE settings ADD COLUMN reportBirthDay TEXT;
+ALTER TABLE settings ADD COLUMN reportHistory TEXT NOT NULL DEFAULT '';
+`;

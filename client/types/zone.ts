@@ -1,0 +1,60 @@
+import { z } from "zod";
+
+import { calendarDaySchema } from "./calendarDay";
+import { pointSchema } from "./geometry";
+import { spotFormSchema } from "./spot";
+
+/** A series of dated wide photos of one part of the body. Users read "skin area". */
+export const zoneSchema = spotFormSchema
+  .pick({ bodyArea: true, side: true, reminderMonths: true })
+  .extend({
+    id: z.uuid(),
+    name: spotFormSchema.shape.label,
+    /** The suggested zone that it was created from; null for one that the user defined. */
+    suggestionId: z.string().nullable(),
+    /** When the user last chose "Looked, no change". */
+    selfCheckedAt: z.date().nullable(),
+    createdAt: z.date(),
+    updatedAt: z.date(),
+  });
+export type Zone = z.infer<typeof zoneSchema>;
+
+export const zonePhotoSchema = z.object({
+  id: z.uuid(),
+  zoneId: z.uuid(),
+  takenAt: z.date(),
+  takenOn: calendarDaySchema,
+  filePath: z.string(),
+  /** Null for a photo that was a version 1 location photo. */
+  thumbnailPath: z.string().nullable(),
+  /** Width divided by height. */
+  aspectRatio: z.number().positive(),
+  /** The state of the search for marks that the previous photo lacks. */
+  searchStatus: z.enum(["first", "pending", "aligned", "unaligned"]),
+});
+export type ZonePhoto = z.infer<typeof zonePhotoSchema>;
+
+/** A mark that was not found in an earlier photo. Points are fractions of a photo's width and height. */
+export const markSchema = z.object({
+  id: z.uuid(),
+  zonePhotoId: z.uuid(),
+  position: pointSchema,
+  /** Null once that photo is deleted. */
+  earlierPhotoId: z.uuid().nullable(),
+  earlierPosition: pointSchema,
+  strength: z.number(),
+  /** Null until the user answers. */
+  answer: z.enum(["tracked", "dismissed"]).nullable(),
+});
+export type Mark = z.infer<typeof markSchema>;
+
+/** A spot's position on one zone photo. */
+export const spotLocationSchema = z.object({
+  spotId: z.uuid(),
+  zonePhotoId: z.uuid(),
+  marker: pointSchema,
+});
+export type SpotLocation = z.infer<typeof spotLocationSchema>;
+
+export type LocationPhoto = SpotLocation &
+  Pick<ZonePhoto, "zoneId" | "filePath" | "thumbnailPath" | "aspectRatio">;
