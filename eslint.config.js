@@ -4,23 +4,24 @@ const prettierConfig = require("eslint-config-prettier/flat");
 
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
-const CORE_LAYERS = ["lib/database", "lib/rules", "lib/analysis", "lib/report", "lib/backup"];
-const BELOW_UI_LAYERS = ["lib/operations", ...CORE_LAYERS];
+const PURE_LAYERS = ["lib/geometry", "lib/rules", "lib/analysis", "lib/report", "lib/backup"];
+const BELOW_UI_LAYERS = ["constants", "lib/operations", ...PURE_LAYERS];
 
-/** The directories of client/ that each layer may import, besides itself, types and constants. */
+/** The directories of client/ that each layer may import, besides itself and types. */
 const ALLOWED_IMPORTS = {
   navigation: ["screens", "components", "hooks", "contexts", ...BELOW_UI_LAYERS],
   screens: ["components", "hooks", "contexts", ...BELOW_UI_LAYERS],
   components: ["hooks", "contexts", ...BELOW_UI_LAYERS],
-  hooks: ["components", "contexts", ...BELOW_UI_LAYERS],
-  contexts: [],
-  "lib/operations": CORE_LAYERS,
-  "lib/database": [],
-  "lib/rules": [],
-  "lib/analysis": [],
-  "lib/report": ["lib/rules"],
-  "lib/backup": [],
-  "lib/device": [],
+  hooks: ["contexts", ...BELOW_UI_LAYERS],
+  contexts: ["constants"],
+  "lib/operations": ["constants", "lib/database", ...PURE_LAYERS],
+  "lib/database": ["constants"],
+  "lib/report": ["constants", "lib/geometry", "lib/rules"],
+  "lib/backup": ["constants", "lib/rules"],
+  "lib/rules": ["constants", "lib/geometry"],
+  "lib/analysis": ["constants", "lib/geometry"],
+  "lib/geometry": [],
+  "lib/device": ["constants"],
   constants: [],
   types: [],
 };
@@ -29,7 +30,7 @@ const IMPORT_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `client/${layer}`,
     from: "client",
-    except: [...new Set([layer, "types", "constants", ...allowedLayers])],
+    except: [...new Set([layer, "types", ...allowedLayers])],
     message: "See ALLOWED_IMPORTS in eslint.config.js.",
   })),
   {
@@ -62,6 +63,28 @@ const RESTRICTED_PROPERTIES = [
   { object: "Object", property: "groupBy" },
   { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
+    message: ENTRY_MESSAGE,
+  },
+  {
+    selector:
+      "CallExpression[callee.name=/^(runRead|runTransaction)$/] > :function Identifier[name=/^(services|database)$/]",
+    message: "Use the callback's handle. A second lock inside this one would never be granted.",
+  },
+  {
+    selector:
+      "BinaryExpression[left.property.name='status'][right.value=/^(active|archived|removed)$/]",
+    message: "Read SPOT_STATUS_RULES, so that the compiler finds every use for a new status.",
+  },
+  {
+    selector:
+      "CallExpression[callee.name=/^format(Short)?Date$|^formatMonth$/] > :matches([name='takenAt'], [property.name='takenAt'])",
+    message: "Display takenOn, which does not change with the time zone.",
+  },
+];
 
 module.exports = defineConfig([
   { ignores: ["**/dist", "**/.expo", "android", "ios", "test-results", "playwright-report"] },
@@ -107,13 +130,8 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
       "no-restricted-globals": ["error", ...RESTRICTED_GLOBALS],
       "no-restricted-properties": ["error", ...RESTRICTED_PROPERTIES],
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
-          message: ENTRY_MESSAGE,
-        },
-      ],
+      "no-restricted-syntax": ["error", ...RESTRICTED_SYNTAX],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
     },
   },
 ]);

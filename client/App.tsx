@@ -10,12 +10,12 @@ import { AppErrorScreen } from "@/components/app/AppErrorScreen";
 import { LaunchGate } from "@/components/app/LaunchGate";
 import { QueryProvider } from "@/components/app/QueryProvider";
 import { AppLockGate } from "@/components/appLock/AppLockGate";
-import { ConfirmationProvider } from "@/components/ConfirmationProvider";
-import { ToastProvider } from "@/components/ToastProvider";
+import { ConfirmationProvider } from "@/components/ui/ConfirmationProvider";
+import { ToastProvider } from "@/components/ui/ToastProvider";
 import { COLORS } from "@/constants/theme";
 import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
 import { ServicesContext } from "@/contexts/ServicesContext";
-import { useAppFonts } from "@/hooks/useAppFonts";
+import { useAppFonts } from "@/hooks/app/useAppFonts";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import type { Services } from "@/types/services";
 

@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
+import { buildReportContent } from "@tests/builders/reportContent";
 import {
   buildWorstCaseSpots,
   DEMANDING_TEXTS,
   repeatToLength,
-} from "@tests/builders/demandingSpots";
-import { buildReportContent } from "@tests/builders/reportContent";
+} from "@tests/builders/worstCaseSpots";
 import { writeFile } from "node:fs/promises";
 
 import { PAGE_SIZES } from "@/lib/report/layout/metrics";

@@ -10,9 +10,9 @@ import { parseArgs } from "node:util";
 import { runRead } from "@/lib/database/connection";
 import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectReports } from "@/lib/database/reports";
-import { refreshEntitlement } from "@/lib/operations/entitlement";
-import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
-import { loadSettings, updateSettings } from "@/lib/operations/settings";
+import { ensureRecoveryKey } from "@/lib/operations/backup/recoveryKey";
+import { refreshEntitlement } from "@/lib/operations/paywall/entitlement";
+import { loadSettings, updateSettings } from "@/lib/operations/settings/settings";
 
 /** Every setting differs from its default, so that a lost one shows. */
 async function prepareServices(): Promise<TestServices> {

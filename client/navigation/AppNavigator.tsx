@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { GUIDES } from "@/constants/text/guides";
-import { useSettings } from "@/hooks/queries/settings";
-import { useTheme } from "@/hooks/useTheme";
+import { useSettings } from "@/hooks/settings/queries";
+import { useTheme } from "@/hooks/ui/useTheme";
 import { BackupScreen } from "@/screens/BackupScreen";
 import { CaptureScreen } from "@/screens/CaptureScreen";
 import { CompareScreen } from "@/screens/CompareScreen";

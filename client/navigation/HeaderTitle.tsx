@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
 const BUTTON_AREA_WIDTH = 2 * (SIZES.touchTarget + SPACING.xl);

@@ -2,7 +2,7 @@ import { BlurView } from "expo-blur";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 /** Keeps the labels legible above a photo, and tints the blur with the page color. */
 const BLUR_TINT_OPACITY = 0.75;

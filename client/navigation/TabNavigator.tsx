@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { TAB_TITLES } from "@/constants/text/navigation";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useReminderTaps } from "@/hooks/useReminderTaps";
+import { useReminderTaps } from "@/hooks/reminders/useReminderTaps";
+import { useHaptics } from "@/hooks/ui/useHaptics";
 import { BodyScreen } from "@/screens/BodyScreen";
 import { ReportsScreen } from "@/screens/ReportsScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";

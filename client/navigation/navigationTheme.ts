@@ -1,7 +1,7 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
 
 import { FONTS } from "@/constants/theme";
-import type { Theme } from "@/hooks/useTheme";
+import type { Theme } from "@/hooks/ui/useTheme";
 
 /** Each Montserrat weight is its own family, so `fontWeight` stays "normal". */
 export function getNavigationTheme({ colors, isDark }: Theme): NavigationTheme {

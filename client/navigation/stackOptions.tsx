@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 
-import { IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { BACK_LABEL, ROUTE_TITLES } from "@/constants/text/navigation";
 import type { RootScreenProps, RootStackParamList } from "@/types/navigation";

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { BackupSteps } from "@/components/backup/BackupSteps";
-import { EmptyState } from "@/components/EmptyState";
-import { Button } from "@/components/Button";
-import { QueryState } from "@/components/QueryState";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { CardsSkeleton } from "@/components/Skeleton";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryState } from "@/components/ui/QueryState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { CardsSkeleton } from "@/components/ui/Skeleton";
 import { BACKUP_TEXT } from "@/constants/text/backup";
-import { useSpotList } from "@/hooks/queries/spots";
+import { useSpotList } from "@/hooks/spots/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function BackupScreen({ navigation }: RootScreenProps<"Backup">): ReactElement {

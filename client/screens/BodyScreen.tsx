@@ -1,19 +1,34 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { BodyContent } from "@/components/body/BodyContent";
+import { BodyMap } from "@/components/body/BodyMap";
 import { BodySkeleton } from "@/components/body/BodySkeleton";
-import { IconButton } from "@/components/IconButton";
-import { QueryState } from "@/components/QueryState";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { BodyViewControl } from "@/components/body/BodyViewControl";
+import { MapHint } from "@/components/body/MapHint";
+import { PlaceSpotSheet } from "@/components/body/PlaceSpotSheet";
+import { SelectedSpot } from "@/components/body/SelectedSpot";
+import { SpotPins } from "@/components/body/SpotPins";
+import { UnpinnedSpotRow } from "@/components/body/UnpinnedSpotRow";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListHeading } from "@/components/ui/ListHeading";
+import { QueryState } from "@/components/ui/QueryState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
+import { BODY_TEXT } from "@/constants/text/body";
+import { formatDecimal } from "@/constants/text/formats";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { useBodyMap } from "@/hooks/body/useBodyMap";
 import { useMapFrame } from "@/hooks/body/useMapFrame";
-import { useSpotList } from "@/hooks/queries/spots";
-import { useActiveSpotGate } from "@/hooks/useActiveSpotGate";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
+import { useActiveSpotGate } from "@/hooks/paywall/useActiveSpotGate";
+import { useSpotList } from "@/hooks/spots/queries";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
+import { sortByUrgency } from "@/lib/rules/attention/urgency";
+import type { FrameSize } from "@/types/geometry";
 import type { TabScreenProps } from "@/types/navigation";
-import type { BodyPin } from "@/types/spot";
+import type { BodyPin, Spot } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
 
 export function BodyScreen({ navigation }: TabScreenProps<"Body">): ReactElement {
   const spotList = useSpotList();
@@ -37,7 +52,7 @@ export function BodyScreen({ navigation }: TabScreenProps<"Body">): ReactElement
         <QueryState query={spotList} skeleton={<BodySkeleton mapFrame={mapFrame} />}>
           {(overviews) => (
             <ScreenLayout isScrollable={false}>
-              <BodyContent
+              <BodyMapList
                 overviews={overviews.filter(
                   ({ spot }) => SPOT_STATUS_RULES[spot.status].isOnBodyMap,
                 )}
@@ -49,6 +64,70 @@ export function BodyScreen({ navigation }: TabScreenProps<"Body">): ReactElement
         </QueryState>
       )}
     </View>
+  );
+}
+
+interface BodyMapListProps {
+  /** Active spots only. */
+  overviews: SpotOverview[];
+  mapFrame: FrameSize;
+  onAddSpot: (pin: BodyPin) => void;
+}
+
+function BodyMapList({ overviews, mapFrame, onAddSpot }: BodyMapListProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const map = useBodyMap({ overviews, frame: mapFrame, onAddSpot });
+  const { view, setView, zoom, selection, selectSpot } = map;
+  const [spotToPlace, setSpotToPlace] = useState<Spot>();
+  const items = sortByUrgency(overviews.filter(({ spot }) => spot.pin === null)).map(
+    (overview) => ({ key: overview.spot.id, type: "spot", overview }),
+  );
+
+  function showPlacedSpot(spotId: string, pin: BodyPin): void {
+    setView(pin.view);
+    selectSpot(spotId);
+  }
+
+  const header = (
+    <>
+      <BodyViewControl value={view} onChange={setView} />
+      <BodyMap
+        testID="body-map"
+        view={view}
+        zoom={zoom}
+        frame={mapFrame}
+        focus={selection?.overview.position}
+        onTap={map.handleTap}
+      >
+        <SpotPins pins={map.pins} zoom={zoom} frame={mapFrame} onSelect={selectSpot} />
+      </BodyMap>
+      {selection ? (
+        <SelectedSpot selection={selection} onSelect={selectSpot} />
+      ) : (
+        <MapHint overviews={overviews} view={view} onChangeView={setView} />
+      )}
+      {items.length > 0 && (
+        <ListHeading title={BODY_TEXT.unpinnedHeading} detail={formatDecimal(items.length, 0)} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <VirtualList
+        items={items}
+        renderItem={({ overview }) => (
+          <UnpinnedSpotRow overview={overview} onPlace={() => setSpotToPlace(overview.spot)} />
+        )}
+        header={header}
+        bottomInset={bottomInset}
+      />
+      <PlaceSpotSheet
+        spot={spotToPlace}
+        onPlaced={showPlacedSpot}
+        onClose={() => setSpotToPlace(undefined)}
+      />
+    </>
   );
 }
 

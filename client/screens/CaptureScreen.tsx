@@ -1,15 +1,20 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
+import { CameraPermissionGate } from "@/components/capture/CameraPermissionGate";
 import { CameraStarting } from "@/components/capture/CameraPlaceholder";
-import { CaptureContent } from "@/components/capture/CaptureContent";
 import { CaptureLayout } from "@/components/capture/CaptureLayout";
 import { CaptureRestriction } from "@/components/capture/CaptureRestriction";
-import { ErrorState } from "@/components/ErrorState";
+import { LiveCamera } from "@/components/capture/LiveCamera";
+import { ErrorState } from "@/components/ui/ErrorState";
 import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
-import { useSpotDetail } from "@/hooks/queries/spots";
+import { useImageSource } from "@/hooks/capture/useImageSource";
+import { usePhotoDraft } from "@/hooks/review/usePhotoDraft";
+import { useSpotDetail } from "@/hooks/spots/queries";
+import { DEFAULT_CAPTURE_SETTINGS } from "@/lib/rules/capture/cameraControls";
 import type { RootScreenProps } from "@/types/navigation";
+import type { SpotDetail } from "@/types/spotViews";
 
 export function CaptureScreen({ route }: RootScreenProps<"Capture">): ReactElement {
   const { data: detail, error, refetch } = useSpotDetail(route.params.spotId);
@@ -23,8 +28,29 @@ export function CaptureScreen({ route }: RootScreenProps<"Capture">): ReactEleme
           {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <CameraStarting />}
         </CaptureLayout>
       )}
-      {detail?.photoRestriction === null && <CaptureContent detail={detail} />}
+      {detail?.photoRestriction === null && <SpotCamera detail={detail} />}
       {detail?.photoRestriction && <CaptureRestriction overview={detail} />}
     </ColorSchemeContext>
+  );
+}
+
+function SpotCamera({ detail }: { detail: SpotDetail }): ReactElement {
+  const navigation = useNavigation<RootScreenProps<"Capture">["navigation"]>();
+  const { params } = useRoute<RootScreenProps<"Capture">["route"]>();
+  const setDraft = usePhotoDraft((store) => store.setDraft);
+
+  const photoSource = useImageSource((acquired) => {
+    const importSettings = {
+      ...DEFAULT_CAPTURE_SETTINGS,
+      cropFraction: detail.baseline?.cropFraction ?? 1,
+    };
+    setDraft({ ...acquired, captureSettings: acquired.captureSettings ?? importSettings });
+    navigation.push("Review", params);
+  });
+
+  return (
+    <CameraPermissionGate title={detail.spot.label} photoSource={photoSource}>
+      <LiveCamera detail={detail} photoSource={photoSource} />
+    </CameraPermissionGate>
   );
 }

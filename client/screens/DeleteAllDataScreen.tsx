@@ -1,17 +1,17 @@
 import { sumBy } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/ui/Button";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { TextField } from "@/components/ui/TextField";
 import { getErrorText } from "@/constants/text/errors";
 import { formatCount } from "@/constants/text/formats";
 import { DELETE_ALL_TEXT } from "@/constants/text/settings";
-import { useDeleteAllData } from "@/hooks/queries/settings";
-import { useSpotList } from "@/hooks/queries/spots";
+import { useDeleteAllData } from "@/hooks/settings/queries";
+import { useSpotList } from "@/hooks/spots/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function DeleteAllDataScreen({

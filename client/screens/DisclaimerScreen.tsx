@@ -1,16 +1,16 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Checkbox } from "@/components/Checkbox";
-import { WarningSignsCard } from "@/components/disclaimer/WarningSignsCard";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { AppLogo } from "@/components/illustrations/AppLogo";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { WarningSignsCard } from "@/components/app/WarningSignsCard";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { AppLogo } from "@/components/ui/illustrations/AppLogo";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { DISCLAIMER_TEXT } from "@/constants/text/disclaimer";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
-import { useAcceptDisclaimer } from "@/hooks/queries/settings";
+import { useAcceptDisclaimer } from "@/hooks/settings/queries";
 
 export function DisclaimerScreen(): ReactElement {
   const [isUnderstood, setIsUnderstood] = useState(false);

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { QueryState } from "@/components/QueryState";
-import { CardsSkeleton } from "@/components/Skeleton";
 import { EditSpotForm } from "@/components/spotForm/EditSpotForm";
-import { useSpotDetail } from "@/hooks/queries/spots";
+import { QueryState } from "@/components/ui/QueryState";
+import { CardsSkeleton } from "@/components/ui/Skeleton";
+import { useSpotDetail } from "@/hooks/spots/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function EditSpotScreen({ route }: RootScreenProps<"EditSpot">): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { GUIDES } from "@/constants/text/guides";
 import type { RootScreenProps } from "@/types/navigation";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { SpotForm } from "@/components/spotForm/SpotForm";
-import { useCreateSpot } from "@/hooks/queries/spots";
-import { useSpotForm } from "@/hooks/useSpotForm";
-import { getBodyRegion } from "@/lib/rules/bodyRegions";
+import { useSpotForm } from "@/hooks/spotForm/useSpotForm";
+import { useCreateSpot } from "@/hooks/spots/queries";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
 import type { RootScreenProps } from "@/types/navigation";
 
 const NEW_SPOT_VALUES = { label: "", side: "none", notes: "", reminderMonths: 3 } as const;

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ProOffer } from "@/components/paywall/ProOffer";
 import { ProStatus } from "@/components/paywall/ProStatus";
-import { useEntitlement } from "@/hooks/queries/entitlement";
-import { usePurchaseFlow } from "@/hooks/usePurchaseFlow";
+import { useEntitlement } from "@/hooks/paywall/queries";
+import { usePurchaseFlow } from "@/hooks/paywall/usePurchaseFlow";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<"Paywall">): ReactElement {

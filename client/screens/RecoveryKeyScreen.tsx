@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { RecoveryKeyDetails } from "@/components/backup/RecoveryKeyDetails";
-import { QueryState } from "@/components/QueryState";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { CardsSkeleton } from "@/components/Skeleton";
+import { QueryState } from "@/components/ui/QueryState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { CardsSkeleton } from "@/components/ui/Skeleton";
 import { RECOVERY_KEY_TEXT } from "@/constants/text/backup";
-import { useRecoveryKey } from "@/hooks/queries/backup";
+import { useRecoveryKey } from "@/hooks/backup/queries";
 
 export function RecoveryKeyScreen(): ReactElement {
   const recoveryKeyQuery = useRecoveryKey();

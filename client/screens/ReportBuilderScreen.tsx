@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { QueryState } from "@/components/QueryState";
 import { ReportForm } from "@/components/reports/ReportForm";
-import { useSpotList } from "@/hooks/queries/spots";
+import { QueryState } from "@/components/ui/QueryState";
+import { useSpotList } from "@/hooks/spots/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function ReportBuilderScreen({ route }: RootScreenProps<"ReportBuilder">): ReactElement {

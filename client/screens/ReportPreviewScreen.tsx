@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ReportBuildError } from "@/components/reports/ReportBuildError";
 import { ReportDraftView } from "@/components/reports/ReportDraftView";
 import { ReportProgress } from "@/components/reports/ReportProgress";
-import { useReportDraft } from "@/hooks/queries/reports";
+import { useReportDraft } from "@/hooks/reports/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function ReportPreviewScreen({ route }: RootScreenProps<"ReportPreview">): ReactElement {

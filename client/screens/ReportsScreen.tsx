@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/IconButton";
-import { QueryState } from "@/components/QueryState";
 import { NoReports } from "@/components/reports/NoReports";
 import { ReportList } from "@/components/reports/ReportList";
+import { IconButton } from "@/components/ui/IconButton";
+import { QueryState } from "@/components/ui/QueryState";
 import { REPORT_LIST_TEXT } from "@/constants/text/reports";
-import { useReportList } from "@/hooks/queries/reports";
-import { useSpotList } from "@/hooks/queries/spots";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
+import { useReportList } from "@/hooks/reports/queries";
+import { useSpotList } from "@/hooks/spots/queries";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
 import type { TabScreenProps } from "@/types/navigation";
 
 export function ReportsScreen({ navigation }: TabScreenProps<"Reports">): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/IconButton";
-import { QueryState } from "@/components/QueryState";
 import { SpotList } from "@/components/spots/SpotList";
+import { IconButton } from "@/components/ui/IconButton";
+import { QueryState } from "@/components/ui/QueryState";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
-import { useSpotList } from "@/hooks/queries/spots";
-import { useActiveSpotGate } from "@/hooks/useActiveSpotGate";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
+import { useActiveSpotGate } from "@/hooks/paywall/useActiveSpotGate";
+import { useSpotList } from "@/hooks/spots/queries";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
 import type { TabScreenProps } from "@/types/navigation";
 
 export function SpotsScreen({ navigation }: TabScreenProps<"Spots">): ReactElement {

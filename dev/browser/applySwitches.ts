@@ -1,5 +1,5 @@
-import { refreshEntitlement } from "@/lib/operations/entitlement";
-import { launchApp } from "@/lib/operations/launchApp";
+import { launchApp } from "@/lib/operations/app/launchApp";
+import { refreshEntitlement } from "@/lib/operations/paywall/entitlement";
 
 import type { FakeServices } from "../fakes/fakeServices";
 import { SAMPLE_DATE } from "../sampleData/sampleFile";

@@ -6,10 +6,10 @@ import { addMinutes } from "date-fns";
 
 import { runRead } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
-import { listPhotoPaths } from "@/lib/operations/files";
-import { launchApp } from "@/lib/operations/launchApp";
-import { saveLocationPhoto } from "@/lib/operations/locationPhoto";
-import { updateSettings } from "@/lib/operations/settings";
+import { launchApp } from "@/lib/operations/app/launchApp";
+import { saveLocationPhoto } from "@/lib/operations/location/locationPhoto";
+import { updateSettings } from "@/lib/operations/settings/settings";
+import { listPhotoPaths } from "@/lib/operations/storage/files";
 
 import { renderSkin } from "../syntheticSkin";
 import { dumpDatabase } from "./dumpDatabase";

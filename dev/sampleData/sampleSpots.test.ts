@@ -1,5 +1,5 @@
-import { snapTapToBody } from "@/lib/rules/bodyOutline";
-import { getBodyRegion } from "@/lib/rules/bodyRegions";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import { snapTapToBody } from "@/lib/rules/body/bodySilhouette";
 
 import { LARGE_SAMPLE_SPOTS } from "./largeSample";
 import { EDGE_CASE_SPOTS, ELEVATED_SPOT, LOW_SPOT, OVERDUE_MODERATE_SPOT } from "./sampleSpots";

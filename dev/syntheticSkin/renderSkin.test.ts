@@ -1,7 +1,7 @@
 import { mean, range } from "es-toolkit";
 import fc from "fast-check";
 
-import { getPolygonArea, getPerimeter } from "@/lib/analysis/geometry/polygon";
+import { getPerimeter, getPolygonArea } from "@/lib/geometry/polygon";
 
 import { getGroundTruth, renderSkin, SKIN_TONES } from ".";
 import { decodeSrgb } from "./srgb";

@@ -1,10 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { convertToFramePoint } from "@/lib/rules/figureLayout";
+import { convertToFramePoint } from "@/lib/rules/body/figureLayout";
 import type { Point } from "@/types/geometry";
 
 import { openSpot } from "./appSteps";
-import { getBox, performPinch, type PagePoint } from "./gestures";
+import { getBox, type PagePoint, performPinch } from "./gestures";
 
 export async function openBodyTab(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Body" }).click();

@@ -1,4 +1,4 @@
-import { rasterizePolygon } from "@/lib/analysis/geometry/rasterize";
+import { rasterizePolygon } from "@/lib/analysis/raster/rasterize";
 
 import { getJaccard } from "./evaluateCases";
 

@@ -1,21 +1,20 @@
-import path from "node:path";
-
 import { memoize } from "es-toolkit";
+import path from "node:path";
 import sharp from "sharp";
 
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { comparePhotos } from "@/lib/analysis/comparePhotos";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
-import { rasterizePolygon } from "@/lib/analysis/geometry/rasterize";
-import { countMaskPixels, subtractMask, type Mask } from "@/lib/analysis/image/plane";
+import { countMaskPixels, type Mask, subtractMask } from "@/lib/analysis/image/plane";
 import { measurePhoto } from "@/lib/analysis/measurePhoto";
-import { getPhotoAttention } from "@/lib/rules/attention";
+import { rasterizePolygon } from "@/lib/analysis/raster/rasterize";
+import { getPhotoAttention } from "@/lib/rules/attention/attention";
 import type { ComparisonInput } from "@/types/analysis";
 import type { AttentionLevel } from "@/types/attention";
 import type { Point } from "@/types/geometry";
 
 import { encodeJpeg } from "../encodeJpeg";
-import { readMask, type Cases } from "./corpus";
+import { type Cases, readMask } from "./corpus";
 
 export interface ContourResult {
   id: string;

@@ -4,7 +4,7 @@ import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/rev
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { getTimelinePhotos } from "@tests/setup/spotSteps";
 
-import { listSpots } from "@/lib/operations/listSpots";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 
 it("acceptance 2: a new spot's first photo is its baseline, with a contour and a low level", async () => {
   const services = await createOnboardedServices();

@@ -5,7 +5,7 @@ import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 import { addMonths } from "date-fns";
 
-import { listSpots } from "@/lib/operations/listSpots";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 
 it("acceptance 3: a follow-up with a 25% larger area is elevated for its area change", async () => {
   const services = await createOnboardedServices();

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { launchCapture } from "@tests/setup/captureSteps";
 import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 it("acceptance 4: a very dark follow-up gets a hint, low comparability and no level", async () => {
   const { services, spotId } = await launchCapture({

@@ -2,8 +2,8 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createSpotInForm, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { createOnboardedServices } from "@tests/setup/seedData";
 
-import { listSpots } from "@/lib/operations/listSpots";
-import { updateSettings } from "@/lib/operations/settings";
+import { updateSettings } from "@/lib/operations/settings/settings";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 
 it("acceptance 8: a photo schedules a notification one month later at the chosen hour", async () => {
   const services = await createOnboardedServices();

@@ -9,10 +9,10 @@ import { selectSpots } from "@/lib/database/spots";
 import { selectSpotSymptoms } from "@/lib/database/symptoms";
 import { selectSpotVisits } from "@/lib/database/visits";
 import { selectZoneMarks, selectZonePhotos, selectZones } from "@/lib/database/zones";
-import { createBackup } from "@/lib/operations/createBackup";
-import { pickBackup } from "@/lib/operations/pickBackup";
-import { ensureRecoveryKey } from "@/lib/operations/recoveryKey";
-import { restoreBackup, type RestoreRequest } from "@/lib/operations/restoreBackup";
+import { createBackup } from "@/lib/operations/backup/createBackup";
+import { pickBackup } from "@/lib/operations/backup/pickBackup";
+import { ensureRecoveryKey } from "@/lib/operations/backup/recoveryKey";
+import { restoreBackup, type RestoreRequest } from "@/lib/operations/backup/restoreBackup";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
 

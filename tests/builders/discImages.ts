@@ -1,4 +1,4 @@
-import { createRadialPolygon } from "@/lib/analysis/geometry/radialProfile";
+import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 

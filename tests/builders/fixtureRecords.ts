@@ -11,10 +11,10 @@ import { upsertReport } from "@/lib/database/reports";
 import { selectSpot, upsertSpot } from "@/lib/database/spots";
 import { upsertVisit } from "@/lib/database/visits";
 import { upsertMark, upsertZone, upsertZonePhoto } from "@/lib/database/zones";
-import { createShotPath, createZonePhotoPaths } from "@/lib/operations/files";
-import { createReportPath } from "@/lib/operations/reports";
-import { clearSymptom, logSymptoms } from "@/lib/operations/symptoms";
-import { getCalendarDay } from "@/lib/rules/calendarDays";
+import { createReportPath } from "@/lib/operations/reports/reports";
+import { createShotPath, createZonePhotoPaths } from "@/lib/operations/storage/files";
+import { clearSymptom, logSymptoms } from "@/lib/operations/symptoms/symptoms";
+import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 
 import { insertStubLocationPhoto } from "./stubSpots";
 

@@ -1,5 +1,5 @@
-import { createPhotoPaths } from "@/lib/operations/files";
-import { getCalendarDay } from "@/lib/rules/calendarDays";
+import { createPhotoPaths } from "@/lib/operations/storage/files";
+import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import type { Photo } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 

@@ -1,6 +1,6 @@
 import { addMonths, max } from "date-fns";
 
-import { buildSpotDetail } from "@/lib/operations/buildSpotDetail";
+import { buildSpotDetail } from "@/lib/operations/spotDetail/buildSpotDetail";
 import type { ReportContent, ReportSpot } from "@/lib/report/reportContent";
 import type { Comparison, Measurement } from "@/types/analysis";
 import type { Point } from "@/types/geometry";

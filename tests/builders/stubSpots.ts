@@ -9,7 +9,7 @@ import { upsertPhoto } from "@/lib/database/photos";
 import { upsertSpotLocation } from "@/lib/database/spotLocations";
 import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import { upsertZone, upsertZonePhoto } from "@/lib/database/zones";
-import { createZonePhotoPaths } from "@/lib/operations/files";
+import { createZonePhotoPaths } from "@/lib/operations/storage/files";
 import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, EncodedPhoto } from "@/types/photo";
 import type { CoreServices } from "@/types/services";

@@ -5,23 +5,23 @@ import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup
 
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
 import { upsertReport } from "@/lib/database/reports";
-import { setBaseline } from "@/lib/operations/baseline";
-import { createBackup } from "@/lib/operations/createBackup";
-import { deleteAllData } from "@/lib/operations/deleteAllData";
-import { deletePhoto } from "@/lib/operations/deletePhoto";
-import { deleteSpot } from "@/lib/operations/deleteSpot";
-import { launchApp, runLaunchMaintenance } from "@/lib/operations/launchApp";
+import { launchApp, runLaunchMaintenance } from "@/lib/operations/app/launchApp";
+import { createBackup } from "@/lib/operations/backup/createBackup";
+import { pickBackup } from "@/lib/operations/backup/pickBackup";
+import { restoreBackup } from "@/lib/operations/backup/restoreBackup";
 import {
   deleteLocationPhoto,
   moveLocationMarker,
   saveLocationPhoto,
-} from "@/lib/operations/locationPhoto";
-import { pickBackup } from "@/lib/operations/pickBackup";
-import { restoreBackup } from "@/lib/operations/restoreBackup";
-import { savePhoto } from "@/lib/operations/savePhoto";
+} from "@/lib/operations/location/locationPhoto";
+import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { savePhoto } from "@/lib/operations/photos/savePhoto";
+import { setBaseline } from "@/lib/operations/photos/setBaseline";
+import { deleteAllData } from "@/lib/operations/settings/deleteAllData";
+import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 
+import { cloneServices, maskNewIds, readDeviceState } from "./deviceState";
 import { injectFault } from "./faultInjection";
-import { cloneServices, maskNewIds, readDeviceState } from "./phoneState";
 
 jest.setTimeout(300_000);
 

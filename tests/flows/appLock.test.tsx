@@ -1,5 +1,4 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { setAppState } from "@tests/setup/appState";
 import {
   leaveApp,
   LOCKED_TITLE,
@@ -9,13 +8,14 @@ import {
   SPOT_NOTES,
   unlockApp,
 } from "@tests/setup/appLockSteps";
+import { setAppState } from "@tests/setup/appState";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
-import { loadSettings } from "@/lib/operations/settings";
+import { loadSettings } from "@/lib/operations/settings/settings";
 
 async function toggleLockSetting() {
   await userEvent.press(await screen.findByLabelText("Settings"));

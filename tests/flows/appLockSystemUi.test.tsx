@@ -17,7 +17,7 @@ import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { pressButton } from "@tests/setup/spotSteps";
 import { addMinutes } from "date-fns";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 import type { PermissionStatus, PickedPhoto } from "@/types/services";
 
 const FIVE_MINUTES_IN_SECONDS = 300;

@@ -1,13 +1,13 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { readSnapshot } from "@tests/builders/backup";
 import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpots";
-import { TEST_NOW } from "@tests/setup/createTestServices";
 import {
   chooseBackupFile,
   openBackupScreen,
   openSettingsRow,
   submitRecoveryKey,
 } from "@tests/setup/backupSteps";
+import { TEST_NOW } from "@tests/setup/createTestServices";
 import { createPendingCall } from "@tests/setup/pendingCall";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
@@ -15,7 +15,7 @@ import { pressButton } from "@tests/setup/spotSteps";
 import { subDays } from "date-fns";
 import * as Clipboard from "expo-clipboard";
 
-import { loadSettings, updateSettings } from "@/lib/operations/settings";
+import { loadSettings, updateSettings } from "@/lib/operations/settings/settings";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 

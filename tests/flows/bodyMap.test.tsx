@@ -6,7 +6,7 @@ import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import { range } from "es-toolkit";
 
 import { ERROR_TEXT } from "@/constants/text/errors";
-import { listSpots } from "@/lib/operations/listSpots";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 import type { BodyPin } from "@/types/spot";
 
 const SHOULDER_PIN: BodyPin = { view: "back", position: [0.38, 0.22] };

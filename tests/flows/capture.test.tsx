@@ -9,15 +9,15 @@ import {
   toggleSwitch,
   waitForReview,
 } from "@tests/setup/captureSteps";
-import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
+import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { pressButton } from "@tests/setup/spotSteps";
 import * as Haptics from "expo-haptics";
 
-import { usePhotoDraft } from "@/hooks/usePhotoDraft";
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { usePhotoDraft } from "@/hooks/review/usePhotoDraft";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 const GHOST_LABEL = "Ghost of the baseline photo";
 

@@ -11,7 +11,7 @@ import {
 import { loadPhotos, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { pressButton } from "@tests/setup/spotSteps";
 
-import { getCentroid } from "@/lib/analysis/geometry/polygon";
+import { getCentroid } from "@/lib/geometry/polygon";
 
 /** In the default 20 mm frame, the neighbor's center is at [0.8, 0.7]. */
 const NEIGHBOR_SCENE = { neighborSpot: { centerMm: [6, 4], diameterMm: 3 } };

@@ -11,7 +11,7 @@ import {
 import { saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSteps";
 import { pressButton } from "@tests/setup/spotSteps";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 /** This many hint frames take longer than a 3 s countdown. */
 const COUNTDOWN_FRAME_COUNT = 6;

@@ -5,7 +5,7 @@ import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 
-import { loadSettings } from "@/lib/operations/settings";
+import { loadSettings } from "@/lib/operations/settings/settings";
 
 afterEach(() => {
   jest.restoreAllMocks();

@@ -8,7 +8,7 @@ import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { ERROR_TEXT } from "@/constants/text/errors";
-import { listSpots } from "@/lib/operations/listSpots";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 
 const REPORTS_WARNING = /Saved reports that include this spot are deleted too/;
 

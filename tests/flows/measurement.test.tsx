@@ -5,7 +5,7 @@ import { readMetric, saveReviewedPhoto, takePhoto } from "@tests/setup/reviewSte
 import { pressButton } from "@tests/setup/spotSteps";
 import { addMinutes } from "date-fns";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 const { frameWidthMm } = DEFAULT_SCENE;
 /** From this distance, a spot with 25% more area fills as much of the frame as before. */

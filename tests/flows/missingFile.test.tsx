@@ -3,7 +3,7 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { findSpotRow, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 async function renderWithoutFiles(photoIndex: number, keys: ("filePath" | "thumbnailPath")[]) {
   const services = await createOnboardedServices();

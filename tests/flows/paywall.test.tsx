@@ -3,7 +3,7 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 
-import { loadEntitlement } from "@/lib/operations/entitlement";
+import { loadEntitlement } from "@/lib/operations/paywall/entitlement";
 
 let services;
 beforeEach(async () => {

@@ -2,12 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { TEST_NOW } from "@tests/setup/createTestServices";
 import { pickDateTime } from "@tests/setup/fakeViews";
 import { renderApp } from "@tests/setup/renderApp";
-import { createOnboardedServices, seedSpot, type PhotoSeed } from "@tests/setup/seedData";
+import { createOnboardedServices, type PhotoSeed, seedSpot } from "@tests/setup/seedData";
 import { getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 import { addHours } from "date-fns";
 import { Platform } from "react-native";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 const GROWN_PHOTO = { scene: { areaGrowthPct: 30 } };
 

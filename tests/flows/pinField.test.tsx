@@ -4,7 +4,7 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
-import { listSpots } from "@/lib/operations/listSpots";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 import type { BodyPin } from "@/types/spot";
 
 const SHOULDER_PIN: BodyPin = { view: "back", position: [0.38, 0.22] };

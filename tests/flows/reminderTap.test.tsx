@@ -3,8 +3,8 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 
-import { deleteSpot } from "@/lib/operations/deleteSpot";
-import { updateSettings } from "@/lib/operations/settings";
+import { updateSettings } from "@/lib/operations/settings/settings";
+import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 
 const NOTES = "Just above the strap line";
 

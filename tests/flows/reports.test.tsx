@@ -5,7 +5,7 @@ import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
 import { delay } from "es-toolkit";
 
-import { listReports } from "@/lib/operations/reports";
+import { listReports } from "@/lib/operations/reports/reports";
 
 async function setUpPreview() {
   const services = await setUpBuilder();

@@ -14,8 +14,8 @@ import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import * as Haptics from "expo-haptics";
 
-import { usePhotoDraft } from "@/hooks/usePhotoDraft";
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { usePhotoDraft } from "@/hooks/review/usePhotoDraft";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
 async function launchReview(setup?: Parameters<typeof launchCapture>[0]) {
   // Without live hints, the only images and writes are Review's.

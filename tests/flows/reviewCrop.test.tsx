@@ -14,7 +14,7 @@ import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { pressButton } from "@tests/setup/spotSteps";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { getCentroid } from "@/lib/analysis/geometry/polygon";
+import { getCentroid } from "@/lib/geometry/polygon";
 
 const EXIF_DATE = "2027:03:09 10:00:00";
 

@@ -6,7 +6,7 @@ import { pressButton } from "@tests/setup/spotSteps";
 import { Platform } from "react-native";
 
 import { isDatabaseErased } from "@/lib/database/maintenance";
-import { loadSettings } from "@/lib/operations/settings";
+import { loadSettings } from "@/lib/operations/settings/settings";
 
 let services;
 beforeEach(async () => {

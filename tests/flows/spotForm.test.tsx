@@ -4,8 +4,8 @@ import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/s
 import { selectOption } from "@tests/setup/selectOption";
 import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
-import { listSpots } from "@/lib/operations/listSpots";
-import { getBodyRegion } from "@/lib/rules/bodyRegions";
+import { listSpots } from "@/lib/operations/spots/listSpots";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
 import type { BodyPin } from "@/types/spot";
 
 async function openNewSpot() {

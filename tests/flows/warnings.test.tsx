@@ -9,10 +9,10 @@ import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { findSpotRow, openSpot, openTimelinePhoto, pressButton } from "@tests/setup/spotSteps";
 
-import { setBaseline } from "@/lib/operations/baseline";
-import { deletePhoto } from "@/lib/operations/deletePhoto";
-import { listPhotoPaths } from "@/lib/operations/files";
-import { remeasureOutdatedSpots } from "@/lib/operations/remeasureSpots";
+import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { remeasureOutdatedSpots } from "@/lib/operations/photos/remeasureSpots";
+import { setBaseline } from "@/lib/operations/photos/setBaseline";
+import { listPhotoPaths } from "@/lib/operations/storage/files";
 
 const GROWN = { scene: { areaGrowthPct: 45 } };
 const OTHER_SKIN = { seed: 7 };

@@ -7,7 +7,7 @@ import { seedPhoto } from "@tests/setup/seedData";
 import { findSpotRow, openSpot, openTimelinePhoto } from "@tests/setup/spotSteps";
 
 import { BACKUP_SUGGESTION_TEXT } from "@/constants/text/backup";
-import { updateSettings } from "@/lib/operations/settings";
+import { updateSettings } from "@/lib/operations/settings/settings";
 
 const YEAR_2029 = new Date(2029, 5, 1, 12);
 const YEAR_2020 = new Date(2020, 5, 1, 12);

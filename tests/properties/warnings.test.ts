@@ -3,14 +3,14 @@ import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup
 import { addDays, subDays } from "date-fns";
 import fc from "fast-check";
 
-import { setBaseline } from "@/lib/operations/baseline";
-import { buildReport } from "@/lib/operations/buildReport";
-import { deletePhoto } from "@/lib/operations/deletePhoto";
-import { listSpots } from "@/lib/operations/listSpots";
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
-import { savePhoto } from "@/lib/operations/savePhoto";
-import { updatePhoto } from "@/lib/operations/updatePhoto";
-import { getSeverity } from "@/lib/rules/assessment";
+import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { savePhoto } from "@/lib/operations/photos/savePhoto";
+import { setBaseline } from "@/lib/operations/photos/setBaseline";
+import { updatePhoto } from "@/lib/operations/photos/updatePhoto";
+import { buildReport } from "@/lib/operations/reports/buildReport";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
+import { listSpots } from "@/lib/operations/spots/listSpots";
+import { getSeverity } from "@/lib/rules/attention/assessment";
 
 const SCENES = [{}, { areaGrowthPct: 14 }, { areaGrowthPct: 45 }, { exposure: 0.08 }, { seed: 7 }];
 const RENDER_SIZE_PX = 256;

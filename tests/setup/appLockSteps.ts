@@ -6,7 +6,7 @@ import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { addSeconds } from "date-fns";
 
-import { updateSettings } from "@/lib/operations/settings";
+import { updateSettings } from "@/lib/operations/settings/settings";
 
 export const LOCKED_TITLE = "Dapple is locked";
 export const SPOT_LABEL = "Left shoulder mole";

@@ -3,7 +3,7 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { TapZoomArea } from "@/components/zoom/TapZoomArea";
-import { convertToFramePoint } from "@/lib/rules/figureLayout";
+import { convertToFramePoint } from "@/lib/rules/body/figureLayout";
 import type { FrameSize, Point } from "@/types/geometry";
 
 type Element = ReturnType<typeof screen.getByRole>;

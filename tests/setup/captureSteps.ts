@@ -3,7 +3,7 @@ import type { SkinScene } from "@dev/syntheticSkin";
 import { expect } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { updateSettings } from "@/lib/operations/settings";
+import { updateSettings } from "@/lib/operations/settings/settings";
 import type { Settings } from "@/types/settings";
 
 import type { TestServices } from "./createTestServices";

@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
-import { enqueueWrite } from "@/lib/operations/writeQueue";
+import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 
 import type { TestServices } from "./createTestServices";
 import { addFakeViews } from "./fakeViews";

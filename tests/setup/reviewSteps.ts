@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { loadSpotDetail } from "@/lib/operations/loadSpotDetail";
+import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 import { pressShutter } from "./captureSteps";

@@ -2,13 +2,13 @@ import { REFERENCE_ZOOM } from "@dev/fakes/fakeCamera";
 import type { SkinScene } from "@dev/syntheticSkin";
 import { subMonths } from "date-fns";
 
-import { analyzePhoto } from "@/lib/operations/analyzePhoto";
-import { refreshEntitlement } from "@/lib/operations/entitlement";
-import { consumeImage, encodePhoto } from "@/lib/operations/images";
-import { launchApp } from "@/lib/operations/launchApp";
-import { type NewPhoto, savePhoto } from "@/lib/operations/savePhoto";
-import { createSpot, updateSpot } from "@/lib/operations/saveSpot";
-import { updateSettings } from "@/lib/operations/settings";
+import { launchApp } from "@/lib/operations/app/launchApp";
+import { refreshEntitlement } from "@/lib/operations/paywall/entitlement";
+import { type NewPhoto, savePhoto } from "@/lib/operations/photos/savePhoto";
+import { analyzePhoto } from "@/lib/operations/review/analyzePhoto";
+import { updateSettings } from "@/lib/operations/settings/settings";
+import { createSpot, updateSpot } from "@/lib/operations/spots/saveSpot";
+import { consumeImage, encodePhoto } from "@/lib/operations/storage/images";
 import type { ContourCorrection } from "@/types/analysis";
 import type { SpotFormValues, SpotStatus } from "@/types/spot";
 

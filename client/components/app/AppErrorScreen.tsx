@@ -1,8 +1,8 @@
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
-import { ErrorState } from "@/components/ErrorState";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 
 interface AppErrorScreenProps {
   error: unknown;

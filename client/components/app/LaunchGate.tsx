@@ -1,8 +1,8 @@
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
-import { useBackgroundWork, useLaunch } from "@/hooks/queries/launch";
-import type { LaunchResult } from "@/lib/operations/launchApp";
+import { useBackgroundWork, useLaunch } from "@/hooks/app/queries";
+import type { LaunchResult } from "@/lib/operations/app/launchApp";
 
 import { AppErrorScreen } from "./AppErrorScreen";
 

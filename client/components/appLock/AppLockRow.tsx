@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { Dialog } from "@/components/Dialog";
-import { ListRow } from "@/components/ListRow";
+import { Button } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { ListRow } from "@/components/ui/ListRow";
 import { APP_LOCK_TEXT } from "@/constants/text/appLock";
-import { useAppLockSetting, type AppLockSetting } from "@/hooks/appLock/useAppLockSetting";
+import { type AppLockSetting, useAppLockSetting } from "@/hooks/appLock/useAppLockSetting";
 
 export function AppLockRow(): ReactElement {
   const setting = useAppLockSetting();

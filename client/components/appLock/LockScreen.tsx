@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { BackHandler, ScrollView, StyleSheet } from "react-native";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { AppLogo } from "@/components/illustrations/AppLogo";
-import { Overlay } from "@/components/Overlay";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { AppLogo } from "@/components/ui/illustrations/AppLogo";
+import { Overlay } from "@/components/ui/Overlay";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { APP_LOCK_TEXT } from "@/constants/text/appLock";
 import { SPACING } from "@/constants/theme";
 import type { AppLock } from "@/hooks/appLock/useAppLock";

@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { AttentionChip } from "@/components/AttentionChip";
-import { QualityBars } from "@/components/QualityBars";
-import { SectionCard } from "@/components/SectionCard";
+import { AppText } from "@/components/ui/AppText";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { ATTENTION_TEXT, getReasonText } from "@/constants/text/attention";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SPACING } from "@/constants/theme";
-import { isWarning } from "@/lib/rules/attention";
+import { isWarning } from "@/lib/rules/attention/attention";
 import type { Attention } from "@/types/attention";
 import type { PhotoMetrics } from "@/types/photo";
+
+import { AttentionChip } from "./AttentionChip";
+import { QualityBars } from "./QualityBars";
 
 interface AttentionPanelProps {
   attention: Attention;

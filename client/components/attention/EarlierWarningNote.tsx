@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { AttentionChip } from "@/components/AttentionChip";
+import { AppText } from "@/components/ui/AppText";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { RADII, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { Warning } from "@/types/attention";
 
+import { AttentionChip } from "./AttentionChip";
 import { AttentionReasons } from "./AttentionPanel";
 
 export function EarlierWarningNote({ warning }: { warning: Warning }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { QueryState } from "@/components/QueryState";
-import { CardsSkeleton } from "@/components/Skeleton";
-import { useRecoveryKey } from "@/hooks/queries/backup";
-import { useSettings } from "@/hooks/queries/settings";
+import { QueryState } from "@/components/ui/QueryState";
+import { CardsSkeleton } from "@/components/ui/Skeleton";
+import { useRecoveryKey } from "@/hooks/backup/queries";
+import { useSettings } from "@/hooks/settings/queries";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { ConfirmKeyStep } from "./ConfirmKeyStep";

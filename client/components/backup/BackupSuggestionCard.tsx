@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/Card";
-import { IconButton } from "@/components/IconButton";
-import { ListRow } from "@/components/ListRow";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
 import { BACKUP_SUGGESTION_TEXT as TEXT } from "@/constants/text/backup";
 import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useToast } from "@/hooks/useToast";
-import { shouldSuggestBackup } from "@/lib/rules/backupSuggestion";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
+import { shouldSuggestBackup } from "@/lib/rules/backup/backupSuggestion";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function BackupSuggestionCard({ spots }: { spots: SpotOverview[] }): ReactElement | null {

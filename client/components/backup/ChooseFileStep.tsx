@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ListRow } from "@/components/ListRow";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { RESTORE_TEXT } from "@/constants/text/backup";
 import { getErrorText } from "@/constants/text/errors";
 import type { RestoreFlow } from "@/hooks/backup/useRestoreFlow";

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Button } from "@/components/Button";
-import { Checkbox } from "@/components/Checkbox";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { Button } from "@/components/ui/Button";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { RECOVERY_KEY_TEXT } from "@/constants/text/backup";
-import { useUpdateSettings } from "@/hooks/queries/settings";
+import { useUpdateSettings } from "@/hooks/settings/queries";
 
 import { RecoveryKeyDetails } from "./RecoveryKeyDetails";
 

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ListRow } from "@/components/ListRow";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ListRow } from "@/components/ui/ListRow";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { BACKUP_TEXT } from "@/constants/text/backup";
 import { useBackupCreation } from "@/hooks/backup/useBackupCreation";
 import type { SpotOverview } from "@/types/spotViews";

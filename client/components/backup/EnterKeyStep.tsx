@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/ui/Button";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { TextField } from "@/components/ui/TextField";
 import { RESTORE_TEXT } from "@/constants/text/backup";
 import { useRecoveryKeyForm } from "@/hooks/backup/useRecoveryKeyForm";
 import type { RestoreFlow } from "@/hooks/backup/useRestoreFlow";

@@ -1,7 +1,7 @@
 import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
-import { ProgressDialog } from "@/components/ProgressDialog";
+import { ProgressDialog } from "@/components/ui/ProgressDialog";
 import { BACKUP_TEXT } from "@/constants/text/backup";
 import type { Progress } from "@/types/progress";
 

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppLockRow } from "@/components/appLock/AppLockRow";
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { PRIVACY_TEXT } from "@/constants/text/backup";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings } from "@/hooks/queries/settings";
+import { useSettings } from "@/hooks/settings/queries";
 
 export function PrivacySection(): ReactElement {
   const { clock } = useServices();

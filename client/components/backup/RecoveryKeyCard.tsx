@@ -2,12 +2,12 @@ import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { RECOVERY_KEY_TEXT } from "@/constants/text/backup";
 import { SPACING } from "@/constants/theme";
-import { useToast } from "@/hooks/useToast";
+import { useToast } from "@/hooks/ui/useToast";
 import { splitRecoveryKey } from "@/lib/backup/recoveryKey";
 
 /** Window width, divided by the font scale, from which four groups fit in a row. */

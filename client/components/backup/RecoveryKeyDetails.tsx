@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { RECOVERY_KEY_TEXT } from "@/constants/text/backup";
 
 import { RecoveryKeyCard } from "./RecoveryKeyCard";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import type { IconName } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import type { IconName } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { RESTORE_COUNT_TEXT, RESTORE_TEXT } from "@/constants/text/backup";
 import { COMMON_TEXT } from "@/constants/text/common";
 import type { RestoreCounts, RestoreSummary } from "@/types/backup";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SectionCard } from "@/components/SectionCard";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { BACKUP_TEXT } from "@/constants/text/backup";
 import { useBackupSharing } from "@/hooks/backup/useBackupSharing";
 import type { BackupFile } from "@/types/backup";

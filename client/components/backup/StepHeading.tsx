@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Illustration } from "@/components/illustrations/Illustration";
-import type { IllustrationName } from "@/components/illustrations/illustrationShapes";
+import { AppText } from "@/components/ui/AppText";
+import { Illustration } from "@/components/ui/illustrations/Illustration";
+import type { IllustrationName } from "@/components/ui/illustrations/illustrationShapes";
 import { SIZES, SPACING } from "@/constants/theme";
 
 /** A step's controls must fit beneath the heading, so a short screen shows no illustration. */

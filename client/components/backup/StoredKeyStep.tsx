@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { RESTORE_TEXT } from "@/constants/text/backup";
 import type { RestoreFlow } from "@/hooks/backup/useRestoreFlow";
 import type { PickedBackup } from "@/types/backup";

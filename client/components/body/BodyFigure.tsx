@@ -10,9 +10,9 @@ import {
   BODY_VIEW_BOX,
 } from "@/constants/bodyFigure";
 import { OPACITY } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import type { Zoom } from "@/hooks/useZoom";
-import { getFigureScale } from "@/lib/rules/figureLayout";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { Zoom } from "@/hooks/zoom/useZoom";
+import { getFigureScale } from "@/lib/rules/body/figureLayout";
 import type { FrameSize } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 

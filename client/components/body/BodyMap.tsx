@@ -7,8 +7,8 @@ import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomButtons } from "@/components/zoom/ZoomButtons";
 import { BODY_TEXT } from "@/constants/text/body";
 import { RADII } from "@/constants/theme";
-import type { Zoom } from "@/hooks/useZoom";
-import { convertToFramePoint, convertToPinPosition } from "@/lib/rules/figureLayout";
+import type { Zoom } from "@/hooks/zoom/useZoom";
+import { convertToFramePoint, convertToPinPosition } from "@/lib/rules/body/figureLayout";
 import type { FrameSize, Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ListSkeleton, Skeleton } from "@/components/Skeleton";
+import { ListSkeleton, Skeleton } from "@/components/ui/Skeleton";
 import { OPACITY, RADII, SIZES } from "@/constants/theme";
 import type { FrameSize } from "@/types/geometry";
 

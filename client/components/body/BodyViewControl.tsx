@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { BODY_TEXT, BODY_VIEW_LABELS } from "@/constants/text/body";
 import type { BodyView } from "@/types/spot";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { BODY_TEXT } from "@/constants/text/body";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
-import type { PinCluster } from "@/lib/rules/pinClusters";
+import type { PinCluster } from "@/lib/rules/body/pinClusters";
 
 import { formatPinLabel } from "./pinAppearance";
 import { PinMarker } from "./PinMarker";

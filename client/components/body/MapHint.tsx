@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { BODY_TEXT } from "@/constants/text/body";
-import { selectPinnedSpots } from "@/lib/rules/pinClusters";
+import { selectPinnedSpots } from "@/lib/rules/body/pinClusters";
 import type { BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OPACITY, RADII, SIZES } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 const DOT_FRACTION = 0.45;
 

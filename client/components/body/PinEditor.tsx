@@ -1,17 +1,17 @@
 import { clamp } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
 import { formatLocation } from "@/constants/text/spot";
 import { SIZES, SPACING } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useZoom } from "@/hooks/useZoom";
-import { snapTapToBody } from "@/lib/rules/bodyOutline";
-import { getBodyRegion } from "@/lib/rules/bodyRegions";
-import { convertToFramePoint, getFigureScale } from "@/lib/rules/figureLayout";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useZoom } from "@/hooks/zoom/useZoom";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import { snapTapToBody } from "@/lib/rules/body/bodySilhouette";
+import { convertToFramePoint, getFigureScale } from "@/lib/rules/body/figureLayout";
 import type { Point } from "@/types/geometry";
 import type { BodyPin, BodyView } from "@/types/spot";
 

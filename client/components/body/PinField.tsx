@@ -1,16 +1,16 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { FieldButton } from "@/components/FieldButton";
-import { FieldLayout } from "@/components/FieldLayout";
-import { IconButton } from "@/components/IconButton";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { FieldButton } from "@/components/ui/FieldButton";
+import { FieldLayout } from "@/components/ui/FieldLayout";
+import { IconButton } from "@/components/ui/IconButton";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { PIN_TEXT } from "@/constants/text/body";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { RADII, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import type { BodyRegion } from "@/lib/rules/bodyRegions";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { BodyRegion } from "@/lib/rules/body/bodyRegions";
 import type { BodyPin } from "@/types/spot";
 
 import { PinPreview } from "./PinPreview";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { RADII, SIZES } from "@/constants/theme";
 import type { UrgencyAppearance } from "@/constants/urgencyAppearances";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { getPinAppearance } from "./pinAppearance";

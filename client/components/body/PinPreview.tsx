@@ -1,13 +1,13 @@
 import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import { PIN_TEXT } from "@/constants/text/body";
 import { formatLocation } from "@/constants/text/spot";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { getBodyRegion } from "@/lib/rules/bodyRegions";
-import { convertToFramePoint } from "@/lib/rules/figureLayout";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import { convertToFramePoint } from "@/lib/rules/body/figureLayout";
 import type { BodyPin } from "@/types/spot";
 
 import { BodyFigure } from "./BodyFigure";

@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
+import { AppText } from "@/components/ui/AppText";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { PIN_TEXT } from "@/constants/text/body";
 import { formatLocation } from "@/constants/text/spot";
-import { getBodyRegion, getViewOfArea, type BodyRegion } from "@/lib/rules/bodyRegions";
+import { type BodyRegion, getBodyRegion, getViewOfArea } from "@/lib/rules/body/bodyRegions";
 import type { BodyPin } from "@/types/spot";
 
 import { PinEditor } from "./PinEditor";

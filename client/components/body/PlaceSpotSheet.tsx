@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { BODY_TEXT } from "@/constants/text/body";
 import { COMMON_TEXT } from "@/constants/text/common";
-import { useSetSpotPin } from "@/hooks/queries/location";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useLastDefined } from "@/hooks/useLastDefined";
-import { useToast } from "@/hooks/useToast";
+import { useSetSpotPin } from "@/hooks/location/queries";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useLastDefined } from "@/hooks/ui/useLastDefined";
+import { useToast } from "@/hooks/ui/useToast";
 import type { BodyPin, Spot } from "@/types/spot";
 
 import { PinSheet } from "./PinSheet";

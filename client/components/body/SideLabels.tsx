@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { OWN_SIDE_LABELS } from "@/constants/text/body";
 import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import { getDrawnSides } from "@/lib/rules/bodyRegions";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { getDrawnSides } from "@/lib/rules/body/bodyRegions";
 import type { BodyView } from "@/types/spot";
 
 /** The labels have a fill, because the zoomed figure passes beneath them. */

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { SpringPressable } from "@/components/SpringPressable";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
 import type { MapPin } from "@/hooks/body/useBodyMap";
-import type { Zoom } from "@/hooks/useZoom";
-import { convertToFramePoint } from "@/lib/rules/figureLayout";
+import type { Zoom } from "@/hooks/zoom/useZoom";
+import { convertToFramePoint } from "@/lib/rules/body/figureLayout";
 import type { FrameSize } from "@/types/geometry";
 
 import { formatPinLabel } from "./pinAppearance";

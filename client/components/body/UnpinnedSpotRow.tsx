@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { ChipButton } from "@/components/ChipButton";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { ChipButton } from "@/components/ui/ChipButton";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { BODY_TEXT } from "@/constants/text/body";
 import { formatLocation } from "@/constants/text/spot";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { formatPinLabel } from "./pinAppearance";

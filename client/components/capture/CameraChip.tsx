@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useTheme } from "@/hooks/useTheme";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 const MAX_WIDTH = 112;
 

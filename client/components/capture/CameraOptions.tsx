@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { SPACING } from "@/constants/theme";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useToast } from "@/hooks/useToast";
-import { getNearestZoomStep, ZOOM_BY_STEP, ZOOM_STEPS } from "@/lib/rules/cameraControls";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
+import { getNearestZoomStep, ZOOM_BY_STEP, ZOOM_STEPS } from "@/lib/rules/capture/cameraControls";
 import type { Settings } from "@/types/settings";
 
 import { CameraChip } from "./CameraChip";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { useCameraPermission } from "@/hooks/capture/useCameraPermission";
 import type { PhotoSource } from "@/hooks/capture/useImageSource";

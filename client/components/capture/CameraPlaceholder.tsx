@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { ERROR_TEXT } from "@/constants/text/errors";
 import { SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 export function CameraStarting(): ReactElement {
   const { colors } = useTheme();

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/AppText";
-import { IconButton } from "@/components/IconButton";
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 const MAX_SINGLE_LINE_LENGTH = 20;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Illustration } from "@/components/illustrations/Illustration";
 import { RestrictionNotice } from "@/components/spotDetail/RestrictionNotice";
+import { Illustration } from "@/components/ui/illustrations/Illustration";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { CaptureLayout } from "./CaptureLayout";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { ChipButton } from "@/components/ChipButton";
+import { AppText } from "@/components/ui/AppText";
+import { ChipButton } from "@/components/ui/ChipButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 /** Of the frame's side: legible from across a room, or in a mirror. */
 const FONT_SIZE_FRACTION = 0.44;

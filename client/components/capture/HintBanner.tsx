@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { HINT_TEXT } from "@/constants/text/capture";
 import {
+  type ColorToken,
   MAX_COMPACT_FONT_SCALE,
   RADII,
   SIZES,
   SPACING,
   TYPOGRAPHY,
-  type ColorToken,
 } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import { getHintAdvice, isCaptureHint } from "@/lib/rules/captureGuidance";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { getHintAdvice, isCaptureHint } from "@/lib/rules/capture/captureGuidance";
 import type { HintStatus } from "@/types/capture";
 import type { CaptureSettings } from "@/types/photo";
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useRef, useState } from "react";
 
-import { IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { useCameraSession } from "@/hooks/capture/useCameraSession";
 import type { PhotoSource } from "@/hooks/capture/useImageSource";
-import { useSettings } from "@/hooks/queries/settings";
-import { DEFAULT_CAPTURE_SETTINGS } from "@/lib/rules/cameraControls";
-import { isPhotoUsable } from "@/lib/rules/usability";
+import { useSettings } from "@/hooks/settings/queries";
+import { isPhotoUsable } from "@/lib/rules/attention/usability";
+import { DEFAULT_CAPTURE_SETTINGS } from "@/lib/rules/capture/cameraControls";
 import type { CameraHandle } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { BottomSheet } from "@/components/BottomSheet";
-import { Icon } from "@/components/Icon";
 import { LocationPhotoView } from "@/components/location/LocationPhotoView";
-import { SpringPressable } from "@/components/SpringPressable";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { LocationPhoto } from "@/types/zone";
 
 const THUMBNAIL_SIDE = 68;

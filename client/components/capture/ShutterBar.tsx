@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/IconButton";
-import { SpringPressable } from "@/components/SpringPressable";
+import { IconButton } from "@/components/ui/IconButton";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import type { PhotoSource } from "@/hooks/capture/useImageSource";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 const SHUTTER_SIZE = 76;
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ListRow } from "@/components/ListRow";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { AppText } from "@/components/ui/AppText";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ListRow } from "@/components/ui/ListRow";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
 
 export const TIMER_OPTIONS = [0, 3, 5, 10].map((seconds) => ({
   value: seconds,

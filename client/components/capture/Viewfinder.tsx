@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { CameraHandle } from "@/types/services";
 
 import { CameraFailure, CameraStarting } from "./CameraPlaceholder";

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { PhotoCaption } from "@/components/PhotoCaption";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
-import { getCropWindow } from "@/lib/rules/cameraControls";
+import { getCropWindow } from "@/lib/rules/capture/cameraControls";
 
 import { BaselineGhost } from "./BaselineGhost";
 import { CountdownOverlay } from "./CountdownOverlay";

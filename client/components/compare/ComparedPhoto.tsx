@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StoredPhoto } from "@/components/StoredPhoto";
-import { useTheme } from "@/hooks/useTheme";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { Alignment } from "@/types/analysis";
 import type { TimelinePhoto } from "@/types/spotViews";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { IconLabel } from "@/components/IconLabel";
-import { MetricCard, type Metric } from "@/components/MetricCard";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { type Metric, MetricCard } from "@/components/ui/MetricCard";
 import { ATTENTION_TEXT, getReasonText } from "@/constants/text/attention";
 import { COMPARE_TEXT } from "@/constants/text/compare";
 import {
@@ -15,7 +15,7 @@ import {
 } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPACING } from "@/constants/theme";
-import { getIrregularityChange, isPairMeasurable } from "@/lib/rules/comparedPair";
+import { getIrregularityChange, isPairMeasurable } from "@/lib/rules/compare/comparedPair";
 import type { Comparison } from "@/types/analysis";
 import type { ComparedPair } from "@/types/compare";
 

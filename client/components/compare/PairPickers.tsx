@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { BottomSheet } from "@/components/BottomSheet";
-import { PhotoChoiceTile } from "@/components/PhotoChoiceTile";
-import { PhotoTileGrid } from "@/components/PhotoTileGrid";
+import { PhotoChoiceTile } from "@/components/photos/PhotoChoiceTile";
+import { PhotoTileGrid } from "@/components/photos/PhotoTileGrid";
+import { BottomSheet } from "@/components/ui/BottomSheet";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SPACING } from "@/constants/theme";

@@ -2,14 +2,14 @@ import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { SpringPressable } from "@/components/SpringPressable";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { COMPARE_TEXT } from "@/constants/text/compare";
 import { formatDate } from "@/constants/text/formats";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 /** At the default text size. With less room the two buttons stack, so that no date wraps. */

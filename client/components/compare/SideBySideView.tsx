@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PhotoCaption } from "@/components/PhotoCaption";
-import { ScaleBar } from "@/components/ScaleBar";
-import { ZoomView } from "@/components/ZoomView";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { ScaleBar } from "@/components/photos/ScaleBar";
+import { ZoomView } from "@/components/zoom/ZoomView";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { formatDate } from "@/constants/text/formats";
 import { RADII, SPACING } from "@/constants/theme";
-import { useZoom } from "@/hooks/useZoom";
+import { useZoom } from "@/hooks/zoom/useZoom";
 import type { Alignment } from "@/types/analysis";
 import type { ComparedPair } from "@/types/compare";
 

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { type ReactElement, useState } from "react";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { Icon } from "@/components/Icon";
-import { PhotoCaption } from "@/components/PhotoCaption";
-import { ScaleBar } from "@/components/ScaleBar";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { ScaleBar } from "@/components/photos/ScaleBar";
+import { Icon } from "@/components/ui/Icon";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { formatFraction } from "@/constants/text/formats";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 import { ComparedPhoto } from "./ComparedPhoto";
 import type { PairViewProps } from "./SideBySideView";

@@ -5,7 +5,7 @@ import {
   invertAlignment,
   transformPoint,
 } from "@/lib/analysis/alignment/transform";
-import { getCentroid } from "@/lib/analysis/geometry/polygon";
+import { getCentroid } from "@/lib/geometry/polygon";
 import type { Alignment } from "@/types/analysis";
 import type { ComparedPair } from "@/types/compare";
 import type { Point } from "@/types/geometry";

@@ -1,21 +1,21 @@
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { CameraChip } from "@/components/capture/CameraChip";
 import { CaptureLayout } from "@/components/capture/CaptureLayout";
 import { ShutterBar } from "@/components/capture/ShutterBar";
 import { TIMER_OPTIONS } from "@/components/capture/TimerSheet";
 import { Viewfinder } from "@/components/capture/Viewfinder";
-import { IconButton } from "@/components/IconButton";
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useCameraSession } from "@/hooks/capture/useCameraSession";
 import type { PhotoSource } from "@/hooks/capture/useImageSource";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useToast } from "@/hooks/useToast";
-import { DEFAULT_CAPTURE_SETTINGS, ZOOM_BY_STEP } from "@/lib/rules/cameraControls";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
+import { DEFAULT_CAPTURE_SETTINGS, ZOOM_BY_STEP } from "@/lib/rules/capture/cameraControls";
 import type { CameraHandle } from "@/types/services";
 
 export function LocationCamera({ photoSource }: { photoSource: PhotoSource }): ReactElement {

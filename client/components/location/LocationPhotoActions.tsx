@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
-import { ErrorNotice } from "@/components/ErrorNotice";
+import { ActionMenu, type MenuAction } from "@/components/ui/ActionMenu";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { IconLabel } from "@/components/IconLabel";
-import { SectionCard } from "@/components/SectionCard";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { RADII } from "@/constants/theme";
 import type { SpotOverview } from "@/types/spotViews";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import type { LocationPhotoFlow } from "@/hooks/location/useLocationPhotoFlow";

@@ -3,14 +3,14 @@ import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { LocationPhoto } from "@/types/zone";
 
 import { LocationMarker } from "./LocationMarker";

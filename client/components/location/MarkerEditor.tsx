@@ -9,10 +9,10 @@ import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
 import { LOCATION_PHOTO_TEXT } from "@/constants/text/locationPhoto";
 import { RADII, SIZES } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
-import { useZoom } from "@/hooks/useZoom";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { useZoom } from "@/hooks/zoom/useZoom";
 import type { Point } from "@/types/geometry";
 
 import { LocationMarker } from "./LocationMarker";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { IconName } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
+import type { IconName } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
 import { TIER_GATE_TEXT } from "@/constants/text/paywall";
 import type { TierGate } from "@/types/entitlement";
 

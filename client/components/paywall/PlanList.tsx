@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { CheckIndicator } from "@/components/CheckIndicator";
-import { Skeleton } from "@/components/Skeleton";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { CheckIndicator } from "@/components/ui/CheckIndicator";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { PAYWALL_TEXT, PLAN_TEXT } from "@/constants/text/paywall";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useTheme } from "@/hooks/useTheme";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { Plan } from "@/types/entitlement";
 
 const PLAN_HEIGHT = 76;

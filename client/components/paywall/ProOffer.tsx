@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { formatPlanTerms, PAYWALL_TEXT, TIER_GATE_TEXT } from "@/constants/text/paywall";
-import { usePlans } from "@/hooks/queries/entitlement";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-import type { PurchaseFlow } from "@/hooks/usePurchaseFlow";
+import { usePlans } from "@/hooks/paywall/queries";
+import type { PurchaseFlow } from "@/hooks/paywall/usePurchaseFlow";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
 import type { Plan, TierGate } from "@/types/entitlement";
 
 import { BenefitList } from "./BenefitList";

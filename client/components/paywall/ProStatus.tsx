@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { AppLogo } from "@/components/illustrations/AppLogo";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { AppLogo } from "@/components/ui/illustrations/AppLogo";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatEntitlement, PAYWALL_TEXT } from "@/constants/text/paywall";
 import { SPACING } from "@/constants/theme";
-import { usePlans } from "@/hooks/queries/entitlement";
+import { usePlans } from "@/hooks/paywall/queries";
 import type { Entitlement } from "@/types/entitlement";
 
 import { BenefitList } from "./BenefitList";

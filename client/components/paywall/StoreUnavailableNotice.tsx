@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { ERROR_TEXT } from "@/constants/text/errors";
 

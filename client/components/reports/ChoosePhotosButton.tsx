@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { SIZES, SPACING } from "@/constants/theme";
-import type { SpotChoice } from "@/hooks/useReportSelection";
-import { useTheme } from "@/hooks/useTheme";
+import type { SpotChoice } from "@/hooks/reports/useReportSelection";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 interface ChoosePhotosButtonProps {
   choice: SpotChoice;

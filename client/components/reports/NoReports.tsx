@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { REPORT_LIST_TEXT } from "@/constants/text/reports";
 
 export function NoReports({ hasSpots }: { hasSpots: boolean }): ReactElement {

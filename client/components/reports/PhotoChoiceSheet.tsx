@@ -1,17 +1,17 @@
 import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
-import { ErrorState } from "@/components/ErrorState";
-import { Notice } from "@/components/Notice";
-import { PhotoChoiceTile } from "@/components/PhotoChoiceTile";
-import { PhotoTileGrid } from "@/components/PhotoTileGrid";
-import { ListSkeleton } from "@/components/Skeleton";
+import { PhotoChoiceTile } from "@/components/photos/PhotoChoiceTile";
+import { PhotoTileGrid } from "@/components/photos/PhotoTileGrid";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Notice } from "@/components/ui/Notice";
+import { ListSkeleton } from "@/components/ui/Skeleton";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import { useSpotDetail } from "@/hooks/queries/spots";
-import type { SpotChoice } from "@/hooks/useReportSelection";
+import type { SpotChoice } from "@/hooks/reports/useReportSelection";
+import { useSpotDetail } from "@/hooks/spots/queries";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 interface PhotoChoiceSheetProps {

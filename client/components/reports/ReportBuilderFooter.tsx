@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { Notice } from "@/components/Notice";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
 import { formatReportSize, REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import { isReportTooLarge } from "@/lib/rules/reportPhotos";
+import { isReportTooLarge } from "@/lib/rules/reports/reportPhotos";
 
 interface ReportBuilderFooterProps {
   spotCount: number;

@@ -2,17 +2,17 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
-import { Notice } from "@/components/Notice";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Notice } from "@/components/ui/Notice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { getErrorText } from "@/constants/text/errors";
 import { REPORT_PREVIEW_TEXT } from "@/constants/text/reports";
 import { useServices } from "@/contexts/ServicesContext";
-import { useReportExport } from "@/hooks/useReportExport";
-import type { ReportDraft } from "@/lib/operations/buildReport";
+import { useReportExport } from "@/hooks/reports/useReportExport";
+import type { ReportDraft } from "@/lib/operations/reports/buildReport";
 
 export function ReportDraftView({ draft }: { draft: ReportDraft }): ReactElement {
   const navigation = useNavigation();

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { useEntitlement } from "@/hooks/queries/entitlement";
-import { useReportSelection } from "@/hooks/useReportSelection";
-import { isReportSummaryOnly } from "@/lib/rules/tiers";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { useEntitlement } from "@/hooks/paywall/queries";
+import { useReportSelection } from "@/hooks/reports/useReportSelection";
+import { isReportSummaryOnly } from "@/lib/rules/paywall/tiers";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { ReportBuilderFooter } from "./ReportBuilderFooter";
-import { ReportSettingsFields, type ReportSettings } from "./ReportSettingsFields";
+import { type ReportSettings, ReportSettingsFields } from "./ReportSettingsFields";
 import { SpotChoiceList } from "./SpotChoiceList";
 
 const DEFAULT_SETTINGS: ReportSettings = {

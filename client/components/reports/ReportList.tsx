@@ -3,11 +3,11 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SPACING } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { useReportActions } from "@/hooks/useReportActions";
-import type { StoredReport } from "@/lib/operations/reports";
+import { useReportActions } from "@/hooks/reports/useReportActions";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import type { StoredReport } from "@/lib/operations/reports/reports";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { ReportRow } from "./ReportRow";

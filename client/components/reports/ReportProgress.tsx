@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
-import { ProgressBar } from "@/components/ProgressBar";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { REPORT_PREVIEW_TEXT } from "@/constants/text/reports";
 import type { Progress } from "@/types/progress";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { ChipButton } from "@/components/ChipButton";
-import { Icon } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
-import { IconLabel } from "@/components/IconLabel";
+import { AppText } from "@/components/ui/AppText";
+import { ChipButton } from "@/components/ui/ChipButton";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconLabel } from "@/components/ui/IconLabel";
 import { formatDate, formatTime } from "@/constants/text/formats";
 import {
   formatReportKind,
@@ -14,8 +14,8 @@ import {
   REPORT_LIST_TEXT,
 } from "@/constants/text/reports";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import type { StoredReport } from "@/lib/operations/reports";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { StoredReport } from "@/lib/operations/reports/reports";
 
 interface ReportRowProps {
   report: StoredReport;

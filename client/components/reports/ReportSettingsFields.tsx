@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ListRow";
-import { Notice } from "@/components/Notice";
-import { SectionCard } from "@/components/SectionCard";
-import { TextField } from "@/components/TextField";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { TextField } from "@/components/ui/TextField";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import type { ReportOptions } from "@/types/navigation";
 import { MAX_LABEL_LENGTH } from "@/types/spot";

@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { SPACING } from "@/constants/theme";
-import type { ReportSelection } from "@/hooks/useReportSelection";
+import type { ReportSelection } from "@/hooks/reports/useReportSelection";
 
 import { PhotoChoiceSheet } from "./PhotoChoiceSheet";
 import { SpotChoiceRow } from "./SpotChoiceRow";

@@ -2,24 +2,24 @@ import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { AttentionChip } from "@/components/AttentionChip";
-import { Badge } from "@/components/Badge";
-import { CheckIndicator } from "@/components/CheckIndicator";
-import { Icon } from "@/components/Icon";
-import { IconLabel } from "@/components/IconLabel";
+import { AttentionChip } from "@/components/attention/AttentionChip";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
 import { getSpotRowText } from "@/components/spots/spotRowText";
-import { SpringPressable } from "@/components/SpringPressable";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { CheckIndicator } from "@/components/ui/CheckIndicator";
+import { Icon } from "@/components/ui/Icon";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { getAttentionLabel } from "@/constants/text/attention";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { formatLocation, SPOT_STATUS_LABELS } from "@/constants/text/spot";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useServices } from "@/contexts/ServicesContext";
-import { useHaptics } from "@/hooks/useHaptics";
-import type { SpotChoice } from "@/hooks/useReportSelection";
-import { useTheme } from "@/hooks/useTheme";
+import type { SpotChoice } from "@/hooks/reports/useReportSelection";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 import { ChoosePhotosButton } from "./ChoosePhotosButton";
 

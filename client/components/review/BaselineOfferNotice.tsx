@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 
-import { Checkbox } from "@/components/Checkbox";
-import { Notice } from "@/components/Notice";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { Notice } from "@/components/ui/Notice";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { BASELINE_OFFER_TEXT } from "@/constants/text/review";
 import type { ReviewFormValues } from "@/hooks/review/useReviewForm";
-import { isUsableAsBaseline } from "@/lib/rules/baselineCandidate";
-import type { BaselineOffer } from "@/lib/rules/baselineOffer";
+import { type BaselineOffer, isUsableAsBaseline } from "@/lib/rules/photos/baseline";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 interface BaselineOfferNoticeProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 /** A spinner and `text` in the top left corner of the parent photo. */
 export function BusyCaption({ text }: { text: string }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { CROP_SUGGESTION_TEXT } from "@/constants/text/review";
-import { shouldSuggestCrop } from "@/lib/rules/cropSuggestion";
+import { shouldSuggestCrop } from "@/lib/rules/review/crop";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 interface CropSuggestionProps {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { SIZES } from "@/constants/theme";
 
 type FooterButtonProps = Omit<ComponentProps<typeof Button>, "variant" | "style">;

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
+import { type Control, useController } from "react-hook-form";
 
-import { SectionCard } from "@/components/SectionCard";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { SymptomPicker } from "@/components/symptoms/SymptomPicker";
-import { TextField } from "@/components/TextField";
+import { DateField } from "@/components/ui/DateField";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { TextField } from "@/components/ui/TextField";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import type { ReviewFormValues } from "@/hooks/review/useReviewForm";
 
@@ -40,5 +41,34 @@ export function ReviewSymptomsField({ control }: ReviewFieldProps): ReactElement
       <SymptomPicker value={field.value} onChange={field.onChange} />
       <SymptomAdvice kinds={field.value} />
     </SectionCard>
+  );
+}
+
+interface ReviewDateFieldProps {
+  control: Control<ReviewFormValues>;
+  isPickerOpen: boolean;
+  setIsPickerOpen: (isOpen: boolean) => void;
+}
+
+/** The parent owns `isPickerOpen`, so that Save can ask for a missing date. */
+export function ReviewDateField({
+  control,
+  isPickerOpen,
+  setIsPickerOpen,
+}: ReviewDateFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: "takenAt" });
+
+  return (
+    <DateField
+      label={REVIEW_TEXT.date}
+      placeholder={REVIEW_TEXT.datePlaceholder}
+      pickerTitle={REVIEW_TEXT.dateQuestion}
+      hint={field.value === null ? REVIEW_TEXT.dateMissingHint : undefined}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChange={field.onChange}
+      isPickerOpen={isPickerOpen}
+      setIsPickerOpen={setIsPickerOpen}
+    />
   );
 }

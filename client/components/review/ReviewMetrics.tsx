@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { IconLabel } from "@/components/IconLabel";
-import { type Metric, MetricCard } from "@/components/MetricCard";
-import { QualityBars } from "@/components/QualityBars";
+import { QualityBars } from "@/components/attention/QualityBars";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { type Metric, MetricCard } from "@/components/ui/MetricCard";
 import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { REVIEW_TEXT } from "@/constants/text/review";
-import type { DraftPreview } from "@/lib/operations/previewDraft";
+import type { DraftPreview } from "@/lib/operations/review/previewDraft";
 import type { Comparison } from "@/types/analysis";
 import type { MetricKind } from "@/types/metric";
 

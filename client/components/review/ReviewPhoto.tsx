@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 
-import { ContourOverlay } from "@/components/ContourOverlay";
-import { PhotoCaption } from "@/components/PhotoCaption";
-import { ScaleBar } from "@/components/ScaleBar";
+import { ContourOverlay } from "@/components/photos/ContourOverlay";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { ScaleBar } from "@/components/photos/ScaleBar";
 import { formatPhotoDate } from "@/constants/text/formats";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { RADII } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Review } from "@/hooks/review/useReview";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 import { BusyCaption } from "./BusyCaption";
 import { ShotImage } from "./ShotImage";

@@ -1,18 +1,25 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Notice } from "@/components/Notice";
-import { Skeleton } from "@/components/Skeleton";
+import { AttentionChip } from "@/components/attention/AttentionChip";
+import { AttentionReasons } from "@/components/attention/AttentionPanel";
+import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
+import { AppText } from "@/components/ui/AppText";
+import { Notice } from "@/components/ui/Notice";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
 import { REVIEW_TEXT } from "@/constants/text/review";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { RADII, SIZES } from "@/constants/theme";
 import type { Review } from "@/hooks/review/useReview";
-import { getCropCorrection } from "@/lib/rules/photoEdits";
+import { getCropCorrection } from "@/lib/rules/review/photoEdits";
+import type { Attention, Warning } from "@/types/attention";
 
 import { BaselineOfferNotice } from "./BaselineOfferNotice";
 import { CropSuggestion } from "./CropSuggestion";
-import { ReviewLevel } from "./ReviewLevel";
 import { ReviewMetrics } from "./ReviewMetrics";
 
 export function ReviewResults({ review }: { review: Review }): ReactElement | null {
@@ -60,6 +67,30 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
       )}
       <ReviewMetrics preview={preview} />
     </>
+  );
+}
+
+interface ReviewLevelProps {
+  attention: Attention | null;
+  earlierWarning: Warning | null;
+}
+
+/** Renders nothing for a baseline or a plain Low, which give nothing to act on before saving. */
+function ReviewLevel({ attention, earlierWarning }: ReviewLevelProps): ReactElement | null {
+  if (attention === null || attention.status === "low" || attention.status === "baselineOnly")
+    return null;
+
+  return (
+    <SectionCard
+      title={SPOT_DETAIL_TEXT.attentionTitle}
+      accessory={<AttentionChip attention={attention} />}
+    >
+      <AttentionReasons attention={attention} warningAdvice={REVIEW_TEXT.warningAdvice} />
+      {earlierWarning && <EarlierWarningNote warning={earlierWarning} />}
+      <AppText variant="caption" color="textMuted">
+        {ATTENTION_TEXT.disclaimer}
+      </AppText>
+    </SectionCard>
   );
 }
 

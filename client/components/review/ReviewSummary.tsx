@@ -1,18 +1,16 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ProgressDialog } from "@/components/ProgressDialog";
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ProgressDialog } from "@/components/ui/ProgressDialog";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { ROUTE_TITLES } from "@/constants/text/navigation";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import type { Review } from "@/hooks/review/useReview";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
-import { useHeaderTitle } from "@/hooks/useHeaderTitle";
+import { useHeaderButton, useHeaderTitle } from "@/hooks/ui/useHeader";
 
 import { FooterButtons } from "./FooterButtons";
-import { ReviewDateField } from "./ReviewDateField";
-import { ReviewNoteField, ReviewSymptomsField } from "./ReviewFields";
+import { ReviewDateField, ReviewNoteField, ReviewSymptomsField } from "./ReviewFields";
 import { ReviewPhoto } from "./ReviewPhoto";
 import { ReviewResults } from "./ReviewResults";
 import { ReviewTools } from "./ReviewTools";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ButtonRow } from "@/components/ButtonRow";
-import { ChipButton } from "@/components/ChipButton";
-import type { IconName } from "@/components/Icon";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ChipButton } from "@/components/ui/ChipButton";
+import type { IconName } from "@/components/ui/Icon";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { SPACING } from "@/constants/theme";
 import type { EditorKind, Review } from "@/hooks/review/useReview";

@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
+import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
 
-import { getShotExtent } from "@/lib/rules/crop";
+import { getShotExtent } from "@/lib/rules/review/crop";
 import type { Crop } from "@/types/photoEdits";
 import type { LoadedImage } from "@/types/services";
 

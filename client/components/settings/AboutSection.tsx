@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
-import type { IconName } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import type { IconName } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { GUIDES, type GuideTopic } from "@/constants/text/guides";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useToast } from "@/hooks/useToast";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
 
 export function CameraSection(): ReactElement {
   const { isLiveHintsEnabled } = useSettings();

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatEntitlement, PAYWALL_TEXT } from "@/constants/text/paywall";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
-import { useEntitlement } from "@/hooks/queries/entitlement";
-import { useSpotList } from "@/hooks/queries/spots";
-import { usePurchaseFlow } from "@/hooks/usePurchaseFlow";
-import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/tiers";
+import { useEntitlement } from "@/hooks/paywall/queries";
+import { usePurchaseFlow } from "@/hooks/paywall/usePurchaseFlow";
+import { useSpotList } from "@/hooks/spots/queries";
+import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/paywall/tiers";
 
 export function ProSection(): ReactElement {
   const navigation = useNavigation();

@@ -1,15 +1,15 @@
 import { setHours, startOfYear } from "date-fns";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { DateTimeDialog } from "@/components/DateTimeDialog";
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import { DateTimeDialog } from "@/components/ui/DateTimeDialog";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { formatTime } from "@/constants/text/formats";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
 import { useServices } from "@/contexts/ServicesContext";
-import { useNotificationPermission } from "@/hooks/queries/reminders";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useToast } from "@/hooks/useToast";
+import { useNotificationPermission } from "@/hooks/reminders/queries";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
 
 export function ReminderSection(): ReactElement {
   const { camera, clock } = useServices();

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { SpringPressable } from "@/components/SpringPressable";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import { selectDueSpots } from "@/lib/rules/skinCheck";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { selectDueSpots } from "@/lib/rules/skinCheck/skinCheck";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function DueSpotsCard({ spots }: { spots: SpotOverview[] }): ReactElement | null {

@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
-import { IconLabel } from "@/components/IconLabel";
-import { ProgressBar } from "@/components/ProgressBar";
-import { ScreenLayout } from "@/components/ScreenLayout";
 import { SpotRow } from "@/components/spots/SpotRow";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { formatLocation } from "@/constants/text/spot";
 import { SPACING } from "@/constants/theme";
-import type { SkinCheck } from "@/hooks/useSkinCheck";
+import type { SkinCheck } from "@/hooks/skinCheck/useSkinCheck";
 import type { SpotOverview } from "@/types/spotViews";
 
 import { SpotLocator } from "./SpotLocator";

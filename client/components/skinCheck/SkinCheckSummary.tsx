@@ -2,22 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
-import { IconLabel } from "@/components/IconLabel";
-import { ListHeading } from "@/components/ListHeading";
-import { Notice } from "@/components/Notice";
-import { ScreenLayout } from "@/components/ScreenLayout";
 import { SpotRow } from "@/components/spots/SpotRow";
-import { VirtualList } from "@/components/VirtualList";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { ListHeading } from "@/components/ui/ListHeading";
+import { Notice } from "@/components/ui/Notice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatDecimal } from "@/constants/text/formats";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { SPACING } from "@/constants/theme";
-import type { SkinCheck } from "@/hooks/useSkinCheck";
-import { sortByUrgency } from "@/lib/rules/urgency";
+import type { SkinCheck } from "@/hooks/skinCheck/useSkinCheck";
+import { sortByUrgency } from "@/lib/rules/attention/urgency";
 import type { SpotOverview } from "@/types/spotViews";
 
 type SummaryItem =

@@ -3,15 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { PinPreview } from "@/components/body/PinPreview";
 import { LocationPhotoView } from "@/components/location/LocationPhotoView";
-import { PhotoCaption } from "@/components/PhotoCaption";
-import { Skeleton } from "@/components/Skeleton";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { RADII, SPACING } from "@/constants/theme";
-import { useSpotDetail } from "@/hooks/queries/spots";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { useTheme } from "@/hooks/useTheme";
+import { useSpotDetail } from "@/hooks/spots/queries";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { BodyPin } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { formatDate } from "@/constants/text/formats";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { findBaselineCandidate } from "@/lib/rules/baselineCandidate";
+import { findBaselineCandidate } from "@/lib/rules/photos/baseline";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 const DEFECT_TEXT = {

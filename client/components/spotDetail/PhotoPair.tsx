@@ -2,17 +2,17 @@ import { isSameYear, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { PhotoCaption } from "@/components/PhotoCaption";
-import { SpringPressable } from "@/components/SpringPressable";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { formatDate, formatMonth, formatShortDate } from "@/constants/text/formats";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { useTheme } from "@/hooks/useTheme";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 interface PhotoPairProps {

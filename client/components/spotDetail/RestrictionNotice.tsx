@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { useSpotStatus } from "@/hooks/useSpotStatus";
-import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/tiers";
+import { useSpotStatus } from "@/hooks/spots/useSpotStatus";
+import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/paywall/tiers";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function RestrictionNotice({ overview }: { overview: SpotOverview }): ReactElement | null {

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { ButtonRow } from "@/components/ButtonRow";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { useActiveSpotGate } from "@/hooks/useActiveSpotGate";
-import { useSpotStatus } from "@/hooks/useSpotStatus";
+import { useActiveSpotGate } from "@/hooks/paywall/useActiveSpotGate";
+import { useSpotStatus } from "@/hooks/spots/useSpotStatus";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function SpotActions({ overview }: { overview: SpotOverview }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ListRow";
-import { SectionCard } from "@/components/SectionCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDate } from "@/constants/text/formats";
 import { formatLocation, REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
-import { IconButton } from "@/components/IconButton";
+import { ActionMenu, type MenuAction } from "@/components/ui/ActionMenu";
+import { IconButton } from "@/components/ui/IconButton";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
-import { useSpotStatus } from "@/hooks/useSpotStatus";
+import { useSpotStatus } from "@/hooks/spots/useSpotStatus";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function SpotMenu({ overview }: { overview: SpotOverview }): ReactElement {

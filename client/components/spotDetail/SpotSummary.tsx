@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { AttentionPanel } from "@/components/attention/AttentionPanel";
-import { DateAnomalyNotice } from "@/components/attention/DateAnomalyNotice";
 import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
-import { EmptyState } from "@/components/EmptyState";
 import { LocationPhotoCard } from "@/components/location/LocationPhotoCard";
+import { DateAnomalyNotice } from "@/components/photos/DateAnomalyNotice";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { SymptomsCard } from "@/components/symptoms/SymptomsCard";
 import { TrendCard } from "@/components/trend/TrendCard";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 

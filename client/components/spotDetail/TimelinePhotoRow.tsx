@@ -1,18 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { AttentionChip } from "@/components/AttentionChip";
-import { Badge } from "@/components/Badge";
-import { IconLabel } from "@/components/IconLabel";
-import { SpringPressable } from "@/components/SpringPressable";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { AttentionChip } from "@/components/attention/AttentionChip";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { formatSymptoms } from "@/constants/text/spot";
 import { RADII, SPACING } from "@/constants/theme";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { useTheme } from "@/hooks/useTheme";
-import { useThumbnailSize } from "@/hooks/useThumbnailSize";
-import type { PhotoEntry } from "@/lib/rules/timelineEntries";
+import { useIsNarrow, useThumbnailSize } from "@/hooks/ui/useIsNarrow";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { PhotoEntry } from "@/lib/rules/spotDetail/timelineEntries";
 
 import { getTimelineRowText } from "./timelineRowText";
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
 import { SYMPTOM_ICONS } from "@/components/symptoms/symptomIcons";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { formatDate } from "@/constants/text/formats";
 import { formatSymptoms } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
-import { useThumbnailSize } from "@/hooks/useThumbnailSize";
-import type { SymptomEntry } from "@/lib/rules/timelineEntries";
+import { useThumbnailSize } from "@/hooks/ui/useIsNarrow";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { SymptomEntry } from "@/lib/rules/spotDetail/timelineEntries";
 
 export function TimelineSymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   const { colors } = useTheme();

@@ -5,8 +5,8 @@ import { METRIC_TEXT } from "@/constants/text/metrics";
 import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
 import { formatSymptoms } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { isAreaUnverified } from "@/lib/rules/metricValues";
-import type { PhotoEntry } from "@/lib/rules/timelineEntries";
+import { isAreaUnverified } from "@/lib/rules/attention/metricValues";
+import type { PhotoEntry } from "@/lib/rules/spotDetail/timelineEntries";
 import { METRIC_KINDS } from "@/types/metric";
 import type { TimelinePhoto } from "@/types/spotViews";
 

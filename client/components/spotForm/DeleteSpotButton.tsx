@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
+import { Button } from "@/components/ui/Button";
 import { SPOT_FORM_TEXT } from "@/constants/text/spotForm";
-import { useDeleteSpot } from "@/hooks/queries/spots";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useToast } from "@/hooks/useToast";
+import { useDeleteSpot } from "@/hooks/spots/queries";
+import { useConfirmation } from "@/hooks/ui/useConfirmation";
+import { useToast } from "@/hooks/ui/useToast";
 import type { SpotOverview } from "@/types/spotViews";
 
 interface DeleteSpotButtonProps {

@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { pick } from "es-toolkit";
 import type { ReactElement } from "react";
 
-import { useUpdateSpot } from "@/hooks/queries/spots";
-import { useSpotForm } from "@/hooks/useSpotForm";
+import { useSpotForm } from "@/hooks/spotForm/useSpotForm";
+import { useUpdateSpot } from "@/hooks/spots/queries";
 import { spotFormSchema } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 

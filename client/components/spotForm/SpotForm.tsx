@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 import { Controller, type UseFormReturn } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SelectField } from "@/components/SelectField";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SelectField } from "@/components/ui/SelectField";
+import { TextField } from "@/components/ui/TextField";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
 import { SPOT_FORM_TEXT } from "@/constants/text/spotForm";

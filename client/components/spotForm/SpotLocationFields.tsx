@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { useFormState, type UseFormReturn } from "react-hook-form";
+import { type UseFormReturn, useFormState } from "react-hook-form";
 
 import { PinField } from "@/components/body/PinField";
-import { Notice } from "@/components/Notice";
-import { SelectField } from "@/components/SelectField";
+import { Notice } from "@/components/ui/Notice";
+import { SelectField } from "@/components/ui/SelectField";
 import { BODY_AREA_LABELS, BODY_SIDE_LABELS } from "@/constants/text/spot";
 import { SPOT_FORM_TEXT } from "@/constants/text/spotForm";
-import { useSpotLocation } from "@/hooks/useSpotLocation";
+import { useSpotLocation } from "@/hooks/spotForm/useSpotLocation";
 import { BODY_AREAS, BODY_SIDES, type SpotFormValues } from "@/types/spot";
 
 const BODY_AREA_OPTIONS = BODY_AREAS.map((value) => ({ value, label: BODY_AREA_LABELS[value] }));

@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { BackupSuggestionCard } from "@/components/backup/BackupSuggestionCard";
-import { ListHeading } from "@/components/ListHeading";
-import { ScreenLayout } from "@/components/ScreenLayout";
-import { SegmentedControl } from "@/components/SegmentedControl";
 import { DueSpotsCard } from "@/components/skinCheck/DueSpotsCard";
-import { VirtualList } from "@/components/VirtualList";
+import { ListHeading } from "@/components/ui/ListHeading";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDecimal } from "@/constants/text/formats";
 import { BODY_AREA_LABELS } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spotGroups";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spots/spotGroups";
 import type { SpotListFilter } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 

@@ -1,22 +1,21 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
-import { Icon } from "@/components/Icon";
-import { SpringPressable } from "@/components/SpringPressable";
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useServices } from "@/contexts/ServicesContext";
-import { useTheme } from "@/hooks/useTheme";
-import { useThumbnailSize } from "@/hooks/useThumbnailSize";
+import { useThumbnailSize } from "@/hooks/ui/useIsNarrow";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { SpotRowBanner } from "./SpotRowBanner";
+import { SpotRowBanner, SpotStatusLine } from "./SpotRowParts";
 import { getSpotRowText } from "./spotRowText";
-import { SpotStatusLine } from "./SpotStatusLine";
 
 interface SpotRowProps {
   overview: SpotOverview;

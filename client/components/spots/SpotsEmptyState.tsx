@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import type { SpotListFilter } from "@/types/spot";
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { ChipButton } from "@/components/ChipButton";
-import { Icon } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { ChipButton } from "@/components/ui/ChipButton";
+import { Icon } from "@/components/ui/Icon";
 import { formatDate } from "@/constants/text/formats";
 import { SYMPTOM_LABELS } from "@/constants/text/spot";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import { SPACING } from "@/constants/theme";
-import { useClearSymptom } from "@/hooks/queries/symptoms";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useToast } from "@/hooks/useToast";
+import { useClearSymptom } from "@/hooks/symptoms/queries";
+import { useConfirmation } from "@/hooks/ui/useConfirmation";
+import { useToast } from "@/hooks/ui/useToast";
 import type { TimelineSymptom } from "@/types/spotViews";
 
 import { SYMPTOM_ICONS } from "./symptomIcons";

@@ -1,15 +1,15 @@
 import { noop } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { AppText } from "@/components/AppText";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
+import { AppText } from "@/components/ui/AppText";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
-import { useLogSymptoms } from "@/hooks/queries/symptoms";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useHaptics } from "@/hooks/useHaptics";
+import { useLogSymptoms } from "@/hooks/symptoms/queries";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useHaptics } from "@/hooks/ui/useHaptics";
 import type { SymptomKind } from "@/types/symptom";
 
 import { SymptomPicker } from "./SymptomPicker";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { formatSymptoms } from "@/constants/text/spot";
 import type { SymptomKind } from "@/types/symptom";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { ChipButton } from "@/components/ChipButton";
+import { ChipButton } from "@/components/ui/ChipButton";
 import { SYMPTOM_LABELS } from "@/constants/text/spot";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import { SPACING } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { SYMPTOM_KINDS, type SymptomKind } from "@/types/symptom";
 
 import { SYMPTOM_ICONS } from "./symptomIcons";

@@ -1,9 +1,9 @@
 import { uniqBy } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 
-import { AppText } from "@/components/AppText";
-import { ChipButton } from "@/components/ChipButton";
-import { SectionCard } from "@/components/SectionCard";
+import { AppText } from "@/components/ui/AppText";
+import { ChipButton } from "@/components/ui/ChipButton";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import type { TimelineSymptom } from "@/types/spotViews";
 

@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/Icon";
+import type { IconName } from "@/components/ui/Icon";
 import type { SymptomKind } from "@/types/symptom";
 
 export const SYMPTOM_ICONS: Record<SymptomKind, IconName> = {

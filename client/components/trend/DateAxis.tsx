@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { formatMonth, formatShortDate } from "@/constants/text/formats";
 import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";

@@ -1,7 +1,7 @@
 import { Canvas, Circle, Group, Line, Path } from "@shopify/react-native-skia";
 import type { ReactElement } from "react";
 
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 import type { PlotBounds, TrendLayout } from "./trendLayout";
 

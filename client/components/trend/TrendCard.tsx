@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { Card } from "@/components/Card";
-import { IconLabel } from "@/components/IconLabel";
-import { ListRow } from "@/components/ListRow";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { Card } from "@/components/ui/Card";
+import { IconLabel } from "@/components/ui/IconLabel";
+import { ListRow } from "@/components/ui/ListRow";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { BORDER_TREND_LABELS } from "@/constants/text/attention";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { TREND_TEXT } from "@/constants/text/spotDetail";
 import { FREE_TREND_PHOTO_LIMIT } from "@/constants/thresholds";
-import { getTrendPoints } from "@/lib/rules/trendPoints";
+import { getTrendPoints } from "@/lib/rules/trend/trendPoints";
 import { METRIC_KINDS, type MetricKind } from "@/types/metric";
 import type { SpotDetail } from "@/types/spotViews";
 

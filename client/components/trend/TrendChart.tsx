@@ -4,13 +4,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { formatDate } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPOT_DETAIL_TEXT, TREND_TEXT } from "@/constants/text/spotDetail";
 import { SIZES, SPACING, TYPOGRAPHY } from "@/constants/theme";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import type { TrendPoint } from "@/lib/rules/trendPoints";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import type { TrendPoint } from "@/lib/rules/trend/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 import { DateAxis } from "./DateAxis";

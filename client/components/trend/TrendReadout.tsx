@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { ExplainedValue } from "@/components/ExplainedValue";
-import { Icon } from "@/components/Icon";
+import { AppText } from "@/components/ui/AppText";
+import { ExplainedValue } from "@/components/ui/ExplainedValue";
+import { Icon } from "@/components/ui/Icon";
 import { formatDate } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SIZES, SPACING } from "@/constants/theme";
-import type { TrendPoint } from "@/lib/rules/trendPoints";
+import type { TrendPoint } from "@/lib/rules/trend/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 interface TrendReadoutProps {

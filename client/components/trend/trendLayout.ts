@@ -1,6 +1,6 @@
 import { scaleLinear, scaleTime } from "d3-scale";
 
-import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trendPoints";
+import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trend/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 const VALUE_TICK_COUNT = 3;

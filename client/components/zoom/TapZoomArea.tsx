@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import type { Zoom } from "@/hooks/useZoom";
-import { useZoomGesture } from "@/hooks/useZoomGesture";
+import type { Zoom } from "@/hooks/zoom/useZoom";
+import { useZoomGesture } from "@/hooks/zoom/useZoomGesture";
 import type { FrameSize, Point } from "@/types/geometry";
 
 export const MAX_ZOOM_SCALE = 8;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import type { Zoom } from "@/hooks/useZoom";
+import type { Zoom } from "@/hooks/zoom/useZoom";
 import type { FrameSize, Point } from "@/types/geometry";
 
 interface ZoomAnchorProps {

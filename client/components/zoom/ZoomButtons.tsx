@@ -2,11 +2,11 @@ import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
-import { useZoomScale, type Zoom } from "@/hooks/useZoom";
-import { setZoomScale } from "@/hooks/useZoomGesture";
+import { useZoomScale, type Zoom } from "@/hooks/zoom/useZoom";
+import { setZoomScale } from "@/hooks/zoom/useZoomGesture";
 import type { Point } from "@/types/geometry";
 
 import { MAX_ZOOM_SCALE } from "./TapZoomArea";

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
 import { APP_LOCK_TEXT } from "@/constants/text/appLock";
-import { useSettings } from "@/hooks/queries/settings";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { shouldLockAfter, type BackgroundPeriod } from "@/lib/rules/appLock";
+import { useSettings } from "@/hooks/settings/queries";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { type BackgroundPeriod, shouldLockAfter } from "@/lib/rules/appLock/appLock";
 import type { Authenticator } from "@/types/services";
 
 import type { SystemUiTracker } from "./trackSystemUi";

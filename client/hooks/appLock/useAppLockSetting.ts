@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { APP_LOCK_TEXT } from "@/constants/text/appLock";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings, useUpdateSettings } from "@/hooks/queries/settings";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useToast } from "@/hooks/useToast";
+import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useToast } from "@/hooks/ui/useToast";
 
 export interface AppLockSetting {
   isEnabled: boolean;

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings } from "@/hooks/queries/settings";
+import { useSettings } from "@/hooks/settings/queries";
 import type { ScreenPrivacy } from "@/types/services";
 
 /** Hides the app's content from the app switcher for as long as the app lock is enabled. */

@@ -1,12 +1,12 @@
 import { noop } from "es-toolkit";
 
-import { useCreateBackup } from "@/hooks/queries/backup";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useCancellation } from "@/hooks/ui/useCancellation";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import type { BackupFile } from "@/types/backup";
 import { hasErrorCode } from "@/types/errors";
 import type { Progress } from "@/types/progress";
 
-import { useCancellation } from "./useCancellation";
+import { useCreateBackup } from "./queries";
 
 export interface BackupCreation {
   file: BackupFile | null;

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { closeBackupReader, findStoredKey, pickBackup } from "@/lib/operations/pickBackup";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { closeBackupReader, findStoredKey, pickBackup } from "@/lib/operations/backup/pickBackup";
 import type { PickedBackup } from "@/types/backup";
 
 export interface BackupSelection {

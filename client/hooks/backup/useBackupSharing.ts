@@ -3,11 +3,11 @@ import { useState } from "react";
 
 import { BACKUP_TEXT, UNSAVED_BACKUP_TEXT } from "@/constants/text/backup";
 import { useServices } from "@/contexts/ServicesContext";
-import { useUpdateSettings } from "@/hooks/queries/settings";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useToast } from "@/hooks/useToast";
-import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
+import { useUpdateSettings } from "@/hooks/settings/queries";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useToast } from "@/hooks/ui/useToast";
+import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
 import type { BackupFile } from "@/types/backup";
 
 export interface BackupSharing {

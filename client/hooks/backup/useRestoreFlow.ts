@@ -1,16 +1,16 @@
 import { useState } from "react";
 
 import { RESTORE_TEXT } from "@/constants/text/backup";
-import { useRestoreBackup } from "@/hooks/queries/backup";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useToast } from "@/hooks/useToast";
+import { useCancellation } from "@/hooks/ui/useCancellation";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useToast } from "@/hooks/ui/useToast";
 import type { PickedBackup, RestoreSummary } from "@/types/backup";
 import { hasErrorCode } from "@/types/errors";
 import type { Progress } from "@/types/progress";
 
-import { useBackupPicker, type BackupSelection } from "./useBackupPicker";
-import { useCancellation } from "./useCancellation";
+import { useRestoreBackup } from "./queries";
+import { type BackupSelection, useBackupPicker } from "./useBackupPicker";
 
 export interface RestoreFlow {
   selection: BackupSelection | null;

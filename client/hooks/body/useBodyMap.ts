@@ -2,19 +2,19 @@ import { sortBy } from "es-toolkit";
 import { useState } from "react";
 
 import { SIZES } from "@/constants/theme";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useZoom, type Zoom } from "@/hooks/useZoom";
-import { useZoomViewport } from "@/hooks/useZoomViewport";
-import { snapTapToBody } from "@/lib/rules/bodyOutline";
-import { convertToFramePoint, getFigureScale } from "@/lib/rules/figureLayout";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useZoom, type Zoom } from "@/hooks/zoom/useZoom";
+import { useZoomViewport } from "@/hooks/zoom/useZoomViewport";
+import { snapTapToBody } from "@/lib/rules/body/bodySilhouette";
+import { convertToFramePoint, getFigureScale } from "@/lib/rules/body/figureLayout";
 import {
   clusterPins,
   findNearestItem,
   getInitialView,
-  selectPinnedSpots,
   type PinCluster,
   type PinnedSpot,
-} from "@/lib/rules/pinClusters";
+  selectPinnedSpots,
+} from "@/lib/rules/body/pinClusters";
 import type { FrameSize, Point } from "@/types/geometry";
 import type { BodyPin, BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";

@@ -1,8 +1,8 @@
 import type { LayoutChangeEvent } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { useLayoutSize, type LayoutSize } from "@/hooks/useLayoutSize";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { type LayoutSize, useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import type { FrameSize } from "@/types/geometry";
 
 /** The view control above the map, and the cluster picker and spot row below it. */

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useToast } from "@/hooks/useToast";
+import { useToast } from "@/hooks/ui/useToast";
 import type { PermissionStatus } from "@/types/services";
 
 export interface CameraPermission {

@@ -1,8 +1,8 @@
 import { type RefObject, useState } from "react";
 
-import type { ExpectedFraming } from "@/lib/operations/analyzeCameraFrame";
-import { getCaptureSettings } from "@/lib/rules/cameraControls";
-import { getSpokenText } from "@/lib/rules/captureGuidance";
+import type { ExpectedFraming } from "@/lib/operations/capture/analyzeCameraFrame";
+import { getCaptureSettings } from "@/lib/rules/capture/cameraControls";
+import { getSpokenText } from "@/lib/rules/capture/captureGuidance";
 import type { CameraStatus, HintStatus } from "@/types/capture";
 import type { CaptureSettings } from "@/types/photo";
 import type { CameraHandle } from "@/types/services";

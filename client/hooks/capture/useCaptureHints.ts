@@ -1,8 +1,11 @@
-import { useEffect, useEffectEvent, useState, type RefObject } from "react";
+import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings } from "@/hooks/queries/settings";
-import { analyzeCameraFrame, type ExpectedFraming } from "@/lib/operations/analyzeCameraFrame";
+import { useSettings } from "@/hooks/settings/queries";
+import {
+  analyzeCameraFrame,
+  type ExpectedFraming,
+} from "@/lib/operations/capture/analyzeCameraFrame";
 import type { HintStatus } from "@/types/capture";
 import { hasErrorCode } from "@/types/errors";
 import type { CameraHandle } from "@/types/services";

@@ -3,11 +3,11 @@ import { useState } from "react";
 
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings } from "@/hooks/queries/settings";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useToast } from "@/hooks/useToast";
-import { importPhoto } from "@/lib/operations/importPhoto";
+import { useSettings } from "@/hooks/settings/queries";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useToast } from "@/hooks/ui/useToast";
+import { importPhoto } from "@/lib/operations/photoImport/importPhoto";
 import type { CaptureSettings, Photo } from "@/types/photo";
 import type { CameraHandle, LoadedImage } from "@/types/services";
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { useSettings } from "@/hooks/queries/settings";
-import { useHaptics } from "@/hooks/useHaptics";
+import { useSettings } from "@/hooks/settings/queries";
+import { useHaptics } from "@/hooks/ui/useHaptics";
 
 import { useCountdown } from "./useCountdown";
 

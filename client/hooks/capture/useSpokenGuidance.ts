@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useSettings } from "@/hooks/queries/settings";
+import { useSettings } from "@/hooks/settings/queries";
 
 /** A user who cannot see the screen needs to know that an unchanged hint still applies. */
 const REPEAT_INTERVAL_MS = 8000;

@@ -8,15 +8,16 @@ import {
   REPLACE_LOCATION_PHOTO_TEXT,
 } from "@/constants/text/locationPhoto";
 import { type PhotoSource, useImageSource } from "@/hooks/capture/useImageSource";
-import { useDeleteLocationPhoto, useSaveLocationPhoto } from "@/hooks/queries/location";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
-import { useHaptics } from "@/hooks/useHaptics";
-import { useToast } from "@/hooks/useToast";
-import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
+import { useConfirmation } from "@/hooks/ui/useConfirmation";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { useHaptics } from "@/hooks/ui/useHaptics";
+import { useToast } from "@/hooks/ui/useToast";
+import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
 import type { Point } from "@/types/geometry";
 import type { LoadedImage } from "@/types/services";
 import type { LocationPhoto } from "@/types/zone";
+
+import { useDeleteLocationPhoto, useSaveLocationPhoto } from "./queries";
 
 export interface LocationPhotoFlow {
   /** The unsaved image. It is released when it is replaced, and on unmount. */

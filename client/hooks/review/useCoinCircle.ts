@@ -1,14 +1,14 @@
 import type { ComposedGesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import { useFindCoin } from "@/hooks/queries/draft";
 import { getPointDistance, translatePoint } from "@/lib/geometry/points";
-import { clampPoint } from "@/lib/rules/crop";
-import { getGrabbedCirclePart, resizeCoinCircle } from "@/lib/rules/scaleMarks";
-import { convertToShotOffset } from "@/lib/rules/shotCoordinates";
+import { clampPoint } from "@/lib/rules/review/crop";
+import { getGrabbedCirclePart, resizeCoinCircle } from "@/lib/rules/review/scaleMarks";
+import { convertToShotOffset } from "@/lib/rules/review/shotCoordinates";
 import type { Circle, Point } from "@/types/geometry";
 import type { LoadedImage } from "@/types/services";
 
+import { useFindCoin } from "./queries";
 import { useDraggableState } from "./useDraggableState";
 import { useEditorGesture } from "./useEditorGesture";
 import type { Viewport } from "./useViewport";

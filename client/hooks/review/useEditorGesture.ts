@@ -1,10 +1,10 @@
-import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SIZES } from "@/constants/theme";
-import { clampPoint, panCrop, zoomCrop } from "@/lib/rules/crop";
-import { convertToShotPoint } from "@/lib/rules/shotCoordinates";
+import { clampPoint, panCrop, zoomCrop } from "@/lib/rules/review/crop";
+import { convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
 import type { Point } from "@/types/geometry";
 
 import type { Viewport } from "./useViewport";

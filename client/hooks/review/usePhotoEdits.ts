@@ -1,16 +1,17 @@
 import { useState } from "react";
 
-import { useMeasuredDraft, useProposedCrop, type DraftTarget } from "@/hooks/queries/draft";
-import type { PhotoDraft } from "@/hooks/usePhotoDraft";
-import type { MeasuredDraft } from "@/lib/operations/measureDraft";
+import type { MeasuredDraft } from "@/lib/operations/review/measureDraft";
 import {
   clampCrop,
   createCenteredCrop,
   getCropLimits,
   getFollowUpCropFraction,
-} from "@/lib/rules/crop";
+} from "@/lib/rules/review/crop";
 import type { Photo } from "@/types/photo";
 import type { Crop, PhotoEdits } from "@/types/photoEdits";
+
+import { type DraftTarget, useMeasuredDraft, useProposedCrop } from "./queries";
+import type { PhotoDraft } from "./usePhotoDraft";
 
 export interface PhotoEditing {
   edits: PhotoEdits;

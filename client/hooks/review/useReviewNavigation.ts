@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
 
 import { DISCARD_PHOTO_TEXT } from "@/constants/text/review";
-import { useUnsavedWorkGuard } from "@/hooks/useUnsavedWorkGuard";
+import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
 import type { RootScreenProps } from "@/types/navigation";
 
 type ReviewProps = RootScreenProps<"Review">;

@@ -4,8 +4,8 @@ import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { findNearestIndex, getPointDistance, translatePoint } from "@/lib/geometry/points";
-import { clampPoint } from "@/lib/rules/crop";
-import { convertToShotOffset, convertToShotPoint } from "@/lib/rules/shotCoordinates";
+import { clampPoint } from "@/lib/rules/review/crop";
+import { convertToShotOffset, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
 import type { Point } from "@/types/geometry";
 
 import { useDraggableState } from "./useDraggableState";

@@ -1,8 +1,8 @@
 import type { LayoutChangeEvent } from "react-native";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import { useLayoutSize } from "@/hooks/useLayoutSize";
-import type { CropLimits } from "@/lib/rules/crop";
+import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
+import type { CropLimits } from "@/lib/rules/review/crop";
 import type { Crop } from "@/types/photoEdits";
 
 /** The part of the shot that an editor's square frame shows. */

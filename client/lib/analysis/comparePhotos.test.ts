@@ -3,7 +3,7 @@ import { buildDetectedPhoto } from "@tests/builders/skinPhotos";
 import sharp from "sharp";
 
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
-import { getPhotoAttention } from "@/lib/rules/attention";
+import { getPhotoAttention } from "@/lib/rules/attention/attention";
 
 import { comparePhotos } from "./comparePhotos";
 import { decodeJpeg } from "./decodeJpeg";

@@ -4,7 +4,7 @@ import type { Comparison, ComparisonInput } from "@/types/analysis";
 
 import { compareImages } from "./comparison/compareImages";
 import { getComparability } from "./comparison/getComparability";
-import { normalizeIllumination } from "./comparison/relightColor";
+import { normalizeIllumination } from "./comparison/normalizeIllumination";
 import { getDeltaE } from "./image/lab";
 
 /** Far beyond any two real photos; keeps every result finite. */

@@ -4,10 +4,10 @@ import {
   MIN_LUMINANCE,
   MIN_SHARPNESS,
 } from "@/constants/thresholds";
+import { getCenterOffset, getPolygonArea } from "@/lib/geometry/polygon";
 import type { CaptureHint, RgbaImage } from "@/types/analysis";
 
 import { detectSpot, FAST_SCHEDULE } from "./contour/detectSpot";
-import { getCenterOffset, getPolygonArea } from "./geometry/polygon";
 import { convertToLuma } from "./image/luma";
 import { getMean } from "./image/statistics";
 import { getDistanceHint } from "./quality/distanceHint";

@@ -1,12 +1,12 @@
-import fc from "fast-check";
-import { round } from "es-toolkit";
-
-import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
-import { measurementSchema, type ContourCorrection } from "@/types/analysis";
 import { getGroundTruth, renderSkin, type SkinScene } from "@dev/syntheticSkin";
 import { buildCircleContour, buildDiscImage, buildImage } from "@tests/builders/discImages";
+import { round } from "es-toolkit";
+import fc from "fast-check";
 
-import { getLongestDiameter } from "./geometry/polygon";
+import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
+import { getLongestDiameter } from "@/lib/geometry/polygon";
+import { type ContourCorrection, measurementSchema } from "@/types/analysis";
+
 import { measurePhoto } from "./measurePhoto";
 
 const NO_OPTIONS = { correction: null, coin: null };

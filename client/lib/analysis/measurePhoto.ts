@@ -1,5 +1,6 @@
 import { clamp, round } from "es-toolkit";
 
+import { getCenterOffset, getPolygonArea, resamplePolygon } from "@/lib/geometry/polygon";
 import type { ContourCorrection, Measurement, RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
@@ -8,13 +9,12 @@ import { getFramingConfidence } from "./contour/confidence";
 import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
 import { getIrregularity } from "./contour/irregularity";
 import { closeTracedPath } from "./contour/tracedContour";
-import { getCenterOffset, getPolygonArea, resamplePolygon } from "./geometry/polygon";
-import { rasterizeCircle, rasterizePolygon } from "./geometry/rasterize";
 import { getMeanLab, type Lab } from "./image/lab";
 import { convertToLuma } from "./image/luma";
 import { subtractMask } from "./image/plane";
 import { getMean } from "./image/statistics";
 import { getSharpness } from "./quality/sharpness";
+import { rasterizeCircle, rasterizePolygon } from "./raster/rasterize";
 
 /** These keep a stored contour under 2 kB, at a tenth of a pixel of the 1024 px photo. */
 const MAX_POINT_COUNT = 96;

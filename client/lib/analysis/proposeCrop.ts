@@ -1,11 +1,11 @@
 import { clamp } from "es-toolkit";
 
 import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
+import { getCentroid, getPolygonArea } from "@/lib/geometry/polygon";
 import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
 import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
-import { getCentroid, getPolygonArea } from "./geometry/polygon";
 
 /** Leaves skin to align on, and room for the spot to triple before the "Move back" limit. */
 const TARGET_AREA_RATIO = 0.07;

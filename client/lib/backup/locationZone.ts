@@ -1,5 +1,5 @@
 import type { ZonePhotoRecord } from "@/lib/backup/records/zone";
-import { getCalendarDay } from "@/lib/rules/calendarDays";
+import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import type { Spot } from "@/types/spot";
 import type { Zone, ZonePhoto } from "@/types/zone";
 

@@ -1,5 +1,5 @@
-import { buildWorstCaseSpots, DEMANDING_TEXTS } from "@tests/builders/demandingSpots";
 import { buildReportContent } from "@tests/builders/reportContent";
+import { buildWorstCaseSpots, DEMANDING_TEXTS } from "@tests/builders/worstCaseSpots";
 import { extractText, splitPages } from "@tests/setup/reportText";
 import { range, sumBy } from "es-toolkit";
 import fc from "fast-check";

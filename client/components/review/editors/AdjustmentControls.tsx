@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/components/Icon";
-import { IconButton } from "@/components/IconButton";
+import type { IconName } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { MOVE_TEXT } from "@/constants/text/common";
 import { SPACING } from "@/constants/theme";
 import type { Point } from "@/types/geometry";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StoredPhoto } from "@/components/StoredPhoto";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
 import { CROP_TEXT } from "@/constants/text/reviewEditors";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import type { TimelinePhoto } from "@/types/spotViews";

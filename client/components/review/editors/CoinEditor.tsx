@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useDerivedValue } from "react-native-reanimated";
 
-import { Button } from "@/components/Button";
-import { ErrorNotice } from "@/components/ErrorNotice";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { COIN_REGIONS } from "@/constants/coins";
 import { COIN_TEXT, SCALE_TEXT } from "@/constants/text/reviewEditors";
-import { useCoinCircle, type CoinCircleState } from "@/hooks/review/useCoinCircle";
+import { type CoinCircleState, useCoinCircle } from "@/hooks/review/useCoinCircle";
 import type { CoinMark } from "@/types/photoEdits";
 
 import { BusyCaption } from "../BusyCaption";

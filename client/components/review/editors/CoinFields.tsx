@@ -1,12 +1,12 @@
 import { getLocales } from "expo-localization";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SelectField } from "@/components/SelectField";
+import { SelectField } from "@/components/ui/SelectField";
 import { COIN_REGIONS, type CoinRegion } from "@/constants/coins";
 import { COIN_TEXT } from "@/constants/text/reviewEditors";
 import { SPACING } from "@/constants/theme";
-import { getCoinRegion } from "@/lib/rules/scaleMarks";
+import { getCoinRegion } from "@/lib/rules/review/scaleMarks";
 
 const REGION_OPTIONS = COIN_REGIONS.map(({ id, name }) => ({ value: id, label: name }));
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
-import { ButtonRow } from "@/components/ButtonRow";
-import { ChipButton } from "@/components/ChipButton";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ChipButton } from "@/components/ui/ChipButton";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { CROP_TEXT } from "@/constants/text/reviewEditors";
 import { SPACING } from "@/constants/theme";
 import { useEditorGesture } from "@/hooks/review/useEditorGesture";
 import { useViewport } from "@/hooks/review/useViewport";
-import { getCropLimits, panCrop, rotateCrop, zoomCrop } from "@/lib/rules/crop";
+import { getCropLimits, panCrop, rotateCrop, zoomCrop } from "@/lib/rules/review/crop";
 import type { Crop } from "@/types/photoEdits";
 import type { TimelinePhoto } from "@/types/spotViews";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OPACITY, SIZES } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 /** Dims the `margin` around the crop, and divides the crop into thirds. */
 export function CropWindow({ margin }: { margin: number }): ReactElement {

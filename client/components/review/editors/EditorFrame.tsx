@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector, type ComposedGesture } from "react-native-gesture-handler";
+import { type ComposedGesture, GestureDetector } from "react-native-gesture-handler";
 
 import { RADII } from "@/constants/theme";
 import type { Viewport } from "@/hooks/review/useViewport";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 import type { LoadedImage } from "@/types/services";
 
 import { ShotImage } from "../ShotImage";

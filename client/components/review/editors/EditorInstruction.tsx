@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { TYPOGRAPHY } from "@/constants/theme";
 
 interface EditorInstructionProps {

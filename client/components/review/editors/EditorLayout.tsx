@@ -1,10 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import { ScreenLayout } from "@/components/ScreenLayout";
+import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
-import type { DraftTarget } from "@/hooks/queries/draft";
-import { useHeaderTitle } from "@/hooks/useHeaderTitle";
+import type { DraftTarget } from "@/hooks/review/queries";
+import { useHeaderTitle } from "@/hooks/ui/useHeader";
 import type { PhotoEdits } from "@/types/photoEdits";
 
 import { FooterButtons } from "../FooterButtons";

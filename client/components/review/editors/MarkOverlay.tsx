@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { DerivedValue } from "react-native-reanimated";
 
 import { SIZES } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { useTheme } from "@/hooks/ui/useTheme";
 
 interface MarkOverlayProps {
   /** An SVG path, in points. */

@@ -1,15 +1,15 @@
 import { round } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 
-import { Button } from "@/components/Button";
-import { ChipButton } from "@/components/ChipButton";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/ui/Button";
+import { ChipButton } from "@/components/ui/ChipButton";
+import { TextField } from "@/components/ui/TextField";
 import { RULER_ERROR_TEXT, RULER_TEXT, SCALE_TEXT } from "@/constants/text/reviewEditors";
 import { SPACING } from "@/constants/theme";
 import { useRulerPoints } from "@/hooks/review/useRulerPoints";
-import { createRulerMark } from "@/lib/rules/scaleMarks";
+import { createRulerMark } from "@/lib/rules/review/scaleMarks";
 import type { RulerMark } from "@/types/photoEdits";
 
 import { AdjustmentControls } from "./AdjustmentControls";

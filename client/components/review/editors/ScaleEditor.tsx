@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { IconButton } from "@/components/IconButton";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { IconButton } from "@/components/ui/IconButton";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SCALE_TEXT } from "@/constants/text/reviewEditors";
 import { useViewport } from "@/hooks/review/useViewport";
-import { useHeaderButton } from "@/hooks/useHeaderButton";
-import { getShotExtent, getViewportLimits } from "@/lib/rules/crop";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
+import { getShotExtent, getViewportLimits } from "@/lib/rules/review/crop";
 import type { ScaleMark } from "@/types/photoEdits";
 
 import { CoinEditor } from "./CoinEditor";

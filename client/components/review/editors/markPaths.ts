@@ -1,4 +1,4 @@
-import { convertToCropPoint } from "@/lib/rules/shotCoordinates";
+import { convertToCropPoint } from "@/lib/rules/review/shotCoordinates";
 import type { Circle, Point } from "@/types/geometry";
 import type { Crop } from "@/types/photoEdits";
 

@@ -6,13 +6,13 @@ import type { Point } from "@/types/geometry";
 import {
   fitIlluminationSurface,
   getValueAtSpot,
-  subtractIlluminationSurface,
   type IlluminationSurface,
-} from "../comparison/lightSurface";
+  subtractIlluminationSurface,
+} from "../comparison/illuminationSurface";
 import type { PreparedPhoto } from "../comparison/preparePhoto";
 import { applyBoxBlur } from "../image/blur";
 import { downsamplePlane } from "../image/downsample";
-import { convertMaskToPlane, thresholdPlane, type Mask, type Plane } from "../image/plane";
+import { convertMaskToPlane, type Mask, type Plane, thresholdPlane } from "../image/plane";
 
 /** Freckles and mottling survive at this size; pores, glints and noise do not. */
 const TEXTURE_SIZE_PX = 64;

@@ -4,8 +4,8 @@ import fc from "fast-check";
 import sharp from "sharp";
 
 import { getPointDistance } from "@/lib/geometry/points";
+import { getLongestDiameter } from "@/lib/geometry/polygon";
 
-import { getLongestDiameter } from "../geometry/polygon";
 import { measurePhoto } from "../measurePhoto";
 import { fitCoinCircle } from "./fitCoinCircle";
 

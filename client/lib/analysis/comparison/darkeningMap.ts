@@ -6,7 +6,7 @@ import { SRGB_TO_LINEAR } from "../image/lab";
 import { closePlane, erodePlane } from "../image/morphology";
 import type { Plane } from "../image/plane";
 import { getMaskedValues, getMean, getMedian } from "../image/statistics";
-import { fitIlluminationSurface, subtractIlluminationSurface } from "./lightSurface";
+import { fitIlluminationSurface, subtractIlluminationSurface } from "./illuminationSurface";
 import type { RegisteredPair } from "./registerPair";
 
 /**

@@ -6,7 +6,7 @@ import {
 
 import { getDeltaE, getMeanLab } from "../image/lab";
 import { getRegisteredCurves, getUnregisteredCurves, IDENTITY_CURVES } from "./illumination";
-import { normalizeIllumination } from "./relightColor";
+import { normalizeIllumination } from "./normalizeIllumination";
 
 /** The synthetic camera's gains of 0.5 · [1.2, 1, 0.72]. */
 const DIM_WARM_LIGHT = { exposure: 0.5, warmth: 1, noiseSeed: 2 };

@@ -5,7 +5,7 @@ import { SRGB_TO_LINEAR } from "../image/lab";
 import type { Plane } from "../image/plane";
 import { getMedian } from "../image/statistics";
 import { getContrastExponent } from "./contrastExponent";
-import { fitIlluminationSurface, getValueAtSpot } from "./lightSurface";
+import { fitIlluminationSurface, getValueAtSpot } from "./illuminationSurface";
 import type { PreparedPhoto } from "./preparePhoto";
 import type { RegisteredPair } from "./registerPair";
 import { getSkinRing } from "./skinRing";

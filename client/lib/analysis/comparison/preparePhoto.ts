@@ -1,11 +1,11 @@
+import { getCentroid, getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { ComparisonInput, RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { getCentroid, getEquivalentRadius } from "../geometry/polygon";
-import { rasterizeCircle, rasterizePolygon } from "../geometry/rasterize";
 import { downsampleImage } from "../image/downsample";
 import { getDistanceToMask } from "../image/morphology";
-import { createMask, subtractMask, thresholdPlane, type Mask, type Plane } from "../image/plane";
+import { createMask, type Mask, type Plane, subtractMask, thresholdPlane } from "../image/plane";
+import { rasterizeCircle, rasterizePolygon } from "../raster/rasterize";
 
 /** Half of the stored copy's side: a quarter of the work, and averaging removes sensor noise. */
 export const COMPARISON_SIZE_PX = 128;

@@ -1,13 +1,13 @@
 import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
 import { getPointDistance } from "@/lib/geometry/points";
-import type { Circle, Point } from "@/types/geometry";
-
 import {
   getCenterOffset,
   getCentroid,
   getEquivalentRadius,
   getLongestDiameter,
-} from "../geometry/polygon";
+} from "@/lib/geometry/polygon";
+import type { Circle, Point } from "@/types/geometry";
+
 import type { Detection } from "./refineContour";
 
 /** Equivalent diameter over longest diameter. A coin tilted by 30° still reaches it. */

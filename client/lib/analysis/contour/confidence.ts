@@ -1,6 +1,6 @@
+import { getCenterOffset, getPolygonArea, getSolidity } from "@/lib/geometry/polygon";
 import type { Point } from "@/types/geometry";
 
-import { getCenterOffset, getPolygonArea, getSolidity } from "../geometry/polygon";
 import type { SkinDistance } from "./skinDistance";
 
 /**

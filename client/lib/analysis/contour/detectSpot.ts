@@ -1,14 +1,14 @@
+import { getEquivalentRadius } from "@/lib/geometry/polygon";
+import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { getEquivalentRadius } from "../geometry/polygon";
-import { createRadialPolygon } from "../geometry/radialProfile";
 import { buildPyramid } from "../image/pyramid";
 import { getSuspectedCoin, isSpotBesideCoin } from "./coinHeuristic";
 import { findBlobs } from "./findBlobs";
 import { maskCoin } from "./maskCoin";
-import { refineContour, type Detection, type Scene } from "./refineContour";
-import { selectStartBlobs, selectCentralSpot, selectTappedSpot } from "./selectSpot";
+import { type Detection, refineContour, type Scene } from "./refineContour";
+import { selectCentralSpot, selectStartBlobs, selectTappedSpot } from "./selectSpot";
 
 /** Covers the coin's shadow and the error of its fitted circle. */
 const COIN_MARGIN_FACTOR = 1.1;

@@ -1,12 +1,12 @@
-import type { Point } from "@/types/geometry";
-
 import {
   getEquivalentRadius,
   getPerimeter,
   getPolygonArea,
   resamplePolygon,
-} from "../geometry/polygon";
-import { smoothPolygon } from "../geometry/smoothPolygon";
+} from "@/lib/geometry/polygon";
+import type { Point } from "@/types/geometry";
+
+import { smoothPolygon } from "../raster/smoothPolygon";
 
 /** In equivalent radii. Finer detail depends on focus and light, so it differs between retakes. */
 const SMOOTHING_SIGMA = 0.25;

@@ -3,8 +3,8 @@ import { range } from "es-toolkit";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle } from "@/types/geometry";
 
-import { rasterizeCircle } from "../geometry/rasterize";
 import { getMedian } from "../image/statistics";
+import { rasterizeCircle } from "../raster/rasterize";
 
 /** A copy of `image` with `coin` in the median color of the rest, so that it is not a blob. */
 export function maskCoin(image: RgbaImage, coin: Circle): RgbaImage {

@@ -1,7 +1,6 @@
+import { getCentroid, getEquivalentRadius } from "@/lib/geometry/polygon";
+import { getRadialProfile } from "@/lib/geometry/radialProfile";
 import type { Circle, Point } from "@/types/geometry";
-
-import { getCentroid, getEquivalentRadius } from "../geometry/polygon";
-import { getRadialProfile } from "../geometry/radialProfile";
 
 /** Each ray spans these multiples of its base radius, which bounds the change in one pass. */
 const INNER_RADIUS = 0.3;

@@ -1,9 +1,9 @@
+import { buildCircleContour, buildDiscImage, type Disc } from "@tests/builders/discImages";
 import { range } from "es-toolkit";
 
+import { getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { RgbaImage } from "@/types/analysis";
-import { buildCircleContour, buildDiscImage, type Disc } from "@tests/builders/discImages";
 
-import { getEquivalentRadius } from "../geometry/polygon";
 import { buildPyramid } from "../image/pyramid";
 import { sampleColors } from "../image/sampleColors";
 import { getBoundaryScores } from "./boundaryScores";

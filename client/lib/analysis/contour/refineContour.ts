@@ -1,10 +1,10 @@
 import { clamp } from "es-toolkit";
 
+import { getPolygonArea } from "@/lib/geometry/polygon";
+import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { getPolygonArea } from "../geometry/polygon";
-import { createRadialPolygon } from "../geometry/radialProfile";
 import { selectLevel } from "../image/pyramid";
 import { sampleColors } from "../image/sampleColors";
 import { findBoundaryPath } from "./boundaryPath";

@@ -1,9 +1,9 @@
 import { maxBy, uniq } from "es-toolkit";
 
+import { getCenterOffset, getDistanceToPolygon, getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { Point } from "@/types/geometry";
 
-import { getCenterOffset, getDistanceToPolygon, getEquivalentRadius } from "../geometry/polygon";
-import { getCenterWeight, TAP_TOLERANCE, type Blob } from "./findBlobs";
+import { type Blob, getCenterWeight, TAP_TOLERANCE } from "./findBlobs";
 import type { Detection } from "./refineContour";
 
 /** Beyond this radius (an eighth of the frame) a larger blob is as likely shading as a spot. */

@@ -1,7 +1,8 @@
-import type { Point } from "@/types/geometry";
 import { buildCircleContour } from "@tests/builders/discImages";
 
-import { getEquivalentRadius, getLongestDiameter } from "../geometry/polygon";
+import { getEquivalentRadius, getLongestDiameter } from "@/lib/geometry/polygon";
+import type { Point } from "@/types/geometry";
+
 import { closeTracedPath } from "./tracedContour";
 
 const CIRCLE = buildCircleContour(0.2);

@@ -1,9 +1,9 @@
 import { clamp } from "es-toolkit";
 
+import { getConvexHull, getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { Point } from "@/types/geometry";
 
-import { getConvexHull, getEquivalentRadius } from "../geometry/polygon";
-import { smoothPolygon } from "../geometry/smoothPolygon";
+import { smoothPolygon } from "../raster/smoothPolygon";
 
 /** In equivalent radii: enough to remove the jitter of a stroke and the tail where the ends overlap. */
 const SMOOTHING_SIGMA = 0.03;

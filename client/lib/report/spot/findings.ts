@@ -3,12 +3,12 @@ import { compact } from "es-toolkit";
 import { ATTENTION_TEXT, getAttentionLabel, getReasonText } from "@/constants/text/attention";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { formatSymptoms } from "@/constants/text/spot";
-import { isWarning } from "@/lib/rules/attention";
+import { isWarning } from "@/lib/rules/attention/attention";
 import type { Attention, Warning } from "@/types/attention";
 import type { SpotDetail } from "@/types/spotViews";
 import type { SymptomKind } from "@/types/symptom";
 
-import { createTextBlock, joinBlocks, stackBlocks, type Block } from "../layout/blocks";
+import { type Block, createTextBlock, joinBlocks, stackBlocks } from "../layout/blocks";
 import { CONTENT_WIDTH, PANEL_PADDING, TITLE_GAP } from "../layout/metrics";
 
 const TEXT_WIDTH = CONTENT_WIDTH - 2 * PANEL_PADDING.x;

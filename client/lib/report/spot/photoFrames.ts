@@ -1,5 +1,5 @@
 import { COMMON_TEXT } from "@/constants/text/common";
-import { getScaleBarLengthMm } from "@/lib/rules/scaleBar";
+import { getScaleBarLengthMm } from "@/lib/rules/photos/scaleBar";
 import type { LocationPhoto } from "@/types/zone";
 
 import { renderIcon } from "../icons";

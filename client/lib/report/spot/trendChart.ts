@@ -3,7 +3,7 @@ import { scaleLinear, scaleTime } from "d3-scale";
 import { formatDate, formatMonth } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trendPoints";
+import { getMinimumDomain, type TrendPoint } from "@/lib/rules/trend/trendPoints";
 import type { MetricKind } from "@/types/metric";
 
 import { measureTextWidth } from "../layout/textWidth";

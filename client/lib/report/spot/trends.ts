@@ -2,10 +2,10 @@ import { compact } from "es-toolkit";
 
 import { formatAreaChange, formatDecimal } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { getTrendPoints } from "@/lib/rules/trendPoints";
+import { getTrendPoints } from "@/lib/rules/trend/trendPoints";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { createTextBlock, joinBlocks, stackBlocks, type Block } from "../layout/blocks";
+import { type Block, createTextBlock, joinBlocks, stackBlocks } from "../layout/blocks";
 import { getColumnWidth, TITLE_GAP } from "../layout/metrics";
 import { addSectionTitle, createPlainSection, type Section } from "../layout/sections";
 import { CHART_HEIGHT, renderTrendChart, type TrendSeries } from "./trendChart";

@@ -20,7 +20,7 @@ import {
  */
 export function createBodyMaps(spots: SpotOverview[]): Block[] {
   const pins = spots.flatMap((overview) => {
-    const { spot, spotNumber } = overview;
+    const { spot } = overview;
     return spot.pin === null
       ? []
       : [{ ...spot.pin, spotNumber: spot.spotNumber, urgency: overview.urgency }];

@@ -4,7 +4,7 @@ import { BODY_DETAIL_PATHS, BODY_SILHOUETTE_PATH, BODY_VIEW_BOX } from "@/consta
 import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
-import { getDrawnSides } from "@/lib/rules/bodyRegions";
+import { getDrawnSides } from "@/lib/rules/body/bodyRegions";
 import type { Urgency } from "@/types/attention";
 import type { Point } from "@/types/geometry";
 import type { BodyView } from "@/types/spot";

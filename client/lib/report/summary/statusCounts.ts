@@ -2,7 +2,7 @@ import { compact, countBy, sortBy, sumBy, uniqBy } from "es-toolkit";
 
 import { getAttentionLabel, URGENCY_LABELS } from "@/constants/text/attention";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import { getUrgencyRank } from "@/lib/rules/urgency";
+import { getUrgencyRank } from "@/lib/rules/attention/urgency";
 import type { Urgency } from "@/types/attention";
 import type { SpotOverview } from "@/types/spotViews";
 

@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { getAttentionLabel } from "@/constants/text/attention";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
+import type { Attention } from "@/types/attention";
+
+export function AttentionChip({ attention }: { attention: Attention }): ReactElement {
+  return <Badge label={getAttentionLabel(attention)} {...URGENCY_APPEARANCES[attention.status]} />;
+}

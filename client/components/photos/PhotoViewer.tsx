@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { ChipButton } from "@/components/ui/ChipButton";
+import { ZoomView } from "@/components/zoom/ZoomView";
+import { formatDate } from "@/constants/text/formats";
+import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
+import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { SPACING } from "@/constants/theme";
+import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
+import { useZoom } from "@/hooks/zoom/useZoom";
+import type { TimelinePhoto } from "@/types/spotViews";
+
+import { ContourOverlay } from "./ContourOverlay";
+import { PhotoCaption } from "./PhotoCaption";
+import { ScaleBar } from "./ScaleBar";
+import { StoredPhoto } from "./StoredPhoto";
+
+interface PhotoViewerProps {
+  photo: TimelinePhoto;
+  spotLabel: string;
+}
+
+export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElement {
+  const zoom = useZoom();
+  const [isContourShown, setIsContourShown] = useState(true);
+  const { contour } = photo.measurement;
+  const date = formatDate(photo.takenOn);
+  const caption = photo.isBaseline
+    ? SPOT_DETAIL_TEXT.formatCaption(SPOT_DETAIL_TEXT.baseline, date)
+    : date;
+
+  if (photo.isFileMissing) {
+    return (
+      <StoredPhoto photo={photo} size="full" style={styles.missing}>
+        <PhotoCaption text={caption} />
+      </StoredPhoto>
+    );
+  }
+
+  const overlay = (
+    <>
+      {isContourShown && (
+        <ContourOverlay
+          contours={[{ points: contour }]}
+          label={PHOTO_DETAIL_TEXT.contourLabel}
+          zoom={zoom}
+        />
+      )}
+      {photo.frameWidthMm !== null && <ScaleBar frameWidthMm={photo.frameWidthMm} zoom={zoom} />}
+      <PhotoCaption text={caption} corner="topLeft" style={styles.caption} />
+      {contour.length > 0 && (
+        <ColorSchemeContext value="dark">
+          <ChipButton
+            role="switch"
+            label={PHOTO_DETAIL_TEXT.outline}
+            icon={isContourShown ? "eye" : "eye-off"}
+            fill="photoScrim"
+            isSelected={isContourShown}
+            onPress={() => setIsContourShown(!isContourShown)}
+            style={styles.toggle}
+          />
+        </ColorSchemeContext>
+      )}
+    </>
+  );
+
+  return (
+    <ZoomView
+      zoom={zoom}
+      label={PHOTO_DETAIL_TEXT.formatPhotoLabel(spotLabel, date)}
+      overlay={overlay}
+    >
+      <StoredPhoto photo={photo} size="full" style={styles.photo} />
+    </ZoomView>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { borderRadius: 0 },
+  missing: { aspectRatio: 2 },
+  // Leaves the top right corner to the scale bar.
+  caption: { right: "40%" },
+  toggle: { position: "absolute", right: SPACING.md, bottom: SPACING.md },
+});

@@ -1,0 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
+import { useLayoutEffect, type ReactNode } from "react";
+
+/** Shows `button` at the right of the current screen's header. */
+export function useHeaderButton(button: ReactNode): void {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => button });
+  }, [navigation, button]);
+}
+
+export function useHeaderTitle(title: string): void {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+}

@@ -1,0 +1,88 @@
+import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
+import { fitCoinCircle } from "@/lib/analysis/coin/fitCoinCircle";
+import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
+import { proposeCrop } from "@/lib/analysis/proposeCrop";
+import { encodePhoto, renderJpeg } from "@/lib/operations/storage/images";
+import {
+  clampCrop,
+  createCenteredCrop,
+  getCropLimits,
+  getCropRect,
+  getShotExtent,
+} from "@/lib/rules/review/crop";
+import { getCropCorrection, getSizeReference } from "@/lib/rules/review/photoEdits";
+import { convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
+import type { SizeReference } from "@/types/analysis";
+import type { Circle, Point } from "@/types/geometry";
+import type { EncodedPhoto } from "@/types/photo";
+import type { Crop, PhotoEdits } from "@/types/photoEdits";
+import type { CoreServices, LoadedImage } from "@/types/services";
+
+import { analyzePhoto, type DraftAnalysis } from "./analyzePhoto";
+
+/** The long side of the copy that `fitCoinCircle` reads. */
+const COIN_IMAGE_SIZE_PX = 512;
+
+export interface MeasuredDraft {
+  encodedPhoto: EncodedPhoto;
+  analysis: DraftAnalysis;
+  sizeReference: SizeReference | null;
+  cropFraction: number;
+}
+
+/** Applies `edits` to the uncropped `shot` and measures the result. Nothing is stored. */
+export async function measureDraft(
+  services: CoreServices,
+  { spotId, shot, edits }: { spotId: string; shot: LoadedImage; edits: PhotoEdits },
+): Promise<MeasuredDraft> {
+  const { crop, scaleMark } = edits;
+  const encodedPhoto = await encodePhoto(services.imageProcessor, shot, {
+    rotationDegrees: crop.rotationDegrees,
+    crop: getCropRect(shot, crop),
+  });
+  const sizeReference = getSizeReference(scaleMark, crop);
+  const analysis = await analyzePhoto(services, {
+    spotId,
+    thumbnailJpeg: encodedPhoto.thumbnailJpeg,
+    correction: getCropCorrection(edits),
+    sizeReference,
+  });
+  return { encodedPhoto, analysis, sizeReference, cropFraction: crop.fraction };
+}
+
+/** Fits a crop to the spot, or returns the center square. Only for a spot's first photo. */
+export async function proposeFirstCrop(
+  { imageProcessor }: CoreServices,
+  shot: LoadedImage,
+): Promise<Crop> {
+  const centerSquare = createCenteredCrop(1);
+  const jpeg = await renderJpeg(imageProcessor, shot, {
+    crop: getCropRect(shot, centerSquare),
+    outputWidth: THUMBNAIL_SIZE_PX,
+  });
+  const proposal = proposeCrop(decodeJpeg(jpeg));
+  if (proposal === null) return centerSquare;
+
+  const center = convertToShotPoint(proposal.center, centerSquare);
+  return clampCrop({ ...centerSquare, center, fraction: proposal.fraction }, getCropLimits(shot));
+}
+
+/** Returns null when no coin lies under `tapPoint`. Both are in shot coordinates. */
+export async function findCoinCircle(
+  { imageProcessor }: CoreServices,
+  shot: LoadedImage,
+  tapPoint: Point,
+): Promise<Circle | null> {
+  const [width, height] = getShotExtent(shot);
+  const outputWidth = (COIN_IMAGE_SIZE_PX * width) / Math.max(width, height);
+  const image = decodeJpeg(await renderJpeg(imageProcessor, shot, { outputWidth }));
+
+  // `fitCoinCircle` measures from the top left corner, in image widths.
+  const [x, y] = tapPoint;
+  const circle = fitCoinCircle(image, [(x + width / 2) / width, (y + height / 2) / width]);
+  if (circle === null) return null;
+  return {
+    center: [circle.center[0] * width - width / 2, circle.center[1] * width - height / 2],
+    radius: circle.radius * width,
+  };
+}

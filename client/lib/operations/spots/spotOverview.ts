@@ -1,0 +1,70 @@
+import type { ReadHandle } from "@/lib/database/connection";
+import { selectEntitlement } from "@/lib/database/entitlement";
+import { selectSettings } from "@/lib/database/settings";
+import { assessSeries, getSeries } from "@/lib/rules/attention/assessment";
+import { getUrgency } from "@/lib/rules/attention/urgency";
+import { getPhotoRestriction, isProActive } from "@/lib/rules/paywall/tiers";
+import { getDateAnomaly, getLatestIndex, sortPhotos } from "@/lib/rules/photos/photoOrder";
+import {
+  getNextReminderAt,
+  getReminderStartDay,
+  isReminderOverdue,
+} from "@/lib/rules/reminders/reminders";
+import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
+import type { PhotoSummary } from "@/types/photo";
+import type { Spot } from "@/types/spot";
+import type { SpotOverview } from "@/types/spotViews";
+import type { Symptom } from "@/types/symptom";
+import type { Visit } from "@/types/visit";
+import type { LocationPhoto } from "@/types/zone";
+
+/** The app-wide values that derived spot fields depend on. */
+export interface OverviewContext {
+  isPro: boolean;
+  reminderHour: number;
+  now: Date;
+}
+
+export interface SpotRecords {
+  spot: Spot;
+  photos: PhotoSummary[];
+  symptoms: Symptom[];
+  /** Oldest first. */
+  visits: Visit[];
+  location: LocationPhoto | null;
+  olderActiveSpotCount: number;
+}
+
+export async function selectOverviewContext(
+  reader: ReadHandle,
+  now: Date,
+): Promise<OverviewContext> {
+  const isPro = isProActive(await selectEntitlement(reader), now);
+  const { reminderHour } = await selectSettings(reader);
+  return { isPro, reminderHour, now };
+}
+
+export function buildSpotOverview(
+  { spot, photos: unsortedPhotos, symptoms, location, olderActiveSpotCount }: SpotRecords,
+  { isPro, reminderHour, now }: OverviewContext,
+): SpotOverview {
+  const photos = sortPhotos(unsortedPhotos);
+  const series = getSeries(photos, spot.baselinePhotoId);
+  const assessment = assessSeries(series, { isPro, now });
+  const currentSymptoms = getCurrentSymptomKinds(symptoms);
+  const nextReminderAt = getNextReminderAt(spot, getReminderStartDay(photos, now), reminderHour);
+  return {
+    spot,
+    location,
+    photoCount: photos.length,
+    latestPhoto: series.at(getLatestIndex(series, now)) ?? null,
+    earliestPhotoId: photos.at(0)?.id ?? null,
+    hasDateAnomaly: photos.some((photo) => getDateAnomaly(photo, photos, now) !== null),
+    assessment,
+    currentSymptoms,
+    urgency: getUrgency(assessment, currentSymptoms),
+    nextReminderAt,
+    isOverdue: isReminderOverdue(nextReminderAt, now),
+    photoRestriction: getPhotoRestriction(spot.status, olderActiveSpotCount, isPro),
+  };
+}

@@ -1,0 +1,109 @@
+import { maxBy, range } from "es-toolkit";
+
+import { limitTrendPhotos } from "@/lib/rules/paywall/tiers";
+import { getLatestIndex } from "@/lib/rules/photos/photoOrder";
+import type { SpotAssessment, Warning } from "@/types/attention";
+import type { PhotoDate, PhotoMetrics } from "@/types/photo";
+
+import { getPhotoAttention, isWarning } from "./attention";
+import { type BorderSample, getBorderTrend } from "./borderTrend";
+import { isPhotoUsable } from "./usability";
+
+/** A spot's baseline followed by its later photos, in the order of `sortPhotos`. */
+export type PhotoSeries = (PhotoMetrics & PhotoDate)[];
+
+export interface AssessmentContext {
+  isPro: boolean;
+  now: Date;
+}
+
+/** Leaves out the photos that precede the baseline, because their change does not count. */
+export function getSeries<Dated extends PhotoDate>(
+  photos: Dated[],
+  baselinePhotoId: string | null,
+): Dated[] {
+  const baselineIndex = photos.findIndex(({ id }) => id === baselinePhotoId);
+  return baselineIndex === -1 ? [] : photos.slice(baselineIndex);
+}
+
+/** Returns null for an empty `series`. */
+export function assessSeries(
+  series: PhotoSeries,
+  context: AssessmentContext,
+): SpotAssessment | null {
+  if (series.length === 0) return null;
+  const latestIndex = getLatestIndex(series, context.now);
+  const latestResult = assessPhoto(series, latestIndex, context.isPro);
+  const latestPhoto = series[latestIndex];
+  const warning = findWarning(series, latestIndex, context);
+  const earlierWarning = warning?.photoId === latestPhoto.id ? null : warning;
+  return { ...latestResult, warning, earlierWarning };
+}
+
+/** The result of `series[index]`, which depends on no later photo and not on the clock. */
+export function assessPhoto(
+  series: PhotoSeries,
+  index: number,
+  isPro: boolean,
+): Pick<SpotAssessment, "attention" | "borderTrend"> {
+  const photo = series[index];
+  const usablePhotos = series
+    .slice(0, index + 1)
+    .filter((other) => other.takenAt <= photo.takenAt && isPhotoUsable(other));
+  const trendPhotos = limitTrendPhotos(usablePhotos, isPro);
+  const borderTrend = getBorderTrend(listBorderSamples(trendPhotos));
+  const isBorderTrendLimited = trendPhotos.length < usablePhotos.length;
+  const attention = getPhotoAttention({
+    photo,
+    baseline: series[0],
+    borderTrend,
+    isBorderTrendLimited,
+  });
+  return { attention, borderTrend };
+}
+
+/** Only a later photo that is usable and scale-verified replaces a warning. */
+export function canReplaceWarning(photo: PhotoMetrics): boolean {
+  return photo.comparison !== null && photo.comparison.isScaleVerified && isPhotoUsable(photo);
+}
+
+/**
+ * The strongest, and then the newest, warning since the last photo that replaces warnings. A photo
+ * that is dated after the clock can raise a warning, but replaces none unless all photos are.
+ */
+function findWarning(
+  series: PhotoSeries,
+  latestIndex: number,
+  { isPro, now }: AssessmentContext,
+): Warning | null {
+  const isClockBehind = series[latestIndex].takenAt > now;
+  const replacingIndex = series.findLastIndex(
+    (photo) => canReplaceWarning(photo) && (isClockBehind || photo.takenAt <= now),
+  );
+  const startIndex = Math.max(0, replacingIndex);
+  const newestFirstIndices = [
+    ...range(latestIndex + 1, series.length),
+    ...range(startIndex, latestIndex + 1),
+  ].reverse();
+  const warnings = newestFirstIndices
+    .map((index) => ({
+      attention: assessPhoto(series, index, isPro).attention,
+      photoId: series[index].id,
+      takenOn: series[index].takenOn,
+    }))
+    .filter(({ attention }) => isWarning(attention));
+  return maxBy(warnings, getSeverity) ?? null;
+}
+
+/** 2 for elevated, 1 for moderate and 0 for no warning. */
+export function getSeverity(warning: Warning | null): number {
+  if (warning === null) return 0;
+  return warning.attention.level === "elevated" ? 2 : 1;
+}
+
+/** A traced contour is left out, because its irregularity is that of the user's stroke. */
+function listBorderSamples(photos: PhotoSeries): BorderSample[] {
+  return photos
+    .filter(({ measurement }) => !measurement.isTraced)
+    .map(({ takenAt, measurement }) => ({ takenAt, irregularity: measurement.irregularity }));
+}
