@@ -64,6 +64,8 @@ function createPlatformProject(platform, flowPattern) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
+  testSequencer: "<rootDir>/tests/setup/cacheWarmingSequencer.js",
   // A worker keeps memory from each suite that renders the app, and would approach the heap limit.
   workerIdleMemoryLimit: "1GB",
   projects: [

@@ -20,6 +20,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 180_000,
@@ -30,6 +31,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 2 : 1,
     locale: "en-US",
+    // Reanimated then skips its transitions, so no spec waits for one.
+    contextOptions: { reducedMotion: "reduce" },
     permissions: ["camera", "clipboard-read", "clipboard-write"],
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

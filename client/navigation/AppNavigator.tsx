@@ -1,71 +1,56 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { without } from "es-toolkit";
+import type { ComponentType, ReactElement } from "react";
 
-import { GUIDES } from "@/constants/text/guides";
 import { useSettings } from "@/hooks/settings/queries";
 import { useTheme } from "@/hooks/ui/useTheme";
-import { BackupScreen } from "@/screens/BackupScreen";
-import { CaptureScreen } from "@/screens/CaptureScreen";
-import { CompareScreen } from "@/screens/CompareScreen";
-import { DeleteAllDataScreen } from "@/screens/DeleteAllDataScreen";
-import { DisclaimerScreen } from "@/screens/DisclaimerScreen";
-import { EditSpotScreen } from "@/screens/EditSpotScreen";
-import { GuideScreen } from "@/screens/GuideScreen";
-import { LocationPhotoScreen } from "@/screens/LocationPhotoScreen";
-import { NewSpotScreen } from "@/screens/NewSpotScreen";
-import { PaywallScreen } from "@/screens/PaywallScreen";
-import { PhotoDetailScreen } from "@/screens/PhotoDetailScreen";
-import { RecoveryKeyScreen } from "@/screens/RecoveryKeyScreen";
-import { ReportBuilderScreen } from "@/screens/ReportBuilderScreen";
-import { ReportPreviewScreen } from "@/screens/ReportPreviewScreen";
-import { RestoreScreen } from "@/screens/RestoreScreen";
-import { ReviewScreen } from "@/screens/ReviewScreen";
-import { SkinCheckScreen } from "@/screens/SkinCheckScreen";
-import { SpotDetailScreen } from "@/screens/SpotDetailScreen";
+import { APP_ROUTES } from "@/navigation/routes/app";
+import { GUIDES_ROUTES } from "@/navigation/routes/guides";
+import { LOCATION_ROUTES } from "@/navigation/routes/location";
+import { PHOTOS_ROUTES } from "@/navigation/routes/photos";
+import { REPORTS_ROUTES } from "@/navigation/routes/reports";
+import { SKIN_CHECK_ROUTES } from "@/navigation/routes/skinCheck";
+import { SPOT_FORM_ROUTES } from "@/navigation/routes/spotForm";
+import { SPOTS_ROUTES } from "@/navigation/routes/spots";
 import type { RootStackParamList } from "@/types/navigation";
 
 import { getNavigationTheme } from "./navigationTheme";
+import type { RouteTable } from "./routeTable";
 import { getStackOptions } from "./stackOptions";
-import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const ROUTES: RouteTable<RootStackParamList> = {
+  ...APP_ROUTES,
+  ...SPOTS_ROUTES,
+  ...SPOT_FORM_ROUTES,
+  ...PHOTOS_ROUTES,
+  ...LOCATION_ROUTES,
+  ...SKIN_CHECK_ROUTES,
+  ...REPORTS_ROUTES,
+  ...GUIDES_ROUTES,
+};
+
+/** The first route of a stack is its initial one. */
+const MAIN_ROUTE_NAMES = without(Object.keys(ROUTES) as (keyof RootStackParamList)[], "Disclaimer");
 
 export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const { disclaimerAcceptedAt } = useSettings();
+  const routeNames = disclaimerAcceptedAt === null ? (["Disclaimer"] as const) : MAIN_ROUTE_NAMES;
 
   return (
     <NavigationContainer theme={getNavigationTheme(theme)} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={getStackOptions}>
-        {disclaimerAcceptedAt === null ? (
-          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-        ) : (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="NewSpot" component={NewSpotScreen} />
-            <Stack.Screen name="EditSpot" component={EditSpotScreen} />
-            <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
-            <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
-            <Stack.Screen name="LocationPhoto" component={LocationPhotoScreen} />
-            <Stack.Screen name="Capture" component={CaptureScreen} />
-            <Stack.Screen name="Review" component={ReviewScreen} />
-            <Stack.Screen name="SkinCheck" component={SkinCheckScreen} />
-            <Stack.Screen name="Compare" component={CompareScreen} />
-            <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
-            <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Restore" component={RestoreScreen} />
-            <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
-            <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
-            <Stack.Screen
-              name="Guide"
-              component={GuideScreen}
-              options={({ route }) => ({ title: GUIDES[route.params.topic].title })}
-            />
-          </>
-        )}
+      <Stack.Navigator>
+        {routeNames.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={ROUTES[name].component as ComponentType<object>}
+            options={({ navigation }) => getStackOptions(ROUTES[name], navigation)}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,7 +13,7 @@ import { BodyScreen } from "@/screens/BodyScreen";
 import { ReportsScreen } from "@/screens/ReportsScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SpotsScreen } from "@/screens/SpotsScreen";
-import type { TabParamList } from "@/types/navigation";
+import type { TabParamList } from "@/types/navigation/app";
 
 import { HeaderTitle } from "./HeaderTitle";
 import { TabBarBackground } from "./TabBarBackground";

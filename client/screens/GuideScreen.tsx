@@ -5,10 +5,12 @@ import { Icon } from "@/components/ui/Icon";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { GUIDES } from "@/constants/text/guides";
+import { useHeaderTitle } from "@/hooks/ui/useHeader";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function GuideScreen({ route }: RootScreenProps<"Guide">): ReactElement {
-  const { introduction, sections } = GUIDES[route.params.topic];
+  const { title, introduction, sections } = GUIDES[route.params.topic];
+  useHeaderTitle(title);
 
   return (
     <ScreenLayout>

@@ -85,7 +85,7 @@ describe("trace", () => {
     await saveReviewedPhoto();
 
     expect(await loadPhotos(services, spotId)).toMatchObject([
-      { attention: { level: "low" }, measurement: { isTraced: true } },
+      { attention: { status: "baselineOnly" }, measurement: { isTraced: true } },
     ]);
   });
 

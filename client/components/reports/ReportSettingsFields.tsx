@@ -6,7 +6,7 @@ import { Notice } from "@/components/ui/Notice";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { TextField } from "@/components/ui/TextField";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
-import type { ReportOptions } from "@/types/navigation";
+import type { ReportOptions } from "@/types/navigation/reports";
 import { MAX_LABEL_LENGTH } from "@/types/spot";
 
 export type ReportSettings = Omit<ReportOptions, "spotIds" | "photoIds">;

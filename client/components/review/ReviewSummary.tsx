@@ -4,8 +4,7 @@ import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { ProgressDialog } from "@/components/ui/ProgressDialog";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
-import { ROUTE_TITLES } from "@/constants/text/navigation";
-import { REVIEW_TEXT } from "@/constants/text/review";
+import { PHOTOS_TITLES, REVIEW_TEXT } from "@/constants/text/review";
 import type { Review } from "@/hooks/review/useReview";
 import { useHeaderButton, useHeaderTitle } from "@/hooks/ui/useHeader";
 
@@ -25,7 +24,7 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { control, values } = review.form;
   // An editor replaces both while it is open.
-  useHeaderTitle(ROUTE_TITLES.Review);
+  useHeaderTitle(PHOTOS_TITLES.Review);
   useHeaderButton(null);
 
   function handleSave(): void {

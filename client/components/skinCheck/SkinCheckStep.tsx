@@ -35,7 +35,9 @@ export function SkinCheckStep({ overview, skinCheck }: SkinCheckStepProps): Reac
       <Button
         icon="camera"
         label={SKIN_CHECK_TEXT.takePhoto}
-        onPress={() => navigation.navigate("Capture", { spotId: spot.id, isSkinCheck: true })}
+        onPress={() =>
+          navigation.navigate("Capture", { spotId: spot.id, shouldReturnToOpener: true })
+        }
       />
     </ButtonRow>
   );

@@ -37,3 +37,7 @@ export function getComparedPhotoName(photo: TimelinePhoto, pair: ComparedPair): 
   if (photo.id === pair.earlier.id) return "Earlier";
   return pair.isLaterLatest ? "Latest" : "Later";
 }
+
+export const SPOTS_TITLES = {
+  Compare: "Compare",
+} as const;

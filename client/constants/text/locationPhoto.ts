@@ -41,3 +41,7 @@ export const REMOVE_LOCATION_PHOTO_TEXT = {
   message: `${REPORTS_WARNING} This cannot be undone.`,
   confirmLabel: "Remove photo",
 } as const;
+
+export const LOCATION_TITLES = {
+  LocationPhoto: "Location photo",
+} as const;

@@ -1,4 +1,4 @@
-import type { RootStackParamList, TabParamList } from "@/types/navigation";
+import type { TabParamList } from "@/types/navigation/app";
 
 export const TAB_TITLES: Record<keyof TabParamList, string> = {
   Spots: "Spots",
@@ -7,27 +7,11 @@ export const TAB_TITLES: Record<keyof TabParamList, string> = {
   Settings: "Settings",
 };
 
-/** An empty title belongs to a screen that sets its own, or shows a heading in its content. */
-export const ROUTE_TITLES: Record<keyof RootStackParamList, string> = {
-  Disclaimer: "",
-  Tabs: "",
-  NewSpot: "New spot",
-  EditSpot: "Edit spot",
-  SpotDetail: "",
-  PhotoDetail: "",
-  LocationPhoto: "Location photo",
-  Capture: "",
-  Review: "Review photo",
-  SkinCheck: "Skin check",
-  Compare: "Compare",
-  ReportBuilder: "New report",
-  ReportPreview: "Preview",
-  Paywall: "",
+export const BACK_LABEL = "Back";
+
+export const APP_TITLES = {
   Backup: "Back up",
   Restore: "Restore",
   RecoveryKey: "Recovery key",
   DeleteAllData: "Delete all data",
-  Guide: "",
-};
-
-export const BACK_LABEL = "Back";
+} as const;

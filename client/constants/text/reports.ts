@@ -97,3 +97,8 @@ export function formatSpotLabels(labels: string[]): string {
     listedLabels.join(", ") + (remainingCount > 0 ? ` and\u00a0${remainingCount}\u00a0more` : "")
   );
 }
+
+export const REPORTS_TITLES = {
+  ReportBuilder: "New report",
+  ReportPreview: "Preview",
+} as const;

@@ -60,3 +60,7 @@ export const DISCARD_PHOTO_TEXT = {
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
 } as const;
+
+export const PHOTOS_TITLES = {
+  Review: "Review photo",
+} as const;

@@ -24,3 +24,7 @@ export const SKIN_CHECK_TEXT = {
   emptyTitle: "No spots are due",
   emptyMessage: "A spot shows up here once its reminder date has passed.",
 } as const;
+
+export const SKIN_CHECK_TITLES = {
+  SkinCheck: "Skin check",
+} as const;

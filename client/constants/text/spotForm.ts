@@ -21,3 +21,8 @@ export const SPOT_FORM_TEXT = {
   formatDeleteMessage: (photoCount: number): string =>
     `This removes the spot with its ${photoCount > 0 ? `${formatCount(photoCount, "photo")}, ` : ""}notes and reminder, and any saved reports that include it. This cannot be undone.`,
 } as const;
+
+export const SPOT_FORM_TITLES = {
+  NewSpot: "New spot",
+  EditSpot: "Edit spot",
+} as const;

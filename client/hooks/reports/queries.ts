@@ -19,7 +19,7 @@ import {
   storeReport,
 } from "@/lib/operations/reports/reports";
 import { getPaperSize } from "@/lib/rules/reports/paperSize";
-import type { ReportOptions } from "@/types/navigation";
+import type { ReportOptions } from "@/types/navigation/reports";
 import type { Progress } from "@/types/progress";
 import type { Report } from "@/types/report";
 

@@ -4,6 +4,8 @@ import { DISCARD_PHOTO_TEXT } from "@/constants/text/review";
 import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
 import type { RootScreenProps } from "@/types/navigation";
 
+const CAPTURE_AND_REVIEW_ROUTE_COUNT = 2;
+
 type ReviewProps = RootScreenProps<"Review">;
 
 export interface ReviewNavigation {
@@ -14,7 +16,7 @@ export interface ReviewNavigation {
 
 export function useReviewNavigation(isGuarded: boolean): ReviewNavigation {
   const navigation = useNavigation<ReviewProps["navigation"]>();
-  const { spotId, isSkinCheck } = useRoute<ReviewProps["route"]>().params;
+  const { spotId, shouldReturnToOpener } = useRoute<ReviewProps["route"]>().params;
   const { allowLeaving } = useUnsavedWorkGuard(isGuarded, DISCARD_PHOTO_TEXT);
 
   function returnToCapture(hasUserInput: boolean): void {
@@ -38,7 +40,7 @@ export function useReviewNavigation(isGuarded: boolean): ReviewNavigation {
   function leaveAfterSave(): void {
     if (!navigation.isFocused()) return;
     allowLeaving();
-    if (isSkinCheck) navigation.popTo("SkinCheck");
+    if (shouldReturnToOpener) navigation.pop(CAPTURE_AND_REVIEW_ROUTE_COUNT);
     else openSpotDetail();
   }
 

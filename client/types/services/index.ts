@@ -1,16 +1,20 @@
 import type { ComponentType } from "react";
 
 import type { Billing } from "./billing";
-import type { Camera, CameraPreviewProps, ImageProcessor, PhotoPicker } from "./imaging";
+import type { Camera, CameraPreviewProps } from "./camera";
+import type { ImageProcessor } from "./imaging";
 import type { HtmlPreviewProps, PdfPrinter, ShareSheet, Speaker } from "./output";
+import type { PhotoPicker } from "./photoPicker";
 import type { ReminderScheduler } from "./reminders";
 import type { Authenticator, Cipher, KeyStore, ScreenPrivacy } from "./security";
 import type { Database, DocumentPicker, FileStore } from "./storage";
 import type { Clock, DateTimePickerProps } from "./time";
 
 export type * from "./billing";
+export type * from "./camera";
 export type * from "./imaging";
 export type * from "./output";
+export type * from "./photoPicker";
 export type * from "./reminders";
 export type * from "./security";
 export type * from "./storage";

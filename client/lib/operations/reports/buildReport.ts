@@ -9,7 +9,7 @@ import { sortByUrgency } from "@/lib/rules/attention/urgency";
 import { isReportSummaryOnly } from "@/lib/rules/paywall/tiers";
 import { getIncludedPhotoIds, isReportTooLarge } from "@/lib/rules/reports/reportPhotos";
 import { AppError } from "@/types/errors";
-import type { ReportOptions } from "@/types/navigation";
+import type { ReportOptions } from "@/types/navigation/reports";
 import type { PaperSize, Report } from "@/types/report";
 import type { CoreServices } from "@/types/services";
 import type { SpotDetail } from "@/types/spotViews";

@@ -1,0 +1,10 @@
+import { SPOTS_TITLES } from "@/constants/text/compare";
+import type { RouteTable } from "@/navigation/routeTable";
+import { CompareScreen } from "@/screens/CompareScreen";
+import { SpotDetailScreen } from "@/screens/SpotDetailScreen";
+import type { SpotsParamList } from "@/types/navigation/spots";
+
+export const SPOTS_ROUTES: RouteTable<SpotsParamList> = {
+  SpotDetail: { component: SpotDetailScreen, hasHorizontalGesture: true },
+  Compare: { component: CompareScreen, title: SPOTS_TITLES.Compare, hasHorizontalGesture: true },
+};

@@ -1,0 +1,3 @@
+export type GuidesParamList = {
+  Guide: { topic: "disclaimer" | "measurements" | "photos" };
+};

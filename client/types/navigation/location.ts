@@ -1,0 +1,3 @@
+export type LocationParamList = {
+  LocationPhoto: { spotId: string };
+};

@@ -1,0 +1,3 @@
+export type SkinCheckParamList = {
+  SkinCheck: undefined;
+};

@@ -1,0 +1,4 @@
+export type SpotsParamList = {
+  SpotDetail: { spotId: string };
+  Compare: { spotId: string };
+};
