@@ -81,7 +81,7 @@ test("a new user goes from first launch to a restored backup", async ({
     await pressButton(page, "Save");
     await pressButton(page, "Add follow-up");
     await importDatedPhoto(page, "2025:05:01 10:00:00");
-    await page.getByRole("checkbox", { name: "Set as baseline" }).click();
+    await expect(page.getByRole("checkbox", { name: "Set as baseline" })).toBeChecked();
     await pressButton(page, "Save");
     await expect(getButton(page, "Baseline photo, May 1, 2025")).toBeVisible();
     await pressButton(page, "Back");

@@ -7,12 +7,12 @@ import { useSettings } from "@/hooks/settings/queries";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { APP_ROUTES } from "@/navigation/routes/app";
 import { GUIDES_ROUTES } from "@/navigation/routes/guides";
-import { LOCATION_ROUTES } from "@/navigation/routes/location";
 import { PHOTOS_ROUTES } from "@/navigation/routes/photos";
 import { REPORTS_ROUTES } from "@/navigation/routes/reports";
 import { SKIN_CHECK_ROUTES } from "@/navigation/routes/skinCheck";
 import { SPOT_FORM_ROUTES } from "@/navigation/routes/spotForm";
 import { SPOTS_ROUTES } from "@/navigation/routes/spots";
+import { ZONES_ROUTES } from "@/navigation/routes/zones";
 import type { RootStackParamList } from "@/types/navigation";
 
 import { getNavigationTheme } from "./navigationTheme";
@@ -26,7 +26,7 @@ const ROUTES: RouteTable<RootStackParamList> = {
   ...SPOTS_ROUTES,
   ...SPOT_FORM_ROUTES,
   ...PHOTOS_ROUTES,
-  ...LOCATION_ROUTES,
+  ...ZONES_ROUTES,
   ...SKIN_CHECK_ROUTES,
   ...REPORTS_ROUTES,
   ...GUIDES_ROUTES,

@@ -29,7 +29,7 @@ export function paintCoin(
   coin: SceneCoin,
   seed: number,
 ): void {
-  const illuminationAngle = createRandom("coinIllumination", seed)(0, 2 * PI);
+  const illuminationAngle = createRandom("coinLight", seed)(0, 2 * PI);
   paintShadow(planes, viewport, coin, seed, illuminationAngle);
 
   const radiusMm = coin.diameterMm / 2;

@@ -47,10 +47,10 @@ export function getContour({ equivalentRadiusMm, radii }: SpotShape): Point[] {
   ]);
 }
 
-export function getContourDiameter(outline: Point[]): number {
+export function getContourDiameter(contour: Point[]): number {
   let longestSquared = 0;
-  for (const first of outline) {
-    for (const second of outline) {
+  for (const first of contour) {
+    for (const second of contour) {
       longestSquared = max(
         longestSquared,
         (first[0] - second[0]) ** 2 + (first[1] - second[1]) ** 2,

@@ -54,7 +54,7 @@ test("a missing location photo", async ({ page, openApp, reloadApp, captureScree
   await page.evaluate(async () => {
     const { fileStore } = window.preview.services;
     const paths = await fileStore.listFiles();
-    await fileStore.deleteFile(paths.find((path) => path.startsWith("locations/")));
+    await fileStore.deleteFile(paths.find((path) => path.startsWith("zones/")));
   });
   await reloadApp();
   await openLocationPhoto(page, "Left shoulder mole");

@@ -36,9 +36,8 @@ test("baseline change in progress", async ({ page, openApp, captureScreen }) => 
   await openApp({ sample: "free" });
   await pressButton(page, SPOT_ROW_NAME);
   await pressButton(page, /^Latest photo/);
-  await pressButton(page, "Set as baseline");
   await pauseFileReads(page, 2);
-  await pressButton(page, "Set baseline");
+  await pressButton(page, "Set as baseline");
   await expect(page.getByRole("heading", { name: "Comparing photos again" })).toBeVisible();
   await captureScreen("photo-detail-comparing");
 });
@@ -50,7 +49,7 @@ test("restore while comparing", async ({ page, openApp, captureScreen }) => {
   const backupBytes = await createBackupFile(page);
   await pressButton(page, "Yes, I saved it");
   await page.getByRole("tab", { name: "Spots" }).click();
-  for (const name of [SPOT_ROW_NAME, /^Latest photo/, "Delete photo", "Delete"]) {
+  for (const name of [SPOT_ROW_NAME, /^Baseline photo/, "Delete photo", "Delete"]) {
     await pressButton(page, name);
   }
   await expect(page.getByText("Photo deleted")).toBeVisible();

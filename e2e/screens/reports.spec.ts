@@ -40,7 +40,7 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
   await captureScreen("report-builder", { isDense: true });
 
   await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
-  await expect(page.getByRole("checkbox", { name: /Baseline/ })).toBeChecked();
+  await expect(page.getByRole("checkbox", { name: /Baseline$/ })).toBeChecked();
   await captureScreen("report-builder-photos", { isDense: true });
 });
 

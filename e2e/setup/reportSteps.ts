@@ -1,7 +1,8 @@
 import type { FrameLocator, Page } from "@playwright/test";
 import { cloneOldestSpot } from "@tests/setup/cloneSpot";
 
-import type { Database, SqlValue } from "@/types/services";
+import type { Transaction } from "@/lib/database/connection";
+import type { SqlValue } from "@/types/services";
 
 import { getButton } from "./appSteps";
 
@@ -26,7 +27,8 @@ export function waitForReport(page: Page): Promise<void> {
 /** Sends all writes as one script, because a round trip and a commit for each row take minutes. */
 export async function cloneOldestPreviewSpot(page: Page, copyCount: number): Promise<void> {
   const statements: string[] = [];
-  const recordingDatabase: Database = {
+  const recordingTransaction: Transaction = {
+    lock: "write",
     queryRows: (...call) =>
       page.evaluate((values) => window.preview!.services.database.queryRows(...values), call),
     async executeScript(sql) {
@@ -37,7 +39,7 @@ export async function cloneOldestPreviewSpot(page: Page, copyCount: number): Pro
       statements.push(sql.replaceAll("?", () => literals.shift() ?? "NULL"));
     },
   };
-  await cloneOldestSpot(recordingDatabase, copyCount);
+  await cloneOldestSpot(recordingTransaction, copyCount);
 
   // Unlike BEGIN, a savepoint also works while the app has a transaction open.
   const script = ["SAVEPOINT clone", ...statements, "RELEASE clone"].join(";");

@@ -6,7 +6,7 @@ import { getTimelinePhotos } from "@tests/setup/spotSteps";
 
 import { listSpots } from "@/lib/operations/spots/listSpots";
 
-it("acceptance 2: a new spot's first photo is its baseline, with a contour and a low level", async () => {
+it("acceptance 2: a new spot's first photo is its baseline, with a contour and no level yet", async () => {
   const services = await createOnboardedServices();
   renderApp(services);
   await createSpotInForm("Every 3 months");
@@ -16,8 +16,10 @@ it("acceptance 2: a new spot's first photo is its baseline, with a contour and a
   await saveReviewedPhoto();
 
   expect(getTimelinePhotos()).toHaveLength(1);
-  expect(getTimelinePhotos()[0]).toHaveAccessibleName(/, Baseline, Low, /);
-  const [{ spot, latestPhoto }] = await listSpots(services);
+  expect(getTimelinePhotos()[0]).toHaveAccessibleName(/, Baseline, /);
+  expect(screen.getByText("Baseline only")).toBeOnTheScreen();
+  const [{ spot, latestPhoto, assessment }] = await listSpots(services);
+  expect(assessment?.attention.level).toBe("unavailable");
   expect(spot).toMatchObject({
     label: "Left shoulder mole",
     bodyArea: "upperBack",

@@ -111,7 +111,9 @@ describe("Set as baseline", () => {
     await pressButton("Back");
 
     expect(await screen.findByText(/^1 photo came before the baseline/)).toBeOnTheScreen();
-    expect(screen.getByText("First photo, nothing to compare yet.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Dapple measures change, so the level is unavailable until a second photo."),
+    ).toBeOnTheScreen();
   });
 
   it("changes nothing on Cancel", async () => {
@@ -128,7 +130,7 @@ describe("Set as baseline", () => {
 
     await pressButton("Set as baseline");
 
-    expect(await screen.findByText(/This photo is unclear/)).toBeOnTheScreen();
+    expect(await screen.findByText(/That photo is unclear/)).toBeOnTheScreen();
   });
 });
 

@@ -11,7 +11,7 @@ import { pressButton } from "@tests/setup/spotSteps";
 import { HEADER_BYTE_COUNT, VERSION_OFFSET } from "@/lib/backup/header";
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
 
-async function openRestoreOnNewPhone() {
+async function openRestoreOnFreshInstall() {
   const sourceServices = await createOnboardedServices();
   await insertStubSpot(sourceServices);
   const backup = await exportBackup(sourceServices);
@@ -24,9 +24,12 @@ async function openRestoreOnNewPhone() {
 
 it.each([
   ["This is not a Dapple backup", () => Buffer.from("%PDF-1.7")],
-  ["This backup needs a newer Dapple", (bytes: Uint8Array) => flipBits(bytes, VERSION_OFFSET, 2)],
+  [
+    "This backup needs a newer Dapple",
+    (bytes: Uint8Array) => flipBits(bytes, VERSION_OFFSET, 0x80),
+  ],
 ])("says %p before it asks for a key", async (expectedTitle, changeBytes) => {
-  const { services, bytes, expectedSnapshot } = await openRestoreOnNewPhone();
+  const { services, bytes, expectedSnapshot } = await openRestoreOnFreshInstall();
 
   await chooseBackupFile(services, changeBytes(bytes));
 
@@ -42,7 +45,7 @@ it.each([
     (bytes: Uint8Array) => flipBits(bytes, HEADER_BYTE_COUNT, 128),
   ],
 ])("says %p and changes nothing", async (expectedTitle, changeBytes) => {
-  const { services, bytes, recoveryKey, expectedSnapshot } = await openRestoreOnNewPhone();
+  const { services, bytes, recoveryKey, expectedSnapshot } = await openRestoreOnFreshInstall();
 
   await chooseBackupFile(services, changeBytes(bytes));
   await submitRecoveryKey(recoveryKey);
@@ -52,7 +55,7 @@ it.each([
 });
 
 it("tells a typo apart from another backup's key, with the file still open", async () => {
-  const { services, bytes, recoveryKey } = await openRestoreOnNewPhone();
+  const { services, bytes, recoveryKey } = await openRestoreOnFreshInstall();
   await chooseBackupFile(services, bytes);
 
   await submitRecoveryKey((recoveryKey.startsWith("A") ? "B" : "A") + recoveryKey.slice(1));
@@ -65,7 +68,7 @@ it("tells a typo apart from another backup's key, with the file still open", asy
 });
 
 it("names a full disk, and keeps the typed key for the retry", async () => {
-  const { services, bytes, recoveryKey } = await openRestoreOnNewPhone();
+  const { services, bytes, recoveryKey } = await openRestoreOnFreshInstall();
   await chooseBackupFile(services, bytes);
   services.disk.isFull = true;
 
@@ -79,7 +82,7 @@ it("names a full disk, and keeps the typed key for the retry", async () => {
 });
 
 it("changes nothing after Cancel", async () => {
-  const { services, bytes, recoveryKey, expectedSnapshot } = await openRestoreOnNewPhone();
+  const { services, bytes, recoveryKey, expectedSnapshot } = await openRestoreOnFreshInstall();
   const slowWrite = createPendingCall();
   jest.spyOn(services.fileStore, "writeFile").mockReturnValueOnce(slowWrite.promise);
   await chooseBackupFile(services, bytes);
@@ -93,7 +96,7 @@ it("changes nothing after Cancel", async () => {
 });
 
 it("deletes the picker's copy when the screen closes", async () => {
-  const { services, bytes } = await openRestoreOnNewPhone();
+  const { services, bytes } = await openRestoreOnFreshInstall();
   await chooseBackupFile(services, bytes);
   await screen.findByText("Enter your recovery key");
 

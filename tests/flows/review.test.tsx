@@ -206,7 +206,9 @@ describe("leaving", () => {
     await applyEditor();
     await saveReviewedPhoto();
 
-    expect(await loadPhotos(services, spotId)).toMatchObject([{ attention: { level: "low" } }]);
+    expect(await loadPhotos(services, spotId)).toMatchObject([
+      { attention: { status: "baselineOnly" } },
+    ]);
   });
 
   it("asks before Close discards the photo", async () => {

@@ -81,7 +81,7 @@ describe("coin", () => {
     await markQuarter();
 
     const [baseline] = await saveAndLoadPhotos(context);
-    expectWithin5Percent(baseline.longestDiameterMm, SPOT_DIAMETER_MM);
+    expectWithin5Percent(baseline.values.size, SPOT_DIAMETER_MM);
   });
 
   it("gives a size once a follow-up from farther away is cropped as suggested", async () => {

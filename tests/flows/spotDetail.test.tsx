@@ -22,7 +22,9 @@ describe("attention panel", () => {
   it("says that a baseline has nothing to compare with", async () => {
     await openSeededSpot({ photos: [{}] });
 
-    expect(screen.getByText("First photo, nothing to compare yet.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Dapple measures change, so the level is unavailable until a second photo."),
+    ).toBeOnTheScreen();
     expect(screen.getByText("This measures photos. It is not a diagnosis.")).toBeOnTheScreen();
   });
 
@@ -45,7 +47,7 @@ describe("attention panel", () => {
     await openSeededSpot({ photos: [{}, { scene: { areaGrowthPct: 30 } }, DARK_PHOTO] });
 
     expect(screen.getByText("Too dark: retake it near a window.")).toBeOnTheScreen();
-    expect(screen.getByText("Last usable photo, Jan 10, 2027")).toBeOnTheScreen();
+    expect(screen.getByText("Measured in the photo of Jan 10, 2027")).toBeOnTheScreen();
   });
 
   it("explains a value on a tap", async () => {

@@ -36,7 +36,7 @@ it("shows the last photo date, the level and the next reminder on a row", async 
   renderApp(services);
 
   expect(await findSpotRow()).toHaveAccessibleName(
-    "Left shoulder mole, Last photo Feb 10, Low, Next reminder May 10",
+    "Left shoulder mole, Last photo Feb 10, Baseline only, Next reminder May 10",
   );
 });
 

@@ -84,7 +84,7 @@ it("advises care beside a low level, even after a later photo without symptoms",
 it("advises care on the spot's row", async () => {
   await renderSpot([{ symptomKinds: ["itchy"] }]);
 
-  expect(await findSpotRow()).toHaveAccessibleName(/Low.*Itchy\. See a clinician\.$/);
+  expect(await findSpotRow()).toHaveAccessibleName(/Baseline only.*Itchy\. See a clinician\.$/);
 });
 
 it("removes the advice from Spot detail and the row once the symptom is cleared", async () => {

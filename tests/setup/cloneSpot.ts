@@ -2,17 +2,12 @@ import { range } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 
 import { upsertAnalysis } from "@/lib/database/analyses";
-import { runTransaction, type Transaction } from "@/lib/database/connection";
+import type { Transaction } from "@/lib/database/connection";
 import { selectSpotPhotos, upsertPhoto } from "@/lib/database/photos";
 import { selectMaxSpotNumber, selectSpots, upsertSpot } from "@/lib/database/spots";
-import type { Database } from "@/types/services";
 
 /** Adds copies of the oldest spot that share its files, which is far faster than measuring them. */
-export function cloneOldestSpot(database: Database, copyCount: number): Promise<void> {
-  return runTransaction(database, (transaction) => insertCopies(transaction, copyCount));
-}
-
-async function insertCopies(transaction: Transaction, copyCount: number): Promise<void> {
+export async function cloneOldestSpot(transaction: Transaction, copyCount: number): Promise<void> {
   const [spot] = await selectSpots(transaction);
   const photos = await selectSpotPhotos(transaction, spot.id);
   const spotNumberOffset = await selectMaxSpotNumber(transaction);

@@ -1,4 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+
+import { runTransaction } from "@/lib/database/connection";
+
 import { cloneOldestSpot } from "./cloneSpot";
 import type { TestServices } from "./createTestServices";
 import { renderApp } from "./renderApp";
@@ -39,7 +42,7 @@ export async function setUpBuilder({
 }: BuilderSetup = {}): Promise<TestServices> {
   const services = await createOnboardedServices({ isPro });
   for (const spot of spots) await seedSpot(services, spot);
-  await cloneOldestSpot(services.database, copyCount);
+  await runTransaction(services.database, (transaction) => cloneOldestSpot(transaction, copyCount));
   renderApp(services);
   await openReportBuilder();
   return services;

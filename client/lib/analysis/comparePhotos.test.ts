@@ -41,7 +41,7 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
   it("is low 12% closer under warmer light", async () => {
     const result = await assessChange({ frameWidthMm: 20 * 0.88, warmth: 0.7 });
 
-    expect(result).toMatchObject({ level: "low", isSizeUnchecked: false });
+    expect(result).toMatchObject({ level: "low", status: "low" });
   });
 
   it("reads 25% growth at equal distance as about +25", async () => {
@@ -62,7 +62,7 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
       { hasSkinFeatures: false },
     );
 
-    expect(result).toMatchObject({ alignment: null, level: "low", isSizeUnchecked: true });
+    expect(result).toMatchObject({ alignment: null, level: "low", status: "sizeUnchecked" });
   });
 
   it.each([true, false])(

@@ -4,18 +4,18 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { AppParamList, TabParamList } from "./app";
 import type { GuidesParamList } from "./guides";
-import type { LocationParamList } from "./location";
 import type { PhotosParamList } from "./photos";
 import type { ReportsParamList } from "./reports";
 import type { SkinCheckParamList } from "./skinCheck";
 import type { SpotFormParamList } from "./spotForm";
 import type { SpotsParamList } from "./spots";
+import type { ZonesParamList } from "./zones";
 
 export type RootStackParamList = AppParamList &
   SpotsParamList &
   SpotFormParamList &
   PhotosParamList &
-  LocationParamList &
+  ZonesParamList &
   SkinCheckParamList &
   ReportsParamList &
   GuidesParamList;

@@ -3,6 +3,7 @@ import { extractText } from "@tests/setup/reportText";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { range } from "es-toolkit";
 
+import { runTransaction } from "@/lib/database/connection";
 import { listSpots } from "@/lib/operations/spots/listSpots";
 import { createPhotoPaths } from "@/lib/operations/storage/files";
 
@@ -124,7 +125,7 @@ describe("limits and cost", () => {
 
   it("counts the photos that a free report adds by itself", async () => {
     const { services, request } = await setUpSpot({ isPro: false });
-    await cloneOldestSpot(services.database, 100);
+    await runTransaction(services.database, (transaction) => cloneOldestSpot(transaction, 100));
     const spotIds = (await listSpots(services)).map(({ spot }) => spot.id);
 
     await expect(
@@ -144,7 +145,7 @@ describe("limits and cost", () => {
     }
     const expectedRowCount = await countRowsRead();
 
-    await cloneOldestSpot(services.database, 50);
+    await runTransaction(services.database, (transaction) => cloneOldestSpot(transaction, 50));
 
     expect(await countRowsRead()).toBe(expectedRowCount);
   });

@@ -46,7 +46,7 @@ it("separates nearby pins once minDistance is below their distance", () => {
 
 it("puts every spot in exactly one cluster", () => {
   assertForRandomClusters((clusters, spots) => {
-    expect(clusters.flat().sort((a, b) => a.spotNumber - b.spotNumber)).toEqual(spots);
+    expect(clusters.flat().sort((a, b) => a.spot.spotNumber - b.spot.spotNumber)).toEqual(spots);
   });
 });
 

@@ -1,3 +1,3 @@
-export type LocationParamList = {
+export type ZonesParamList = {
   LocationPhoto: { spotId: string };
 };

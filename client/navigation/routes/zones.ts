@@ -1,9 +1,9 @@
 import { LOCATION_TITLES } from "@/constants/text/locationPhoto";
 import type { RouteTable } from "@/navigation/routeTable";
 import { LocationPhotoScreen } from "@/screens/LocationPhotoScreen";
-import type { LocationParamList } from "@/types/navigation/location";
+import type { ZonesParamList } from "@/types/navigation/zones";
 
-export const LOCATION_ROUTES: RouteTable<LocationParamList> = {
+export const ZONES_ROUTES: RouteTable<ZonesParamList> = {
   LocationPhoto: {
     component: LocationPhotoScreen,
     title: LOCATION_TITLES.LocationPhoto,
