@@ -8,6 +8,7 @@ export type AppErrorCode =
   | "imageTooSmall"
   | "imageTooLarge"
   | "imageUnreadable"
+  | "photoDuplicate"
   | "dateInFuture"
   | "cameraFailed"
   | "storeUnavailable"

@@ -41,6 +41,10 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
     title: "This image did not open",
     message: "The file may be damaged, or in a format that Dapple cannot read. Try another photo.",
   },
+  photoDuplicate: {
+    title: "Already in this spot",
+    message: "This spot already has that picture. Choose another one.",
+  },
   dateInFuture: { title: "That date is in the future", message: "Choose today or an earlier day." },
   cameraFailed: {
     title: "The camera did not respond",

@@ -1,0 +1,1 @@
+export const ANALYSES_VERSION_2 = "";

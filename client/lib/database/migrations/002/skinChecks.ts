@@ -1,0 +1,1 @@
+export const SKIN_CHECKS_VERSION_2 = "";
