@@ -3,6 +3,40 @@ import type { RootStackParamList } from "@/types/navigation";
 export type GuideTopic = RootStackParamList["Guide"]["topic"];
 
 export const GUIDES = {
+  whatToLookFor: {
+    title: "What to look for",
+    introduction:
+      "Show a clinician any spot with one of these signs, whatever Dapple shows. A spot with none of them can still need a look.",
+    sections: [
+      { icon: "columns", title: "Asymmetry", body: "One half does not match the other." },
+      { icon: "hexagon", title: "Border", body: "The edge is notched, ragged or blurred." },
+      {
+        icon: "droplet",
+        title: "Color",
+        body: "There is more than one shade, or a patch of black, red, white or blue.",
+      },
+      {
+        icon: "maximize-2",
+        title: "Diameter",
+        body: "It is wider than about 6 mm, the size of a pencil eraser. Smaller spots can matter too.",
+      },
+      {
+        icon: "trending-up",
+        title: "Change",
+        body: "It is new, or its size, shape, color or height is changing. Itching, bleeding and not healing count too.",
+      },
+      {
+        icon: "eye",
+        title: "Unlike the others",
+        body: "Your spots tend to look alike. Notice the one that does not.",
+      },
+      {
+        icon: "search",
+        title: "Easy places to miss",
+        body: "Check your soles, palms, scalp and nails, on every skin tone. Dapple cannot outline a streak in a nail, so trace it yourself.",
+      },
+    ],
+  },
   photos: {
     title: "Taking a good photo",
     introduction: "Photos compare best when they are taken the same way each time.",

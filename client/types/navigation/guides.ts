@@ -1,3 +1,3 @@
 export type GuidesParamList = {
-  Guide: { topic: "disclaimer" | "measurements" | "photos" };
+  Guide: { topic: "disclaimer" | "measurements" | "photos" | "whatToLookFor" };
 };
