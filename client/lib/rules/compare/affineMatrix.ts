@@ -1,0 +1,31 @@
+import type { Alignment } from "@/types/analysis";
+import type { Point } from "@/types/geometry";
+
+/** `[a, b, c, d, e, f]` maps `[x, y]` to `[a·x + c·y + e, b·x + d·y + f]`, as in CSS and SVG. */
+export type AffineMatrix = [number, number, number, number, number, number];
+
+export function getAlignmentMatrix({
+  scale,
+  rotationRadians,
+  translation,
+}: Alignment): AffineMatrix {
+  const cosine = scale * Math.cos(rotationRadians);
+  const sine = scale * Math.sin(rotationRadians);
+  return [cosine, sine, -sine, cosine, ...translation];
+}
+
+export function applyMatrix([a, b, c, d, e, f]: AffineMatrix, [x, y]: Point): Point {
+  return [a * x + c * y + e, b * x + d * y + f];
+}
+
+export function invertMatrix([a, b, c, d, e, f]: AffineMatrix): AffineMatrix {
+  const determinant = a * d - b * c;
+  return [d, -b, -c, a, c * f - d * e, b * e - a * f].map(
+    (value) => value / determinant,
+  ) as AffineMatrix;
+}
+
+/** The factor by which `matrix` enlarges lengths. */
+export function getMatrixScale([a, b]: AffineMatrix): number {
+  return Math.hypot(a, b);
+}
