@@ -9,6 +9,8 @@ export interface SpotStatusRules {
   hasReminder: boolean;
   isOnBodyMap: boolean;
   isInDefaultReport: boolean;
+  /** A clinician removed the spot, which ends its advice, symptoms and urgency. */
+  isRemoved: boolean;
 }
 
 /** What each status allows. Code reads this table, and compares no status with a literal. */
@@ -20,6 +22,7 @@ export const SPOT_STATUS_RULES: Record<SpotStatus, SpotStatusRules> = {
     hasReminder: true,
     isOnBodyMap: true,
     isInDefaultReport: true,
+    isRemoved: false,
   },
   archived: {
     listFilter: "archived",
@@ -28,5 +31,15 @@ export const SPOT_STATUS_RULES: Record<SpotStatus, SpotStatusRules> = {
     hasReminder: false,
     isOnBodyMap: false,
     isInDefaultReport: false,
+    isRemoved: false,
+  },
+  removed: {
+    listFilter: "archived",
+    usesActiveSlot: false,
+    takesPhotos: false,
+    hasReminder: false,
+    isOnBodyMap: true,
+    isInDefaultReport: true,
+    isRemoved: true,
   },
 };

@@ -50,7 +50,7 @@ export const spotFormSchema = z.object({
 });
 export type SpotFormValues = z.infer<typeof spotFormSchema>;
 
-export const SPOT_STATUSES = ["active", "archived"] as const;
+export const SPOT_STATUSES = ["active", "archived", "removed"] as const;
 
 export type SpotListFilter = "active" | "archived";
 

@@ -61,3 +61,16 @@ export interface SpotDetail extends SpotOverview {
   /** Oldest first. */
   visits: Visit[];
 }
+
+/** The result of all attention rules for one spot. */
+export interface SpotAttention {
+  /** Null when the spot has no photos. A removed spot's has no warning. */
+  assessment: SpotAssessment | null;
+  /** Empty for a removed spot. */
+  currentSymptoms: SymptomKind[];
+  urgency: Urgency;
+  /** The spot is active and has a symptom or warning that no clinician has seen. */
+  needsAttention: boolean;
+  /** The removal of a removed spot, else the newest visit that is not dated after the clock. */
+  lastVisit: Visit | null;
+}

@@ -14,3 +14,9 @@ export const visitSchema = z.object({
   note: noteSchema,
 });
 export type Visit = z.infer<typeof visitSchema>;
+
+export type VisitOutcome = Visit["outcome"];
+
+/** The fields that the user edits. */
+export const visitFormSchema = visitSchema.pick({ visitedOn: true, outcome: true, note: true });
+export type VisitFormValues = z.infer<typeof visitFormSchema>;

@@ -56,4 +56,5 @@ export function formatSymptoms(kinds: SymptomKind[]): string {
 export const SPOT_STATUS_LABELS: Record<SpotStatus, string | null> = {
   active: null,
   archived: "Archived",
+  removed: "Removed",
 };

@@ -4,14 +4,17 @@ import type { SpotStatus } from "@/types/spot";
 
 import { useUpdateSpot } from "./queries";
 
-const STATUS_TOASTS: Record<SpotStatus, string> = {
+/** Only a clinician visit sets or ends the status "removed". */
+type ChosenStatus = Exclude<SpotStatus, "removed">;
+
+const STATUS_TOASTS: Record<ChosenStatus, string> = {
   active: SPOT_DETAIL_TEXT.unarchivedToast,
   archived: SPOT_DETAIL_TEXT.archivedToast,
 };
 
 export interface SpotStatusControls {
   /** Does not check the free tier's limit; `useActiveSpotGate` does. */
-  setStatus: (status: SpotStatus) => void;
+  setStatus: (status: ChosenStatus) => void;
   isPending: boolean;
 }
 
@@ -19,7 +22,7 @@ export function useSpotStatus(spotId: string): SpotStatusControls {
   const updateSpot = useUpdateSpot(spotId);
   const { showToast, showError } = useToast();
 
-  function setStatus(status: SpotStatus): void {
+  function setStatus(status: ChosenStatus): void {
     // The calling button unmounts when the status changes, which would drop `mutate` callbacks.
     updateSpot.mutateAsync({ status }).then(() => showToast(STATUS_TOASTS[status]), showError);
   }

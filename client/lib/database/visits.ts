@@ -3,7 +3,7 @@ import { type Visit, visitSchema } from "@/types/visit";
 import type { ReadHandle, Transaction } from "./connection";
 import { selectRecords, timestampColumn, upsertRecord } from "./rows";
 
-const visitRowSchema = visitSchema.extend({ visitedAt: timestampColumn });
+export const visitRowSchema = visitSchema.extend({ visitedAt: timestampColumn });
 
 /** The visits of all spots, oldest first. */
 export function selectVisits(reader: ReadHandle): Promise<Visit[]> {
@@ -18,4 +18,8 @@ export function selectSpotVisits(reader: ReadHandle, spotId: string): Promise<Vi
 
 export function upsertVisit(transaction: Transaction, visit: Visit): Promise<void> {
   return upsertRecord(transaction, "visits", visitSchema, visit);
+}
+
+export function deleteVisitRow(transaction: Transaction, visitId: string): Promise<void> {
+  return transaction.runStatement("DELETE FROM visits WHERE id = ?", [visitId]);
 }

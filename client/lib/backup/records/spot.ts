@@ -8,7 +8,7 @@ const spotSchema = trackedItemSchema.extend({
   label: backupLabel,
   notes: backupNote,
   pin: z.object({ view: z.enum(["front", "back"]), position: backupPoint }).nullable(),
-  status: z.enum(["active", "archived"]),
+  status: z.enum(["active", "archived", "removed"]),
   baselinePhotoId: z.uuid().nullable(),
   isBaselineChosen: z.boolean().default(false),
   remeasuredWarning: z

@@ -2,8 +2,10 @@ import { maxBy, range } from "es-toolkit";
 
 import { limitTrendPhotos } from "@/lib/rules/paywall/tiers";
 import { getLatestIndex } from "@/lib/rules/photos/photoOrder";
+import { isBeforeVisit } from "@/lib/rules/visits/visitOrder";
 import type { SpotAssessment, Warning } from "@/types/attention";
 import type { PhotoDate, PhotoMetrics } from "@/types/photo";
+import type { Visit } from "@/types/visit";
 
 import { getPhotoAttention, isWarning } from "./attention";
 import { type BorderSample, getBorderTrend } from "./borderTrend";
@@ -15,6 +17,8 @@ export type PhotoSeries = (PhotoMetrics & PhotoDate)[];
 export interface AssessmentContext {
   isPro: boolean;
   now: Date;
+  /** The spot's last clinician visit, which ends the warnings carried over from before it. */
+  lastVisit?: Visit | null;
 }
 
 /** Leaves out the photos that precede the baseline, because their change does not count. */
@@ -70,11 +74,12 @@ export function canReplaceWarning(photo: PhotoMetrics): boolean {
 /**
  * The strongest, and then the newest, warning since the last photo that replaces warnings. A photo
  * that is dated after the clock can raise a warning, but replaces none unless all photos are.
+ * A clinician visit ends the warnings of the photos before it, except that of the latest photo.
  */
 function findWarning(
   series: PhotoSeries,
   latestIndex: number,
-  { isPro, now }: AssessmentContext,
+  { isPro, now, lastVisit = null }: AssessmentContext,
 ): Warning | null {
   const isClockBehind = series[latestIndex].takenAt > now;
   const replacingIndex = series.findLastIndex(
@@ -86,6 +91,7 @@ function findWarning(
     ...range(startIndex, latestIndex + 1),
   ].reverse();
   const warnings = newestFirstIndices
+    .filter((index) => index === latestIndex || !isBeforeVisit(series[index], series, lastVisit))
     .map((index) => ({
       attention: assessPhoto(series, index, isPro).attention,
       photoId: series[index].id,

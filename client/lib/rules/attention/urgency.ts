@@ -5,7 +5,7 @@ import type { SpotOverview } from "@/types/spotViews";
 import type { SymptomKind } from "@/types/symptom";
 
 /** A lower rank comes first. */
-const URGENCY_RANKS: Record<Urgency, number> = {
+const URGENCY_RANKS: Record<Urgency | "removed", number> = {
   symptom: 0,
   elevated: 0,
   moderate: 1,
@@ -14,6 +14,7 @@ const URGENCY_RANKS: Record<Urgency, number> = {
   baselineOnly: 4,
   low: 5,
   noPhotos: 6,
+  removed: 7,
 };
 
 export function getUrgency(

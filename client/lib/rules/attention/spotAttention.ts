@@ -1,0 +1,54 @@
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
+import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
+import { findLastVisit, findRemoval, isBeforeVisit } from "@/lib/rules/visits/visitOrder";
+import type { Urgency } from "@/types/attention";
+import type { Spot } from "@/types/spot";
+import type { SpotAttention } from "@/types/spotViews";
+import type { Symptom } from "@/types/symptom";
+import type { Visit } from "@/types/visit";
+
+import { type AssessmentContext, assessSeries, type PhotoSeries } from "./assessment";
+import { getUrgency } from "./urgency";
+
+const PRESSING_URGENCIES: Urgency[] = ["symptom", "elevated", "moderate"];
+
+interface AttentionRecords {
+  spot: Pick<Spot, "status">;
+  series: PhotoSeries;
+  symptoms: Symptom[];
+  /** Oldest first. */
+  visits: Visit[];
+}
+
+/** Combines a spot's photos, symptoms and clinician visits. A visit changes no level. */
+export function getSpotAttention(
+  { spot, series, symptoms, visits }: AttentionRecords,
+  { isPro, now }: AssessmentContext,
+): SpotAttention {
+  const { isRemoved, listFilter } = SPOT_STATUS_RULES[spot.status];
+  const lastVisit = findLastVisit(visits, now);
+  const assessment = assessSeries(series, { isPro, now, lastVisit });
+
+  if (isRemoved) {
+    return {
+      assessment: assessment && { ...assessment, warning: null, earlierWarning: null },
+      currentSymptoms: [],
+      urgency: "noPhotos",
+      needsAttention: false,
+      lastVisit: findRemoval(visits),
+    };
+  }
+
+  const currentSymptoms = getCurrentSymptomKinds(symptoms);
+  const urgency = getUrgency(assessment, currentSymptoms);
+  const hasClinicianSeenAll =
+    lastVisit !== null &&
+    series.every((photo) => isBeforeVisit(photo, series, lastVisit)) &&
+    symptoms.every(
+      ({ loggedAt, clearedAt }) => clearedAt !== null || loggedAt <= lastVisit.visitedAt,
+    );
+  const needsAttention =
+    listFilter === "active" && PRESSING_URGENCIES.includes(urgency) && !hasClinicianSeenAll;
+
+  return { assessment, currentSymptoms, urgency, needsAttention, lastVisit };
+}
