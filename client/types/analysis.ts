@@ -19,7 +19,12 @@ export const sizeReferenceSchema = z.object({
 export type SizeReference = z.infer<typeof sizeReferenceSchema>;
 
 export const contourCorrectionSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("tap"), seedPoint: pointSchema }),
+  z.object({
+    kind: z.literal("tap"),
+    seedPoint: pointSchema,
+    /** Counts the repeated taps, each of which selects the next candidate outline. */
+    candidateIndex: z.int().min(0).optional(),
+  }),
   z.object({ kind: z.literal("trace"), contour: z.array(pointSchema) }),
 ]);
 export type ContourCorrection = z.infer<typeof contourCorrectionSchema>;
@@ -46,11 +51,14 @@ export type Measurement = z.infer<typeof measurementSchema>;
 /**
  * Maps a follow-up point `p` to the baseline point `scale · R(rotationRadians) · p + translation`.
  * The y axis points down, so a positive angle is clockwise. `scale < 1` means a closer follow-up.
+ * With `isMirrored`, the x of `p` is negated first.
  */
 export const alignmentSchema = z.object({
   scale: z.number().positive(),
   rotationRadians: z.number(),
   translation: pointSchema,
+  /** Absent from the JSON that version 1 stored. */
+  isMirrored: z.boolean().default(false),
 });
 export type Alignment = z.infer<typeof alignmentSchema>;
 
@@ -64,7 +72,11 @@ export const comparisonSchema = z.object({
   isScaleVerified: z.boolean(),
   alignment: alignmentSchema.nullable(),
   hasLocalDarkening: z.boolean(),
+  hasLocalLightening: z.boolean(),
   hasSpread: z.boolean(),
+  hasOutlineChange: z.boolean(),
+  /** The photo with a clipped channel around the spot. The deltas then rest on the other channels. */
+  overexposure: z.enum(["none", "baseline", "followUp"]),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 

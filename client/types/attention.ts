@@ -7,21 +7,23 @@ export type BorderTrend = "stable" | "rising" | "falling" | "insufficient";
 export type UnusableCause =
   "noSpotFound" | "unclearContour" | "tooDark" | "tooBright" | "blurred" | "notComparable";
 
+export type LocalFinding = "outlineChange" | "localDarkening" | "localLightening" | "spread";
+
 export type AttentionReason =
   | { kind: "areaChange"; relativeAreaPct: number; isTraced: boolean }
   | { kind: "colorChange"; colorDeltaE: number }
   | {
       kind:
         | UnusableCause
+        | LocalFinding
         | "firstPhoto"
         | "noChange"
         | "borderTrendLimited"
         | "borderRising"
-        | "localDarkening"
-        | "spread"
         | "sizeUnchecked"
         | "distanceUnchecked"
-        | "baselineUnusable";
+        | "baselineUnusable"
+        | "baselineTooBright";
     };
 
 /** A level as it is displayed. It separates two results that must not read as a plain "Low". */

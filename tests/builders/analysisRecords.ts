@@ -34,9 +34,12 @@ export function buildComparison(fields: Partial<Comparison> = {}): Comparison {
     framingRatio: 1,
     comparability: 0.9,
     isScaleVerified: true,
-    alignment: { scale: 1, rotationRadians: 0, translation: [0, 0] },
+    alignment: { scale: 1, rotationRadians: 0, translation: [0, 0], isMirrored: false },
     hasLocalDarkening: false,
+    hasLocalLightening: false,
     hasSpread: false,
+    hasOutlineChange: false,
+    overexposure: "none",
     ...fields,
   };
 }

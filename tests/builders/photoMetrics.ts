@@ -32,7 +32,10 @@ export function buildFollowUpMetrics(
       comparability: 0.9,
       isScaleVerified: true,
       hasLocalDarkening: false,
+      hasLocalLightening: false,
       hasSpread: false,
+      hasOutlineChange: false,
+      overexposure: "none",
       ...comparison,
     },
   };

@@ -41,12 +41,16 @@ const FIXED_REASON_TEXT: Record<FixedReasonKind, string> = {
   borderTrendLimited: `The border was checked over the last ${FREE_TREND_PHOTO_LIMIT} photos.`,
   borderRising: "The border is getting more irregular over time.",
   localDarkening: "Part of the spot got darker.",
+  localLightening: "Part of the spot got lighter.",
   spread: "Color has spread beyond the edge.",
+  outlineChange: "The outline changed shape.",
   sizeUnchecked:
     "Size could not be compared, because the skin around the spot did not match the baseline. Check that this is the same spot, then retake it with more skin in view, or with a coin in both photos.",
   distanceUnchecked: "Distance could not be checked. Check that this is the same spot.",
   baselineUnusable:
     "The baseline is too unclear to compare with: set a better photo as the baseline.",
+  baselineTooBright:
+    "The baseline is too bright to compare color with: set a better photo as the baseline.",
   noSpotFound: "No spot was found: retake it with the spot centered, or trace its outline.",
   unclearContour: "The outline is uncertain: retake it in even light, or trace the outline.",
   tooDark: "Too dark: retake it near a window.",

@@ -6,12 +6,29 @@ import { compareImages } from "./comparison/compareImages";
 import { getComparability } from "./comparison/getComparability";
 import { normalizeIllumination } from "./comparison/normalizeIllumination";
 import { getDeltaE } from "./image/lab";
+import { runSteps, runStepsAsync, type Steps } from "./steps";
 
 /** Far beyond any two real photos; keeps every result finite. */
 const MAX_RATIO = 1e6;
 
-/** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
 export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInput): Comparison {
+  return runSteps(comparePhotosInSteps(baseline, followUp));
+}
+
+export function comparePhotosAsync(
+  baseline: ComparisonInput,
+  followUp: ComparisonInput,
+  signal?: AbortSignal,
+): Promise<Comparison> {
+  return runStepsAsync(comparePhotosInSteps(baseline, followUp), signal);
+}
+
+/** Measures `followUp` against `baseline`, at the baseline's scale and in its light. */
+function* comparePhotosInSteps(
+  baseline: ComparisonInput,
+  followUp: ComparisonInput,
+): Steps<Comparison> {
+  yield;
   const baselineMeasurement = baseline.measurement;
   const followUpMeasurement = followUp.measurement;
   const { alignment, hasLocalDarkening, hasSpread, illuminationCurves } = compareImages(
@@ -41,7 +58,10 @@ export function comparePhotos(baseline: ComparisonInput, followUp: ComparisonInp
     isScaleVerified: scale !== null,
     alignment,
     hasLocalDarkening,
+    hasLocalLightening: false,
     hasSpread,
+    hasOutlineChange: false,
+    overexposure: "none",
   };
 }
 

@@ -17,7 +17,9 @@ export const comparisonRowSchema = comparisonSchema.extend({
   alignment: createJsonColumn(alignmentSchema).nullable(),
   isScaleVerified: booleanColumn,
   hasLocalDarkening: booleanColumn,
+  hasLocalLightening: booleanColumn,
   hasSpread: booleanColumn,
+  hasOutlineChange: booleanColumn,
 });
 
 const keyedMeasurementSchema = measurementSchema.extend({ photoId: z.uuid() });

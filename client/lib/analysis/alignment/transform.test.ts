@@ -8,12 +8,19 @@ const alignment = fc.record({
   scale: fc.double({ min: 0.5, max: 2, noNaN: true }),
   rotationRadians: fc.double({ min: -Math.PI, max: Math.PI, noNaN: true }),
   translation: point,
+  isMirrored: fc.boolean(),
 });
 
 it("scales, rotates clockwise and then translates", () => {
   const quarterTurn = { scale: 2, rotationRadians: Math.PI / 2, translation: [1, 1] };
 
   expect(transformPoint(quarterTurn, [1, 0])).toEqual([expect.closeTo(1), expect.closeTo(3)]);
+});
+
+it("negates x before it rotates a mirrored point", () => {
+  const mirrored = createAlignment(1, Math.PI / 2, [0, 0], [0, 0], true);
+
+  expect(transformPoint(mirrored, [1, 0])).toEqual([expect.closeTo(0), expect.closeTo(-1)]);
 });
 
 it("creates an alignment that maps the source to the target", () => {

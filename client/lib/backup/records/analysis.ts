@@ -23,8 +23,16 @@ export const comparisonRecordSchema = z.object({
   comparability: backupFraction,
   isScaleVerified: z.boolean(),
   alignment: z
-    .object({ scale: z.number().positive(), rotationRadians: z.number(), translation: backupPoint })
+    .object({
+      scale: z.number().positive(),
+      rotationRadians: z.number(),
+      translation: backupPoint,
+      isMirrored: z.boolean().default(false),
+    })
     .nullable(),
   hasLocalDarkening: z.boolean(),
+  hasLocalLightening: z.boolean().default(false),
   hasSpread: z.boolean(),
+  hasOutlineChange: z.boolean().default(false),
+  overexposure: z.enum(["none", "baseline", "followUp"]).default("none"),
 });

@@ -22,7 +22,9 @@ it.each([
   [{ colorDeltaE: 5 }, "moderate"],
   [{ colorDeltaE: 10 }, "elevated"],
   [{ hasLocalDarkening: true }, "moderate"],
+  [{ hasLocalLightening: true }, "moderate"],
   [{ hasSpread: true }, "moderate"],
+  [{ hasOutlineChange: true }, "moderate"],
   [{ comparability: 0.5 }, "low"],
   [{ comparability: 0.49, relativeAreaPct: 50 }, "unavailable"],
 ])("rates comparison=%j as %s", (comparison, expectedLevel) => {

@@ -3,6 +3,7 @@ import { partition } from "es-toolkit";
 import type { Attention, AttentionReason, BorderTrend } from "@/types/attention";
 import type { PhotoMetrics } from "@/types/photo";
 
+import { listLocalFindings } from "./findings";
 import { getUnusableCauses, isPhotoUsable } from "./usability";
 
 const MODERATE_AREA_PCT = 10;
@@ -73,8 +74,7 @@ function getChangeReasons(
     reasons.push({ kind: "colorChange", colorDeltaE });
   }
   if (borderTrend === "rising") reasons.push({ kind: "borderRising" });
-  if (comparison.hasLocalDarkening) reasons.push({ kind: "localDarkening" });
-  if (comparison.hasSpread) reasons.push({ kind: "spread" });
+  reasons.push(...listLocalFindings(comparison).map((kind) => ({ kind })));
   return partition(reasons, isElevatedReason).flat();
 }
 
