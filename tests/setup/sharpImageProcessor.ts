@@ -4,11 +4,13 @@ import sharp, { type Region, type Sharp } from "sharp";
 import type { RgbaImage } from "@/types/analysis";
 import { AppError } from "@/types/errors";
 import type { PixelRect } from "@/types/geometry";
-import type { ImageProcessor, LoadedImage } from "@/types/services";
+import type { Collage, ImageProcessor, LoadedImage } from "@/types/services";
 
 import { DATA_DIRECTORY_URI } from "./memoryFileBackend";
 
 export interface TestImageProcessor extends ImageProcessor {
+  /** The arguments of `renderCollage`, which draws only the background here. */
+  collages: Collage[];
   createImage(pixels: RgbaImage): LoadedImage;
   /** Throws when `image` was released. */
   getPixels(image: LoadedImage): RgbaImage;
@@ -37,6 +39,7 @@ export function openPixels({ width, height, data }: RgbaImage): Sharp {
 export function createSharpImageProcessor(fileStore: FakeFileStore): TestImageProcessor {
   // Keyed by `source`, which is the native reference on a phone and survives an object spread.
   const pixelsBySource = new Map<LoadedImage["source"], RgbaImage>();
+  const collages: Collage[] = [];
   let imageCount = 0;
 
   function getPixels({ source }: Pick<LoadedImage, "source">): RgbaImage {
@@ -66,6 +69,7 @@ export function createSharpImageProcessor(fileStore: FakeFileStore): TestImagePr
   }
 
   return {
+    collages,
     createImage,
     getPixels,
     getUnreleasedImageCount: () => pixelsBySource.size,
@@ -87,6 +91,12 @@ export function createSharpImageProcessor(fileStore: FakeFileStore): TestImagePr
     async encodeJpeg(image, quality) {
       const pipeline = openPixels(getPixels(image)).jpeg({ quality: Math.round(quality * 100) });
       return new Uint8Array(await pipeline.toBuffer());
+    },
+    async renderCollage(collage) {
+      collages.push(collage);
+      const { width, height, backgroundColor: background } = collage;
+      const canvas = sharp({ create: { width, height, channels: 3, background } });
+      return new Uint8Array(await canvas.jpeg().toBuffer());
     },
   };
 }

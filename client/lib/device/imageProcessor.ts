@@ -5,6 +5,7 @@ import { AppError } from "@/types/errors";
 import type { ImageProcessor } from "@/types/services";
 
 import { flattenTransparency } from "./flattenTransparency";
+import { renderCollage } from "./imageCollage";
 import { decodeImage } from "./imageDecoding";
 import {
   createLoadedImage,
@@ -54,5 +55,6 @@ export function createImageProcessor(uriFiles: UriFiles): ImageProcessor {
       const options = { format: SaveFormat.JPEG, compress: quality };
       return decodeBase64(await encodeBase64(getImageRef(image), options));
     },
+    renderCollage,
   };
 }

@@ -1,4 +1,5 @@
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { createShareSheet } from "./shareSheet";
 
@@ -9,6 +10,7 @@ const { shareFile } = createShareSheet();
 it.each([
   ["pdf", "application/pdf", "com.adobe.pdf"],
   ["backup", "application/octet-stream", "public.data"],
+  ["jpeg", "image/jpeg", "public.jpeg"],
 ] as const)("shares a %s as %s", async (kind, mimeType, UTI) => {
   await shareFile({ uri: "file:///a", kind, title: "Export" });
 
@@ -29,4 +31,8 @@ it("maps a native error to shareFailed", async () => {
       code: "shareFailed",
     },
   );
+});
+
+it("offers saveToDirectory only on Android", () => {
+  expect(createShareSheet().saveToDirectory !== undefined).toBe(Platform.OS === "android");
 });

@@ -1,11 +1,15 @@
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { AppError } from "@/types/errors";
 import type { ShareSheet } from "@/types/services";
 
+import { saveToDirectory } from "./directoryExport";
+
 const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
   backup: { mimeType: "application/octet-stream", UTI: "public.data" },
+  jpeg: { mimeType: "image/jpeg", UTI: "public.jpeg" },
 };
 
 export function createShareSheet(): ShareSheet {
@@ -17,5 +21,6 @@ export function createShareSheet(): ShareSheet {
         throw new AppError("shareFailed", `cannot share uri=${uri}`, { cause: error });
       }
     },
+    saveToDirectory: Platform.OS === "android" ? saveToDirectory : undefined,
   };
 }

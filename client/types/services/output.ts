@@ -7,9 +7,16 @@ export interface PdfPrinter {
   printPdf(options: { html: string; paperSize: PaperSize }): Promise<Uint8Array>;
 }
 
+export type SharedFileKind = "pdf" | "backup" | "jpeg";
+
 export interface ShareSheet {
   /** Resolves the same way for a share and a cancel. Rejects with `shareFailed`. */
-  shareFile(options: { uri: string; kind: "pdf" | "backup"; title: string }): Promise<void>;
+  shareFile(options: { uri: string; kind: SharedFileKind; title: string }): Promise<void>;
+  /**
+   * Copies the file into a directory that the user picks, and replaces no file there. Resolves to
+   * false on cancel. Absent on iOS, whose share sheet has "Save to Files".
+   */
+  saveToDirectory?: (uri: string) => Promise<boolean>;
 }
 
 export interface Speaker {
