@@ -1,48 +1,59 @@
-import type { Clock, ReminderScheduler } from "@/types/services";
+import { sortBy } from "es-toolkit";
+
+import type { Clock, ReminderScheduler, ScheduledReminder } from "@/types/services";
 
 import { createFakePermission, type FakePermission } from "./fakePermission";
 
 export interface FakeReminderScheduler extends ReminderScheduler {
   permission: FakePermission;
+  /** The reminders that have fired and have not been tapped or dismissed, oldest first. */
+  listDisplayedReminders(): ScheduledReminder[];
   /** With no subscriber, the tap is kept for the next one, like a tap that launches the app. */
-  tapReminder(spotId: string): void;
+  tapReminder(reminderId: string): void;
 }
 
 export function createFakeReminderScheduler(clock: Clock): FakeReminderScheduler {
   const permission = createFakePermission();
-  const fireTimes = new Map<string, Date>();
-  const tapListeners = new Set<(spotId: string) => void>();
-  let launchSpotId: string | null = null;
+  const reminders = new Map<string, ScheduledReminder>();
+  const tapListeners = new Set<(reminderId: string) => void>();
+  let launchReminderId: string | null = null;
+
+  function listByState(hasFired: boolean): ScheduledReminder[] {
+    const now = clock.getNow();
+    const matches = [...reminders.values()].filter(({ fireAt }) => fireAt <= now === hasFired);
+    return sortBy(matches, [({ fireAt }) => fireAt.getTime()]);
+  }
 
   return {
     permission,
     getPermission: permission.getPermission,
     requestPermission: permission.requestPermission,
-    async listReminders() {
-      const reminders = Array.from(fireTimes, ([spotId, fireAt]) => ({ spotId, fireAt }));
-      // The system drops a trigger once it has fired.
-      return reminders.filter(({ fireAt }) => fireAt > clock.getNow());
-    },
-    async scheduleReminder({ spotId, fireAt }) {
+    listReminders: async () => listByState(false),
+    listDisplayedReminders: () => listByState(true),
+    async scheduleReminder({ id, fireAt }) {
       if (fireAt <= clock.getNow()) {
         throw new RangeError(`fireAt must be in the future, got fireAt=${fireAt.toISOString()}`);
       }
-      fireTimes.set(spotId, fireAt);
+      reminders.set(id, { id, fireAt });
     },
-    async cancelReminder(spotId) {
-      fireTimes.delete(spotId);
+    async cancelReminder(reminderId) {
+      reminders.delete(reminderId);
     },
-    cancelAllReminders: async () => fireTimes.clear(),
+    async dismissDisplayedReminders() {
+      for (const { id } of listByState(true)) reminders.delete(id);
+    },
+    cancelAllReminders: async () => reminders.clear(),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
-      const spotId = launchSpotId;
-      launchSpotId = null;
-      if (spotId !== null) void Promise.resolve(spotId).then(listener);
+      const reminderId = launchReminderId;
+      launchReminderId = null;
+      if (reminderId !== null) void Promise.resolve(reminderId).then(listener);
       return () => tapListeners.delete(listener);
     },
-    tapReminder(spotId) {
-      if (tapListeners.size === 0) launchSpotId = spotId;
-      for (const listener of tapListeners) listener(spotId);
+    tapReminder(reminderId) {
+      reminders.delete(reminderId);
+      if (tapListeners.size === 0) launchReminderId = reminderId;
+      for (const listener of tapListeners) listener(reminderId);
     },
   };
 }

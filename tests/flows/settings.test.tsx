@@ -18,14 +18,14 @@ async function openSettings() {
   await userEvent.press(await screen.findByLabelText(/^Settings/));
 }
 
-it("shows the whole hour that was stored for a chosen time", async () => {
+it("keeps the minute of a chosen time", async () => {
   await openSettings();
 
   await pressButton(/^Time of day/);
   await pickDateTime(new Date(2027, 0, 1, 8, 45));
   if (Platform.OS === "ios") await pressButton("Done");
 
-  expect(await screen.findByText(/^8:00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^8:45/)).toBeOnTheScreen();
 });
 
 it("turns live hints off", async () => {
@@ -43,6 +43,35 @@ it("opens the system settings when notifications are off", async () => {
   await pressButton(/^Notifications are off/);
 
   expect(services.camera.openedSettingsCount).toBe(1);
+});
+
+describe("the hibernation exemption", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  function setAndroidApiLevel(apiLevel) {
+    jest.replaceProperty(Platform, "OS", "android");
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
+  }
+
+  it("opens the system settings on Android 12, after naming the switch", async () => {
+    setAndroidApiLevel(31);
+    await openSettings();
+    await pressButton(/^Keep reminders working/);
+    await screen.findByText(/Pause app activity if unused/);
+
+    await pressButton("Open Settings");
+
+    await waitFor(() => expect(services.camera.openedSettingsCount).toBe(1));
+  });
+
+  it("is absent on Android 11, which keeps the alarms of an unused app", async () => {
+    setAndroidApiLevel(30);
+
+    await openSettings();
+
+    await screen.findByText("Time of day");
+    expect(screen.queryByText("Keep reminders working")).toBeNull();
+  });
 });
 
 it("shows the disclaimer", async () => {

@@ -3,4 +3,5 @@ export const NOTIFICATION_TEXT = {
   channelName: "Photo reminders",
   title: "Time for a follow-up photo",
   body: "Open Dapple to see what is due.",
+  permissionNote: "Notifications are off, so this shows only in Dapple.",
 } as const;

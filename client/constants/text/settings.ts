@@ -18,6 +18,14 @@ export const SETTINGS_TEXT = {
   version: "Version",
 } as const;
 
+export const HIBERNATION_TEXT = {
+  title: "Keep reminders working",
+  subtitle: "Android stops them if you leave Dapple unopened for a few months",
+  message:
+    "On Dapple's page in your phone's settings, turn off “Pause app activity if unused”. Some phones call it “Manage app if unused” or “Remove permissions and free up space”.",
+  confirmLabel: "Open Settings",
+} as const;
+
 export const DELETE_ALL_TEXT = {
   heading: "This cannot be undone",
   message: "Dapple has no account and no server, so only a backup can bring this data back.",

@@ -3,7 +3,11 @@ import { useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 import { type RecordMutation, RECORDS_KEY, useRecordMutation } from "@/hooks/app/useRecordMutation";
 import { deleteAllData } from "@/lib/operations/settings/deleteAllData";
-import { loadSettings, updateSettings } from "@/lib/operations/settings/settings";
+import {
+  isReminderTimeChanged,
+  loadSettings,
+  updateSettings,
+} from "@/lib/operations/settings/settings";
 import type { Settings } from "@/types/settings";
 
 export const SETTINGS_KEY = [RECORDS_KEY, "settings"];
@@ -23,7 +27,7 @@ export function useSettings(): Settings {
 
 export function useUpdateSettings(): RecordMutation<Partial<Settings>> {
   return useRecordMutation(updateSettings, (_result, changes) =>
-    changes.reminderHour === undefined ? SETTINGS_KEY : [RECORDS_KEY],
+    isReminderTimeChanged(changes) ? [RECORDS_KEY] : SETTINGS_KEY,
   );
 }
 

@@ -9,7 +9,7 @@ jest.mock("@notifee/react-native", () => {
   return jest.requireActual("@notifee/react-native");
 });
 
-const REMINDER = { spotId: "spot-1", fireAt: new Date("2099-04-10T09:00:00Z") };
+const REMINDER = { id: "due-2099-04-10", fireAt: new Date("2099-04-10T09:00:00Z") };
 const scheduler = createReminderScheduler();
 
 /** Notifee's JavaScript layer runs unmocked, so its validation applies to every call. */
@@ -23,6 +23,7 @@ const nativeModule = Object.assign(
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
     getTriggerNotifications: jest.fn(),
+    cancelDisplayedNotifications: jest.fn(),
     cancelAllNotifications: jest.fn(),
   },
 );
@@ -97,9 +98,9 @@ describe("scheduleReminder", () => {
     });
   });
 
-  it("uses spotId as the id, with text that names no spot", async () => {
+  it("keeps the id, with text that names no spot", async () => {
     expect((await getScheduledArguments()).notification).toMatchObject({
-      id: "spot-1",
+      id: REMINDER.id,
       title: "Time for a follow-up photo",
       body: "Open Dapple to see what is due.",
     });
@@ -132,12 +133,19 @@ it("lists the reminders that were scheduled", async () => {
   expect(await scheduler.listReminders()).toEqual([REMINDER]);
 });
 
-it("cancels the pending and the displayed notification of a spot", async () => {
+it("cancels the pending and the displayed notification with an id", async () => {
   const cancelNotification = jest.spyOn(notifee, "cancelNotification").mockResolvedValue();
 
-  await scheduler.cancelReminder("spot-1");
+  await scheduler.cancelReminder(REMINDER.id);
 
-  expect(cancelNotification).toHaveBeenCalledWith("spot-1");
+  expect(cancelNotification).toHaveBeenCalledWith(REMINDER.id);
+});
+
+it("dismisses displayed notifications without cancelling pending ones", async () => {
+  await scheduler.dismissDisplayedReminders();
+
+  expect(nativeModule.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+  expect(nativeModule.cancelAllNotifications).not.toHaveBeenCalled();
 });
 
 it("cancels all notifications", async () => {

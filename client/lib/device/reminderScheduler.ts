@@ -21,7 +21,8 @@ export function createReminderScheduler(): ReminderScheduler {
     requestPermission,
     listReminders,
     scheduleReminder,
-    cancelReminder: (spotId) => notifee.cancelNotification(spotId),
+    cancelReminder: (reminderId) => notifee.cancelNotification(reminderId),
+    dismissDisplayedReminders: () => notifee.cancelDisplayedNotifications(),
     cancelAllReminders: () => notifee.cancelAllNotifications(),
     subscribeToTaps: registerTapHandlers(),
   };
@@ -62,16 +63,16 @@ async function listReminders(): Promise<ScheduledReminder[]> {
   const triggerNotifications = await notifee.getTriggerNotifications();
   return triggerNotifications.flatMap(({ notification, trigger }) =>
     notification.id && trigger.type === TriggerType.TIMESTAMP
-      ? [{ spotId: notification.id, fireAt: new Date(trigger.timestamp) }]
+      ? [{ id: notification.id, fireAt: new Date(trigger.timestamp) }]
       : [],
   );
 }
 
-async function scheduleReminder({ spotId, fireAt }: ScheduledReminder): Promise<void> {
+async function scheduleReminder({ id, fireAt }: ScheduledReminder): Promise<void> {
   await createChannel();
   await notifee.createTriggerNotification(
     {
-      id: spotId,
+      id,
       title: NOTIFICATION_TEXT.title,
       body: NOTIFICATION_TEXT.body,
       ios: { sound: "default" },

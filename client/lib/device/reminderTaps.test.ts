@@ -14,7 +14,7 @@ jest.mock("@notifee/react-native", () => ({
   },
 }));
 
-const detail = { notification: { id: "spot-1" }, pressAction: { id: "default" } };
+const detail = { notification: { id: "due-2027-04-10" }, pressAction: { id: "default" } };
 const listener = jest.fn();
 
 function emitEvent(source: "onForegroundEvent" | "onBackgroundEvent", type = EventType.PRESS) {
@@ -29,7 +29,7 @@ it.each(["onForegroundEvent", "onBackgroundEvent"] as const)("delivers a tap fro
 
   emitEvent(source);
 
-  expect(listener.mock.calls).toEqual([["spot-1"]]);
+  expect(listener.mock.calls).toEqual([["due-2027-04-10"]]);
 });
 
 it("ignores an event that is not a tap", () => {
@@ -55,7 +55,7 @@ it("reads the initial notification on Android only", async () => {
   registerTapHandlers()(listener);
   await flushPromises();
 
-  expect(listener.mock.calls).toEqual(Platform.select({ ios: [], android: [["spot-1"]] }));
+  expect(listener.mock.calls).toEqual(Platform.select({ ios: [], android: [["due-2027-04-10"]] }));
 });
 
 it("delivers a launch tap once when it is both an event and the initial notification", async () => {
@@ -66,7 +66,7 @@ it("delivers a launch tap once when it is both an event and the initial notifica
   subscribeToTaps(listener);
   await flushPromises();
 
-  expect(listener.mock.calls).toEqual([["spot-1"]]);
+  expect(listener.mock.calls).toEqual([["due-2027-04-10"]]);
 });
 
 it("keeps a launch tap when its first subscriber unsubscribes at once", async () => {
@@ -78,7 +78,7 @@ it("keeps a launch tap when its first subscriber unsubscribes at once", async ()
   subscribeToTaps(listener);
   await flushPromises();
 
-  expect(listener.mock.calls).toEqual([["spot-1"]]);
+  expect(listener.mock.calls).toEqual([["due-2027-04-10"]]);
 });
 
 it("does not repeat a launch tap for a later subscriber", async () => {

@@ -9,12 +9,12 @@ import type { ReminderScheduler } from "@/types/services";
  * launched the app as an event. A tap that precedes the first subscriber is kept for it.
  */
 export function registerTapHandlers(): ReminderScheduler["subscribeToTaps"] {
-  const listeners = new Set<(spotId: string) => void>();
-  let pendingSpotId: string | null = null;
+  const listeners = new Set<(reminderId: string) => void>();
+  let pendingReminderId: string | null = null;
 
-  function deliverTap(spotId: string): void {
-    pendingSpotId = listeners.size === 0 ? spotId : null;
-    for (const listener of listeners) listener(spotId);
+  function deliverTap(reminderId: string): void {
+    pendingReminderId = listeners.size === 0 ? reminderId : null;
+    for (const listener of listeners) listener(reminderId);
   }
 
   function handleEvent({ type, detail }: Event): void {
@@ -25,12 +25,12 @@ export function registerTapHandlers(): ReminderScheduler["subscribeToTaps"] {
   const readLaunchTap = once(async (): Promise<void> => {
     if (Platform.OS !== "android") return;
     const initialNotification = await notifee.getInitialNotification();
-    pendingSpotId = initialNotification?.notification.id ?? pendingSpotId;
+    pendingReminderId = initialNotification?.notification.id ?? pendingReminderId;
   });
 
   async function deliverPendingTap(): Promise<void> {
     await readLaunchTap();
-    if (pendingSpotId !== null) deliverTap(pendingSpotId);
+    if (pendingReminderId !== null) deliverTap(pendingReminderId);
   }
 
   notifee.onForegroundEvent(handleEvent);

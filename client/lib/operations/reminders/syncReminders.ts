@@ -2,14 +2,12 @@ import { differenceBy } from "es-toolkit";
 
 import { runRead } from "@/lib/database/connection";
 import { selectSettings } from "@/lib/database/settings";
-import { selectReminderSources } from "@/lib/database/spots";
 import { runRecoverableStep } from "@/lib/operations/storage/writeQueue";
-import {
-  getNextReminderAt,
-  getReminderStartDay,
-  selectSchedulableReminders,
-} from "@/lib/rules/reminders/reminders";
+import { isReminderOverdue } from "@/lib/rules/reminders/reminders";
+import { buildReminderSchedule } from "@/lib/rules/reminders/reminderSchedule";
 import type { CoreServices, ScheduledReminder } from "@/types/services";
+
+import { listDueItems } from "./dueItems";
 
 /**
  * Makes the scheduled notifications match the database. Must run in the write queue.
@@ -21,12 +19,18 @@ export async function syncReminders(
   services: CoreServices,
   trigger: "launch" | "change",
 ): Promise<void> {
-  const { reminderScheduler } = services;
-  const expectedReminders = await listExpectedReminders(services);
+  const { clock, database, reminderScheduler } = services;
+  const now = clock.getNow();
+  const time = await runRead(database, (reader) => selectSettings(reader));
+  const dueDates = (await listDueItems(services)).map(({ dueAt }) => dueAt);
+  const expectedReminders = buildReminderSchedule(dueDates, time, now);
   const scheduledReminders = await reminderScheduler.listReminders();
 
-  for (const { spotId } of differenceBy(scheduledReminders, expectedReminders, getReminderKey)) {
-    await reminderScheduler.cancelReminder(spotId);
+  for (const { id } of differenceBy(scheduledReminders, expectedReminders, getReminderKey)) {
+    await reminderScheduler.cancelReminder(id);
+  }
+  if (!dueDates.some((dueAt) => isReminderOverdue(dueAt, now))) {
+    await reminderScheduler.dismissDisplayedReminders();
   }
 
   const missingReminders =
@@ -47,18 +51,6 @@ export function syncRemindersAfterCommit(services: CoreServices): Promise<void> 
   return runRecoverableStep("syncReminders", () => syncReminders(services, "change"));
 }
 
-function listExpectedReminders({ database, clock }: CoreServices): Promise<ScheduledReminder[]> {
-  return runRead(database, async (reader) => {
-    const now = clock.getNow();
-    const { reminderHour } = await selectSettings(reader);
-    const reminders = (await selectReminderSources(reader, now)).flatMap((source) => {
-      const fireAt = getNextReminderAt(source, getReminderStartDay([source], now), reminderHour);
-      return fireAt === null ? [] : [{ spotId: source.id, fireAt }];
-    });
-    return selectSchedulableReminders(reminders, now);
-  });
-}
-
-function getReminderKey({ spotId, fireAt }: ScheduledReminder): string {
-  return `${spotId}@${fireAt.getTime()}`;
+function getReminderKey({ id, fireAt }: ScheduledReminder): string {
+  return `${id}@${fireAt.getTime()}`;
 }

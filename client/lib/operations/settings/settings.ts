@@ -9,12 +9,16 @@ export function loadSettings({ database }: CoreServices): Promise<Settings> {
   return runRead(database, (reader) => selectSettings(reader));
 }
 
+export function isReminderTimeChanged(changes: Partial<Settings>): boolean {
+  return changes.reminderHour !== undefined || changes.reminderMinute !== undefined;
+}
+
 export function updateSettings(services: CoreServices, changes: Partial<Settings>): Promise<void> {
   const { database } = services;
   return enqueueWrite(async () => {
     await runTransaction(database, async (transaction) => {
       await upsertSettings(transaction, { ...(await selectSettings(transaction)), ...changes });
     });
-    if (changes.reminderHour !== undefined) await syncRemindersAfterCommit(services);
+    if (isReminderTimeChanged(changes)) await syncRemindersAfterCommit(services);
   });
 }

@@ -6,9 +6,10 @@ import { getUrgency } from "@/lib/rules/attention/urgency";
 import { getPhotoRestriction, isProActive } from "@/lib/rules/paywall/tiers";
 import { getDateAnomaly, getLatestIndex, sortPhotos } from "@/lib/rules/photos/photoOrder";
 import {
-  getNextReminderAt,
+  getDueAt,
   getReminderStartDay,
   isReminderOverdue,
+  type ReminderTime,
 } from "@/lib/rules/reminders/reminders";
 import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
 import type { PhotoSummary } from "@/types/photo";
@@ -21,7 +22,7 @@ import type { LocationPhoto } from "@/types/zone";
 /** The app-wide values that derived spot fields depend on. */
 export interface OverviewContext {
   isPro: boolean;
-  reminderHour: number;
+  reminderTime: ReminderTime;
   now: Date;
 }
 
@@ -40,19 +41,18 @@ export async function selectOverviewContext(
   now: Date,
 ): Promise<OverviewContext> {
   const isPro = isProActive(await selectEntitlement(reader), now);
-  const { reminderHour } = await selectSettings(reader);
-  return { isPro, reminderHour, now };
+  return { isPro, reminderTime: await selectSettings(reader), now };
 }
 
 export function buildSpotOverview(
   { spot, photos: unsortedPhotos, symptoms, location, olderActiveSpotCount }: SpotRecords,
-  { isPro, reminderHour, now }: OverviewContext,
+  { isPro, reminderTime, now }: OverviewContext,
 ): SpotOverview {
   const photos = sortPhotos(unsortedPhotos);
   const series = getSeries(photos, spot.baselinePhotoId);
   const assessment = assessSeries(series, { isPro, now });
   const currentSymptoms = getCurrentSymptomKinds(symptoms);
-  const nextReminderAt = getNextReminderAt(spot, getReminderStartDay(photos, now), reminderHour);
+  const nextReminderAt = getDueAt(spot, getReminderStartDay(photos, now), reminderTime, now);
   return {
     spot,
     location,

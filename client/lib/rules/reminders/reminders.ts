@@ -1,18 +1,23 @@
-import { addMonths, parseISO, set } from "date-fns";
+import { addMonths, max, parseISO, set } from "date-fns";
 import { maxBy } from "es-toolkit";
 
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import type { CalendarDay } from "@/types/calendarDay";
 import type { Photo } from "@/types/photo";
-import type { ScheduledReminder } from "@/types/services";
+import type { Settings } from "@/types/settings";
 import type { Spot } from "@/types/spot";
 
-/** iOS keeps at most this many pending notifications. */
-const MAX_SCHEDULED_REMINDER_COUNT = 64;
+const SELF_CHECK_POSTPONEMENT_MONTHS = 1;
+
+/** A spot, or a zone, which has no `status`. */
+export type ReminderItem = Pick<Spot, "reminderMonths" | "selfCheckedAt"> &
+  Partial<Pick<Spot, "status">>;
+
+export type ReminderTime = Pick<Settings, "reminderHour" | "reminderMinute">;
 
 /**
- * The day from which a spot's reminder counts: its newest photo that is not dated after the clock,
+ * The day from which an item's reminder counts: its newest photo that is not dated after the clock,
  * or today if all are. Null for no `photos`.
  */
 export function getReminderStartDay(
@@ -24,34 +29,30 @@ export function getReminderStartDay(
   return maxBy(pastPhotos, ({ takenAt }) => takenAt.getTime())?.takenOn ?? getCalendarDay(now);
 }
 
-/** The result is in local time, and falls on the month's last day when the month is shorter. */
-export function getNextReminderAt(
-  spot: Pick<Spot, "status" | "reminderMonths">,
+/**
+ * `reminderMonths` after `startDay`, and no sooner than a month after `selfCheckedAt`, unless that
+ * is after `now`. The result is in local time, and on the last day of a month that is too short.
+ */
+export function getDueAt(
+  { status = "active", reminderMonths, selfCheckedAt }: ReminderItem,
   startDay: CalendarDay | null,
-  reminderHour: number,
+  time: ReminderTime,
+  now: Date,
 ): Date | null {
-  if (
-    !SPOT_STATUS_RULES[spot.status].hasReminder ||
-    spot.reminderMonths === 0 ||
-    startDay === null
-  ) {
+  if (!SPOT_STATUS_RULES[status].hasReminder || reminderMonths === 0 || startDay === null) {
     return null;
   }
-  const reminderDay = addMonths(parseISO(startDay), spot.reminderMonths);
-  return set(reminderDay, { hours: reminderHour, minutes: 0, seconds: 0, milliseconds: 0 });
+  const candidateDays = [addMonths(parseISO(startDay), reminderMonths)];
+  if (selfCheckedAt !== null && selfCheckedAt <= now) {
+    candidateDays.push(addMonths(selfCheckedAt, SELF_CHECK_POSTPONEMENT_MONTHS));
+  }
+  return setReminderTime(max(candidateDays), time);
+}
+
+export function setReminderTime(day: Date, { reminderHour, reminderMinute }: ReminderTime): Date {
+  return set(day, { hours: reminderHour, minutes: reminderMinute, seconds: 0, milliseconds: 0 });
 }
 
 export function isReminderOverdue(nextReminderAt: Date | null, now: Date): boolean {
   return nextReminderAt !== null && nextReminderAt <= now;
-}
-
-/** Returns the soonest future reminders that the system can hold. */
-export function selectSchedulableReminders(
-  reminders: ScheduledReminder[],
-  now: Date,
-): ScheduledReminder[] {
-  return reminders
-    .filter(({ fireAt }) => !isReminderOverdue(fireAt, now))
-    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
-    .slice(0, MAX_SCHEDULED_REMINDER_COUNT);
 }
