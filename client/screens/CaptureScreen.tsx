@@ -40,11 +40,10 @@ function SpotCamera({ detail }: { detail: SpotDetail }): ReactElement {
   const setDraft = usePhotoDraft((store) => store.setDraft);
 
   const photoSource = useImageSource((acquired) => {
-    const importSettings = {
-      ...DEFAULT_CAPTURE_SETTINGS,
-      cropFraction: detail.baseline?.cropFraction ?? 1,
-    };
-    setDraft({ ...acquired, captureSettings: acquired.captureSettings ?? importSettings });
+    setDraft({
+      ...acquired,
+      captureSettings: acquired.captureSettings ?? DEFAULT_CAPTURE_SETTINGS,
+    });
     navigation.push("Review", params);
   });
 

@@ -27,7 +27,7 @@ test("ghost and location photo", async ({ page, openApp, captureScreen }) => {
   await openCapture(page, "Left shoulder mole");
   await page.getByRole("switch", { name: "Ghost" }).click();
   await expect(page.getByRole("img", { name: "Ghost of the baseline photo" })).toBeVisible();
-  await expect(page.getByText("Center the spot")).toBeVisible();
+  await expect(page.getByText("Right a little")).toBeVisible();
   await captureScreen("capture-ghost", { isDense: true });
 
   await page.getByRole("button", { name: "Show where this spot is" }).click();

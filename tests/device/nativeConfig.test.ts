@@ -93,7 +93,13 @@ describe("iOS", () => {
       "NSFaceIDUsageDescription",
       // A build phase of expo-dev-launcher removes it from a release build.
       "NSLocalNetworkUsageDescription",
+      // App Store Connect rejects a binary that links expo-image-picker without it.
+      "NSPhotoLibraryUsageDescription",
     ]);
+  });
+
+  it("adopts the scene lifecycle, which the iOS 27 SDK requires at launch", () => {
+    expect(readProjectFile("ios/Dapple/Info.plist")).toContain("EXExpoAppSceneDelegate");
   });
 
   it("does not expose the documents directory to the Files app", () => {

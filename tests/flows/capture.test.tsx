@@ -44,6 +44,18 @@ describe("shutter", () => {
     expect(playImpact).toHaveBeenCalledTimes(1);
   });
 
+  it("gives no haptic when no photo was taken", async () => {
+    const { services } = await launchCapture();
+    await screen.findByText("Ready");
+    const playImpact = jest.spyOn(Haptics, "impactAsync").mockClear();
+    services.camera.isFailing = true;
+
+    await pressShutter();
+    await screen.findByText("The camera did not respond");
+
+    expect(playImpact).not.toHaveBeenCalled();
+  });
+
   it("stores the chosen zoom and torch with the photo", async () => {
     const { services, spotId } = await launchCapture();
     fireEvent.press(await screen.findByRole("radio", { name: "Closest zoom" }));
@@ -102,6 +114,16 @@ describe("follow-up", () => {
 
     expect(await screen.findByRole("img", { name: GHOST_LABEL })).toBeOnTheScreen();
     expect(screen.getByText(/Match the surrounding skin/)).toBeOnTheScreen();
+  });
+
+  it("rotates the ghost by a quarter turn", async () => {
+    await launchCapture({ spot: { photos: [{}] }, settings: { overlayGhost: true } });
+
+    await pressButton("Rotate the ghost");
+
+    expect(await screen.findByRole("img", { name: GHOST_LABEL })).toHaveStyle({
+      transform: [{ rotate: "90deg" }, { scaleX: 1 }],
+    });
   });
 
   it("offers no ghost when the baseline's file is missing", async () => {

@@ -20,7 +20,8 @@ it.each([
   ["Too dark", { exposure: 0.08 }],
   ["Too bright", { exposure: 2 }],
   ["Hold still", { blur: 0.015 }],
-  ["Center the spot", { offset: [0.16, 0] as [number, number] }],
+  ["Right a little", { offset: [0.16, 0] as [number, number] }],
+  ["No spot in view", { hasSpot: false }],
   ["Move closer", { frameWidthMm: 45 }],
   ["Move back", { spotDiameterMm: 13 }],
 ])("shows %s for a first photo of %j", async (label, scene) => {
@@ -47,6 +48,20 @@ it("measures the hints inside the baseline's crop window", async () => {
 
   expect(await screen.findByText("Ready")).toBeOnTheScreen();
   expect(screen.getByText("Framed like the baseline")).toBeOnTheScreen();
+});
+
+it("gives the opposite direction for the front camera, whose preview is mirrored", async () => {
+  const photos = [{ cameraFacing: "front" as const }];
+  await launchCapture({ spot: { photos }, scene: { offset: [0.16, 0] } });
+
+  expect(await screen.findByText("Left a little")).toBeOnTheScreen();
+});
+
+it("gives a direction for a spot outside the crop window", async () => {
+  const photos = [{ cropFraction: 0.3 }];
+  await launchCapture({ spot: { photos }, scene: { frameWidthMm: 50, offset: [0, -0.3] } });
+
+  expect(await screen.findByText("Up a little")).toBeOnTheScreen();
 });
 
 it("clears the dark hint when the torch is turned on", async () => {

@@ -52,6 +52,17 @@ describe("timer", () => {
     expect(getShots(services)).toHaveLength(1);
   });
 
+  it("takes no hint frame in the last second", async () => {
+    const { services } = await launchCapture({ settings: { captureTimerSeconds: 3 } });
+    await pressShutter();
+    await screen.findByLabelText("Photo in 1 second");
+    const frameCount = services.camera.captures.length;
+
+    await waitForReview();
+
+    expect(services.camera.captures.slice(frameCount)).toMatchObject([{ isSilent: false }]);
+  });
+
   it("takes no photo after Cancel", async () => {
     const { services } = await launchCapture({ settings: { captureTimerSeconds: 3 } });
     await pressShutter();
@@ -92,7 +103,38 @@ describe("voice", () => {
     await pressShutter();
     await waitForReview();
 
-    expect(services.speaker.spokenTexts).toEqual(["3", "2", "1", "Photo taken"]);
+    expect(services.speaker.spokenTexts).toEqual(["Photo in 3 seconds", "1", "Photo taken"]);
+  });
+
+  it("speaks the cancellation of a countdown", async () => {
+    const settings = { isVoiceEnabled: true, captureTimerSeconds: 10, isLiveHintsEnabled: false };
+    const { services } = await launchCapture({ settings });
+    await pressShutter();
+
+    await pressButton("Cancel the countdown");
+
+    expect(services.speaker.spokenTexts).toEqual(["Photo in 10 seconds", "Cancelled"]);
+  });
+
+  it("speaks a failed capture before any hint", async () => {
+    const { services } = await launchCapture({ settings: { isVoiceEnabled: true } });
+    await screen.findByText("Ready");
+    services.camera.isFailing = true;
+
+    await pressShutter();
+    await screen.findByText("Hints paused");
+
+    expect(services.speaker.spokenTexts).toEqual(["Ready", "No photo. Try again"]);
+  });
+
+  it("finishes saying Ready before the automatic countdown", async () => {
+    const settings = { isVoiceEnabled: true, isAutoShutterEnabled: true };
+    const { services } = await launchCapture({ settings });
+    await waitFor(() => expect(services.speaker.spokenTexts).toEqual(["Ready"]));
+
+    await screen.findByRole("timer");
+
+    expect(services.speaker.spokenTexts).toEqual(["Ready", "Photo in 3 seconds"]);
   });
 
   it("stops speaking when Capture closes", async () => {
@@ -132,7 +174,7 @@ describe("front camera", () => {
 
     const ghost = await screen.findByRole("img", { name: "Ghost of the baseline photo" });
 
-    expect(ghost).toHaveStyle({ transform: [{ scaleX: -1 }] });
+    expect(ghost).toHaveStyle({ transform: [{ rotate: "0deg" }, { scaleX: -1 }] });
   });
 });
 
@@ -168,13 +210,23 @@ describe("automatic shutter", () => {
     expect(screen.queryByRole("timer")).toBeNull();
   });
 
-  it("does not restart after Cancel while the hints stay clear", async () => {
+  it("is paused by Cancel", async () => {
     const { services } = await launchCapture({ settings });
 
     await pressButton("Cancel the countdown");
-    await waitForFrames(services, 2);
+    await waitForFrames(services, COUNTDOWN_FRAME_COUNT);
 
     expect(screen.queryByRole("timer")).toBeNull();
+    expect(screen.queryByRole("button", { name: "Timer, Auto" })).toBeNull();
+  });
+
+  it("counts down again after Resume", async () => {
+    await launchCapture({ settings });
+    await pressButton("Cancel the countdown");
+
+    await pressButton("Resume the automatic shutter");
+
+    expect(await screen.findByRole("timer")).toBeOnTheScreen();
   });
 
   it("is unavailable without live hints", async () => {

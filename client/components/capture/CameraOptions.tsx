@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CAPTURE_TEXT } from "@/constants/text/capture";
 import { SPACING } from "@/constants/theme";
+import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
 import { useToast } from "@/hooks/ui/useToast";
 import { getNearestZoomStep, ZOOM_BY_STEP, ZOOM_STEPS } from "@/lib/rules/capture/cameraControls";
@@ -13,15 +14,13 @@ import { CameraChip } from "./CameraChip";
 const ZOOM_ROW_WIDTH = 288;
 
 interface CameraOptionsProps {
-  cameraZoom: number;
-  onChangeZoom: (cameraZoom: number) => void;
+  session: CameraSession;
   hasGhost: boolean;
   onOpenTimer: () => void;
 }
 
 export function CameraOptions({
-  cameraZoom,
-  onChangeZoom,
+  session,
   hasGhost,
   onOpenTimer,
 }: CameraOptionsProps): ReactElement {
@@ -43,8 +42,8 @@ export function CameraOptions({
             role="radio"
             label={CAPTURE_TEXT.zoomSteps[step]}
             aria-label={CAPTURE_TEXT.formatZoomLabel(CAPTURE_TEXT.zoomSteps[step])}
-            isSelected={step === getNearestZoomStep(cameraZoom)}
-            onPress={() => onChangeZoom(ZOOM_BY_STEP[step])}
+            isSelected={step === getNearestZoomStep(session.settings.cameraZoom)}
+            onPress={() => session.changeSettings({ cameraZoom: ZOOM_BY_STEP[step] })}
           />
         ))}
       </View>
@@ -58,14 +57,25 @@ export function CameraOptions({
             onPress={() => toggleSetting("overlayGhost")}
           />
         )}
-        <CameraChip
-          role="button"
-          icon="clock"
-          label={timerValue ?? CAPTURE_TEXT.timer}
-          aria-label={`${CAPTURE_TEXT.timer}, ${timerValue ?? CAPTURE_TEXT.timerOff}`}
-          isSelected={timerValue !== null}
-          onPress={onOpenTimer}
-        />
+        {session.isAutoShutterPaused ? (
+          <CameraChip
+            role="button"
+            icon="play"
+            label={CAPTURE_TEXT.resume}
+            aria-label={CAPTURE_TEXT.resumeAutoShutter}
+            isSelected={false}
+            onPress={session.resumeAutoShutter}
+          />
+        ) : (
+          <CameraChip
+            role="button"
+            icon="clock"
+            label={timerValue ?? CAPTURE_TEXT.timer}
+            aria-label={`${CAPTURE_TEXT.timer}, ${timerValue ?? CAPTURE_TEXT.timerOff}`}
+            isSelected={timerValue !== null}
+            onPress={onOpenTimer}
+          />
+        )}
         <CameraChip
           role="switch"
           icon="volume-2"

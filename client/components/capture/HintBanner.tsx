@@ -13,15 +13,19 @@ import {
   TYPOGRAPHY,
 } from "@/constants/theme";
 import { useTheme } from "@/hooks/ui/useTheme";
-import { getHintAdvice, isCaptureHint } from "@/lib/rules/capture/captureGuidance";
+import { getHintAdvice, isLiveHint } from "@/lib/rules/capture/captureGuidance";
 import type { HintStatus } from "@/types/capture";
 import type { CaptureSettings } from "@/types/photo";
 
-const STATUS_ICONS: Record<HintStatus, IconName> = {
+export const HINT_ICONS: Record<HintStatus, IconName> = {
   tooDark: "moon",
   tooBright: "sun",
   holdStill: "activity",
-  centerSpot: "crosshair",
+  noSpot: "search",
+  moveLeft: "arrow-left",
+  moveRight: "arrow-right",
+  moveUp: "arrow-up",
+  moveDown: "arrow-down",
   moveCloser: "zoom-in",
   moveBack: "zoom-out",
   ready: "check",
@@ -45,7 +49,7 @@ export function HintBanner({ status, settings, isHidden }: HintBannerProps): Rea
   return (
     <View aria-hidden={isHidden} style={[styles.banner, isHidden && styles.hidden]}>
       <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
-        <Icon name={STATUS_ICONS[status]} size={SIZES.iconMedium} color={color} />
+        <Icon name={HINT_ICONS[status]} size={SIZES.iconMedium} color={color} />
         <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {HINT_TEXT[status].label}
         </AppText>
@@ -66,7 +70,7 @@ export function HintBanner({ status, settings, isHidden }: HintBannerProps): Rea
 
 function getStatusColors(status: HintStatus): Record<"color" | "fill", ColorToken> {
   if (status === "ready") return { color: "cameraAccent", fill: "cameraAccentMuted" };
-  if (isCaptureHint(status)) return { color: "cameraWarning", fill: "cameraWarningFill" };
+  if (isLiveHint(status)) return { color: "cameraWarning", fill: "cameraWarningFill" };
   return { color: "cameraTextMuted", fill: "transparent" };
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -17,6 +18,7 @@ import { LocationSheet, LocationThumbnail } from "./LocationReminder";
 import { ShutterBar } from "./ShutterBar";
 import { TimerSheet } from "./TimerSheet";
 import { Viewfinder } from "./Viewfinder";
+import { ViewfinderButton } from "./ViewfinderButton";
 
 interface LiveCameraProps {
   detail: SpotDetail;
@@ -25,6 +27,7 @@ interface LiveCameraProps {
 
 export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactElement {
   const { spot, baseline, location } = detail;
+  const navigation = useNavigation();
   const { overlayGhost, captureTimerSeconds } = useSettings();
   const cameraRef = useRef<CameraHandle>(null);
   const [openSheet, setOpenSheet] = useState<"timer" | "location" | null>(null);
@@ -43,23 +46,30 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
   const { settings, changeSettings } = session;
   const baselinePath = baseline === null || baseline.isFileMissing ? null : baseline.filePath;
 
-  const torchButton = settings.cameraFacing === "back" && (
+  const guideButton = (
     <IconButton
+      icon="help-circle"
+      label={CAPTURE_TEXT.photoTips}
+      color="cameraText"
+      onPress={() => navigation.navigate("Guide", { topic: "photos" })}
+    />
+  );
+  const torchButton = settings.cameraFacing === "back" && (
+    <ViewfinderButton
       icon="zap"
       label={CAPTURE_TEXT.torch}
-      color={settings.isTorchOn ? "onCameraAccent" : "cameraText"}
-      fill={settings.isTorchOn ? "cameraAccent" : "transparent"}
       isChecked={settings.isTorchOn}
       onPress={() => changeSettings({ isTorchOn: !settings.isTorchOn })}
     />
   );
 
   return (
-    <CaptureLayout title={spot.label} headerButton={torchButton} isScrollable={false}>
+    <CaptureLayout title={spot.label} headerButton={guideButton} isScrollable={false}>
       <Viewfinder
         cameraRef={cameraRef}
         session={session}
         ghostPath={overlayGhost ? baselinePath : null}
+        buttons={torchButton}
       >
         {location && (
           <LocationThumbnail locationPhoto={location} onPress={() => setOpenSheet("location")} />
@@ -73,8 +83,7 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
         }
       />
       <CameraOptions
-        cameraZoom={settings.cameraZoom}
-        onChangeZoom={(cameraZoom) => changeSettings({ cameraZoom })}
+        session={session}
         hasGhost={baselinePath !== null}
         onOpenTimer={() => setOpenSheet("timer")}
       />

@@ -35,7 +35,7 @@ export function LocationThumbnail({
       ]}
     >
       <LocationPhotoView locationPhoto={locationPhoto} style={{ width, borderRadius: 0 }} />
-      <View style={[styles.badge, { backgroundColor: colors.photoScrim }]}>
+      <View style={styles.badge}>
         <Icon name="map-pin" size={SIZES.iconSmall} color="onPhoto" />
       </View>
     </SpringPressable>
@@ -78,13 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.thumbnail,
     overflow: "hidden",
   },
-  badge: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    alignItems: "center",
-    paddingVertical: SPACING.xxs,
-  },
+  // Under the photo, because the marker can be anywhere on it.
+  badge: { paddingVertical: SPACING.xxs },
   enlarged: { width: "100%", alignSelf: "center" },
 });

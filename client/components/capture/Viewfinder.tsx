@@ -7,43 +7,50 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useTheme } from "@/hooks/ui/useTheme";
-import type { CameraHandle } from "@/types/services";
+import type { CameraHandle, FrameShape } from "@/types/services";
 
 import { CameraFailure, CameraStarting } from "./CameraPlaceholder";
 import { ViewfinderOverlays } from "./ViewfinderOverlays";
 
+/** Width over height. */
+const ASPECT_RATIOS: Record<FrameShape, number> = { square: 1, whole: 3 / 4 };
+
 interface ViewfinderProps {
   cameraRef: Ref<CameraHandle>;
   session: CameraSession;
-  /** The baseline's file, or null to show no ghost. */
+  /** An earlier photo's file, or null to show no ghost. */
   ghostPath: string | null;
+  /** Stacked in the top right corner of the running preview. */
+  buttons?: ReactNode;
   /** Shown above the running preview. */
   children: ReactNode;
 }
 
-/** The largest square that the controls leave room for. */
+/** The largest preview that the controls leave room for. */
 export function Viewfinder({
   cameraRef,
   session,
   ghostPath,
+  buttons,
   children,
 }: ViewfinderProps): ReactElement {
   const { CameraPreview } = useServices();
   const { colors } = useTheme();
-  const maxSide = useWindowDimensions().width - 2 * SPACING.gutter;
-  const { width, height, onLayout } = useLayoutSize();
-  const side = Math.floor(Math.min(width, height));
-  const { settings, previewKey, cameraStatus, setCameraStatus } = session;
+  const { frameShape, settings, previewKey, cameraStatus, setCameraStatus } = session;
+  const aspectRatio = ASPECT_RATIOS[frameShape];
+  const maxHeight = (useWindowDimensions().width - 2 * SPACING.gutter) / aspectRatio;
+  const container = useLayoutSize();
+  const width = Math.floor(Math.min(container.width, container.height * aspectRatio));
+  const height = Math.round(width / aspectRatio);
 
   return (
-    <View onLayout={onLayout} style={[styles.container, { maxHeight: maxSide }]}>
-      <View
-        style={[styles.frame, { width: side, height: side, backgroundColor: colors.cameraControl }]}
-      >
-        {side > 0 && previewKey !== null && cameraStatus !== "failed" && (
+    <View onLayout={container.onLayout} style={[styles.container, { maxHeight }]}>
+      <View style={[styles.frame, { width, height, backgroundColor: colors.cameraControl }]}>
+        {width > 0 && previewKey !== null && cameraStatus !== "failed" && (
           <CameraPreview
             key={previewKey}
             ref={cameraRef}
+            frameShape={frameShape}
             facing={settings.cameraFacing}
             zoom={settings.cameraZoom}
             isTorchOn={settings.isTorchOn}
@@ -56,7 +63,12 @@ export function Viewfinder({
         {cameraStatus === "starting" && previewKey !== null && <CameraStarting />}
         {cameraStatus === "failed" && <CameraFailure onRetry={() => setCameraStatus("starting")} />}
         {cameraStatus === "ready" && (
-          <ViewfinderOverlays session={session} frameSide={side} ghostPath={ghostPath}>
+          <ViewfinderOverlays
+            session={session}
+            frame={{ x: 0, y: 0, width, height }}
+            ghostPath={ghostPath}
+            buttons={buttons}
+          >
             {children}
           </ViewfinderOverlays>
         )}

@@ -1,58 +1,88 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
+import { SPACING } from "@/constants/theme";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import { getCropWindow } from "@/lib/rules/capture/cameraControls";
+import { isDirectionHint } from "@/lib/rules/capture/captureGuidance";
+import type { PixelRect } from "@/types/geometry";
 
-import { BaselineGhost } from "./BaselineGhost";
 import { CountdownOverlay } from "./CountdownOverlay";
+import { DirectionArrow } from "./DirectionArrow";
 import { FramingGuide } from "./FramingGuide";
+import { GhostImage } from "./GhostImage";
+import { ViewfinderButton } from "./ViewfinderButton";
 
 interface ViewfinderOverlaysProps {
   session: CameraSession;
-  frameSide: number;
+  frame: PixelRect;
   ghostPath: string | null;
+  buttons: ReactNode;
   children: ReactNode;
 }
 
 export function ViewfinderOverlays({
-  session: { settings, remainingSeconds, cancelCountdown },
-  frameSide,
+  session,
+  frame,
   ghostPath,
+  buttons,
   children,
 }: ViewfinderOverlaysProps): ReactElement {
-  const cropWindow = getCropWindow(frameSide, settings.cropFraction);
-  const cropCaption = settings.cropFraction < 1 ? CAPTURE_TEXT.cropWindow : null;
-  const caption = ghostPath === null ? cropCaption : CAPTURE_TEXT.ghostTip;
+  const { settings, frameShape, hintStatus, countdown } = session;
+  const isSquare = frameShape === "square";
+  const cropWindow = isSquare ? getCropWindow(frame.width, settings.cropFraction) : frame;
+  const caption = getCaption(session, ghostPath !== null);
 
   return (
     <>
       {ghostPath !== null && (
-        <BaselineGhost
+        <GhostImage
           filePath={ghostPath}
+          label={isSquare ? CAPTURE_TEXT.ghostImage : CAPTURE_TEXT.wideGhostImage}
           cropWindow={cropWindow}
+          quarterTurnCount={session.ghostTurnCount}
           isMirrored={settings.cameraFacing === "front"}
         />
       )}
-      <FramingGuide frameSide={frameSide} cropWindow={cropWindow} />
-      {remainingSeconds === null ? (
+      {isSquare && <FramingGuide frameSide={frame.width} cropWindow={cropWindow} />}
+      {countdown === null ? (
         <>
+          {isDirectionHint(hintStatus) && (
+            <DirectionArrow direction={hintStatus} frameSide={frame.width} />
+          )}
           {caption !== null && <PhotoCaption text={caption} style={styles.caption} />}
+          <View style={styles.buttons}>
+            {buttons}
+            {ghostPath !== null && (
+              <ViewfinderButton
+                icon="rotate-cw"
+                label={CAPTURE_TEXT.rotateGhost}
+                onPress={session.rotateGhost}
+              />
+            )}
+          </View>
           {children}
         </>
       ) : (
         <CountdownOverlay
-          remainingSeconds={remainingSeconds}
-          frameSide={frameSide}
-          onCancel={cancelCountdown}
+          remainingSeconds={countdown.remainingSeconds}
+          frameSide={frame.width}
+          onCancel={session.cancelCountdown}
         />
       )}
     </>
   );
 }
 
+function getCaption({ frameShape, settings }: CameraSession, hasGhost: boolean): string | null {
+  if (frameShape === "whole") return null;
+  if (hasGhost) return CAPTURE_TEXT.ghostTip;
+  return settings.cropFraction < 1 ? CAPTURE_TEXT.cropWindow : null;
+}
+
 const styles = StyleSheet.create({
   caption: { alignItems: "center" },
+  buttons: { position: "absolute", top: SPACING.md, right: SPACING.md, gap: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import type { CaptureHint } from "@/types/analysis";
+import type { HintStatus } from "@/types/capture";
 
 import { formatCount } from "./formats";
 
@@ -10,7 +10,7 @@ export const CAPTURE_TEXT = {
   useFrontCamera: "Use the front camera",
   useBackCamera: "Use the back camera",
   starting: "Starting the camera",
-  photoTaken: "Photo taken",
+  photoTips: "Photo tips",
 
   zoom: "Zoom",
   zoomSteps: { wide: "Wide", close: "Closer", closest: "Closest" },
@@ -19,6 +19,8 @@ export const CAPTURE_TEXT = {
 
   ghost: "Ghost",
   ghostImage: "Ghost of the baseline photo",
+  wideGhostImage: "Ghost of the last photo",
+  rotateGhost: "Rotate the ghost",
   ghostTip: "Match the surrounding skin,\nnot the spot's size",
   showLocation: "Show where this spot is",
   locationTitle: "Where this spot is",
@@ -32,6 +34,8 @@ export const CAPTURE_TEXT = {
   autoShutter: "Automatic shutter",
   autoShutterSubtitle: "Takes the photo once the hints stay clear",
   autoShutterNeedsHints: "Needs live hints, which are off in Settings",
+  resume: "Resume",
+  resumeAutoShutter: "Resume the automatic shutter",
   cancelCountdown: "Cancel the countdown",
   formatSeconds: (seconds: number): string => `${seconds} s`,
   formatCountdownLabel: (seconds: number): string => `Photo in ${formatCount(seconds, "second")}`,
@@ -46,16 +50,29 @@ export const CAPTURE_TEXT = {
   openSettings: "Open Settings",
 } as const;
 
+export const SPOKEN_TEXT = {
+  photoTaken: "Photo taken",
+  captureFailed: "No photo. Try again",
+  cancelled: "Cancelled",
+  autoShutterPaused: "Cancelled. Auto paused",
+} as const;
+
 export interface HintText {
   label: string;
   advice: string;
 }
 
+const CENTERING_ADVICE = "Move the phone to center the spot";
+
 export const HINT_TEXT = {
   tooDark: { label: "Too dark", advice: "Turn on the torch, or go near a window" },
   tooBright: { label: "Too bright", advice: "Turn away from direct light" },
   holdStill: { label: "Hold still", advice: "If it stays blurred, move back a little" },
-  centerSpot: { label: "Center the spot", advice: "Put it in the middle of the circle" },
+  noSpot: { label: "No spot in view", advice: "Aim at it, then move closer or zoom in" },
+  moveLeft: { label: "Left a little", advice: CENTERING_ADVICE },
+  moveRight: { label: "Right a little", advice: CENTERING_ADVICE },
+  moveUp: { label: "Up a little", advice: CENTERING_ADVICE },
+  moveDown: { label: "Down a little", advice: CENTERING_ADVICE },
   moveCloser: { label: "Move closer", advice: "Or zoom in, if the picture starts to blur" },
   moveBack: { label: "Move back", advice: "Or choose a wider zoom" },
   ready: { label: "Ready", advice: "" },
@@ -63,7 +80,7 @@ export const HINT_TEXT = {
   off: { label: "Hints are off", advice: "Center the spot in even light" },
   failed: { label: "Hints paused", advice: "You can still take the photo" },
   storageFull: { label: "Hints paused", advice: "Not enough space. The shutter still works" },
-} satisfies Record<CaptureHint, HintText> & Record<string, HintText>;
+} satisfies Record<HintStatus, HintText>;
 
 /** These replace advice that names a control which cannot help. */
 export const FALLBACK_ADVICE = {

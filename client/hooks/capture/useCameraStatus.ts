@@ -1,6 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import type { CameraStatus } from "@/types/capture";
+
+/** A camera that another app holds may report neither readiness nor an error. */
+export const STARTUP_TIMEOUT_MS = 10_000;
 
 /** `previewKey` identifies the mounted preview. A new preview has to report its readiness again. */
 export function useCameraStatus(
@@ -12,5 +15,12 @@ export function useCameraStatus(
     setPreviousKey(previewKey);
     setStatus("starting");
   }
+
+  useEffect(() => {
+    if (previewKey === null || status !== "starting") return;
+    const timer = setTimeout(() => setStatus("failed"), STARTUP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [previewKey, status]);
+
   return [status, setStatus];
 }

@@ -13,11 +13,17 @@ import type { CameraHandle } from "@/types/services";
 /** From the end of one frame to the start of the next, so that frames never overlap. */
 export const HINT_DELAY_MS = 700;
 
+interface HintLoopState {
+  isLive: boolean;
+  /** Takes no frames, and keeps the last status. */
+  isPaused: boolean;
+}
+
 /** Analyzes about one frame a second while `isLive`. A failed frame does not end the loop. */
 export function useCaptureHints(
   cameraRef: RefObject<CameraHandle | null>,
   framing: ExpectedFraming | null,
-  isLive: boolean,
+  { isLive, isPaused }: HintLoopState,
 ): HintStatus {
   const { imageProcessor } = useServices();
   const areHintsEnabled = useSettings().isLiveHintsEnabled && framing !== null;
@@ -25,9 +31,10 @@ export function useCaptureHints(
   const isRunning = isLive && areHintsEnabled;
 
   const readStatus = useEffectEvent(async (): Promise<HintStatus> => {
+    if (isPaused) return status;
     if (cameraRef.current === null || framing === null) return "checking";
     return analyzeCameraFrame(imageProcessor, cameraRef.current, framing).then(
-      (hints) => hints.at(0) ?? "ready",
+      (hint) => hint ?? "ready",
       (error) => (hasErrorCode(error, "storageFull") ? "storageFull" : "failed"),
     );
   });

@@ -1,34 +1,36 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import type { Countdown } from "@/types/capture";
+
 const TICK_INTERVAL_MS = 1000;
 
-export interface Countdown {
+export interface CountdownControls {
   /** Null while no countdown runs. */
-  remainingSeconds: number | null;
-  /** Does nothing while a countdown runs. */
-  startCountdown: (seconds: number) => void;
-  cancelCountdown: () => void;
+  countdown: Countdown | null;
+  /** Does nothing while a countdown with the same `trigger` runs. */
+  startCountdown: (trigger: Countdown["trigger"], seconds: number) => void;
+  stopCountdown: () => void;
 }
 
-/** A countdown is cancelled, not paused, when `isEnabled` becomes false. */
-export function useCountdown(isEnabled: boolean, onFinish: () => void): Countdown {
-  const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
-  if (!isEnabled && remainingSeconds !== null) setRemainingSeconds(null);
+export function useCountdown(onFinish: () => void): CountdownControls {
+  const [countdown, setCountdown] = useState<Countdown | null>(null);
 
-  const handleTick = useEffectEvent((nextSeconds: number) => {
-    setRemainingSeconds(nextSeconds > 0 ? nextSeconds : null);
-    if (nextSeconds === 0) onFinish();
+  const handleTick = useEffectEvent((current: Countdown) => {
+    const remainingSeconds = current.remainingSeconds - 1;
+    setCountdown(remainingSeconds > 0 ? { ...current, remainingSeconds } : null);
+    if (remainingSeconds === 0) onFinish();
   });
 
   useEffect(() => {
-    if (remainingSeconds === null) return;
-    const timer = setTimeout(() => handleTick(remainingSeconds - 1), TICK_INTERVAL_MS);
+    if (countdown === null) return;
+    const timer = setTimeout(() => handleTick(countdown), TICK_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [remainingSeconds]);
+  }, [countdown]);
 
-  return {
-    remainingSeconds,
-    startCountdown: (seconds) => setRemainingSeconds((current) => current ?? seconds),
-    cancelCountdown: () => setRemainingSeconds(null),
-  };
+  function startCountdown(trigger: Countdown["trigger"], seconds: number): void {
+    const started = { trigger, totalSeconds: seconds, remainingSeconds: seconds };
+    setCountdown((current) => (current?.trigger === trigger ? current : started));
+  }
+
+  return { countdown, startCountdown, stopCountdown: () => setCountdown(null) };
 }

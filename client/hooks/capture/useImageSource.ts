@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { CAPTURE_TEXT } from "@/constants/text/capture";
+import { SPOKEN_TEXT } from "@/constants/text/capture";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSettings } from "@/hooks/settings/queries";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
@@ -24,7 +24,11 @@ export interface AcquiredImage {
 export interface PhotoSource {
   /** The source that is producing a photo now. */
   pendingSource: Photo["source"] | null;
-  takePhoto: (camera: CameraHandle, captureSettings: CaptureSettings) => void;
+  takePhoto: (
+    camera: CameraHandle,
+    captureSettings: CaptureSettings,
+    onFailure: () => void,
+  ) => void;
   choosePhoto: () => void;
 }
 
@@ -41,9 +45,10 @@ export function useImageSource(onAcquired: (acquired: AcquiredImage) => void): P
     camera: CameraHandle,
     captureSettings: CaptureSettings,
   ): Promise<AcquiredImage> {
-    playImpact();
     const image = await camera.captureImage({ isSilent: false });
-    if (isVoiceEnabled) services.speaker.speakText(CAPTURE_TEXT.photoTaken);
+    // The haptic tells the user to move, and a capture may have waited for a hint's frame.
+    playImpact();
+    if (isVoiceEnabled) services.speaker.speakText(SPOKEN_TEXT.photoTaken);
     return { image, source: "camera", takenAt: services.clock.getNow(), captureSettings };
   }
 
@@ -59,22 +64,27 @@ export function useImageSource(onAcquired: (acquired: AcquiredImage) => void): P
     else acquired.image.releaseMemory();
   }
 
-  function reportError(error: unknown): void {
-    if (navigation.isFocused()) showError(error);
-  }
-
   const acquireImage = useExclusiveAction(
-    async (source: Photo["source"], loadImage: () => Promise<AcquiredImage | null>) => {
+    async (
+      source: Photo["source"],
+      loadImage: () => Promise<AcquiredImage | null>,
+      onFailure?: () => void,
+    ) => {
       if (!navigation.isFocused()) return;
       setPendingSource(source);
-      await loadImage().then(deliverImage, reportError);
+      await loadImage().then(deliverImage, (error) => {
+        if (!navigation.isFocused()) return;
+        showError(error);
+        onFailure?.();
+      });
       setPendingSource(null);
     },
   );
 
   return {
     pendingSource,
-    takePhoto: (camera, settings) => acquireImage("camera", () => captureImage(camera, settings)),
+    takePhoto: (camera, settings, onFailure) =>
+      acquireImage("camera", () => captureImage(camera, settings), onFailure),
     choosePhoto: () => acquireImage("library", importImage),
   };
 }

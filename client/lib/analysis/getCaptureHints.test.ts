@@ -1,4 +1,4 @@
-import type { CaptureHint } from "@/types/analysis";
+import type { LiveHint } from "@/types/capture";
 import { renderSkin, type SkinScene } from "@dev/syntheticSkin";
 
 import { getCaptureHints } from "./getCaptureHints";
@@ -8,19 +8,21 @@ function getSceneHints(scene: Partial<SkinScene>, baselineAreaRatio: number | nu
   return getCaptureHints(renderSkin(scene, 96), baselineAreaRatio);
 }
 
-it.each<[Partial<SkinScene>, CaptureHint[]]>([
+it.each<[Partial<SkinScene>, LiveHint[]]>([
   [{}, []],
   [{ tone: "deep" }, []],
   [{ exposure: 0.08 }, ["tooDark"]],
   [{ exposure: 2 }, ["tooBright"]],
   [{ blur: 0.015 }, ["holdStill"]],
   [{ offset: [0.08, 0] }, []],
-  [{ offset: [0.12, 0] }, ["centerSpot"]],
-  [{ offset: [-0.25, 0.2] }, ["centerSpot"]],
+  [{ offset: [0.12, 0] }, ["moveRight"]],
+  [{ offset: [-0.25, 0.2] }, ["moveLeft"]],
+  [{ offset: [0.05, -0.2] }, ["moveUp"]],
+  [{ offset: [0, 0.2] }, ["moveDown"]],
   [{ frameWidthMm: 50 }, ["moveCloser"]],
   [{ frameWidthMm: 150 }, ["moveCloser"]],
   [{ spotDiameterMm: 14 }, ["moveBack"]],
-  [{ hasSpot: false }, ["centerSpot", "moveCloser"]],
+  [{ hasSpot: false }, ["noSpot"]],
 ])("for the scene %j returns %j", (scene, expected) => {
   expect(getSceneHints(scene)).toEqual(expected);
 });
@@ -28,12 +30,12 @@ it.each<[Partial<SkinScene>, CaptureHint[]]>([
 it("orders light before framing before focus", () => {
   expect(getSceneHints({ exposure: 2, offset: [0.2, 0], blur: 0.015 })).toEqual([
     "tooBright",
-    "centerSpot",
+    "moveRight",
     "holdStill",
   ]);
 });
 
-it.each<[number, CaptureHint[]]>([
+it.each<[number, LiveHint[]]>([
   [25, ["moveCloser"]],
   [23, []],
   [18, []],

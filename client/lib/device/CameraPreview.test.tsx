@@ -1,15 +1,21 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createImageRef, manipulator, resetManipulator } from "@tests/device/fakeImageManipulator";
 import { createRef } from "react";
+import { Platform } from "react-native";
 
-import type { CameraHandle } from "@/types/services";
+import type { CameraHandle, CameraPreviewProps } from "@/types/services";
 
-import { CameraPreview } from "./CameraPreview";
-import { CAPTURE_TIMEOUT_MS } from "./captureSquareImage";
+import { ANDROID_MOUNT_DELAY_MS, CameraPreview } from "./CameraPreview";
+import { CAPTURE_TIMEOUT_MS } from "./captureFrame";
 
 const mockTakePicture = jest.fn();
+const mockGravity = { get: () => ({ x: 0, y: -9.8, z: 0 }) };
 
 jest.mock("expo-image-manipulator", () => jest.requireActual("@tests/device/fakeImageManipulator"));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated"),
+  useAnimatedSensor: () => ({ sensor: mockGravity }),
+}));
 jest.mock("expo-camera", () => {
   const { Component } = jest.requireActual("react");
   const { View } = jest.requireActual("react-native");
@@ -24,10 +30,29 @@ jest.mock("expo-camera", () => {
 const FRAME_SIZE = { width: 3000, height: 4000 };
 const SILENT = { isSilent: true };
 
-function renderPreview({ isReady = true } = {}) {
+function mountPreview(props: Partial<CameraPreviewProps> = {}) {
   const ref = createRef<CameraHandle>();
   const callbacks = { onReady: jest.fn(), onError: jest.fn() };
-  render(<CameraPreview ref={ref} facing="front" zoom={0.2} isTorchOn {...callbacks} />);
+  render(
+    <CameraPreview
+      ref={ref}
+      frameShape="square"
+      facing="front"
+      zoom={0.2}
+      isTorchOn
+      {...callbacks}
+      {...props}
+    />,
+  );
+  return { ...callbacks, ref };
+}
+
+function renderPreview({
+  isReady = true,
+  ...props
+}: Partial<CameraPreviewProps> & { isReady?: boolean } = {}) {
+  const { ref, ...callbacks } = mountPreview(props);
+  act(() => jest.advanceTimersByTime(ANDROID_MOUNT_DELAY_MS));
   const cameraView = screen.getByTestId("cameraView");
   if (isReady) fireEvent(cameraView, "cameraReady");
   return { ...callbacks, cameraView, captureImage: ref.current!.captureImage };
@@ -58,6 +83,54 @@ it("shows an unmirrored camera with the given settings and no shutter animation"
 
 it.each(["autofocus", "ratio"])("leaves %s unset", (propName) => {
   expect(renderPreview().cameraView.props).not.toHaveProperty(propName);
+});
+
+it("leaves the torch off until the camera is ready", () => {
+  expect(renderPreview({ isReady: false }).cameraView.props.enableTorch).toBe(false);
+});
+
+it("bounds the picture size on Android only", () => {
+  const expectedSize = Platform.select({ android: "2560x1920" });
+
+  expect(renderPreview().cameraView.props.pictureSize).toBe(expectedSize);
+});
+
+it("waits on Android for the previous view to unbind its camera", () => {
+  mountPreview();
+
+  expect(screen.queryAllByTestId("cameraView")).toHaveLength(Platform.OS === "android" ? 0 : 1);
+});
+
+it.each([
+  ["back", 90],
+  ["front", 270],
+] as const)(
+  "turns a sideways picture from the %s camera by %d degrees",
+  async (facing, expectedDegrees) => {
+    mockTakePicture.mockResolvedValue(createImageRef({ width: 4000, height: 3000 }));
+    const { cameraView, captureImage } = renderPreview({ facing });
+    fireEvent(cameraView, "responsiveOrientationChanged", { orientation: "landscapeLeft" });
+
+    await captureImage(SILENT);
+
+    expect(manipulator.steps).toEqual([
+      ["rotate", expectedDegrees],
+      ["crop", { originX: 0, originY: 500, width: 3000, height: 3000 }],
+    ]);
+  },
+);
+
+it.each([
+  [FRAME_SIZE, FRAME_SIZE],
+  [
+    { width: 8000, height: 6000 },
+    { width: 4096, height: 3072 },
+  ],
+])("returns the whole frame of a picture of %j at %j", async (pictureSize, expectedSize) => {
+  mockTakePicture.mockResolvedValue(createImageRef(pictureSize));
+  const { captureImage } = renderPreview({ frameShape: "whole" });
+
+  expect(await captureImage(SILENT)).toMatchObject(expectedSize);
 });
 
 it("calls onReady when the camera is ready", () => {

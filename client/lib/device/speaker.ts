@@ -7,7 +7,8 @@ export function createSpeaker(): Speaker {
     speakText(text) {
       // `speak` appends to a queue, so an outdated utterance would delay this one.
       void Speech.stop();
-      Speech.speak(text, { language: "en" });
+      // The app's own audio session is muted by the iPhone's silent switch; the system's is not.
+      Speech.speak(text, { language: "en", useApplicationAudioSession: false });
     },
     stopSpeaking() {
       void Speech.stop();

@@ -12,17 +12,22 @@ export interface Camera {
   openSettings(): Promise<void>;
 }
 
+/** "square" is the center of the sensor's frame, and "whole" is all of it, at 3:4. */
+export type FrameShape = "square" | "whole";
+
 export interface CameraHandle {
   /**
-   * Returns the unmirrored center square that the preview shows. Calls run one at a time, and
-   * reject with `cameraFailed` on a timeout or before `onReady`.
+   * Returns what the preview shows, unmirrored. A square keeps the preview's orientation, and a
+   * whole frame is upright however the phone is held. Calls run one at a time, and reject with
+   * `cameraFailed` on a timeout or before `onReady`.
    */
   captureImage(options: { isSilent: boolean }): Promise<LoadedImage>;
 }
 
-/** The view must be square. Overlays are its siblings, not its children. */
+/** The view must have the aspect ratio of `frameShape`. Overlays are its siblings, not its children. */
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
+  frameShape: FrameShape;
   facing: CameraFacing;
   zoom: number;
   isTorchOn: boolean;

@@ -1,5 +1,3 @@
-import type { CaptureHint } from "@/types/analysis";
-
 /** Bounds of the spot's share of a well-framed photo. */
 const MIN_AREA_RATIO = 0.02;
 const MAX_AREA_RATIO = 0.25;
@@ -23,7 +21,7 @@ function getAreaRange(baselineAreaRatio: number | null): Range {
 export function getDistanceHint(
   areaRatio: number,
   baselineAreaRatio: number | null,
-): CaptureHint | null {
+): "moveCloser" | "moveBack" | null {
   const [min, max] = getAreaRange(baselineAreaRatio);
   if (areaRatio < min) return "moveCloser";
   return areaRatio > max ? "moveBack" : null;

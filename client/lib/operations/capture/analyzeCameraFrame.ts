@@ -3,8 +3,9 @@ import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import { getCaptureHints } from "@/lib/analysis/getCaptureHints";
 import { consumeImage, renderJpeg } from "@/lib/operations/storage/images";
 import { getCropWindow } from "@/lib/rules/capture/cameraControls";
-import type { CaptureHint } from "@/types/analysis";
-import type { CameraHandle, ImageProcessor } from "@/types/services";
+import { isDirectionHint } from "@/lib/rules/capture/captureGuidance";
+import type { LiveHint } from "@/types/capture";
+import type { CameraHandle, ImageProcessor, LoadedImage } from "@/types/services";
 
 export interface ExpectedFraming {
   cropFraction: number;
@@ -12,17 +13,32 @@ export interface ExpectedFraming {
   baselineAreaRatio: number | null;
 }
 
-/** Takes a silent frame and returns the hints for its crop window, most important first. */
-export async function analyzeCameraFrame(
+async function getWindowHints(
+  imageProcessor: ImageProcessor,
+  frame: LoadedImage,
+  { cropFraction, baselineAreaRatio }: ExpectedFraming,
+): Promise<LiveHint[]> {
+  const jpeg = await renderJpeg(imageProcessor, frame, {
+    crop: getCropWindow(frame.width, cropFraction),
+    outputWidth: HINT_FRAME_SIZE_PX,
+  });
+  return getCaptureHints(decodeJpeg(jpeg), baselineAreaRatio);
+}
+
+/**
+ * Takes a silent frame and returns the most important hint for its crop window, or null when it is
+ * ready. A direction refers to the unmirrored frame.
+ */
+export function analyzeCameraFrame(
   imageProcessor: ImageProcessor,
   camera: CameraHandle,
-  { cropFraction, baselineAreaRatio }: ExpectedFraming,
-): Promise<CaptureHint[]> {
-  const jpeg = await consumeImage(camera.captureImage({ isSilent: true }), (frame) =>
-    renderJpeg(imageProcessor, frame, {
-      crop: getCropWindow(frame.width, cropFraction),
-      outputWidth: HINT_FRAME_SIZE_PX,
-    }),
-  );
-  return getCaptureHints(decodeJpeg(jpeg), baselineAreaRatio);
+  framing: ExpectedFraming,
+): Promise<LiveHint | null> {
+  return consumeImage(camera.captureImage({ isSilent: true }), async (frame) => {
+    const hint = (await getWindowHints(imageProcessor, frame, framing)).at(0) ?? null;
+    if (hint !== "noSpot" || framing.cropFraction === 1) return hint;
+    // The spot may be in the preview but outside the crop window.
+    const frameHints = await getWindowHints(imageProcessor, frame, { ...framing, cropFraction: 1 });
+    return frameHints.find(isDirectionHint) ?? hint;
+  });
 }

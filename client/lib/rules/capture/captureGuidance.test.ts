@@ -1,5 +1,5 @@
 import { DEFAULT_CAPTURE_SETTINGS } from "./cameraControls";
-import { getHintAdvice, getSpokenText } from "./captureGuidance";
+import { getHintAdvice, getPreviewStatus, getSpokenText } from "./captureGuidance";
 
 it.each([
   ["tooDark", {}, /torch/],
@@ -16,13 +16,36 @@ it.each([
 });
 
 it.each([
-  ["tooDark", null, "Too dark"],
-  ["ready", null, "Ready"],
-  ["checking", null, null],
-  ["off", null, null],
+  ["tooDark", "Too dark"],
+  ["moveLeft", "Left a little"],
+  ["noSpot", "No spot in view"],
+  ["ready", "Ready"],
+  ["checking", null],
+  ["off", null],
+] as const)("getSpokenText for %s outside a countdown returns %s", (status, expectedText) => {
+  expect(getSpokenText(status, null)).toBe(expectedText);
+});
+
+it.each([
+  ["tooDark", 10, "Photo in 10 seconds"],
+  ["ready", 9, "Photo in 10 seconds"],
   ["ready", 8, "8"],
   ["tooDark", 4, "Too dark"],
   ["tooDark", 3, "3"],
-] as const)("getSpokenText(%s, %s) returns %s", (status, remainingSeconds, expectedText) => {
-  expect(getSpokenText(status, remainingSeconds)).toBe(expectedText);
+] as const)(
+  "getSpokenText for %s at %d of 10 s returns %s",
+  (status, remainingSeconds, expectedText) => {
+    const countdown = { trigger: "timer", totalSeconds: 10, remainingSeconds } as const;
+
+    expect(getSpokenText(status, countdown)).toBe(expectedText);
+  },
+);
+
+it.each([
+  ["moveLeft", "back", "moveLeft"],
+  ["moveLeft", "front", "moveRight"],
+  ["moveRight", "front", "moveLeft"],
+  ["moveUp", "front", "moveUp"],
+] as const)("getPreviewStatus(%s, %s) returns %s", (frameStatus, facing, expectedStatus) => {
+  expect(getPreviewStatus(frameStatus, facing)).toBe(expectedStatus);
 });
