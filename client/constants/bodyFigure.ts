@@ -13,7 +13,7 @@ export const BODY_BOUNDARY_PATH = [
   "M82,73Q100,79 118,73", // Neck and torso
   "M62,80V124M138,80V124", // Shoulders
   "M65.4,150H134.6", // Upper and lower torso
-  "M60,210Q100,222 140,210", // Hips
+  "M58,226Q100,258 142,226", // Pelvis
   "M22,211L33,215M178,211L167,215", // Wrists
   "M73,403H86M114,403H127", // Ankles
 ].join("");

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { getBodyRegion } from "./bodyRegions";
+import { getBodyRegion, isPinInArea, isPinOnSide } from "./bodyRegions";
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const coordinate = fc.integer({ min: 0, max: 1024 }).map((step) => step / 1024);
@@ -13,6 +13,8 @@ it.each([
   ["back", [0.6, 0.25], "upperBack", "right"],
   ["front", [0.5, 0.42], "abdomen", "center"],
   ["back", [0.36, 0.45], "lowerBack", "left"],
+  ["back", [0.5, 0.52], "lowerBack", "center"],
+  ["front", [0.45, 0.51], "abdomen", "right"],
   ["back", [0.27, 0.22], "arm", "left"],
   ["front", [0.2, 0.4], "arm", "right"],
   ["front", [0.9, 0.54], "hand", "left"],
@@ -57,4 +59,21 @@ it.each([
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it.each([
+  ["lowerBack", true],
+  ["upperBack", true],
+  ["other", true],
+  ["leg", false],
+])("for a pin between the upper and lower back, isPinInArea(%s) is %s", (bodyArea, expected) => {
+  expect(isPinInArea({ view: "back", position: [0.4, 0.345] }, bodyArea)).toBe(expected);
+});
+
+it.each([
+  ["left", true],
+  ["none", true],
+  ["right", false],
+])("for a pin on the left shoulder, isPinOnSide(%s) is %s", (side, expected) => {
+  expect(isPinOnSide({ view: "back", position: [0.36, 0.22] }, side)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
+import type { Point } from "@/types/geometry";
 import type { BodyArea, BodyPin, BodySide, BodyView, Spot } from "@/types/spot";
 
 export type BodyRegion = Pick<Spot, "bodyArea" | "side">;
@@ -7,11 +8,15 @@ export type BodyRegion = Pick<Spot, "bodyArea" | "side">;
 const HEAD_BOTTOM = 57;
 const NECK_BOTTOM = { y: 73, halfWidth: 18, depth: 3 };
 const UPPER_TORSO_BOTTOM = 150;
-const TORSO_BOTTOM = { y: 210, halfWidth: 40, depth: 6 };
+/** Below the pelvis, which counts as abdomen or lower back. */
+const TORSO_BOTTOM = { y: 226, halfWidth: 42, depth: 16 };
 const ANKLE_Y = 403;
 /** Below the armpit, `slope` keeps the limit in the gap between the arm and the torso. */
 const ARMPIT = { offset: 38, y: 123, slope: 0.185 };
 const WRIST = { offset: 67, y: 215, slope: -4 / 11 };
+
+/** A pin that is this close to a boundary may belong to either side of it. */
+const BOUNDARY_TOLERANCE = 8;
 
 /** Limbs have no entry, because they are always left or right. */
 const CENTER_HALF_WIDTHS: Partial<Record<BodyArea, number>> = {
@@ -37,6 +42,31 @@ export function getBodyRegion({ view, position }: BodyPin): BodyRegion {
   const signedOffset = (position[0] - 0.5) * BODY_VIEW_BOX.width;
   const bodyArea = getBodyArea(view, Math.abs(signedOffset), position[1] * BODY_VIEW_BOX.height);
   return { bodyArea, side: getBodySide(view, bodyArea, signedOffset) };
+}
+
+/** False when choosing `bodyArea` contradicts the pin. "Other" contradicts none. */
+export function isPinInArea(pin: BodyPin, bodyArea: BodyArea): boolean {
+  return (
+    bodyArea === "other" || listNearbyRegions(pin).some((region) => region.bodyArea === bodyArea)
+  );
+}
+
+/** False when choosing `side` contradicts the pin. "None" contradicts none. */
+export function isPinOnSide(pin: BodyPin, side: BodySide): boolean {
+  return side === "none" || listNearbyRegions(pin).some((region) => region.side === side);
+}
+
+function listNearbyRegions({ view, position: [x, y] }: BodyPin): BodyRegion[] {
+  const stepX = BOUNDARY_TOLERANCE / BODY_VIEW_BOX.width;
+  const stepY = BOUNDARY_TOLERANCE / BODY_VIEW_BOX.height;
+  const positions: Point[] = [
+    [x, y],
+    [x - stepX, y],
+    [x + stepX, y],
+    [x, y - stepY],
+    [x, y + stepY],
+  ];
+  return positions.map((position) => getBodyRegion({ view, position }));
 }
 
 function getBodyArea(view: BodyView, offset: number, y: number): BodyArea {
