@@ -2,9 +2,10 @@ import { z } from "zod";
 
 import { pointSchema, type Point } from "./geometry";
 
-const pixelSizeSchema = z.object({ width: z.number().positive(), height: z.number().positive() });
+const pixelSizeSchema = z.object({ width: z.int().positive(), height: z.int().positive() });
+export type PixelSize = z.infer<typeof pixelSizeSchema>;
 
-/** The same skin in both photos, in pixels of the analyzed images. */
+/** The same skin in both photos, in pixels of the reduced images. */
 const pointMatchSchema = z.object({ earlier: pointSchema, later: pointSchema });
 export type PointMatch = z.infer<typeof pointMatchSchema>;
 
@@ -12,8 +13,9 @@ export type PointMatch = z.infer<typeof pointMatchSchema>;
 export const zoneMappingSchema = z.object({
   earlierSize: pixelSizeSchema,
   laterSize: pixelSizeSchema,
-  /** Each `later` point is the center of one cell of a regular grid: the compared skin. */
   matches: z.array(pointMatchSchema).min(1),
+  /** Row-major indices of the later photo's grid cells whose skin was compared. */
+  comparedCells: z.array(z.int().nonnegative()),
 });
 export type ZoneMapping = z.infer<typeof zoneMappingSchema>;
 
