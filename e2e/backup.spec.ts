@@ -47,6 +47,7 @@ test("a downloaded backup restores identical data after Delete all data", async 
   await pressButton(page, "Restore from a backup");
   await pickBackupFile(page, backupBytes);
   await page.getByRole("textbox", { name: "Recovery key" }).fill(recoveryKey.toLowerCase());
+  await pressButton(page, "Continue");
   await pressButton(page, "Restore");
   await pressButton(page, "Done");
 

@@ -156,9 +156,10 @@ test("a new user goes from first launch to a restored backup", async ({
     await pressButton(page, "Restore from a backup");
     await pickBackupFile(page, backup.bytes);
     await page.getByRole("textbox", { name: "Recovery key" }).fill(backup.recoveryKey);
-    await pressButton(page, "Restore");
+    await pressButton(page, "Continue");
     await expect(page.getByText("4 spots", { exact: true })).toBeVisible();
     await expect(page.getByText("6 photos", { exact: true })).toBeVisible();
+    await pressButton(page, "Restore");
     await pressButton(page, "Done");
     await expect(getSpotRow(page, "Shoulder")).toHaveAccessibleName(/Elevated/);
   });

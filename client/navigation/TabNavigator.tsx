@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { TAB_TITLES } from "@/constants/text/navigation";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
+import { useRequestedRestore } from "@/hooks/recovery/useRecovery";
 import { useReminderTaps } from "@/hooks/reminders/useReminderTaps";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { BodyScreen } from "@/screens/BodyScreen";
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactElement {
   const { playSelection } = useHaptics();
   // The tabs mount only after the disclaimer is accepted, so a tap cannot skip it.
   useReminderTaps();
+  useRequestedRestore();
 
   return (
     <Tab.Navigator

@@ -7,10 +7,10 @@ import { Notice } from "@/components/ui/Notice";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { TextField } from "@/components/ui/TextField";
+import { DELETE_ALL_TEXT } from "@/constants/text/deleteAllData";
 import { getErrorText } from "@/constants/text/errors";
 import { formatCount } from "@/constants/text/formats";
-import { DELETE_ALL_TEXT } from "@/constants/text/settings";
-import { useDeleteAllData } from "@/hooks/settings/queries";
+import { useDeleteAllData, useSettings } from "@/hooks/settings/queries";
 import { useSpotList } from "@/hooks/spots/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
@@ -18,6 +18,7 @@ export function DeleteAllDataScreen({
   navigation,
 }: RootScreenProps<"DeleteAllData">): ReactElement {
   const overviews = useSpotList().data;
+  const { isRecoveryKeyConfirmed } = useSettings();
   const deletion = useDeleteAllData();
   const [typedText, setTypedText] = useState("");
   const isConfirmed = typedText.trim().toUpperCase() === DELETE_ALL_TEXT.confirmationWord;
@@ -56,6 +57,16 @@ export function DeleteAllDataScreen({
           { label: DELETE_ALL_TEXT.backUpFirst, onPress: () => navigation.navigate("Backup") },
         ]}
       />
+      {isRecoveryKeyConfirmed && (
+        <Notice
+          icon="key"
+          title={DELETE_ALL_TEXT.keyTitle}
+          message={DELETE_ALL_TEXT.keyMessage}
+          actions={[
+            { label: DELETE_ALL_TEXT.showKey, onPress: () => navigation.navigate("RecoveryKey") },
+          ]}
+        />
+      )}
       <SectionCard title={DELETE_ALL_TEXT.listTitle} isList>
         <ListRow icon="image" title={recordsText} />
         <ListRow icon="edit-3" title={DELETE_ALL_TEXT.details} />

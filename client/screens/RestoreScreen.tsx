@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 import { ChooseFileStep } from "@/components/backup/ChooseFileStep";
 import { EnterKeyStep } from "@/components/backup/EnterKeyStep";
 import { PhotoProgressDialog } from "@/components/backup/PhotoProgressDialog";
-import { RestoreSummaryStep } from "@/components/backup/RestoreSummaryStep";
-import { StoredKeyStep } from "@/components/backup/StoredKeyStep";
+import { RestorePreviewStep, RestoreSummaryStep } from "@/components/backup/RestoreSummarySteps";
 import { RESTORE_TEXT } from "@/constants/text/backup";
-import { useRestoreFlow, type RestoreFlow } from "@/hooks/backup/useRestoreFlow";
+import { type RestoreFlow, useRestoreFlow } from "@/hooks/backup/useRestoreFlow";
 
 export function RestoreScreen(): ReactElement {
   const flow = useRestoreFlow();
@@ -14,9 +13,9 @@ export function RestoreScreen(): ReactElement {
   return (
     <>
       <RestoreStep flow={flow} />
-      {flow.isRestoring && (
+      {flow.phase !== null && (
         <PhotoProgressDialog
-          title={flow.isComparing ? RESTORE_TEXT.comparingTitle : RESTORE_TEXT.restoringTitle}
+          title={RESTORE_TEXT.phaseTitles[flow.phase]}
           progress={flow.progress}
           onCancel={flow.cancelRestore}
         />
@@ -30,6 +29,11 @@ function RestoreStep({ flow }: { flow: RestoreFlow }): ReactElement {
   if (flow.selection === null) return <ChooseFileStep flow={flow} />;
 
   const { backup, storedKey } = flow.selection;
-  if (storedKey === null) return <EnterKeyStep flow={flow} backup={backup} />;
-  return <StoredKeyStep flow={flow} backup={backup} storedKey={storedKey} />;
+  if (flow.preview !== null)
+    return <RestorePreviewStep preview={flow.preview} flow={flow} backup={backup} />;
+  return storedKey === null ? (
+    <EnterKeyStep flow={flow} backup={backup} />
+  ) : (
+    <ChooseFileStep flow={flow} />
+  );
 }

@@ -2,6 +2,7 @@ import { delay } from "es-toolkit";
 
 import type { Database } from "@/types/services";
 
+import { replaceDatabase } from "./loadSample";
 import { useSwitches } from "./switchStore";
 
 const SLOW_READ_DELAY_MS = 600;
@@ -20,6 +21,11 @@ async function applyReadFault(): Promise<void> {
 export function addDatabaseFaults(database: Database): Database {
   return {
     ...database,
+    async moveAside() {
+      await replaceDatabase(database, "PRAGMA user_version = 0;");
+      useSwitches.setState({ database: "healthy" });
+    },
+
     async queryRows(sql, parameters) {
       const state = useSwitches.getState().database;
       if (state === "unreadable") throw new Error("file is not a database");

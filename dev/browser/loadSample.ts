@@ -5,7 +5,7 @@ import type { Database } from "@/types/services";
 import type { FakeServices } from "../fakes/fakeServices";
 import type { SampleFile, SampleName } from "../sampleData/sampleFile";
 
-async function replaceDatabase(database: Database, sql: string): Promise<void> {
+export async function replaceDatabase(database: Database, sql: string): Promise<void> {
   const tables = (await database.queryRows(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
   )) as { name: string }[];

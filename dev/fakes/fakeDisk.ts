@@ -6,6 +6,8 @@ const WRITE_STATEMENT_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DR
 /** Shared by every fake that writes to storage. */
 export interface FakeDisk {
   isFull: boolean;
+  /** The reserved space is free, which lets one transaction write to a full disk. */
+  hasReleasedSpace?: boolean;
 }
 
 export function assertFreeSpace(disk: FakeDisk, operation: string): void {
@@ -15,10 +17,11 @@ export function assertFreeSpace(disk: FakeDisk, operation: string): void {
 /** Rejects SQL writes while `disk.isFull`. Reads and transaction control still run. */
 export function limitDatabase<T extends Database>(database: T, disk: FakeDisk): T {
   function assertWritable(sql: string): void {
-    if (WRITE_STATEMENT_PATTERN.test(sql)) assertFreeSpace(disk, sql);
+    if (sql === "COMMIT") disk.hasReleasedSpace = false;
+    if (WRITE_STATEMENT_PATTERN.test(sql) && !disk.hasReleasedSpace) assertFreeSpace(disk, sql);
   }
 
-  const limitedDatabase: Database = {
+  const limitedDatabase: Omit<Database, "moveAside"> = {
     async executeScript(sql) {
       assertWritable(sql);
       return database.executeScript(sql);

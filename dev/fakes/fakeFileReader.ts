@@ -11,6 +11,9 @@ export function createFakeFileReader(bytes: Uint8Array, onClose?: () => void): F
       offset += chunk.length;
       return chunk;
     },
+    seekTo(newOffset) {
+      offset = newOffset;
+    },
     async closeFile() {
       isClosed = true;
       onClose?.();

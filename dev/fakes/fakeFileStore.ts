@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+
 import { AppError } from "@/types/errors";
 import type { FileStore, FileWriter } from "@/types/services";
 
@@ -66,6 +68,19 @@ export function createFakeFileStore(backend: FileBackend, disk: FakeDisk): FakeF
     listFiles: async () => backend.listPaths(),
     deleteFile: backend.deletePath,
     clearCache: async () => cacheFiles.clear(),
+    reserveSpace: async () => void (disk.hasReleasedSpace = false),
+    releaseReservedSpace: async () => void (disk.hasReleasedSpace = true),
+    readFileEnd: async (path, byteCount) =>
+      backend.hasPath(path) ? (await backend.readBytes(path)).slice(-byteCount) : null,
+
+    getTotalByteCount: async () =>
+      sumBy(await Promise.all(backend.listPaths().map(backend.readBytes)), ({ length }) => length),
+
+    async moveFile(sourcePath, targetPath) {
+      await backend.writeBytes(targetPath, await backend.readBytes(sourcePath));
+      await backend.deletePath(sourcePath);
+    },
+
     async readFile(path) {
       if (!backend.hasPath(path)) throw new AppError("fileMissing", `no file at path=${path}`);
       return backend.readBytes(path);

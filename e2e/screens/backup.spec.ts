@@ -83,7 +83,7 @@ test("restore", async ({ page, openApp, captureScreen }) => {
   await captureScreen("restore-key");
 
   await keyField.fill("A".repeat(32));
-  await pressButton(page, "Restore");
+  await pressButton(page, "Continue");
   await expect(page.getByText(/^There is a typo/)).toBeVisible();
   await captureScreen("restore-key-typo");
 
@@ -93,21 +93,20 @@ test("restore", async ({ page, openApp, captureScreen }) => {
 
   const resumeCipher = await pauseCipher(page, "decryptMessage", 9);
   await keyField.fill(FIXTURE_KEY);
-  await pressButton(page, "Restore");
+  await pressButton(page, "Continue");
   await expect(page.getByText(/^2 of 3 photos/)).toBeVisible();
   await captureScreen("restore-progress");
   await resumeCipher();
+  await expect(page.getByText("Will be added")).toBeVisible();
+  await captureScreen("restore-preview", { isDense: true });
+  await pressButton(page, "Restore");
   await expect(page.getByText("Backup restored")).toBeVisible();
   await captureScreen("restore-summary", { isDense: true });
 
   await pressButton(page, "Done");
   await pressButton(page, "Restore from a backup");
   await pickBackupFile(page, FIXTURE_BYTES);
-  await expect(page.getByText("Ready to restore")).toBeVisible();
-  await captureScreen("restore-stored-key");
-
-  await pressButton(page, "Restore");
-  await expect(page.getByText("Nothing was missing")).toBeVisible();
+  await expect(page.getByText("Nothing to add")).toBeVisible();
   await captureScreen("restore-unchanged");
 });
 
@@ -115,7 +114,7 @@ test("restore errors", async ({ page, openApp, setSwitches, captureScreen }) => 
   async function restoreFile(bytes: Uint8Array) {
     await pickBackupFile(page, Buffer.from(bytes));
     await page.getByRole("textbox", { name: "Recovery key" }).fill(FIXTURE_KEY);
-    await pressButton(page, "Restore");
+    await pressButton(page, "Continue");
   }
 
   async function captureError(name: string, title: string) {

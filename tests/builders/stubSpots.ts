@@ -22,7 +22,7 @@ import { buildPhotoRecord, buildSpotRecord } from "./records";
 interface StubSpotOptions extends Partial<Spot> {
   photoCount?: number;
   contour?: Point[];
-  /** By default the files hold the photo's id, which is no JPEG. */
+  /** By default the files hold the photo's id, which does not decode. */
   encodedPhoto?: EncodedPhoto;
 }
 
@@ -47,8 +47,8 @@ export async function insertStubSpot(
   });
 
   for (const { id, filePath, thumbnailPath } of photos) {
-    await fileStore.writeFile(filePath, encodedPhoto?.jpeg ?? Buffer.from(`photo ${id}`));
-    await fileStore.writeFile(thumbnailPath, encodedPhoto?.thumbnailJpeg ?? Buffer.from(id));
+    await fileStore.writeFile(filePath, encodedPhoto?.jpeg ?? buildStubJpeg(`photo ${id}`));
+    await fileStore.writeFile(thumbnailPath, encodedPhoto?.thumbnailJpeg ?? buildStubJpeg(id));
   }
   await runTransaction(database, async (transaction) => {
     await upsertSpot(transaction, spot);
@@ -66,7 +66,7 @@ export function updateSpotRow({ database }: CoreServices, spotId: string, change
   });
 }
 
-/** Locates the spot on a new photo of its own zone. By default the file holds its path, which is no JPEG. */
+/** Locates the spot on a new photo of its own zone. By default the file holds its path, which does not decode. */
 export async function insertStubLocationPhoto(
   { database, fileStore }: CoreServices,
   spotId: string,
@@ -79,7 +79,7 @@ export async function insertStubLocationPhoto(
     thumbnailPath: null,
   };
   const location: SpotLocation = { spotId, zonePhotoId: id, marker: [0.4, 0.6] };
-  await fileStore.writeFile(files.filePath, jpeg ?? Buffer.from(files.filePath));
+  await fileStore.writeFile(files.filePath, jpeg ?? buildStubJpeg(files.filePath));
   await runTransaction(database, async (transaction) => {
     const { zone, photo } = buildLocationZone(await selectSpot(transaction, spotId), {
       id,
@@ -90,4 +90,9 @@ export async function insertStubLocationPhoto(
     await upsertSpotLocation(transaction, location);
   });
   return { ...location, ...files, aspectRatio: 0.75 };
+}
+
+/** `text` between the markers that start and end a JPEG, so that the file counts as intact. */
+export function buildStubJpeg(text: string): Uint8Array {
+  return Buffer.concat([Buffer.of(0xff, 0xd8), Buffer.from(text), Buffer.of(0xff, 0xd9)]);
 }

@@ -1,3 +1,5 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+
 /** An in-memory expo-file-system that fails where its Swift and Kotlin implementations fail. */
 
 const INITIAL_DIRECTORIES = ["file:///documents", "file:///cache"];
@@ -106,18 +108,20 @@ export class File extends Entry {
   }
 
   open() {
-    let offset = 0;
     fileSystem.openHandleCount++;
-    return {
-      readBytes: (byteCount: number) => this.getContent().slice(offset, (offset += byteCount)),
+    const handle = {
+      offset: 0,
+      readBytes: (byteCount: number) =>
+        this.getContent().slice(handle.offset, (handle.offset += byteCount)),
       writeBytes: (bytes: Uint8Array) => this.appendBytes(bytes),
       close: () => fileSystem.openHandleCount--,
     };
+    return handle;
   }
 
   private appendBytes(bytes: Uint8Array): void {
     if (fileSystem.writeError) throw fileSystem.writeError;
-    fileSystem.files.set(this.uri, Uint8Array.of(...this.getContent(), ...bytes));
+    fileSystem.files.set(this.uri, concatBytes(this.getContent(), bytes));
   }
 
   private getContent(): Uint8Array {
@@ -125,6 +129,11 @@ export class File extends Entry {
     if (!content) throw new Error(`no file at uri=${this.uri}`);
     return content;
   }
+}
+
+/** From `expo-file-system/legacy`. */
+export async function readDirectoryAsync(uri: string): Promise<string[]> {
+  return new Directory(uri).list().map(({ name }) => name);
 }
 
 export const Paths = {

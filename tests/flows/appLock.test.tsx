@@ -3,7 +3,7 @@ import {
   leaveApp,
   LOCKED_TITLE,
   openUnlockedApp,
-  prepareLockedPhone,
+  prepareLockedServices,
   SPOT_LABEL,
   SPOT_NOTES,
   unlockApp,
@@ -24,7 +24,7 @@ async function toggleLockSetting() {
 
 describe("at launch", () => {
   it("hides the spots from sight and from screen readers until the owner authenticates", async () => {
-    const { services } = await prepareLockedPhone();
+    const { services } = await prepareLockedServices();
     services.authenticator.mode = "reject";
 
     renderApp(services);
@@ -42,7 +42,7 @@ describe("at launch", () => {
   });
 
   it("draws the lock screen in a layer above native modals", async () => {
-    const { services } = await prepareLockedPhone();
+    const { services } = await prepareLockedServices();
     services.authenticator.mode = "reject";
 
     renderApp(services);
@@ -53,7 +53,7 @@ describe("at launch", () => {
   });
 
   it("stays locked when the authenticator fails", async () => {
-    const { services } = await prepareLockedPhone();
+    const { services } = await prepareLockedServices();
     jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
     jest.spyOn(services.authenticator, "isDeviceSecured").mockRejectedValue(new Error("native"));
 
@@ -63,7 +63,7 @@ describe("at launch", () => {
   });
 
   it("opens for the owner whose passcode was removed", async () => {
-    const { services } = await prepareLockedPhone();
+    const { services } = await prepareLockedServices();
     services.authenticator.mode = "notSecured";
 
     renderApp(services);
@@ -148,7 +148,7 @@ describe("in the background", () => {
 
 describe("a notification tap", () => {
   it("that launches the app opens the spot only beneath the lock", async () => {
-    const { services, spot } = await prepareLockedPhone();
+    const { services, spot } = await prepareLockedServices();
     services.authenticator.mode = "reject";
     services.reminderScheduler.tapReminder(spot.id);
 

@@ -3,7 +3,7 @@ import {
   leaveApp,
   LOCKED_TITLE,
   openUnlockedApp,
-  prepareLockedPhone,
+  prepareLockedServices,
   SPOT_LABEL,
   unlockApp,
 } from "@tests/setup/appLockSteps";
@@ -81,7 +81,7 @@ it("stays unlocked after 5 minutes in a permission prompt", async () => {
   expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
 });
 
-it("stays unlocked after 5 minutes in the share sheet, but not after a later absence", async () => {
+it("locks after 1 minute in the share sheet", async () => {
   const { services } = await openUnlockedApp();
   const sharing = createPendingCall();
   jest.spyOn(services.shareSheet, "shareFile").mockReturnValue(sharing.promise);
@@ -90,16 +90,14 @@ it("stays unlocked after 5 minutes in the share sheet, but not after a later abs
   await pressButton("Create backup");
   await pressButton("Save backup file");
 
-  leaveApp(services, FIVE_MINUTES_IN_SECONDS);
-  sharing.finishCall();
-  await screen.findByText("Did you save the file?");
   leaveApp(services, 60);
+  sharing.finishCall();
 
   expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
 });
 
 it("does not lock again after a slow passcode entry", async () => {
-  const { services } = await prepareLockedPhone();
+  const { services } = await prepareLockedServices();
   const prompt = createPendingCall<boolean>();
   const authenticate = jest
     .spyOn(services.authenticator, "authenticateOwner")

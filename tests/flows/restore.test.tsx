@@ -1,8 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { exportBackup, readSnapshot } from "@tests/builders/backup";
+import { exportBackup, readSnapshot, readSpotRecords } from "@tests/builders/backup";
 import { flipBits } from "@tests/builders/backupBytes";
 import { insertStubSpot } from "@tests/builders/stubSpots";
-import { chooseBackupFile, openSettingsRow, submitRecoveryKey } from "@tests/setup/backupSteps";
+import {
+  chooseBackupFile,
+  openSettingsRow,
+  restoreWithKey,
+  submitRecoveryKey,
+} from "@tests/setup/backupSteps";
 import { createPendingCall } from "@tests/setup/pendingCall";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
@@ -62,7 +67,7 @@ it("tells a typo apart from another backup's key, with the file still open", asy
   await screen.findByText(/^There is a typo/);
   await submitRecoveryKey(generateRecoveryKey(services.cipher));
   await screen.findByText(/^This key belongs to a different backup/);
-  await submitRecoveryKey(recoveryKey);
+  await restoreWithKey(recoveryKey);
 
   expect(await screen.findByText("Backup restored")).toBeVisible();
 });
@@ -76,6 +81,7 @@ it("names a full disk, and keeps the typed key for the retry", async () => {
   await screen.findByText("Not enough space");
   services.disk.isFull = false;
   await chooseBackupFile(services, bytes);
+  await pressButton("Continue");
   await pressButton("Restore");
 
   expect(await screen.findByText("Backup restored")).toBeVisible();
@@ -86,8 +92,8 @@ it("changes nothing after Cancel", async () => {
   const slowWrite = createPendingCall();
   jest.spyOn(services.fileStore, "writeFile").mockReturnValueOnce(slowWrite.promise);
   await chooseBackupFile(services, bytes);
-  await submitRecoveryKey(recoveryKey);
-
+  await restoreWithKey(recoveryKey);
+  await screen.findByText("Restoring your backup");
   await pressButton("Cancel");
   slowWrite.finishCall();
 
@@ -113,7 +119,17 @@ it("needs no key on the phone that made the backup, and finds nothing missing", 
   await openSettingsRow("Restore from a backup");
 
   await chooseBackupFile(services, bytes);
-  await pressButton("Restore");
+  expect(await screen.findByText("Nothing to add")).toBeVisible();
+});
 
-  expect(await screen.findByText("Nothing was missing")).toBeVisible();
+it("shows what it will add before it stores anything", async () => {
+  const { services, bytes, recoveryKey } = await openRestoreOnFreshInstall();
+  await chooseBackupFile(services, bytes);
+
+  await submitRecoveryKey(recoveryKey);
+
+  expect(
+    await screen.findByText("Your backup of Mar 10, 2027 holds 1 spot, 2 photos."),
+  ).toBeVisible();
+  expect(await readSpotRecords(services)).toEqual([]);
 });

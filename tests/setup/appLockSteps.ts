@@ -12,7 +12,7 @@ export const LOCKED_TITLE = "Dapple is locked";
 export const SPOT_LABEL = "Left shoulder mole";
 export const SPOT_NOTES = "Noticed in spring";
 
-export async function prepareLockedPhone() {
+export async function prepareLockedServices() {
   const services = await createOnboardedServices();
   const { spot } = await insertStubSpot(services, { photoCount: 0, notes: SPOT_NOTES });
   await updateSettings(services, { isAppLockEnabled: true });
@@ -21,7 +21,7 @@ export async function prepareLockedPhone() {
 
 /** Leaves the app unlocked, with every later prompt refused. */
 export async function openUnlockedApp() {
-  const phone = await prepareLockedPhone();
+  const phone = await prepareLockedServices();
   renderApp(phone.services);
   await screen.findByText(SPOT_LABEL);
   phone.services.authenticator.mode = "reject";

@@ -28,5 +28,11 @@ export async function chooseBackupFile({ documentPicker }: TestServices, bytes: 
 
 export async function submitRecoveryKey(text: string) {
   await userEvent.paste(await screen.findByLabelText("Recovery key"), text);
+  await pressButton("Continue");
+}
+
+/** Enters the key, and confirms the preview. */
+export async function restoreWithKey(text: string) {
+  await submitRecoveryKey(text);
   await pressButton("Restore");
 }

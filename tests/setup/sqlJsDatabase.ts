@@ -59,6 +59,8 @@ export function createSqlJsDatabase(): TestDatabase {
       executedSql.push(sql);
       (await getConnection()).exec(sql);
     },
+    moveAside: async () => importBytes(new Uint8Array()),
+
     async exportBytes() {
       const bytes = (await getConnection()).export();
       // `export` resets the connection's pragmas, so the next call opens a new connection.

@@ -9,7 +9,7 @@ interface AppErrorScreenProps {
   onRetry: () => void;
 }
 
-/** Replaces the whole app after a failed launch or a render error. It offers no way to reset data. */
+/** Replaces the whole app after a render error, or a launch failure that is not damage. */
 export function AppErrorScreen({ error, onRetry }: AppErrorScreenProps): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
 

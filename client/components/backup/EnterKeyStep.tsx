@@ -19,11 +19,11 @@ export function EnterKeyStep({ flow, backup }: EnterKeyStepProps): ReactElement 
   const form = useRecoveryKeyForm({
     header: backup.header,
     initialText: flow.lastRecoveryKey,
-    onSubmit: (recoveryKey) => flow.startRestore(backup, recoveryKey),
+    onSubmit: (recoveryKey) => flow.startPreview(backup, recoveryKey),
   });
 
   return (
-    <ScreenLayout footer={<Button label={RESTORE_TEXT.restore} onPress={form.submitForm} />}>
+    <ScreenLayout footer={<Button label={RESTORE_TEXT.continue} onPress={form.submitForm} />}>
       <StepHeading
         illustration="key"
         title={RESTORE_TEXT.keyTitle}

@@ -5,13 +5,17 @@ import { AppLockRow } from "@/components/appLock/AppLockRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { PRIVACY_TEXT } from "@/constants/text/backup";
+import { formatCount } from "@/constants/text/formats";
+import { RECOVERY_TEXT } from "@/constants/text/recovery";
 import { useServices } from "@/contexts/ServicesContext";
+import { useSetAsidePhotos } from "@/hooks/recovery/queries";
 import { useSettings } from "@/hooks/settings/queries";
 
 export function PrivacySection(): ReactElement {
   const { clock } = useServices();
   const navigation = useNavigation();
   const { lastBackupAt, isRecoveryKeyConfirmed } = useSettings();
+  const { data: setAsidePaths = [] } = useSetAsidePhotos();
 
   return (
     <SectionCard title={PRIVACY_TEXT.title} isList>
@@ -32,6 +36,14 @@ export function PrivacySection(): ReactElement {
           icon="key"
           title={PRIVACY_TEXT.recoveryKey}
           onPress={() => navigation.navigate("RecoveryKey")}
+        />
+      )}
+      {setAsidePaths.length > 0 && (
+        <ListRow
+          icon="archive"
+          title={RECOVERY_TEXT.setAside}
+          subtitle={formatCount(setAsidePaths.length, "photo")}
+          onPress={() => navigation.navigate("SetAsidePhotos")}
         />
       )}
       <ListRow

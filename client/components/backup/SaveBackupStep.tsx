@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -7,6 +8,7 @@ import { Notice } from "@/components/ui/Notice";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { BACKUP_TEXT } from "@/constants/text/backup";
+import { RECOVERY_TEXT } from "@/constants/text/recovery";
 import { useBackupSharing } from "@/hooks/backup/useBackupSharing";
 import type { BackupFile } from "@/types/backup";
 
@@ -14,6 +16,13 @@ import { StepHeading } from "./StepHeading";
 
 export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
   const { wasShared, isConfirming, error, shareFile, confirmSaved } = useBackupSharing(file);
+
+  const omissions = [
+    ...file.omittedPhotos.map(BACKUP_TEXT.formatOmittedPhoto),
+    ...file.damagedItems
+      .filter(({ tableName }) => tableName !== "reports")
+      .map((item) => compact([item.spotLabel, RECOVERY_TEXT.formatDamage(item)]).join(": ")),
+  ];
 
   const footer = (
     <>
@@ -40,11 +49,11 @@ export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
         <ListRow icon="image" title={BACKUP_TEXT.formatContents(file.spotCount, file.photoCount)} />
         <ListRow icon="lock" title={BACKUP_TEXT.formatFileSize(file.byteCount)} />
       </SectionCard>
-      {file.missingFileCount > 0 && (
+      {omissions.length > 0 && (
         <Notice
           tone="warning"
-          title={BACKUP_TEXT.missingTitle}
-          message={BACKUP_TEXT.formatMissingMessage(file.missingFileCount)}
+          title={BACKUP_TEXT.omissionsTitle}
+          message={BACKUP_TEXT.formatOmissions(omissions)}
         />
       )}
     </ScreenLayout>

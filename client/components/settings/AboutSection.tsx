@@ -9,6 +9,7 @@ import { GUIDES, type GuideTopic } from "@/constants/text/guides";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
 
 const GUIDE_ROWS: { topic: GuideTopic; icon: IconName }[] = [
+  { topic: "whatToLookFor", icon: "eye" },
   { topic: "photos", icon: "camera" },
   { topic: "measurements", icon: "activity" },
   { topic: "disclaimer", icon: "shield" },

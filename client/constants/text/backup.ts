@@ -1,8 +1,11 @@
-import type { RestoreCounts } from "@/types/backup";
+import { compact } from "es-toolkit";
+
+import type { OmittedPhoto, RestoreCounts, RestoreSummary } from "@/types/backup";
 
 import { formatCount, formatDate, formatDecimal, formatShortDate } from "./formats";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_LISTED_COUNT = 8;
 
 export const PRIVACY_TEXT = {
   title: "Privacy and data",
@@ -43,7 +46,7 @@ export const BACKUP_TEXT = {
   message:
     "Dapple stays out of your phone's cloud backup. It makes one encrypted file instead, and you choose where it goes.",
   contentsTitle: "In this backup",
-  details: "Notes, symptoms and settings",
+  details: "Skin areas, notes, visits and settings",
   exclusions: "PDF reports and Pro are not included",
   lockedWithKey: "Locked with your key",
   showKey: "See your recovery key",
@@ -63,9 +66,11 @@ export const BACKUP_TEXT = {
   confirmSaved: "Yes, I saved it",
   shareAgain: "No, try again",
   saved: "Backup saved",
-  missingTitle: "Some photos were already missing",
-  formatMissingMessage: (fileCount: number): string =>
-    `${formatCount(fileCount, "photo")} could not be found on this phone. Keep your older backups, which may still have ${fileCount === 1 ? "it" : "them"}.`,
+  omissionsTitle: "Left out, because already missing or damaged",
+  formatOmittedPhoto: ({ name, takenOn }: OmittedPhoto): string =>
+    `${name}: the photo of ${formatDate(takenOn)}.`,
+  formatOmissions: (lines: string[]): string =>
+    `${formatList(lines, "\n")}\nKeep your older backups, which may still have them.`,
   formatContents: (spotCount: number, photoCount: number): string =>
     `${formatCount(spotCount, "spot")}, ${formatCount(photoCount, "photo")}`,
   formatFileTitle: (createdAt: Date): string => `Backup of ${formatDate(createdAt)}`,
@@ -84,7 +89,7 @@ export const UNSAVED_BACKUP_TEXT = {
 
 export const RESTORE_TEXT = {
   title: "Bring your history back",
-  message: "Restoring adds what is missing. Nothing on this phone is replaced or deleted.",
+  message: "Restoring adds what is missing. You see what it will change before anything is saved.",
   requirementsTitle: "What you need",
   file: "Your backup file",
   fileDetail: "Its name ends in .dapple",
@@ -97,28 +102,42 @@ export const RESTORE_TEXT = {
   keyLabel: "Recovery key",
   keyPlaceholder: "Type or paste your key",
   keyHint: "8 groups of 4 characters. Capitals, spaces and dashes do not matter.",
-  storedKeyTitle: "Ready to restore",
-  storedKeyMessage:
-    "This phone's recovery key opens this backup. Anything in it that you have deleted since will come back.",
+  continue: "Continue",
+
+  previewTitle: "Ready to restore",
+  previewAddedTitle: "Will be added",
+  deletedNote: "This includes anything that you have deleted since the backup.",
+  differingTitle: "Stays as on this phone",
+  formatDiffering: (names: string[]): string =>
+    `The backup has other details or notes for ${formatList(names, ", ")}.`,
+  pausedTitle: "Paused in the free version",
+  formatPaused: (labels: string[]): string =>
+    `Only your three oldest active spots take new photos, which leaves out ${formatList(labels, ", ")}. Nothing is deleted.`,
+  formatTotals: ({ backupCreatedAt, totals }: RestoreSummary): string =>
+    `Your backup of ${formatDate(backupCreatedAt)} holds ${compact([formatCount(totals.spotCount, "spot"), formatCount(totals.photoCount, "photo"), totals.zoneCount > 0 && formatCount(totals.zoneCount, "skin area")]).join(", ")}.`,
   restore: "Restore",
-  restoringTitle: "Restoring your backup",
-  comparingTitle: "Comparing photos",
+  phaseTitles: {
+    checking: "Checking your backup",
+    restoring: "Restoring your backup",
+    comparing: "Comparing photos",
+  },
   cancelled: "Restore cancelled. Nothing was changed.",
   doneTitle: "Backup restored",
-  unchangedTitle: "Nothing was missing",
+  unchangedTitle: "Nothing to add",
   addedTitle: "Added to this phone",
   preferences: "Your settings",
   appLock: "App lock, turned on",
   formatDoneMessage: (createdAt: Date): string => `From your backup of ${formatDate(createdAt)}.`,
-  formatUnchangedMessage: (createdAt: Date): string =>
-    `This phone already has everything in your backup of ${formatDate(createdAt)}.`,
 } as const;
 
 export const RESTORE_COUNT_TEXT: Record<keyof RestoreCounts, (count: number) => string> = {
   spotCount: (count) => formatCount(count, "spot"),
   photoCount: (count) => formatCount(count, "photo"),
   repairedPhotoCount: (count) => `${formatCount(count, "missing photo")} put back`,
-  locationPhotoCount: (count) => formatCount(count, "location photo"),
+  repairedRecordCount: (count) => `${formatCount(count, "damaged record")} put back`,
+  zoneCount: (count) => formatCount(count, "skin area"),
+  zonePhotoCount: (count) => formatCount(count, "skin area photo"),
+  visitCount: (count) => formatCount(count, "clinician visit"),
   pinCount: (count) => formatCount(count, "body map pin"),
   symptomCount: (count) => formatCount(count, "symptom"),
 };
@@ -130,3 +149,11 @@ export const KEY_ERROR_TEXT = {
   wrongKey:
     "This key belongs to a different backup. Use the one from the phone that made this file.",
 } as const;
+
+function formatList(items: string[], separator: string): string {
+  const hiddenCount = items.length - MAX_LISTED_COUNT;
+  return compact([
+    ...items.slice(0, MAX_LISTED_COUNT),
+    hiddenCount > 0 && `and ${hiddenCount} more`,
+  ]).join(separator);
+}

@@ -20,6 +20,15 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
   fileMissing: { title: "File missing", message: "This file is no longer on your phone." },
   recordMissing: { title: "No longer here", message: "This was deleted from Dapple." },
   recordChanged: { title: "This spot just changed", message: "Nothing was saved. Try again." },
+  recordDamaged: {
+    title: "A record is damaged",
+    message: "Nothing was deleted. Try again, or restore a backup.",
+  },
+  databaseEmpty: {
+    title: "Your records are missing",
+    message:
+      "Your photos are still on this phone, but the spots that they belong to could not be found.",
+  },
   databaseUnreadable: {
     title: "Your records did not open",
     message: "Nothing was changed or deleted. Try again, or restart your phone.",

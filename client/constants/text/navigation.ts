@@ -13,5 +13,7 @@ export const APP_TITLES = {
   Backup: "Back up",
   Restore: "Restore",
   RecoveryKey: "Recovery key",
+  DamagedRecords: "Damaged records",
+  SetAsidePhotos: "Set-aside photos",
   DeleteAllData: "Delete all data",
 } as const;

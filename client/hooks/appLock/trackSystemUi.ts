@@ -1,14 +1,19 @@
+import { mapValues } from "es-toolkit";
+
 import type { Services } from "@/types/services";
 
 export interface SystemUiTracker {
-  /** The same services, with every call that opens a system screen tracked. */
+  /**
+   * The same services, with every call that opens a picker or a system prompt tracked. The share
+   * sheet is not tracked, because it leads into other apps.
+   */
   services: Services;
   isSystemUiOpen: () => boolean;
 }
 
 export function trackSystemUi(services: Services): SystemUiTracker {
   const { authenticator, billing, camera, documentPicker } = services;
-  const { photoPicker, reminderScheduler, shareSheet } = services;
+  const { photoPicker, reminderScheduler } = services;
   let pendingCallCount = 0;
 
   async function trackCall<Result>(call: () => Promise<Result>): Promise<Result> {
@@ -20,13 +25,25 @@ export function trackSystemUi(services: Services): SystemUiTracker {
     }
   }
 
+  function trackMethods<Service extends object>(service: Service): Service {
+    const methods = mapValues(
+      service,
+      (_method, name) =>
+        (...callArguments: unknown[]) =>
+          trackCall(() =>
+            (service[name] as (...values: unknown[]) => Promise<unknown>)(...callArguments),
+          ),
+    );
+    return methods as Service;
+  }
+
   return {
     isSystemUiOpen: () => pendingCallCount > 0,
     services: {
       ...services,
-      photoPicker: { pickPhoto: () => trackCall(() => photoPicker.pickPhoto()) },
-      documentPicker: { pickFile: () => trackCall(() => documentPicker.pickFile()) },
-      shareSheet: { shareFile: (options) => trackCall(() => shareSheet.shareFile(options)) },
+      photoPicker: trackMethods(photoPicker),
+      documentPicker: trackMethods(documentPicker),
+
       authenticator: overrideMethods(authenticator, {
         authenticateOwner: (text) => trackCall(() => authenticator.authenticateOwner(text)),
       }),

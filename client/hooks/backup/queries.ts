@@ -5,7 +5,11 @@ import { type RecordMutation, useRecordMutation } from "@/hooks/app/useRecordMut
 import { SETTINGS_KEY } from "@/hooks/settings/queries";
 import { type BackupRequest, createBackup } from "@/lib/operations/backup/createBackup";
 import { ensureRecoveryKey } from "@/lib/operations/backup/recoveryKey";
-import { restoreBackup, type RestoreRequest } from "@/lib/operations/backup/restoreBackup";
+import {
+  previewRestore,
+  restoreBackup,
+  type RestoreRequest,
+} from "@/lib/operations/backup/restoreBackup";
 import type { BackupFile, RestoreSummary } from "@/types/backup";
 
 /** Outside the record queries, because a refetch after "Delete all data" would generate a key. */
@@ -34,4 +38,8 @@ export function useCreateBackup(): RecordMutation<BackupRequest, BackupFile> {
 
 export function useRestoreBackup(): RecordMutation<RestoreRequest, RestoreSummary> {
   return useRecordMutation(restoreBackup);
+}
+
+export function usePreviewRestore(): RecordMutation<RestoreRequest, RestoreSummary> {
+  return useRecordMutation(previewRestore, () => null);
 }

@@ -16,11 +16,10 @@ export interface BackupPicker {
   isPicking: boolean;
   error: unknown;
   pickFile: () => void;
-  clearSelection: () => void;
 }
 
-/** Closes the picked file, which deletes its copy, once it is replaced, cleared or unmounted. */
-export function useBackupPicker(): BackupPicker {
+/** Closes the picked file, which deletes its copy, once it is replaced or unmounted. */
+export function useBackupPicker(onPicked: (selection: BackupSelection) => void): BackupPicker {
   const services = useServices();
   const [selection, setSelection] = useState<BackupSelection | null>(null);
   const [isPicking, setIsPicking] = useState(false);
@@ -33,7 +32,10 @@ export function useBackupPicker(): BackupPicker {
 
   async function updateSelection(): Promise<void> {
     const backup = await pickBackup(services);
-    if (backup !== null) setSelection({ backup, storedKey: await findStoredKey(services, backup) });
+    if (backup === null) return;
+    const newSelection = { backup, storedKey: await findStoredKey(services, backup) };
+    setSelection(newSelection);
+    onPicked(newSelection);
   }
 
   const pickFile = useExclusiveAction(async () => {
@@ -48,5 +50,5 @@ export function useBackupPicker(): BackupPicker {
     setIsPicking(false);
   });
 
-  return { selection, isPicking, error, pickFile, clearSelection: () => setSelection(null) };
+  return { selection, isPicking, error, pickFile };
 }

@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { focusManager, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { type RecordMutation, RECORDS_KEY, useRecordMutation } from "@/hooks/app/useRecordMutation";
@@ -42,4 +43,19 @@ export function usePurchasePlan(): RecordMutation<string> {
 /** Resolves to false when there is nothing to restore. */
 export function useRestorePurchases(): RecordMutation<void, boolean> {
   return useRecordMutation(restorePurchases);
+}
+
+/** Asks the store on return to the foreground once a subscription is past `expiresAt`, since it may have renewed. */
+export function useSubscriptionCheck(): void {
+  const { clock } = useServices();
+  const { expiresAt } = useEntitlement();
+  const { mutate: startRefresh } = useRefreshEntitlement();
+
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused && expiresAt !== null && expiresAt <= clock.getNow()) startRefresh();
+      }),
+    [clock, expiresAt, startRefresh],
+  );
 }

@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS, settingsSchema } from "@/types/settings";
 
 import { selectRestoredSettings } from "./restoredSettings";
 
-const NEW_PHONE = { settings: DEFAULT_SETTINGS, hasSharedSpot: false, isDeviceSecured: true };
+const FRESH_INSTALL = { settings: DEFAULT_SETTINGS, hasSpots: false, isDeviceSecured: true };
 
 it("covers every setting except the two that a restore derives", () => {
   const backedUpNames = Object.keys(manifestSchema.shape.settings.shape);
@@ -14,25 +14,25 @@ it("covers every setting except the two that a restore derives", () => {
 });
 
 it("replaces a default value", () => {
-  const changes = selectRestoredSettings({ ...DEFAULT_SETTINGS, reminderHour: 8 }, NEW_PHONE);
+  const changes = selectRestoredSettings({ ...DEFAULT_SETTINGS, reminderHour: 8 }, FRESH_INSTALL);
 
   expect(changes).toEqual({ reminderHour: 8 });
 });
 
 it("keeps a value that the user changed", () => {
-  const target = { ...NEW_PHONE, settings: { ...DEFAULT_SETTINGS, reminderHour: 6 } };
+  const target = { ...FRESH_INSTALL, settings: { ...DEFAULT_SETTINGS, reminderHour: 6 } };
 
   expect(selectRestoredSettings({ ...DEFAULT_SETTINGS, reminderHour: 8 }, target)).toEqual({});
 });
 
-it("keeps a default value on a phone that shares a spot with the backup", () => {
-  const target = { ...NEW_PHONE, hasSharedSpot: true };
+it("keeps a default value on a phone that has spots", () => {
+  const target = { ...FRESH_INSTALL, hasSpots: true };
 
   expect(selectRestoredSettings({ ...DEFAULT_SETTINGS, overlayGhost: true }, target)).toEqual({});
 });
 
 it("never disables the app lock", () => {
-  const target = { ...NEW_PHONE, settings: { ...DEFAULT_SETTINGS, isAppLockEnabled: true } };
+  const target = { ...FRESH_INSTALL, settings: { ...DEFAULT_SETTINGS, isAppLockEnabled: true } };
 
   expect(selectRestoredSettings(DEFAULT_SETTINGS, target)).toEqual({});
 });
@@ -43,7 +43,7 @@ it.each([
 ])("with isDeviceSecured=%p restores the app lock as %p", (isDeviceSecured, expectedChanges) => {
   const backupSettings = { ...DEFAULT_SETTINGS, isAppLockEnabled: true };
 
-  expect(selectRestoredSettings(backupSettings, { ...NEW_PHONE, isDeviceSecured })).toEqual(
+  expect(selectRestoredSettings(backupSettings, { ...FRESH_INSTALL, isDeviceSecured })).toEqual(
     expectedChanges,
   );
 });

@@ -5,20 +5,16 @@ import { DEFAULT_SETTINGS, type Settings } from "@/types/settings";
 
 export interface RestoreTarget {
   settings: Settings;
-  /** The phone has a spot of the backup, so it made the backup or has restored it before. */
-  hasSharedSpot: boolean;
+  hasSpots: boolean;
   isDeviceSecured: boolean;
 }
 
-/**
- * Returns the backup's settings that replace no choice of the user. A default value counts as
- * unchosen only on a phone that is new to the backup: elsewhere the user may have gone back to it.
- */
+/** Returns the backup's settings that replace a default value, and none on a phone that has spots. */
 export function selectRestoredSettings(
   backupSettings: Manifest["settings"],
-  { settings, hasSharedSpot, isDeviceSecured }: RestoreTarget,
+  { settings, hasSpots, isDeviceSecured }: RestoreTarget,
 ): Partial<Settings> {
-  if (hasSharedSpot) return {};
+  if (hasSpots) return {};
   const candidates = {
     ...backupSettings,
     isAppLockEnabled: backupSettings.isAppLockEnabled && isDeviceSecured,

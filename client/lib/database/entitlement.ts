@@ -10,7 +10,7 @@ import {
 import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, selectRecords, timestampColumn, upsertRecord } from "./rows";
 
-const entitlementRowSchema = cachedEntitlementSchema.extend({
+export const entitlementRowSchema = cachedEntitlementSchema.extend({
   isPro: booleanColumn,
   expiresAt: timestampColumn.nullable(),
   lastCheckedAt: timestampColumn,

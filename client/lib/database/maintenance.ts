@@ -1,7 +1,8 @@
+import { without } from "es-toolkit";
 import { z } from "zod";
 
 import type { ReadHandle, Transaction } from "./connection";
-import { booleanColumn, selectRecord, selectRecords } from "./rows";
+import { selectRecord, selectRecords } from "./rows";
 
 const textRowSchema = z.object({ text: z.string() }).transform(({ text }) => text);
 
@@ -17,24 +18,35 @@ export async function selectReferencedPaths(reader: ReadHandle): Promise<string[
      FROM (SELECT name ${FROM_TABLES}) AS tables, pragma_table_info(tables.name) AS columns
      WHERE columns.name GLOB '*Path'`,
   );
-  return selectRecords(reader, textRowSchema, queries.join(" UNION ALL "));
+  // One JSON array is far quicker to read than one row for each path.
+  const sql = `SELECT json_group_array(text) AS text FROM (${queries.join(" UNION ALL ")})`;
+  return JSON.parse(await selectRecord(reader, textRowSchema, sql));
 }
 
-/** Empties every table of the schema. */
+/** Empties every table of the schema but the cached entitlement, and marks the erasure as pending. */
 export async function deleteAllRows(transaction: Transaction): Promise<void> {
   const tableNames = await selectRecords(
     transaction,
     textRowSchema,
     `SELECT name AS text ${FROM_TABLES}`,
   );
-  await transaction.executeScript(tableNames.map((name) => `DELETE FROM ${name};`).join(""));
+  const statements = without(tableNames, "entitlement").map((name) => `DELETE FROM ${name};`);
+  await transaction.executeScript(`${statements.join("")} INSERT INTO pendingErasure VALUES (1);`);
 }
 
-export async function isDatabaseErased(reader: ReadHandle): Promise<boolean> {
-  const { isErased } = await selectRecord(
-    reader,
-    z.object({ isErased: booleanColumn }),
-    "SELECT NOT EXISTS (SELECT 1 FROM settings UNION ALL SELECT 1 FROM spots) AS isErased",
-  );
-  return isErased;
+export function clearPendingErasure(transaction: Transaction): Promise<void> {
+  return transaction.executeScript("DELETE FROM pendingErasure");
 }
+
+export async function isErasurePending(reader: ReadHandle): Promise<boolean> {
+  return (await reader.queryRows("SELECT 1 FROM pendingErasure")).length > 0;
+}
+
+/** False until the disclaimer is accepted. Works on every released schema. */
+export async function hasUserRows(reader: ReadHandle): Promise<boolean> {
+  return (
+    (await reader.queryRows("SELECT 1 FROM settings UNION ALL SELECT 1 FROM spots LIMIT 1"))
+      .length > 0
+  );
+}
+

@@ -10,7 +10,7 @@ import { selectRecord } from "./rows";
 const versionRowSchema = z.object({ user_version: z.int() });
 
 /** Applies the pending migrations in one transaction, and leaves a newer database untouched. */
-export async function migrateDatabase(database: Database): Promise<{ wasCreated: boolean }> {
+export async function migrateDatabase(database: Database): Promise<void> {
   const { user_version: storedVersion } = await runRead(database, (reader) =>
     selectRecord(reader, versionRowSchema, "PRAGMA user_version"),
   );
@@ -28,5 +28,4 @@ export async function migrateDatabase(database: Database): Promise<{ wasCreated:
       await transaction.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
   }
-  return { wasCreated: storedVersion === 0 };
 }

@@ -15,7 +15,7 @@ import {
   upsertRecord,
 } from "./rows";
 
-const photoRowSchema = photoSchema.extend({
+export const photoRowSchema = photoSchema.extend({
   takenAt: timestampColumn,
   isTorchOn: booleanColumn,
   edits: createJsonColumn(photoEditsSchema).nullable(),

@@ -1,3 +1,4 @@
+import { deleteDamagedRecord, selectDamagedItems } from "@/lib/database/damage/damagedRecords";
 import { type Report, reportSchema } from "@/types/report";
 
 import type { ReadHandle, Transaction } from "./connection";
@@ -9,7 +10,7 @@ import {
   upsertRecord,
 } from "./rows";
 
-const reportRowSchema = reportSchema.extend({
+export const reportRowSchema = reportSchema.extend({
   createdAt: timestampColumn,
   spotIds: createJsonColumn(reportSchema.shape.spotIds),
   photoIds: createJsonColumn(reportSchema.shape.photoIds),
@@ -32,6 +33,7 @@ export function upsertReport(transaction: Transaction, report: Report): Promise<
 export async function deleteReportRows(transaction: Transaction, reports: Report[]): Promise<void> {
   for (const { id } of reports) {
     await transaction.runStatement("DELETE FROM reports WHERE id = ?", [id]);
+    await deleteDamagedRecord(transaction, { tableName: "reports", recordId: id });
   }
 }
 
@@ -40,7 +42,11 @@ export async function deleteDependentReports(
   transaction: Transaction,
   isDependent: (report: Report) => boolean,
 ): Promise<string[]> {
-  const reports = (await selectReports(transaction)).filter(isDependent);
+  // A report whose lists of ids were damaged may show anything.
+  const damagedIds = (await selectDamagedItems(transaction)).map(({ recordId }) => recordId);
+  const reports = (await selectReports(transaction)).filter(
+    (report) => isDependent(report) || damagedIds.includes(report.id),
+  );
   await deleteReportRows(transaction, reports);
   return reports.map(({ filePath }) => filePath);
 }

@@ -15,12 +15,12 @@ export function createJsonColumn<Value>(schema: z.ZodType<Value>): z.ZodType<Val
     .pipe(schema);
 }
 
-/** Throws `databaseUnreadable` for an invalid row, which is never skipped. */
+/** Throws `recordDamaged` for an invalid row, on which the connection repairs it and reads again. */
 function parseRow<Value>(schema: z.ZodType<Value>, row: unknown): Value {
   try {
     return schema.parse(row);
   } catch (cause) {
-    throw new AppError("databaseUnreadable", "stored row does not match its schema", { cause });
+    throw new AppError("recordDamaged", "stored row does not match its schema", { cause });
   }
 }
 
@@ -67,7 +67,7 @@ export function upsertRecord<Value extends object>(
   );
 }
 
-function encodeValue(value: unknown): SqlValue {
+export function encodeValue(value: unknown): SqlValue {
   if (value === null || typeof value === "string" || typeof value === "number") return value;
   if (typeof value === "boolean") return value ? 1 : 0;
   if (value instanceof Date) return value.getTime();

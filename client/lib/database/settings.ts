@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/types/setting
 import type { ReadHandle, Transaction } from "./connection";
 import { booleanColumn, selectRecords, timestampColumn, upsertRecord } from "./rows";
 
-const settingsRowSchema = settingsSchema.extend({
+export const settingsRowSchema = settingsSchema.extend({
   disclaimerAcceptedAt: timestampColumn.nullable(),
   overlayGhost: booleanColumn,
   isLiveHintsEnabled: booleanColumn,

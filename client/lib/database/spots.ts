@@ -20,7 +20,7 @@ import {
   upsertRecord,
 } from "./rows";
 
-const spotRowSchema = spotSchema.extend({
+export const spotRowSchema = spotSchema.extend({
   pin: createJsonColumn(bodyPinSchema).nullable(),
   selfCheckedAt: timestampColumn.nullable(),
   remeasuredWarning: createJsonColumn(remeasuredWarningSchema).nullable(),

@@ -4,7 +4,7 @@ import { type Symptom, type SymptomKind, symptomSchema } from "@/types/symptom";
 import type { ReadHandle, Transaction } from "./connection";
 import { selectRecords, timestampColumn, upsertRecord } from "./rows";
 
-const symptomRowSchema = symptomSchema.extend({
+export const symptomRowSchema = symptomSchema.extend({
   loggedAt: timestampColumn,
   clearedAt: timestampColumn.nullable(),
 });

@@ -1,8 +1,12 @@
+import { fileSystem, resetFileSystem, seedFile } from "@tests/device/fakeFileSystem";
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { createDatabase } from "./database";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+jest.mock("expo-file-system", () => jest.requireActual("@tests/device/fakeFileSystem"));
+jest.mock("./backupExclusion", () => ({ excludeFromBackup: jest.fn() }));
 
 const connection = {
   execAsync: jest.fn(),
@@ -79,4 +83,20 @@ it("maps SQLITE_FULL to storageFull", async () => {
   await expect(createDatabase().runStatement("DELETE FROM t")).rejects.toMatchObject({
     code: "storageFull",
   });
+});
+
+it("closes the connection and moves the database with its WAL aside", async () => {
+  resetFileSystem();
+  for (const name of ["dapple.db", "dapple.db-wal"])
+    seedFile(`file:///documents/private/database/${name}`, Uint8Array.of(1));
+  const database = createDatabase();
+  await database.executeScript("SELECT 1");
+
+  await database.moveAside("setAside/1");
+
+  expect(connection.closeAsync).toHaveBeenCalledTimes(1);
+  expect([...fileSystem.files.keys()]).toEqual([
+    "file:///documents/private/files/setAside/1/dapple.db-wal",
+    "file:///documents/private/files/setAside/1/dapple.db",
+  ]);
 });

@@ -1,7 +1,9 @@
+import { Directory, File } from "expo-file-system";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 import type { Database } from "@/types/services";
 
+import { getPrivateDirectory, preparePrivateDirectory } from "./privateDirectories";
 import { mapDiskFullError } from "./storageErrors";
 
 const DATABASE_NAME = "dapple.db";
@@ -30,6 +32,20 @@ export function createDatabase(prepareDirectory?: () => string): Database {
   }
 
   return {
+    async moveAside(directoryPath) {
+      const connection = await connectionPromise?.catch(() => null);
+      connectionPromise = null;
+      await connection?.closeAsync();
+
+      const target = new Directory(preparePrivateDirectory("files"), directoryPath);
+      target.create({ intermediates: true, idempotent: true });
+      // The database goes last, so that an interruption leaves no WAL beside a new database.
+      for (const name of [`${DATABASE_NAME}-wal`, `${DATABASE_NAME}-shm`, DATABASE_NAME]) {
+        const file = new File(getPrivateDirectory("database"), name);
+        if (file.exists) await file.move(new File(target, name));
+      }
+    },
+
     executeScript: (sql) => runWithConnection((connection) => connection.execAsync(sql)),
     async runStatement(sql, parameters = []) {
       await runWithConnection((connection) => connection.runAsync(sql, parameters));

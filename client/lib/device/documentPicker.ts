@@ -38,6 +38,9 @@ function openReader(copy: File): FileReader {
   return {
     byteLength: copy.size,
     readBytes: async (byteCount) => handle.readBytes(byteCount),
+    seekTo(offset) {
+      handle.offset = offset;
+    },
     async closeFile() {
       handle.close();
       deleteIfExists(copy);

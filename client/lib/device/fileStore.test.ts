@@ -5,6 +5,7 @@ import { excludeFromBackup } from "./backupExclusion";
 import { createFileStore } from "./fileStore";
 
 jest.mock("expo-file-system", () => jest.requireActual("@tests/device/fakeFileSystem"));
+jest.mock("expo-file-system/legacy", () => jest.requireActual("@tests/device/fakeFileSystem"));
 jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock("./backupExclusion", () => ({ excludeFromBackup: jest.fn() }));
 
@@ -170,4 +171,28 @@ describe("clearCache", () => {
 
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
   });
+});
+
+it("reads the end of a file and closes its handle", async () => {
+  await fileStore.writeFile(PATH, BYTES);
+
+  expect(await fileStore.readFileEnd(PATH, 2)).toEqual(Uint8Array.of(2, 3));
+  expect(fileSystem.openHandleCount).toBe(0);
+});
+
+it("moves a file into a new directory", async () => {
+  await fileStore.writeFile(PATH, BYTES);
+
+  await fileStore.moveFile(PATH, "setAside/1/a.jpg");
+
+  expect(await fileStore.listFiles()).toEqual(["setAside/1/a.jpg"]);
+});
+
+it("reserves space outside the listed files until it is released", async () => {
+  await fileStore.reserveSpace();
+  expect([fileSystem.files.size, await fileStore.listFiles()]).toEqual([1, []]);
+
+  await fileStore.releaseReservedSpace();
+
+  expect(fileSystem.files.size).toBe(0);
 });

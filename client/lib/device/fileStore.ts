@@ -1,4 +1,6 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { partition } from "es-toolkit";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import { Image } from "expo-image";
 
 import { AppError } from "@/types/errors";
@@ -16,6 +18,9 @@ const LIBRARY_CACHE_NAMES = [
   "Print",
 ];
 
+/** Deleting a spot of 500 photos rewrites about 2 MB of database pages. */
+const RESERVED_BYTE_COUNT = 4 * 1024 * 1024;
+
 export function createFileStore(): FileStore {
   // The iOS container path changes between updates, so only relative paths are stored.
   const dataDirectory = getPrivateDirectory("files");
@@ -23,6 +28,8 @@ export function createFileStore(): FileStore {
   function getFile(path: string): File {
     return new File(dataDirectory, path);
   }
+
+  const reserveFile = new File(dataDirectory.parentDirectory, "reserved-space");
 
   return {
     getUri: (path) => Paths.join(dataDirectory, path),
@@ -32,16 +39,33 @@ export function createFileStore(): FileStore {
       if (!file.exists) throw new AppError("fileMissing", `no file at path=${path}`);
       return file.bytes();
     },
-    async writeFile(path, bytes) {
-      const writer = await openFileWriter(getFile(path));
+    async readFileEnd(path, byteCount) {
+      const file = getFile(path);
+      if (!file.exists) return null;
+      const handle = file.open(FileMode.ReadOnly);
       try {
-        await writer.writeBytes(bytes);
-        await writer.commitFile();
-      } catch (error) {
-        await writer.discardFile();
-        throw error;
+        handle.offset = Math.max(0, file.size - byteCount);
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
       }
     },
+
+    writeFile: (path, bytes) => writeAtomically(getFile(path), bytes),
+
+    async moveFile(sourcePath, targetPath) {
+      const target = getFile(targetPath);
+      target.parentDirectory.create({ intermediates: true, idempotent: true });
+      await getFile(sourcePath).move(target);
+    },
+
+    async reserveSpace() {
+      if (!reserveFile.exists)
+        await writeAtomically(reserveFile, new Uint8Array(RESERVED_BYTE_COUNT));
+    },
+
+    releaseReservedSpace: async () => deleteIfExists(reserveFile),
+
     openWriter: (path) => openFileWriter(getFile(path)),
     async deleteFile(path) {
       const file = getFile(path);
@@ -49,8 +73,10 @@ export function createFileStore(): FileStore {
       // A top-level directory is shared, and a concurrent write may be moving a file into it.
       if (path.split("/").length > 2) deleteIfEmpty(file.parentDirectory);
     },
-    listFiles: async () => (dataDirectory.exists ? listRelativePaths(dataDirectory) : []),
-    async clearCache() {
+    listFiles: async () => (dataDirectory.exists ? listRelativePaths(dataDirectory.uri) : []),
+    getTotalByteCount: async () => (dataDirectory.exists ? (dataDirectory.size ?? 0) : 0),
+
+ async clearCache() {
       deleteIfExists(getPrivateDirectory("temporary"));
       for (const name of LIBRARY_CACHE_NAMES) deleteIfExists(new Directory(Paths.cache, name));
       await Image.clearDiskCache();
@@ -62,12 +88,25 @@ function deleteIfEmpty(directory: Directory): void {
   if (directory.exists && directory.list().length === 0) directory.delete();
 }
 
-function listRelativePaths(directory: Directory): string[] {
-  return directory
-    .list()
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? listRelativePaths(entry).map((path) => `${entry.name}/${path}`)
-        : [entry.name],
-    );
+async function writeAtomically(file: File, bytes: Uint8Array): Promise<void> {
+  const writer = await openFileWriter(file);
+  try {
+    await writer.writeBytes(bytes);
+    await writer.commitFile();
+  } catch (error) {
+    await writer.discardFile();
+    throw error;
+  }
+}
+
+/** `Directory.list` is synchronous and builds a URL for each entry, which takes seconds on Hermes. */
+async function listRelativePaths(directoryUri: string): Promise<string[]> {
+  const [paths, directoryNames] = partition(await readDirectoryAsync(directoryUri), (name) =>
+    name.includes("."),
+  );
+  for (const name of directoryNames) {
+    for (const path of await listRelativePaths(Paths.join(directoryUri, name)))
+      paths.push(`${name}/${path}`);
+  }
+  return paths;
 }

@@ -16,5 +16,7 @@ export type AppParamList = {
   Backup: undefined;
   Restore: undefined;
   RecoveryKey: undefined;
+  DamagedRecords: undefined;
+  SetAsidePhotos: undefined;
   DeleteAllData: undefined;
 };

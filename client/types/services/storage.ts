@@ -9,6 +9,8 @@ export interface Database {
   executeScript(sql: string): Promise<void>;
   runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
   queryRows(sql: string, parameters?: SqlValue[]): Promise<unknown[]>;
+  /** Moves the database into `directoryPath` of the file store. The next call opens an empty one. */
+  moveAside(directoryPath: string): Promise<void>;
 }
 
 /** Appends to a temporary file, which appears at its final path only on `commitFile`. */
@@ -22,6 +24,8 @@ export interface FileReader {
   byteLength: number;
   /** Returns the next `byteCount` bytes, or fewer at the end of the file. */
   readBytes(byteCount: number): Promise<Uint8Array>;
+  /** Sets the position of the next read. */
+  seekTo(offset: number): void;
   closeFile(): Promise<void>;
 }
 
@@ -35,14 +39,21 @@ export interface FileStore {
   hasFile(path: string): Promise<boolean>;
   /** Rejects with `fileMissing`. */
   readFile(path: string): Promise<Uint8Array>;
+  /** The last `byteCount` bytes, or all of a shorter file. Null for a missing file. */
+  readFileEnd(path: string, byteCount: number): Promise<Uint8Array | null>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   openWriter(path: string): Promise<FileWriter>;
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Resolves when the file does not exist. */
   deleteFile(path: string): Promise<void>;
-  /** The paths of all files, in every subdirectory. */
+  /** The paths of all files, in every subdirectory. A name without a dot is a directory. */
   listFiles(): Promise<string[]>;
-  /** Deletes what the camera, pickers, manipulator, printer and interrupted writers left behind. */
+  getTotalByteCount(): Promise<number>;
+ /** Deletes what the camera, pickers, manipulator, printer and interrupted writers left behind. */
   clearCache(): Promise<void>;
+  /** Occupies enough space for one transaction, unless it already does. */
+  reserveSpace(): Promise<void>;
+  releaseReservedSpace(): Promise<void>;
 }
 
 export interface DocumentPicker {

@@ -1,5 +1,6 @@
 import { ANALYSES_VERSION_2 } from "@/lib/database/migrations/002/analyses";
 import { PHOTOS_VERSION_2 } from "@/lib/database/migrations/002/photos";
+import { RECOVERY_VERSION_2 } from "@/lib/database/migrations/002/recovery";
 import { SETTINGS_VERSION_2 } from "@/lib/database/migrations/002/settings";
 import { SKIN_CHECKS_VERSION_2 } from "@/lib/database/migrations/002/skinChecks";
 import { SPOTS_VERSION_2 } from "@/lib/database/migrations/002/spots";
@@ -14,6 +15,7 @@ const VERSION_2_PARTS = [
   SETTINGS_VERSION_2,
   ANALYSES_VERSION_2,
   SKIN_CHECKS_VERSION_2,
+  RECOVERY_VERSION_2,
 ];
 
 /** Entry `n` upgrades `user_version` `n` to `n + 1`. A released entry never changes. */

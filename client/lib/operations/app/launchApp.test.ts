@@ -39,11 +39,11 @@ it("deletes only the files that no row references", async () => {
   expect(await services.fileStore.listFiles()).toEqual(expectedPaths);
 });
 
-it("deletes no file when the database was just created", async () => {
+it("rejects a new database beside a photo, and keeps the photo", async () => {
   const services = createTestServices();
   await services.fileStore.writeFile(ORPHAN_PATH, new Uint8Array(1));
 
-  await completeLaunch(services);
+  await expect(completeLaunch(services)).rejects.toMatchObject({ code: "databaseEmpty" });
 
   expect(await services.fileStore.listFiles()).toEqual([ORPHAN_PATH]);
 });

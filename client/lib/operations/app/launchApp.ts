@@ -1,7 +1,9 @@
-import { runRead } from "@/lib/database/connection";
-import { isDatabaseErased } from "@/lib/database/maintenance";
+import { runRead, runTransaction } from "@/lib/database/connection";
+import { insertMissingAnalyses } from "@/lib/database/damage/repairRows";
+import { hasUserRows, isErasurePending } from "@/lib/database/maintenance";
 import { migrateDatabase } from "@/lib/database/migrateDatabase";
 import { loadEntitlement } from "@/lib/operations/paywall/entitlement";
+import { isPhotoPath, isSetAsidePath } from "@/lib/operations/recovery/setAside";
 import { syncReminders } from "@/lib/operations/reminders/syncReminders";
 import { loadSettings } from "@/lib/operations/settings/settings";
 import { enqueueWrite, runRecoverableStep } from "@/lib/operations/storage/writeQueue";
@@ -10,10 +12,9 @@ import { AppError } from "@/types/errors";
 import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
 
-import { deleteOrphanedFiles, eraseResidualData } from "./cleanup";
+import { completeErasure, deleteOrphanedFiles } from "./cleanup";
 
 export interface LaunchResult {
-  wasDatabaseCreated: boolean;
   settings: Settings;
   entitlement: Entitlement;
 }
@@ -21,9 +22,9 @@ export interface LaunchResult {
 /** Does only what the first screen needs. A database that fails to open is left untouched. */
 export async function launchApp(services: CoreServices): Promise<LaunchResult> {
   try {
-    const { wasCreated } = await migrateDatabase(services.database);
+    await migrateDatabase(services.database);
+    await assertPhotosAreOwned(services);
     return {
-      wasDatabaseCreated: wasCreated,
       settings: await loadSettings(services),
       entitlement: await loadEntitlement(services),
     };
@@ -36,14 +37,22 @@ export async function launchApp(services: CoreServices): Promise<LaunchResult> {
 /** Completes whatever an interrupted operation left undone. Runs behind the first screen. */
 export async function runLaunchMaintenance(
   services: CoreServices,
-  { wasDatabaseCreated }: Pick<LaunchResult, "wasDatabaseCreated">,
+  { settings }: LaunchResult,
 ): Promise<void> {
+  const { database, fileStore } = services;
   await enqueueWrite(async () => {
-    await runRecoverableStep("clearCache", () => services.fileStore.clearCache());
-    // A new database references no file, which says nothing about the files that exist.
-    if (wasDatabaseCreated) return;
-    await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
-    await runRecoverableStep("resumeErasure", () => resumeErasure(services));
+    await runRecoverableStep("clearCache", () => fileStore.clearCache());
+    await runRecoverableStep("completeErasure", async () => {
+      if (await runRead(database, isErasurePending)) await completeErasure(services);
+    });
+    // A database that was never used references no file, which says nothing about those that exist.
+    if (settings.disclaimerAcceptedAt !== null) {
+      await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
+    }
+    await runRecoverableStep("insertMissingAnalyses", () =>
+      runTransaction(database, insertMissingAnalyses),
+    );
+    await runRecoverableStep("reserveSpace", () => fileStore.reserveSpace());
   });
   await refreshReminders(services);
 }
@@ -55,7 +64,20 @@ export function refreshReminders(services: CoreServices): Promise<void> {
   );
 }
 
-async function resumeErasure(services: CoreServices): Promise<void> {
-  const isErased = await runRead(services.database, (reader) => isDatabaseErased(reader));
-  if (isErased) await eraseResidualData(services);
+/** Rejects with `databaseEmpty` when photos have outlived their rows, and no erasure explains that. */
+async function assertPhotosAreOwned({ database, fileStore }: CoreServices): Promise<void> {
+  const isExplained = await runRead(
+    database,
+    async (reader) => (await hasUserRows(reader)) || isErasurePending(reader),
+  );
+  if (isExplained) return;
+  const photoPaths = (await fileStore.listFiles()).filter(
+    (path) => !isSetAsidePath(path) && isPhotoPath(path),
+  );
+  if (photoPaths.length > 0) {
+    throw new AppError(
+      "databaseEmpty",
+      `the database has no rows, but photoCount=${photoPaths.length}`,
+    );
+  }
 }

@@ -2,6 +2,7 @@ import { sumBy } from "es-toolkit";
 
 import { type BackupWriter, openBackupWriter } from "@/lib/backup/backupWriter";
 import { runRead } from "@/lib/database/connection";
+import { selectDamagedItems } from "@/lib/database/damage/damagedRecords";
 import { selectPhoto, selectSpotPhotoIds } from "@/lib/database/photos";
 import { selectSpotLocations } from "@/lib/database/spotLocations";
 import { selectMaxSpotNumber, selectSpots } from "@/lib/database/spots";
@@ -9,12 +10,14 @@ import { selectSpotSymptoms } from "@/lib/database/symptoms";
 import { selectSpotVisits } from "@/lib/database/visits";
 import { selectZoneMarks, selectZonePhotos, selectZones } from "@/lib/database/zones";
 import { loadSettings } from "@/lib/operations/settings/settings";
+import { hasIntactJpeg } from "@/lib/operations/storage/files";
 import {
   assertNotCancelled,
   enqueueWrite,
   runRecoverableStep,
 } from "@/lib/operations/storage/writeQueue";
-import type { BackupFile } from "@/types/backup";
+import type { BackupFile, OmittedPhoto } from "@/types/backup";
+import type { CalendarDay } from "@/types/calendarDay";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices, FileWriter } from "@/types/services";
 import type { Spot } from "@/types/spot";
@@ -74,7 +77,7 @@ async function writeContents(
   };
   let byteCount = 0;
   let completedCount = 0;
-  let missingFileCount = 0;
+  const omittedPhotos: OmittedPhoto[] = [];
 
   function writeBytes(bytes: Uint8Array): Promise<void> {
     assertNotCancelled(signal);
@@ -83,17 +86,18 @@ async function writeContents(
   }
 
   const writer = await openBackupWriter(services.cipher, { writeBytes }, { recoveryKey, manifest });
-  for (const zone of zones) missingFileCount += await writeZone(services, writer, zone);
+  for (const zone of zones) omittedPhotos.push(...(await writeZone(services, writer, zone)));
   for (const { spot, photoIds } of spots) {
     await writeSpot(services, writer, { spot, photoIds });
     for (const photoId of photoIds) {
-      const photoResult = await writePhoto(services, writer, photoId);
-      if (photoResult.isFileMissing) missingFileCount++;
+      const { isFileMissing, takenOn } = await writePhoto(services, writer, photoId);
+      if (isFileMissing) omittedPhotos.push({ name: spot.label, takenOn });
       onProgress?.({ completedCount: ++completedCount, totalCount: photoCount });
     }
   }
   await writer.writeEnd();
-  return { byteCount, spotCount: spots.length, photoCount, missingFileCount };
+  const damagedItems = await runRead(services.database, selectDamagedItems);
+  return { byteCount, spotCount: spots.length, photoCount, omittedPhotos, damagedItems };
 }
 
 function listSpotPhotoIds({ database }: CoreServices): Promise<SpotPhotoIds[]> {
@@ -106,26 +110,26 @@ function listSpotPhotoIds({ database }: CoreServices): Promise<SpotPhotoIds[]> {
   });
 }
 
-/** Returns the number of its photos whose file is missing. */
+/** Returns its photos whose file is missing. */
 async function writeZone(
   services: CoreServices,
   writer: BackupWriter,
   zone: Zone,
-): Promise<number> {
+): Promise<OmittedPhoto[]> {
   const { photos, marks } = await runRead(services.database, async (reader) => ({
     photos: await selectZonePhotos(reader, zone.id),
     marks: await selectZoneMarks(reader, zone.id),
   }));
   await writer.writeZone({ zone, marks, photoCount: photos.length });
 
-  let missingFileCount = 0;
+  const omittedPhotos: OmittedPhoto[] = [];
   for (const photo of photos) {
     const jpeg = await readOptionalFile(services, photo.filePath);
     const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
     await writer.writeZonePhoto({ photo, jpeg, thumbnailJpeg });
-    if (jpeg === null) missingFileCount++;
+    if (jpeg === null) omittedPhotos.push({ name: zone.name, takenOn: photo.takenOn });
   }
-  return missingFileCount;
+  return omittedPhotos;
 }
 
 async function writeSpot(
@@ -145,13 +149,13 @@ async function writePhoto(
   services: CoreServices,
   writer: BackupWriter,
   photoId: string,
-): Promise<{ isFileMissing: boolean }> {
+): Promise<{ isFileMissing: boolean; takenOn: CalendarDay }> {
   const photo = await runRead(services.database, (reader) => selectPhoto(reader, photoId));
   const jpeg = await readOptionalFile(services, photo.filePath);
   const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
   const shotJpeg = await readOptionalFile(services, photo.shotPath);
   await writer.writePhoto({ photo, jpeg, thumbnailJpeg, shotJpeg });
-  return { isFileMissing: jpeg === null };
+  return { isFileMissing: jpeg === null, takenOn: photo.takenOn };
 }
 
 /** Any other read error fails the backup, which must not omit a photo that still exists. */
@@ -159,5 +163,5 @@ async function readOptionalFile(
   { fileStore }: CoreServices,
   path: string | null,
 ): Promise<Uint8Array | null> {
-  return path !== null && (await fileStore.hasFile(path)) ? fileStore.readFile(path) : null;
+  return path !== null && (await hasIntactJpeg(fileStore, path)) ? fileStore.readFile(path) : null;
 }

@@ -1,18 +1,21 @@
+import { differenceBy } from "es-toolkit";
+
 import { openBackupReader } from "@/lib/backup/backupReader";
 import { deriveRecordSecrets } from "@/lib/backup/header";
-import { formatRecoveryKey, parseRecoveryKey } from "@/lib/backup/recoveryKey";
-import { runTransaction } from "@/lib/database/connection";
+import { runTransaction, runTrialTransaction, type Transaction } from "@/lib/database/connection";
+import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSpots } from "@/lib/database/spots";
 import { recompareSpots } from "@/lib/operations/backup/restore/recompareSpots";
 import {
-  createRestoreState,
+  createRestoreContext,
   type RestoreContext,
 } from "@/lib/operations/backup/restore/restoreContext";
 import { restoreRecords } from "@/lib/operations/backup/restore/restoreRecords";
-import { restoreSettings } from "@/lib/operations/backup/restore/restoreSettings";
+import { adoptRecoveryKey, restoreSettings } from "@/lib/operations/backup/restore/restoreSettings";
 import { syncRemindersAfterCommit } from "@/lib/operations/reminders/syncReminders";
 import { deleteUnreferencedFiles } from "@/lib/operations/storage/files";
 import { assertNotCancelled, enqueueWrite } from "@/lib/operations/storage/writeQueue";
+import { isProActive, selectPausedSpots } from "@/lib/rules/paywall/tiers";
 import type { PickedBackup, RestoreSummary } from "@/types/backup";
 import type { ProgressListener } from "@/types/progress";
 import type { CoreServices } from "@/types/services";
@@ -27,6 +30,20 @@ export interface RestoreRequest {
   onComparisonProgress?: ProgressListener;
 }
 
+/** Runs the restore's own steps and rolls them back, so the preview cannot differ from the result. */
+export function previewRestore(
+  services: CoreServices,
+  request: RestoreRequest,
+  onProgress?: ProgressListener,
+): Promise<RestoreSummary> {
+  async function previewContents(transaction: Transaction): Promise<RestoreSummary> {
+    const context = await createRestoreContext({ transaction, services, writtenPaths: null });
+    return restoreContents(context, request, onProgress);
+  }
+
+  return enqueueWrite(() => runTrialTransaction(services.database, previewContents));
+}
+
 /**
  * Adds what the phone lacks and overwrites nothing, then closes `backup`. The transaction stays
  * open while the file is read, so no record waits in memory and any failure undoes all of them.
@@ -36,68 +53,67 @@ export function restoreBackup(
   request: RestoreRequest,
   onProgress?: ProgressListener,
 ): Promise<RestoreSummary> {
-  const { database, fileStore, keyStore } = services;
+  const { signal, onComparisonProgress } = request;
+  const writtenPaths: string[] = [];
+
+  async function storeContents(transaction: Transaction): Promise<RestoreSummary> {
+    const context = await createRestoreContext({ transaction, services, writtenPaths });
+    const summary = await restoreContents(context, request, onProgress);
+    await recompareSpots(context, (progress) => {
+      assertNotCancelled(signal);
+      onComparisonProgress?.(progress);
+    });
+    assertNotCancelled(signal);
+    await adoptRecoveryKey(context, request.recoveryKey);
+    return summary;
+  }
+
   return enqueueWrite(async () => {
-    const state = createRestoreState(services);
-    const isKeyAdopted = await hasNoStoredKey(services);
-    let summary: RestoreSummary;
     try {
-      summary = await runTransaction(database, (transaction) =>
-        restoreContents({ ...state, transaction }, { ...request, isKeyAdopted }, onProgress),
-      );
+      const summary = await runTransaction(services.database, storeContents);
+      await syncRemindersAfterCommit(services);
+      return summary;
     } catch (error) {
-      await deleteUnreferencedFiles(fileStore, state.writtenPaths);
+      await deleteUnreferencedFiles(services.fileStore, writtenPaths);
       throw error;
     } finally {
       await closeBackupReader(request.backup.reader);
     }
-
-    if (isKeyAdopted) {
-      const recoveryKey = formatRecoveryKey(parseRecoveryKey(request.recoveryKey));
-      await keyStore.writeRecoveryKey(recoveryKey).catch((error: unknown) => {
-        console.warn("writeRecoveryKey failed, so the next backup generates a new key", error);
-      });
-    }
-    await syncRemindersAfterCommit(services);
-    return summary;
   });
 }
 
 async function restoreContents(
   context: RestoreContext,
-  request: RestoreRequest & { isKeyAdopted: boolean },
+  { backup, recoveryKey, signal }: RestoreRequest,
   onProgress?: ProgressListener,
 ): Promise<RestoreSummary> {
-  const { services, counts } = context;
-  const { backup, recoveryKey, signal, isKeyAdopted, onComparisonProgress } = request;
-  const secrets = deriveRecordSecrets(backup.header, recoveryKey);
-  const reader = await openBackupReader(services.cipher, backup.reader, secrets);
-  const storedSpots = await selectSpots(context.transaction);
+  const { transaction, services, counts } = context;
+  backup.reader.seekTo(backup.header.length);
+  const reader = await openBackupReader(
+    services.cipher,
+    backup.reader,
+    deriveRecordSecrets(backup.header, recoveryKey),
+  );
+  const { manifest } = reader;
 
-  const { hasSharedSpot } = await restoreRecords(context, { reader, storedSpots }, (progress) => {
+  const storedSpots = await selectSpots(transaction);
+  const spotCount = await restoreRecords(context, { reader, storedSpots }, (progress) => {
     assertNotCancelled(signal);
     onProgress?.(progress);
   });
-  await recompareSpots(context, (progress) => {
-    assertNotCancelled(signal);
-    onComparisonProgress?.(progress);
-  });
-  const settingsSummary = await restoreSettings(context, {
-    manifest: reader.manifest,
-    hasSharedSpot,
-    wasDatabaseEmpty: storedSpots.length === 0,
-    isKeyAdopted,
-  });
-  assertNotCancelled(signal);
-  return { backupCreatedAt: reader.manifest.createdAt, counts, ...settingsSummary };
-}
 
-/** A key that cannot be read right now may still exist, and must not be replaced. */
-async function hasNoStoredKey({ keyStore }: CoreServices): Promise<boolean> {
-  try {
-    return (await keyStore.readRecoveryKey()) === null;
-  } catch (error) {
-    console.warn("readRecoveryKey failed, so the stored key is kept", error);
-    return false;
-  }
+  const isPro = isProActive(await selectEntitlement(transaction), services.clock.getNow());
+  const pausedSpots = differenceBy(
+    selectPausedSpots(await selectSpots(transaction), isPro),
+    selectPausedSpots(storedSpots, isPro),
+    ({ id }) => id,
+  );
+  return {
+    backupCreatedAt: manifest.createdAt,
+    totals: { spotCount, photoCount: manifest.photoCount, zoneCount: manifest.zoneCount },
+    counts,
+    differingNames: [...context.differingNames],
+    pausedLabels: pausedSpots.map(({ label }) => label),
+    ...(await restoreSettings(context, { manifest, hasSpots: storedSpots.length > 0 })),
+  };
 }

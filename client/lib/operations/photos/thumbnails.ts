@@ -1,42 +1,62 @@
+import { attempt } from "es-toolkit";
+
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
-import type { PhotoPaths } from "@/lib/operations/storage/files";
+import { hasIntactJpeg, type PhotoPaths } from "@/lib/operations/storage/files";
 import { renderStoredJpeg } from "@/lib/operations/storage/images";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
-import type { ComparisonInput } from "@/types/analysis";
+import type { ComparisonInput, RgbaImage } from "@/types/analysis";
+import { hasErrorCode } from "@/types/errors";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { CoreServices, FileServices } from "@/types/services";
 
-/** Falls back to downscaling the full-size file. Returns null when both files are missing. */
-async function readThumbnailJpeg(
-  services: FileServices,
-  { filePath, thumbnailPath }: PhotoPaths,
-): Promise<Uint8Array | null> {
-  const { fileStore } = services;
-  if (await fileStore.hasFile(thumbnailPath)) return fileStore.readFile(thumbnailPath);
-  if (!(await fileStore.hasFile(filePath))) return null;
-  return renderStoredJpeg(services, filePath, THUMBNAIL_SIZE_PX);
-}
-
+/** `image` is null when neither of the photo's files decodes. */
 export async function loadComparisonInput(
   services: FileServices,
   photo: AnalyzedPhoto,
   pendingThumbnail?: Uint8Array,
 ): Promise<ComparisonInput> {
-  const thumbnailJpeg = pendingThumbnail ?? (await readThumbnailJpeg(services, photo));
   return {
-    image: thumbnailJpeg === null ? null : decodeJpeg(thumbnailJpeg),
+    image:
+      pendingThumbnail === undefined
+        ? await loadThumbnail(services, photo)
+        : decodeJpeg(pendingThumbnail),
     measurement: photo.measurement,
     sizeReference: photo.sizeReference,
   };
 }
 
-/** Regenerates the 256 px copy. Returns false when the full-size file is missing too. */
+/** Regenerates the 256 px copy. Returns false when the full-size file is missing or damaged too. */
 export function repairThumbnail(services: CoreServices, photo: PhotoPaths): Promise<boolean> {
   return enqueueWrite(async () => {
-    if (!(await services.fileStore.hasFile(photo.filePath))) return false;
-    const thumbnailJpeg = await renderStoredJpeg(services, photo.filePath, THUMBNAIL_SIZE_PX);
-    await services.fileStore.writeFile(photo.thumbnailPath, thumbnailJpeg);
-    return true;
+    const thumbnailJpeg = await renderThumbnail(services, photo);
+    if (thumbnailJpeg !== null)
+      await services.fileStore.writeFile(photo.thumbnailPath, thumbnailJpeg);
+    return thumbnailJpeg !== null;
   });
+}
+
+/** Falls back to downscaling the full-size file. */
+async function loadThumbnail(services: FileServices, photo: PhotoPaths): Promise<RgbaImage | null> {
+  const { fileStore } = services;
+  if (await hasIntactJpeg(fileStore, photo.thumbnailPath)) {
+    const storedJpeg = await fileStore.readFile(photo.thumbnailPath);
+    const [, image] = attempt(() => decodeJpeg(storedJpeg));
+    if (image !== null) return image;
+  }
+  const renderedJpeg = await renderThumbnail(services, photo);
+  return renderedJpeg && decodeJpeg(renderedJpeg);
+}
+
+async function renderThumbnail(
+  services: FileServices,
+  { filePath }: PhotoPaths,
+): Promise<Uint8Array | null> {
+  if (!(await hasIntactJpeg(services.fileStore, filePath))) return null;
+  try {
+    return await renderStoredJpeg(services, filePath, THUMBNAIL_SIZE_PX);
+  } catch (error) {
+    if (hasErrorCode(error, "imageUnreadable")) return null;
+    throw error;
+  }
 }

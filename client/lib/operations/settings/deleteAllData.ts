@@ -1,15 +1,13 @@
-import { runTransaction } from "@/lib/database/connection";
 import { deleteAllRows } from "@/lib/database/maintenance";
-import { deleteOrphanedFiles, eraseResidualData } from "@/lib/operations/app/cleanup";
+import { completeErasure } from "@/lib/operations/app/cleanup";
+import { runDeletion } from "@/lib/operations/storage/runDeletion";
 import { enqueueWrite, runRecoverableStep } from "@/lib/operations/storage/writeQueue";
 import type { CoreServices } from "@/types/services";
 
+/** Keeps only the cached entitlement, so that Pro stays without a connection to the store. */
 export function deleteAllData(services: CoreServices): Promise<void> {
-  const { database, fileStore } = services;
   return enqueueWrite(async () => {
-    await runTransaction(database, (transaction) => deleteAllRows(transaction));
-    await runRecoverableStep("deleteOrphanedFiles", () => deleteOrphanedFiles(services));
-    await runRecoverableStep("clearCache", () => fileStore.clearCache());
-    await eraseResidualData(services);
+    await runDeletion(services, deleteAllRows);
+    await runRecoverableStep("completeErasure", () => completeErasure(services));
   });
 }

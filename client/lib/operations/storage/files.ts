@@ -1,9 +1,12 @@
-import { compact } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 
 import type { AnalyzedPhoto, CheckedPhoto, Photo } from "@/types/photo";
 import type { FileStore } from "@/types/services";
 
 import { runRecoverableStep } from "./writeQueue";
+
+/** The encoders that write the stored files append nothing after it. */
+const JPEG_END_MARKER = [0xff, 0xd9];
 
 export type PhotoPaths = Pick<Photo, "filePath" | "thumbnailPath">;
 
@@ -57,7 +60,17 @@ export function checkPhotoFiles(
   return Promise.all(
     photos.map(async (photo) => ({
       ...photo,
-      isFileMissing: !(await fileStore.hasFile(photo.filePath)),
+      isFileMissing: !(await hasIntactJpeg(fileStore, photo.filePath)),
     })),
   );
+}
+
+/** False for a file that is missing or cut short, which counts as missing everywhere. */
+export async function hasIntactJpeg(fileStore: FileStore, path: string): Promise<boolean> {
+  const endBytes = await fileStore.readFileEnd(path, JPEG_END_MARKER.length);
+  return endBytes !== null && hasJpegEndMarker(endBytes);
+}
+
+export function hasJpegEndMarker(bytes: Uint8Array): boolean {
+  return isEqual([...bytes.subarray(-JPEG_END_MARKER.length)], JPEG_END_MARKER);
 }

@@ -3,14 +3,14 @@ import { minutesToMilliseconds } from "date-fns";
 const BACKGROUND_TIMEOUT_MS = minutesToMilliseconds(1);
 
 /**
- * Android runs pickers, the share sheet and system prompts as other activities, which put the app
+ * Android runs pickers and system prompts as other activities, which put the app
  * in the background. That time is still limited, because the user can leave the phone from there.
  */
 const SYSTEM_UI_TIMEOUT_MS = minutesToMilliseconds(10);
 
 export interface BackgroundPeriod {
   startedAt: Date;
-  /** The app was waiting for a picker, the share sheet or a system prompt at `startedAt`. */
+  /** The app was waiting for a picker or a system prompt at `startedAt`. */
   isForSystemUi: boolean;
 }
 

@@ -3,7 +3,7 @@ import { addDays } from "date-fns";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { FREE_TREND_PHOTO_LIMIT } from "@/constants/thresholds";
 import type { Entitlement } from "@/types/entitlement";
-import type { SpotStatus } from "@/types/spot";
+import type { Spot, SpotStatus } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
 export const FREE_ACTIVE_SPOT_LIMIT = 3;
@@ -43,4 +43,11 @@ export function canChooseComparedPhotos(isPro: boolean): boolean {
 
 export function isReportSummaryOnly(isPro: boolean): boolean {
   return !isPro;
+}
+
+/** The active spots that the free limit keeps from taking photos. `spots` is oldest first. */
+export function selectPausedSpots(spots: Spot[], isPro: boolean): Spot[] {
+  return spots
+    .filter(({ status }) => SPOT_STATUS_RULES[status].usesActiveSlot)
+    .filter((_spot, olderCount) => !canActivateSpot(olderCount, isPro));
 }

@@ -56,7 +56,7 @@ async function compareGainedPhotos(
       stalePhotoIds.has(id) ||
       ((isBaselineRepaired || repairedPhotoIds.has(id)) && !comparison?.isScaleVerified),
   );
-  if (affectedPhotos.length === 0) return { spot, photos };
+  if (affectedPhotos.length === 0 && baseline.comparison === null) return { spot, photos };
 
   const results = await reanalyzePhotos(services, baseline, affectedPhotos, {
     stalePhotoIds,

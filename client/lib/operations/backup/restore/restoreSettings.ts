@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 
 import type { Manifest } from "@/lib/backup/records/manifest";
+import { formatRecoveryKey, parseRecoveryKey } from "@/lib/backup/recoveryKey";
 import { selectRestoredSettings } from "@/lib/backup/restoredSettings";
 import { selectSettings, upsertSettings } from "@/lib/database/settings";
 import type { RestoreSummary } from "@/types/backup";
@@ -10,29 +11,23 @@ import type { RestoreContext } from "./restoreContext";
 
 interface SettingsRestore {
   manifest: Manifest;
-  hasSharedSpot: boolean;
-  /** The phone had no spots, so the backup now holds everything that is on it. */
-  wasDatabaseEmpty: boolean;
-  /** The backup's key becomes this phone's key. Typing it has shown that the user saved it. */
-  isKeyAdopted: boolean;
+  /** The phone had spots, so it keeps its settings, and the backup does not hold all that is on it. */
+  hasSpots: boolean;
 }
 
 export async function restoreSettings(
   { transaction, services: { authenticator } }: RestoreContext,
-  { manifest, hasSharedSpot, wasDatabaseEmpty, isKeyAdopted }: SettingsRestore,
+  { manifest, hasSpots }: SettingsRestore,
 ): Promise<Pick<RestoreSummary, "arePreferencesRestored" | "isAppLockRestored">> {
   const settings = await selectSettings(transaction);
+  const isDeviceSecured = await authenticator.isDeviceSecured();
   const changes = selectRestoredSettings(manifest.settings, {
     settings,
-    hasSharedSpot,
-    isDeviceSecured: await authenticator.isDeviceSecured(),
+    hasSpots,
+    isDeviceSecured,
   });
-  const newSettings: Settings = {
-    ...settings,
-    ...changes,
-    lastBackupAt: settings.lastBackupAt ?? (wasDatabaseEmpty ? manifest.createdAt : null),
-    isRecoveryKeyConfirmed: settings.isRecoveryKeyConfirmed || isKeyAdopted,
-  };
+  const lastBackupAt = settings.lastBackupAt ?? (hasSpots ? null : manifest.createdAt);
+  const newSettings: Settings = { ...settings, ...changes, lastBackupAt };
   if (!isEqual(newSettings, settings)) await upsertSettings(transaction, newSettings);
 
   const { isAppLockEnabled, disclaimerAcceptedAt, backupPromptDismissedAt, ...preferences } =
@@ -41,4 +36,21 @@ export async function restoreSettings(
     arePreferencesRestored: Object.keys(preferences).length > 0,
     isAppLockRestored: isAppLockEnabled === true,
   };
+}
+
+/**
+ * Makes the backup's key this phone's key, unless the user has confirmed another. An unconfirmed key
+ * has locked no backup, so replacing it loses nothing even if the restore then fails to commit.
+ */
+export async function adoptRecoveryKey(
+  { transaction, services: { keyStore } }: RestoreContext,
+  typedKey: string,
+): Promise<void> {
+  const settings = await selectSettings(transaction);
+  const recoveryKey = formatRecoveryKey(parseRecoveryKey(typedKey));
+  const storedKey = await keyStore.readRecoveryKey();
+  if (settings.isRecoveryKeyConfirmed && storedKey !== null) return;
+
+  if (storedKey !== recoveryKey) await keyStore.writeRecoveryKey(recoveryKey);
+  await upsertSettings(transaction, { ...settings, isRecoveryKeyConfirmed: true });
 }

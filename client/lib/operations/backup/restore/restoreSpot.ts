@@ -3,12 +3,12 @@ import { differenceBy, isEqual } from "es-toolkit";
 import type { SpotEntry } from "@/lib/backup/entries";
 import { findPhoto } from "@/lib/database/photos";
 import { selectSpotLocations, upsertSpotLocation } from "@/lib/database/spotLocations";
-import { selectMaxSpotNumber, upsertSpot } from "@/lib/database/spots";
+import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import { hasSymptom, upsertSymptom } from "@/lib/database/symptoms";
 import { selectSpotVisits, upsertVisit } from "@/lib/database/visits";
 import type { Spot } from "@/types/spot";
 
-import type { RestoreContext } from "./restoreContext";
+import { hasSameFields, repairRecord, type RestoreContext } from "./restoreContext";
 
 /** Keeps the spot's number unless another spot has it. `maxSpotNumber` is the backup's highest. */
 export async function addSpot(
@@ -25,12 +25,23 @@ export async function addSpot(
   counts.spotCount++;
 }
 
-/** Fills in the baseline and the pin that `storedSpot` lacks. Its other fields stay. */
-export async function completeSpot(
-  context: RestoreContext,
-  storedSpot: Spot,
-  entry: SpotEntry,
-): Promise<void> {
+/** Fills in the baseline and the pin that the stored spot lacks. Its other fields stay. */
+export async function completeSpot(context: RestoreContext, entry: SpotEntry): Promise<void> {
+  await repairRecord(context, "spots", entry.spot);
+  const storedSpot = await selectSpot(context.transaction, entry.spot.id);
+  if (
+    !hasSameFields<Spot>(storedSpot, entry.spot, [
+      "label",
+      "notes",
+      "bodyArea",
+      "side",
+      "reminderMonths",
+      "status",
+    ])
+  ) {
+    context.differingNames.add(storedSpot.label);
+  }
+
   // A pin determines the body area and side, so it must not contradict those on the phone.
   const isPinValid =
     storedSpot.bodyArea === entry.spot.bodyArea && storedSpot.side === entry.spot.side;
@@ -47,10 +58,12 @@ export async function completeSpot(
 
 /** The spot's photos must already be stored. */
 export async function addSymptoms(
-  { transaction, counts }: RestoreContext,
+  context: RestoreContext,
   { spot, symptoms }: SpotEntry,
 ): Promise<void> {
+  const { transaction, counts } = context;
   for (const symptom of symptoms) {
+    await repairRecord(context, "symptoms", symptom);
     if (await hasSymptom(transaction, symptom.id)) continue;
     const photo = symptom.photoId === null ? null : await findPhoto(transaction, symptom.photoId);
     await upsertSymptom(transaction, {
@@ -63,12 +76,15 @@ export async function addSymptoms(
 }
 
 export async function addVisits(
-  { transaction }: RestoreContext,
+  context: RestoreContext,
   { spot, visits }: SpotEntry,
 ): Promise<void> {
+  const { transaction, counts } = context;
+  for (const visit of visits) await repairRecord(context, "visits", visit);
   const storedVisits = await selectSpotVisits(transaction, spot.id);
   for (const visit of differenceBy(visits, storedVisits, ({ id }) => id)) {
     await upsertVisit(transaction, { ...visit, spotId: spot.id });
+    counts.visitCount++;
   }
 }
 

@@ -1,4 +1,4 @@
-import { differenceBy } from "es-toolkit";
+import { differenceBy, isEqual } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 
 import type { ZonePhotoEntry } from "@/lib/backup/entries";
@@ -14,7 +14,13 @@ import {
 import { createZonePhotoPaths } from "@/lib/operations/storage/files";
 import type { ZonePhoto } from "@/types/zone";
 
-import { type RestoreContext, writeNewFile } from "./restoreContext";
+import {
+  hasSameFields,
+  repairFile,
+  repairRecord,
+  type RestoreContext,
+  writeNewFile,
+} from "./restoreContext";
 
 /** Adds the zone, and the photos, files and marks that it lacks. `readPhoto` yields each photo. */
 export async function restoreZone(
@@ -23,13 +29,21 @@ export async function restoreZone(
   readPhoto: () => Promise<ZonePhotoEntry>,
 ): Promise<void> {
   const { transaction } = context;
-  const isStored = (await selectZones(transaction)).some(({ id }) => id === zone.id);
-  if (!isStored) await upsertZone(transaction, zone);
+  await repairRecord(context, "zones", zone);
+  const storedZone = (await selectZones(transaction)).find(({ id }) => id === zone.id);
+  if (storedZone === undefined) {
+    await upsertZone(transaction, zone);
+    context.counts.zoneCount++;
+  } else if (!hasSameFields(storedZone, zone, ["name", "bodyArea", "side", "reminderMonths"])) {
+    context.differingNames.add(storedZone.name);
+  }
 
-  const storedPhotos = await selectZonePhotos(transaction, zone.id);
   for (let index = 0; index < photoCount; index++) {
     const entry = await readPhoto();
-    const storedPhoto = storedPhotos.find(({ id }) => id === entry.photo.id);
+    await repairRecord(context, "zonePhotos", entry.photo);
+    const storedPhoto = (await selectZonePhotos(transaction, zone.id)).find(
+      ({ id }) => id === entry.photo.id,
+    );
     if (storedPhoto === undefined) await addZonePhoto(context, zone.id, entry);
     else await repairZonePhoto(context, storedPhoto, entry);
   }
@@ -53,18 +67,29 @@ async function addZonePhoto(
     filePath: paths.filePath,
     thumbnailPath: thumbnailJpeg && paths.thumbnailPath,
   });
-  context.counts.locationPhotoCount++;
+  context.counts.zonePhotoCount++;
 }
 
-/** The file is put back under a new path, which takes effect only when the transaction commits. */
 async function repairZonePhoto(
   context: RestoreContext,
   photo: ZonePhoto,
-  { jpeg }: ZonePhotoEntry,
+  { jpeg, thumbnailJpeg }: ZonePhotoEntry,
 ): Promise<void> {
-  if (jpeg === null || (await context.services.fileStore.hasFile(photo.filePath))) return;
-  const { filePath } = createZonePhotoPaths(createUuid());
-  await writeNewFile(context, filePath, jpeg);
-  await upsertZonePhoto(context.transaction, { ...photo, filePath });
+  const newPaths = createZonePhotoPaths(createUuid());
+  const repairedPhoto = {
+    ...photo,
+    filePath: await repairFile(context, jpeg, {
+      storedPath: photo.filePath,
+      newPath: newPaths.filePath,
+    }),
+    thumbnailPath:
+      photo.thumbnailPath &&
+      (await repairFile(context, thumbnailJpeg, {
+        storedPath: photo.thumbnailPath,
+        newPath: newPaths.thumbnailPath,
+      })),
+  };
+  if (isEqual(repairedPhoto, photo)) return;
+  await upsertZonePhoto(context.transaction, repairedPhoto);
   context.counts.repairedPhotoCount++;
 }
