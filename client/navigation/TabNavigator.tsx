@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { TAB_TITLES } from "@/constants/text/navigation";
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useRequestedRestore } from "@/hooks/recovery/useRecovery";
+import { useDueRefresh } from "@/hooks/reminders/useDueRefresh";
 import { useReminderTaps } from "@/hooks/reminders/useReminderTaps";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { BodyScreen } from "@/screens/BodyScreen";
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactElement {
   const { playSelection } = useHaptics();
   // The tabs mount only after the disclaimer is accepted, so a tap cannot skip it.
   useReminderTaps();
+  useDueRefresh();
   useRequestedRestore();
 
   return (

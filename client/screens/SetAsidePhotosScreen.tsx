@@ -15,8 +15,10 @@ import { RECOVERY_TEXT } from "@/constants/text/recovery";
 import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useDeleteSetAsideData, useSetAsidePhotos } from "@/hooks/recovery/queries";
+import { useSharePhoto } from "@/hooks/share/useSharePhoto";
 import { useConfirmation } from "@/hooks/ui/useConfirmation";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
+import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 
 const COLUMN_COUNT = 3;
 
@@ -43,7 +45,7 @@ export function SetAsidePhotosScreen(): ReactElement {
 }
 
 function SetAsideGrid({ paths }: { paths: string[] }): ReactElement {
-  const { fileStore } = useServices();
+  const { fileStore, clock } = useServices();
   const { sharePhoto } = useSharePhoto();
   const deletion = useDeleteSetAsideData();
   const requestConfirmation = useConfirmation();
@@ -71,7 +73,12 @@ function SetAsideGrid({ paths }: { paths: string[] }): ReactElement {
           <View key={path} style={styles.cell}>
             <SpringPressable
               aria-label={RECOVERY_TEXT.formatPhotoLabel(rowIndex * COLUMN_COUNT + index + 1)}
-              onPress={() => sharePhoto(path, RECOVERY_TEXT.photoName)}
+              onPress={() =>
+                sharePhoto(
+                  { filePath: path, takenOn: getCalendarDay(clock.getNow()) },
+                  RECOVERY_TEXT.photoName,
+                )
+              }
             >
               <Image
                 alt=""

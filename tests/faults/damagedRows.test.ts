@@ -112,6 +112,7 @@ it.each([
 ])("recomputes %s", async (_damage, sql) => {
   const services = await cloneWithDamage(sql);
   await runLaunchMaintenance(services, await launchApp(services));
+  await loadSpotDetail(services, fixture.spot.id);
 
   await remeasureOutdatedSpots(services);
 

@@ -155,6 +155,17 @@ describe("making a backup", () => {
     expect(await screen.findByText("Your backup is ready")).toBeVisible();
   });
 
+  it("asks for confirmation after the file is saved to a directory", async () => {
+    const { services } = await prepareServices();
+    services.shareSheet.saveToDirectory = jest.fn(async () => true);
+    await openBackupScreen(services);
+    await pressButton("Create backup");
+
+    await pressButton("Save to a folder");
+
+    expect(await screen.findByText("Did you save the file?")).toBeVisible();
+  });
+
   it("does not ask for confirmation when sharing failed", async () => {
     const { services } = await prepareServices();
     services.shareSheet.isFailing = true;

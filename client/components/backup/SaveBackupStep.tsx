@@ -15,7 +15,8 @@ import type { BackupFile } from "@/types/backup";
 import { StepHeading } from "./StepHeading";
 
 export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
-  const { wasShared, isConfirming, error, shareFile, confirmSaved } = useBackupSharing(file);
+  const { wasShared, isConfirming, error, shareFile, saveToDirectory, confirmSaved } =
+    useBackupSharing(file);
 
   const omissions = [
     ...file.omittedPhotos.map(BACKUP_TEXT.formatOmittedPhoto),
@@ -34,6 +35,14 @@ export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
         </>
       ) : (
         <Button label={BACKUP_TEXT.share} icon="share" onPress={shareFile} />
+      )}
+      {saveToDirectory && (
+        <Button
+          label={BACKUP_TEXT.saveToDirectory}
+          icon="folder"
+          variant="text"
+          onPress={saveToDirectory}
+        />
       )}
     </>
   );

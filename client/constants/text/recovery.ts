@@ -68,7 +68,8 @@ export const RECOVERY_TEXT = {
   setAsideExplanation:
     "These photos outlived their records. Tap one to save a copy, which you can import into a spot.",
   formatPhotoLabel: (photoNumber: number): string => `Save a copy of photo ${photoNumber}`,
-  photoName: "Set-aside photo",
+  /** Followed by today's date, because the photo's own is lost. */
+  photoName: "Set-aside photo saved",
   noPhotosTitle: "No set-aside photos",
   noPhotosMessage: "Photos appear here only after their records were damaged.",
   deleteSetAside: "Delete them all",

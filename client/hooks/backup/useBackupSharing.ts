@@ -16,6 +16,8 @@ export interface BackupSharing {
   isConfirming: boolean;
   error: unknown;
   shareFile: () => void;
+  /** Undefined where the share sheet itself can save a file. */
+  saveToDirectory: (() => void) | undefined;
   confirmSaved: () => void;
 }
 
@@ -29,15 +31,20 @@ export function useBackupSharing(file: BackupFile): BackupSharing {
   const [wasShared, setWasShared] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  const shareFile = useExclusiveAction(async () => {
+  const uri = fileStore.getUri(file.path);
+  const { saveToDirectory } = shareSheet;
+
+  const shareFile = useExclusiveAction(() => {
     setError(null);
-    const uri = fileStore.getUri(file.path);
-    try {
-      await shareSheet.shareFile({ uri, kind: "backup", title: BACKUP_TEXT.shareTitle });
-      setWasShared(true);
-    } catch (shareError) {
-      setError(shareError);
-    }
+    return shareSheet
+      .shareFile({ uri, kind: "backup", title: BACKUP_TEXT.shareTitle })
+      .then(() => setWasShared(true), setError);
+  });
+
+  // The user still confirms, because a directory on this phone is lost with the phone.
+  const copyFile = useExclusiveAction(async () => {
+    setError(null);
+    await saveToDirectory?.(uri).then((isSaved) => isSaved && setWasShared(true), setError);
   });
 
   const confirmSaved = useExclusiveAction(async () => {
@@ -53,5 +60,12 @@ export function useBackupSharing(file: BackupFile): BackupSharing {
     }
   });
 
-  return { wasShared, isConfirming: settingsUpdate.isPending, error, shareFile, confirmSaved };
+  return {
+    wasShared,
+    isConfirming: settingsUpdate.isPending,
+    error,
+    shareFile,
+    saveToDirectory: saveToDirectory && copyFile,
+    confirmSaved,
+  };
 }

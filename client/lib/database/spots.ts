@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
-import { calendarDaySchema } from "@/types/calendarDay";
 import {
   bodyPinSchema,
   remeasuredWarningSchema,
@@ -31,11 +30,6 @@ export const spotRowSchema = spotSchema.extend({
 
 const countRowSchema = z.object({ count: z.int() }).transform(({ count }) => count);
 
-const reminderSourceSchema = spotSchema
-  .pick({ id: true, status: true, reminderMonths: true })
-  .extend({ takenAt: timestampColumn, takenOn: calendarDaySchema });
-export type ReminderSource = z.infer<typeof reminderSourceSchema>;
-
 /** Oldest first. */
 export function selectSpots(reader: ReadHandle): Promise<Spot[]> {
   return selectRecords(reader, spotRowSchema, "SELECT * FROM spots ORDER BY createdAt, rowid");
@@ -55,19 +49,6 @@ export function countOlderActiveSpots(reader: ReadHandle, spotId: string): Promi
      WHERE status IN (SELECT value FROM json_each(?))
        AND (createdAt, rowid) < (SELECT createdAt, rowid FROM spots WHERE id = ?)`,
     [JSON.stringify(slotStatuses), spotId],
-  );
-}
-
-/** Each spot that has a photo, with its newest one that is not after `now`, or else with any. */
-export function selectReminderSources(reader: ReadHandle, now: Date): Promise<ReminderSource[]> {
-  return selectRecords(
-    reader,
-    reminderSourceSchema,
-    `SELECT spots.id, status, reminderMonths, takenAt, takenOn FROM spots JOIN photos ON photos.id = COALESCE(
-       (SELECT id FROM photos WHERE spotId = spots.id AND takenAt <= ? ORDER BY takenAt DESC LIMIT 1),
-       baselinePhotoId
-     )`,
-    [now.getTime()],
   );
 }
 

@@ -10,6 +10,7 @@ import { reportRowSchema } from "@/lib/database/reports";
 import { settingsRowSchema } from "@/lib/database/settings";
 import { spotRowSchema } from "@/lib/database/spots";
 import { symptomRowSchema } from "@/lib/database/symptoms";
+import { visitRowSchema } from "@/lib/database/visits";
 import type { SqlValue } from "@/types/services";
 import { DEFAULT_SETTINGS } from "@/types/settings";
 
@@ -31,6 +32,7 @@ export const TABLE_RULES: Record<string, TableRules> = {
   spots: { rowSchema: spotRowSchema, origin: "user" },
   photos: { rowSchema: photoRowSchema, origin: "user" },
   symptoms: { rowSchema: symptomRowSchema, origin: "user" },
+  visits: { rowSchema: visitRowSchema, origin: "user" },
   reports: { rowSchema: reportRowSchema, origin: "user" },
   settings: { rowSchema: settingsRowSchema, origin: "user" },
   measurements: { rowSchema: measurementRowSchema, origin: "analysis" },

@@ -10,6 +10,7 @@ import {
 import { selectRetainedBackupPaths } from "@/lib/operations/backup/backupFiles";
 import { isSetAsidePath } from "@/lib/operations/recovery/setAside";
 import { deleteUnreferencedFiles } from "@/lib/operations/storage/files";
+import { isRetainedSharePath } from "@/lib/rules/share/sharePaths";
 import type { CoreServices } from "@/types/services";
 
 /** Deletes nothing if any read fails, or while a damaged row may have owned a file. Must run in the write queue. */
@@ -27,7 +28,9 @@ export async function deleteOrphanedFiles({
   const unreferencedPaths = difference(await fileStore.listFiles(), referencedPaths);
   const retainedPaths = [
     ...selectRetainedBackupPaths(unreferencedPaths, clock.getNow()),
-    ...unreferencedPaths.filter(isSetAsidePath),
+    ...unreferencedPaths.filter(
+      (path) => isSetAsidePath(path) || isRetainedSharePath(path, clock.getNow()),
+    ),
   ];
   await deleteUnreferencedFiles(fileStore, difference(unreferencedPaths, retainedPaths));
 }

@@ -39,8 +39,8 @@ export async function restoreSettings(
 }
 
 /**
- * Makes the backup's key this phone's key, unless the user has confirmed another. An unconfirmed key
- * has locked no backup, so replacing it loses nothing even if the restore then fails to commit.
+ * Makes the backup's key this phone's key, unless the user has confirmed another. Typing it shows
+ * that the user saved it. An unconfirmed key has encrypted no backup, so replacing it loses nothing.
  */
 export async function adoptRecoveryKey(
   { transaction, services: { keyStore } }: RestoreContext,
@@ -49,8 +49,8 @@ export async function adoptRecoveryKey(
   const settings = await selectSettings(transaction);
   const recoveryKey = formatRecoveryKey(parseRecoveryKey(typedKey));
   const storedKey = await keyStore.readRecoveryKey();
-  if (settings.isRecoveryKeyConfirmed && storedKey !== null) return;
+  if (storedKey === recoveryKey || (storedKey !== null && settings.isRecoveryKeyConfirmed)) return;
 
-  if (storedKey !== recoveryKey) await keyStore.writeRecoveryKey(recoveryKey);
+  await keyStore.writeRecoveryKey(recoveryKey);
   await upsertSettings(transaction, { ...settings, isRecoveryKeyConfirmed: true });
 }
