@@ -1,8 +1,8 @@
 import type { ReadHandle } from "@/lib/database/connection";
 import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSettings } from "@/lib/database/settings";
-import { assessSeries, getSeries } from "@/lib/rules/attention/assessment";
-import { getUrgency } from "@/lib/rules/attention/urgency";
+import { getSeries } from "@/lib/rules/attention/assessment";
+import { getSpotAttention } from "@/lib/rules/attention/spotAttention";
 import { getPhotoRestriction, isProActive } from "@/lib/rules/paywall/tiers";
 import { getDateAnomaly, getLatestIndex, sortPhotos } from "@/lib/rules/photos/photoOrder";
 import {
@@ -11,7 +11,6 @@ import {
   isReminderOverdue,
   type ReminderTime,
 } from "@/lib/rules/reminders/reminders";
-import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
 import type { PhotoSummary } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
@@ -45,13 +44,11 @@ export async function selectOverviewContext(
 }
 
 export function buildSpotOverview(
-  { spot, photos: unsortedPhotos, symptoms, location, olderActiveSpotCount }: SpotRecords,
+  { spot, photos: unsortedPhotos, symptoms, visits, location, olderActiveSpotCount }: SpotRecords,
   { isPro, reminderTime, now }: OverviewContext,
 ): SpotOverview {
   const photos = sortPhotos(unsortedPhotos);
   const series = getSeries(photos, spot.baselinePhotoId);
-  const assessment = assessSeries(series, { isPro, now });
-  const currentSymptoms = getCurrentSymptomKinds(symptoms);
   const nextReminderAt = getDueAt(spot, getReminderStartDay(photos, now), reminderTime, now);
   return {
     spot,
@@ -60,9 +57,7 @@ export function buildSpotOverview(
     latestPhoto: series.at(getLatestIndex(series, now)) ?? null,
     earliestPhotoId: photos.at(0)?.id ?? null,
     hasDateAnomaly: photos.some((photo) => getDateAnomaly(photo, photos, now) !== null),
-    assessment,
-    currentSymptoms,
-    urgency: getUrgency(assessment, currentSymptoms),
+    ...getSpotAttention({ spot, series, symptoms, visits }, { isPro, now }),
     nextReminderAt,
     isOverdue: isReminderOverdue(nextReminderAt, now),
     photoRestriction: getPhotoRestriction(spot.status, olderActiveSpotCount, isPro),
