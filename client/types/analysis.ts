@@ -74,7 +74,7 @@ export const comparisonSchema = z.object({
   hasLocalDarkening: z.boolean(),
   hasLocalLightening: z.boolean(),
   hasSpread: z.boolean(),
-  hasOutlineChange: z.boolean(),
+  hasShapeChange: z.boolean(),
   /** The photo with a clipped channel around the spot. The deltas then rest on the other channels. */
   overexposure: z.enum(["none", "baseline", "followUp"]),
 });

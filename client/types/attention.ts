@@ -7,7 +7,7 @@ export type BorderTrend = "stable" | "rising" | "falling" | "insufficient";
 export type UnusableCause =
   "noSpotFound" | "unclearContour" | "tooDark" | "tooBright" | "blurred" | "notComparable";
 
-export type LocalFinding = "outlineChange" | "localDarkening" | "localLightening" | "spread";
+export type LocalFinding = "shapeChange" | "localDarkening" | "localLightening" | "spread";
 
 export type AttentionReason =
   | { kind: "areaChange"; relativeAreaPct: number; isTraced: boolean }
@@ -30,7 +30,7 @@ export type AttentionReason =
 export type AttentionStatus = AttentionLevel | "sizeUnchecked" | "baselineOnly";
 
 /** What ranks and colors a spot: a current symptom, else an earlier warning, else its status. */
-export type Urgency = AttentionStatus | "symptom" | "noPhotos";
+export type Urgency = AttentionStatus | "symptom" | "noPhotos" | "removed";
 
 export interface Attention {
   level: AttentionLevel;

@@ -38,7 +38,7 @@ export function buildComparison(fields: Partial<Comparison> = {}): Comparison {
     hasLocalDarkening: false,
     hasLocalLightening: false,
     hasSpread: false,
-    hasOutlineChange: false,
+    hasShapeChange: false,
     overexposure: "none",
     ...fields,
   };

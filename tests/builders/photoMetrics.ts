@@ -34,7 +34,7 @@ export function buildFollowUpMetrics(
       hasLocalDarkening: false,
       hasLocalLightening: false,
       hasSpread: false,
-      hasOutlineChange: false,
+      hasShapeChange: false,
       overexposure: "none",
       ...comparison,
     },

@@ -31,6 +31,7 @@ export const URGENCY_LABELS: Record<Urgency, string> = {
   baselineOnly: "Baseline only",
   low: "Low",
   noPhotos: "No photos",
+  removed: "Removed",
 };
 
 type FixedReasonKind = Exclude<AttentionReason["kind"], "areaChange" | "colorChange">;
@@ -43,7 +44,7 @@ const FIXED_REASON_TEXT: Record<FixedReasonKind, string> = {
   localDarkening: "Part of the spot got darker.",
   localLightening: "Part of the spot got lighter.",
   spread: "Color has spread beyond the edge.",
-  outlineChange: "The outline changed shape.",
+  shapeChange: "The outline changed shape.",
   sizeUnchecked:
     "Size could not be compared, because the skin around the spot did not match the baseline. Check that this is the same spot, then retake it with more skin in view, or with a coin in both photos.",
   distanceUnchecked: "Distance could not be checked. Check that this is the same spot.",

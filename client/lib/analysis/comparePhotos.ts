@@ -60,7 +60,7 @@ function* comparePhotosInSteps(
     hasLocalDarkening,
     hasLocalLightening: false,
     hasSpread,
-    hasOutlineChange: false,
+    hasShapeChange: false,
     overexposure: "none",
   };
 }

@@ -19,7 +19,7 @@ export const comparisonRowSchema = comparisonSchema.extend({
   hasLocalDarkening: booleanColumn,
   hasLocalLightening: booleanColumn,
   hasSpread: booleanColumn,
-  hasOutlineChange: booleanColumn,
+  hasShapeChange: booleanColumn,
 });
 
 const keyedMeasurementSchema = measurementSchema.extend({ photoId: z.uuid() });

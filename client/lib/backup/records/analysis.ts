@@ -33,6 +33,6 @@ export const comparisonRecordSchema = z.object({
   hasLocalDarkening: z.boolean(),
   hasLocalLightening: z.boolean().default(false),
   hasSpread: z.boolean(),
-  hasOutlineChange: z.boolean().default(false),
+  hasShapeChange: z.boolean().default(false),
   overexposure: z.enum(["none", "baseline", "followUp"]).default("none"),
 });

@@ -24,7 +24,7 @@ it.each([
   [{ hasLocalDarkening: true }, "moderate"],
   [{ hasLocalLightening: true }, "moderate"],
   [{ hasSpread: true }, "moderate"],
-  [{ hasOutlineChange: true }, "moderate"],
+  [{ hasShapeChange: true }, "moderate"],
   [{ comparability: 0.5 }, "low"],
   [{ comparability: 0.49, relativeAreaPct: 50 }, "unavailable"],
 ])("rates comparison=%j as %s", (comparison, expectedLevel) => {

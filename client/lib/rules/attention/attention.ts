@@ -6,10 +6,10 @@ import type { PhotoMetrics } from "@/types/photo";
 import { listLocalFindings } from "./findings";
 import { getUnusableCauses, isPhotoUsable } from "./usability";
 
-const MODERATE_AREA_PCT = 10;
-const ELEVATED_AREA_PCT = 20;
-const MODERATE_DELTA_E = 5;
-const ELEVATED_DELTA_E = 10;
+export const MODERATE_AREA_PCT = 10;
+export const ELEVATED_AREA_PCT = 20;
+export const MODERATE_DELTA_E = 5;
+export const ELEVATED_DELTA_E = 10;
 
 export interface AttentionInput {
   /** Its `comparison` is null when it is the baseline. */
