@@ -19,9 +19,19 @@ export const zoneSchema = spotFormSchema
   });
 export type Zone = z.infer<typeof zoneSchema>;
 
+/** The fields that the user edits. */
+export const zoneFormSchema = zoneSchema.pick({
+  name: true,
+  bodyArea: true,
+  side: true,
+  reminderMonths: true,
+});
+export type ZoneFormValues = z.infer<typeof zoneFormSchema>;
+
 export const zonePhotoSchema = z.object({
   id: z.uuid(),
   zoneId: z.uuid(),
+  /** Orders the photos. It is never displayed, and follows `takenOn` only under a correct clock. */
   takenAt: z.date(),
   takenOn: calendarDaySchema,
   filePath: z.string(),
@@ -58,3 +68,17 @@ export type SpotLocation = z.infer<typeof spotLocationSchema>;
 
 export type LocationPhoto = SpotLocation &
   Pick<ZonePhoto, "zoneId" | "filePath" | "thumbnailPath" | "aspectRatio">;
+
+/** A zone with the values that are derived on read, as lists show it. */
+export interface ZoneOverview {
+  zone: Zone;
+  latestPhoto: ZonePhoto | null;
+  photoCount: number;
+  /** The spots that have a location on any of its photos. */
+  spotCount: number;
+  unansweredMarkCount: number;
+  /** A photo has not been searched for new marks yet. */
+  isSearchPending: boolean;
+  nextReminderAt: Date | null;
+  isOverdue: boolean;
+}

@@ -9,17 +9,23 @@ import {
 } from "@/types/zone";
 
 import type { ReadHandle, Transaction } from "./connection";
-import { createJsonColumn, selectRecords, timestampColumn, upsertRecord } from "./rows";
+import {
+  createJsonColumn,
+  selectRecord,
+  selectRecords,
+  timestampColumn,
+  upsertRecord,
+} from "./rows";
 
-const zoneRowSchema = zoneSchema.extend({
+export const zoneRowSchema = zoneSchema.extend({
   selfCheckedAt: timestampColumn.nullable(),
   createdAt: timestampColumn,
   updatedAt: timestampColumn,
 });
 
-const zonePhotoRowSchema = zonePhotoSchema.extend({ takenAt: timestampColumn });
+export const zonePhotoRowSchema = zonePhotoSchema.extend({ takenAt: timestampColumn });
 
-const markRowSchema = markSchema.extend({
+export const markRowSchema = markSchema.extend({
   position: createJsonColumn(pointSchema),
   earlierPosition: createJsonColumn(pointSchema),
 });
@@ -29,10 +35,35 @@ export function selectZones(reader: ReadHandle): Promise<Zone[]> {
   return selectRecords(reader, zoneRowSchema, "SELECT * FROM zones ORDER BY createdAt, rowid");
 }
 
+export function selectZone(reader: ReadHandle, zoneId: string): Promise<Zone> {
+  return selectRecord(reader, zoneRowSchema, "SELECT * FROM zones WHERE id = ?", [zoneId]);
+}
+
 /** Oldest first. */
 export function selectZonePhotos(reader: ReadHandle, zoneId: string): Promise<ZonePhoto[]> {
   const sql = "SELECT * FROM zonePhotos WHERE zoneId = ? ORDER BY takenAt, rowid";
   return selectRecords(reader, zonePhotoRowSchema, sql, [zoneId]);
+}
+
+/** The photos of every zone, oldest first. */
+export function selectAllZonePhotos(reader: ReadHandle): Promise<ZonePhoto[]> {
+  const sql = "SELECT * FROM zonePhotos ORDER BY takenAt, rowid";
+  return selectRecords(reader, zonePhotoRowSchema, sql);
+}
+
+export function selectZonePhoto(reader: ReadHandle, photoId: string): Promise<ZonePhoto> {
+  const sql = "SELECT * FROM zonePhotos WHERE id = ?";
+  return selectRecord(reader, zonePhotoRowSchema, sql, [photoId]);
+}
+
+/** Of every zone, most distinct first. */
+export function selectUnansweredMarks(reader: ReadHandle): Promise<Mark[]> {
+  const sql = "SELECT * FROM marks WHERE answer IS NULL ORDER BY strength DESC";
+  return selectRecords(reader, markRowSchema, sql);
+}
+
+export function selectMark(reader: ReadHandle, markId: string): Promise<Mark> {
+  return selectRecord(reader, markRowSchema, "SELECT * FROM marks WHERE id = ?", [markId]);
 }
 
 /** Answered and unanswered, most distinct first. */
@@ -57,4 +88,9 @@ export function upsertMark(transaction: Transaction, mark: Mark): Promise<void> 
 /** Cascades to the zone's photos, and to the marks and spot locations on them. */
 export function deleteZoneRow(transaction: Transaction, zoneId: string): Promise<void> {
   return transaction.runStatement("DELETE FROM zones WHERE id = ?", [zoneId]);
+}
+
+/** Cascades to the marks and spot locations on the photo. */
+export function deleteZonePhotoRow(transaction: Transaction, photoId: string): Promise<void> {
+  return transaction.runStatement("DELETE FROM zonePhotos WHERE id = ?", [photoId]);
 }
