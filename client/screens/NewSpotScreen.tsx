@@ -1,27 +1,65 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
+import { OriginCard } from "@/components/spotForm/OriginCard";
 import { SpotForm } from "@/components/spotForm/SpotForm";
-import { useSpotForm } from "@/hooks/spotForm/useSpotForm";
-import { useCreateSpot } from "@/hooks/spots/queries";
-import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import { QueryState } from "@/components/ui/QueryState";
+import { CardsSkeleton } from "@/components/ui/Skeleton";
+import { useNewSpotForm } from "@/hooks/spotForm/useNewSpotForm";
+import { useSpotList } from "@/hooks/spots/queries";
+import { useZoneDetail } from "@/hooks/zones/queries";
 import type { RootScreenProps } from "@/types/navigation";
+import type { Spot } from "@/types/spot";
+import type { SpotOrigin, Zone } from "@/types/zone";
 
-const NEW_SPOT_VALUES = { label: "", side: "none", notes: "", reminderMonths: 3 } as const;
+export function NewSpotScreen({ route }: RootScreenProps<"NewSpot">): ReactElement {
+  const spotList = useSpotList();
+  const origin = route.params?.origin;
 
-export function NewSpotScreen({ navigation, route }: RootScreenProps<"NewSpot">): ReactElement {
-  const pin = route.params?.pin ?? null;
-  const createSpot = useCreateSpot();
-  const { form, submitForm } = useSpotForm({
-    defaultValues: { ...NEW_SPOT_VALUES, bodyArea: undefined, pin, ...(pin && getBodyRegion(pin)) },
-    saveSpot: createSpot.mutateAsync,
-    onSaved: (spotId) => navigation.replace("Capture", { spotId }),
-  });
+  return (
+    <QueryState query={spotList} skeleton={<CardsSkeleton />}>
+      {(overviews) => {
+        const spots = overviews.map(({ spot }) => spot);
+        return origin ? (
+          <LocatedSpotForm spots={spots} origin={origin} />
+        ) : (
+          <PrefilledForm spots={spots} />
+        );
+      }}
+    </QueryState>
+  );
+}
 
+function LocatedSpotForm({ spots, origin }: { spots: Spot[]; origin: SpotOrigin }): ReactElement {
+  const zoneDetail = useZoneDetail(origin.zoneId);
+  return (
+    <QueryState query={zoneDetail} skeleton={<CardsSkeleton />}>
+      {(detail) => (
+        <PrefilledForm
+          spots={spots}
+          zone={detail.zone}
+          header={<OriginCard origin={origin} detail={detail} />}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function PrefilledForm({
+  spots,
+  zone,
+  header,
+}: {
+  spots: Spot[];
+  zone?: Zone;
+  header?: ReactNode;
+}): ReactElement {
+  const { form, submitForm, isBusy, saveError } = useNewSpotForm(spots, zone);
   return (
     <SpotForm
       form={form}
-      isBusy={createSpot.isPending || createSpot.isSuccess}
-      saveError={createSpot.error}
+      header={header}
+      isBusy={isBusy}
+      saveError={saveError}
       onSubmit={submitForm}
     />
   );

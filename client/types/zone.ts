@@ -3,6 +3,7 @@ import { z } from "zod";
 import { calendarDaySchema } from "./calendarDay";
 import { pointSchema } from "./geometry";
 import { spotFormSchema } from "./spot";
+import { zoneMappingSchema } from "./zoneAnalysis";
 
 /** A series of dated wide photos of one part of the body. Users read "skin area". */
 export const zoneSchema = spotFormSchema
@@ -44,6 +45,14 @@ export const zonePhotoSchema = z.object({
 });
 export type ZonePhoto = z.infer<typeof zonePhotoSchema>;
 
+/** The result of a photo's search. It is derived data, which no backup holds. */
+export const zoneAlignmentSchema = z.object({
+  zonePhotoId: z.uuid(),
+  earlierPhotoId: z.uuid(),
+  mapping: zoneMappingSchema,
+});
+export type ZoneAlignment = z.infer<typeof zoneAlignmentSchema>;
+
 /** A mark that was not found in an earlier photo. Points are fractions of a photo's width and height. */
 export const markSchema = z.object({
   id: z.uuid(),
@@ -66,6 +75,11 @@ export const spotLocationSchema = z.object({
 });
 export type SpotLocation = z.infer<typeof spotLocationSchema>;
 
+export type ZonePoint = Omit<SpotLocation, "spotId">;
+
+/** The fields that display a zone photo. */
+export type ZonePhotoFile = Pick<ZonePhoto, "filePath" | "thumbnailPath" | "aspectRatio">;
+
 export type LocationPhoto = SpotLocation &
   Pick<ZonePhoto, "zoneId" | "filePath" | "thumbnailPath" | "aspectRatio">;
 
@@ -81,4 +95,28 @@ export interface ZoneOverview {
   isSearchPending: boolean;
   nextReminderAt: Date | null;
   isOverdue: boolean;
+}
+
+export interface CheckedZonePhoto extends ZonePhoto {
+  isFileMissing: boolean;
+  /** The marks that its search listed, answered or not. */
+  markCount: number;
+}
+
+/** `points` has the mark on its own photo, and on each later one that aligns. */
+export type UnansweredMark = Mark & { points: ZonePoint[] };
+
+export interface ZoneDetail extends ZoneOverview {
+  /** Oldest first. */
+  photos: CheckedZonePhoto[];
+  /** Most distinct first. */
+  unansweredMarks: UnansweredMark[];
+  locations: SpotLocation[];
+}
+
+/** The point on a zone photo from which the user started a new spot. */
+export interface SpotOrigin extends ZonePoint {
+  zoneId: string;
+  /** Set when the search listed the point as a new mark. */
+  markId?: string;
 }

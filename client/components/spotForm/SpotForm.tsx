@@ -5,26 +5,22 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
-import { SelectField } from "@/components/ui/SelectField";
 import { TextField } from "@/components/ui/TextField";
 import { COMMON_TEXT } from "@/constants/text/common";
-import { REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
 import { SPOT_FORM_TEXT } from "@/constants/text/spotForm";
 import { SPACING } from "@/constants/theme";
-import { REMINDER_INTERVALS, type SpotFormValues } from "@/types/spot";
+import type { SpotFormValues } from "@/types/spot";
 
+import { ReminderField } from "./SelectFields";
 import { SpotLocationFields } from "./SpotLocationFields";
-
-const REMINDER_OPTIONS = REMINDER_INTERVALS.map((value) => ({
-  value,
-  label: REMINDER_INTERVAL_LABELS[value],
-}));
 
 interface SpotFormProps {
   form: UseFormReturn<SpotFormValues>;
   isBusy: boolean;
   saveError: Error | null;
   onSubmit: () => void;
+  /** Shown above the fields. */
+  header?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
 }
@@ -34,6 +30,7 @@ export function SpotForm({
   isBusy,
   saveError,
   onSubmit,
+  header,
   children,
 }: SpotFormProps): ReactElement {
   return (
@@ -46,6 +43,7 @@ export function SpotForm({
         </>
       }
     >
+      {header}
       <Controller
         control={form.control}
         name="label"
@@ -66,15 +64,7 @@ export function SpotForm({
       <Controller
         control={form.control}
         name="reminderMonths"
-        render={({ field }) => (
-          <SelectField
-            label={SPOT_FORM_TEXT.reminder}
-            hint={SPOT_FORM_TEXT.reminderHint}
-            options={REMINDER_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        render={({ field }) => <ReminderField value={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={form.control}

@@ -3,14 +3,11 @@ import { type UseFormReturn, useFormState } from "react-hook-form";
 
 import { PinField } from "@/components/body/PinField";
 import { Notice } from "@/components/ui/Notice";
-import { SelectField } from "@/components/ui/SelectField";
-import { BODY_AREA_LABELS, BODY_SIDE_LABELS } from "@/constants/text/spot";
 import { SPOT_FORM_TEXT } from "@/constants/text/spotForm";
 import { useSpotLocation } from "@/hooks/spotForm/useSpotLocation";
-import { BODY_AREAS, BODY_SIDES, type SpotFormValues } from "@/types/spot";
+import type { SpotFormValues } from "@/types/spot";
 
-const BODY_AREA_OPTIONS = BODY_AREAS.map((value) => ({ value, label: BODY_AREA_LABELS[value] }));
-const SIDE_OPTIONS = BODY_SIDES.map((value) => ({ value, label: BODY_SIDE_LABELS[value] }));
+import { BodyAreaField, SideField } from "./SelectFields";
 
 export function SpotLocationFields({
   form,
@@ -22,21 +19,8 @@ export function SpotLocationFields({
 
   return (
     <>
-      <SelectField
-        label={SPOT_FORM_TEXT.bodyArea}
-        placeholder={SPOT_FORM_TEXT.bodyAreaPlaceholder}
-        error={errors.bodyArea?.message}
-        options={BODY_AREA_OPTIONS}
-        value={bodyArea ?? null}
-        onChange={setBodyArea}
-      />
-      <SelectField
-        label={SPOT_FORM_TEXT.side}
-        hint={SPOT_FORM_TEXT.sideHint}
-        options={SIDE_OPTIONS}
-        value={side}
-        onChange={setSide}
-      />
+      <BodyAreaField value={bodyArea} error={errors.bodyArea?.message} onChange={setBodyArea} />
+      <SideField value={side} onChange={setSide} />
       {clearedPin && (
         <Notice
           tone="warning"

@@ -1,4 +1,9 @@
+import type { BodyArea, Spot } from "@/types/spot";
+
 import { formatCount } from "./formats";
+import { BODY_AREA_LABELS, BODY_SIDE_LABELS } from "./spot";
+
+const PAIRED_AREAS: BodyArea[] = ["arm", "hand", "leg", "foot"];
 
 export const SPOT_FORM_TEXT = {
   label: "Name",
@@ -13,6 +18,16 @@ export const SPOT_FORM_TEXT = {
   notesPlaceholder: "Anything worth remembering",
   pinClearedTitle: "Pin removed",
   pinClearedMessage: "It was in a different place from the area and side that you chose.",
+  originMessage: "Save, then take a close-up of it.",
+  newMarkMessage: "It is logged as new. Save, then take a close-up of it.",
+  formatOriginTitle: (zoneName: string): string => `On “${zoneName}”`,
+  /** "Upper back", "Left arm" */
+  formatBaseName: ({ bodyArea, side }: Pick<Spot, "bodyArea" | "side">): string => {
+    if (bodyArea === "other") return "Spot";
+    const areaLabel = BODY_AREA_LABELS[bodyArea];
+    const hasSide = PAIRED_AREAS.includes(bodyArea) && (side === "left" || side === "right");
+    return hasSide ? `${BODY_SIDE_LABELS[side]} ${areaLabel.toLowerCase()}` : areaLabel;
+  },
   undo: "Undo",
   deleteSpot: "Delete spot",
   deleteConfirm: "Delete",

@@ -1,12 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { noop } from "es-toolkit";
-import { type DefaultValues, useForm, type UseFormReturn, useFormState } from "react-hook-form";
+import { type DefaultValues, useForm, type UseFormReturn } from "react-hook-form";
 
 import { getValidationText } from "@/constants/text/validation";
-import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
-import { useHaptics } from "@/hooks/ui/useHaptics";
-import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
 import { spotFormSchema, type SpotFormValues } from "@/types/spot";
+
+import { type FormSaving, useFormSaving } from "./useFormSaving";
 
 interface SpotFormOptions<Result> {
   defaultValues: DefaultValues<SpotFormValues>;
@@ -14,10 +12,8 @@ interface SpotFormOptions<Result> {
   onSaved: (result: Result) => void;
 }
 
-export interface SpotFormState {
+export interface SpotFormState extends FormSaving {
   form: UseFormReturn<SpotFormValues>;
-  submitForm: () => void;
-  allowLeaving: () => void;
 }
 
 export function useSpotForm<Result>({
@@ -29,19 +25,6 @@ export function useSpotForm<Result>({
     defaultValues,
     resolver: zodResolver(spotFormSchema, { error: getValidationText }),
   });
-  const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useUnsavedWorkGuard(isDirty);
-  const { playSuccess } = useHaptics();
 
-  async function saveValues(values: SpotFormValues): Promise<void> {
-    const result = await saveSpot(values);
-    playSuccess();
-    allowLeaving();
-    onSaved(result);
-  }
-
-  // The screen shows a failure from the mutation's `error`.
-  const submitForm = useExclusiveAction(() => form.handleSubmit(saveValues)().catch(noop));
-
-  return { form, submitForm, allowLeaving };
+  return { form, ...useFormSaving(form, saveSpot, onSaved) };
 }

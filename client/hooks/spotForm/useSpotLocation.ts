@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 
-import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import { getBodyRegion, isPinInArea, isPinOnSide } from "@/lib/rules/body/bodyRegions";
 import type { BodyArea, BodyPin, BodySide, SpotFormValues } from "@/types/spot";
 
 export interface SpotLocationState {
@@ -25,7 +25,6 @@ export function useSpotLocation({
 }: UseFormReturn<SpotFormValues>): SpotLocationState {
   const [bodyArea, side, pin] = useWatch({ control, name: ["bodyArea", "side", "pin"] });
   const [clearedPin, setClearedPin] = useState<BodyPin | null>(null);
-  const pinRegion = pin && getBodyRegion(pin);
 
   function clearPin(): void {
     setClearedPin(pin);
@@ -34,12 +33,12 @@ export function useSpotLocation({
 
   function setBodyArea(nextBodyArea: BodyArea): void {
     setValue("bodyArea", nextBodyArea, SET_OPTIONS);
-    if (pinRegion !== null && pinRegion.bodyArea !== nextBodyArea) clearPin();
+    if (pin !== null && !isPinInArea(pin, nextBodyArea)) clearPin();
   }
 
   function setSide(nextSide: BodySide): void {
     setValue("side", nextSide, SET_OPTIONS);
-    if (pinRegion !== null && pinRegion.side !== nextSide) clearPin();
+    if (pin !== null && bodyArea !== "other" && !isPinOnSide(pin, nextSide)) clearPin();
   }
 
   function setPin(nextPin: BodyPin | null): void {

@@ -1,6 +1,14 @@
 import type { BodyPin } from "@/types/spot";
+import type { SpotOrigin } from "@/types/zone";
+
+export interface NewSpotParams {
+  pin?: BodyPin;
+  origin?: SpotOrigin;
+  /** Saving the first photo returns to the screen that opened the form. */
+  shouldReturnToOpener?: boolean;
+}
 
 export type SpotFormParamList = {
-  NewSpot: { pin?: BodyPin } | undefined;
+  NewSpot: NewSpotParams | undefined;
   EditSpot: { spotId: string };
 };

@@ -1,30 +1,24 @@
-import { runTransaction } from "@/lib/database/connection";
 import { deleteDependentReports } from "@/lib/database/reports";
 import { deleteSpotRow } from "@/lib/database/spots";
-import { deleteLocationZones } from "@/lib/operations/location/locationPhoto";
 import { syncRemindersAfterCommit } from "@/lib/operations/reminders/syncReminders";
 import { readSpotWithPhotos } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { deleteUnreferencedFiles, listPhotoPaths } from "@/lib/operations/storage/files";
-import { enqueueWrite, runRecoverableStep } from "@/lib/operations/storage/writeQueue";
+import { runDeletion } from "@/lib/operations/storage/runDeletion";
+import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 import type { CoreServices } from "@/types/services";
 
-/** Deletes the spot, its photos, symptoms and reminder, and the stored reports that contain it. */
+/** Deletes the spot, its photos, symptoms and reminder, and the stored reports that contain it. Zone photos stay. */
 export function deleteSpot(services: CoreServices, spotId: string): Promise<void> {
-  const { database, fileStore, reminderScheduler } = services;
   return enqueueWrite(async () => {
     const { photos } = await readSpotWithPhotos(services, spotId);
-
-    const obsoletePaths = await runTransaction(database, async (transaction) => {
-      const locationPaths = await deleteLocationZones(transaction, spotId);
+    const reportPaths = await runDeletion(services, async (transaction) => {
       await deleteSpotRow(transaction, spotId);
-      const reportPaths = await deleteDependentReports(transaction, ({ spotIds }) =>
-        spotIds.includes(spotId),
-      );
-      return [...locationPaths, ...reportPaths];
+      return deleteDependentReports(transaction, ({ spotIds }) => spotIds.includes(spotId));
     });
-    await deleteUnreferencedFiles(fileStore, [...photos.flatMap(listPhotoPaths), ...obsoletePaths]);
-    // The sync only sees pending reminders, and this also dismisses one that is on display.
-    await runRecoverableStep("cancelReminder", () => reminderScheduler.cancelReminder(spotId));
+    await deleteUnreferencedFiles(services.fileStore, [
+      ...photos.flatMap(listPhotoPaths),
+      ...reportPaths,
+    ]);
     await syncRemindersAfterCommit(services);
   });
 }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid";
 
-import { runTransaction } from "@/lib/database/connection";
+import { runTransaction, type Transaction } from "@/lib/database/connection";
 import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import { syncRemindersAfterCommit } from "@/lib/operations/reminders/syncReminders";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
@@ -14,25 +14,31 @@ export function createSpot(
   { database, clock }: CoreServices,
   values: SpotFormValues,
 ): Promise<string> {
-  return enqueueWrite(async () => {
-    const now = clock.getNow();
-    const spot: Omit<Spot, "spotNumber"> = {
-      ...values,
-      id: createUuid(),
-      status: "active",
-      baselinePhotoId: null,
-      isBaselineChosen: false,
-      selfCheckedAt: null,
-      remeasuredWarning: null,
-      createdAt: now,
-      updatedAt: now,
-    };
-    await runTransaction(database, async (transaction) => {
-      const spotNumber = (await selectMaxSpotNumber(transaction)) + 1;
-      await upsertSpot(transaction, { ...spot, spotNumber });
-    });
-    return spot.id;
+  return enqueueWrite(() =>
+    runTransaction(database, (transaction) => insertSpot(transaction, values, clock.getNow())),
+  );
+}
+
+/** Returns the new spot's id. */
+export async function insertSpot(
+  transaction: Transaction,
+  values: SpotFormValues,
+  now: Date,
+): Promise<string> {
+  const id = createUuid();
+  await upsertSpot(transaction, {
+    ...values,
+    id,
+    spotNumber: (await selectMaxSpotNumber(transaction)) + 1,
+    status: "active",
+    baselinePhotoId: null,
+    isBaselineChosen: false,
+    selfCheckedAt: null,
+    remeasuredWarning: null,
+    createdAt: now,
+    updatedAt: now,
   });
+  return id;
 }
 
 export function updateSpot(

@@ -4,8 +4,7 @@ import { type ReadHandle, runRead } from "@/lib/database/connection";
 import { selectSettings } from "@/lib/database/settings";
 import { selectNewestLocations } from "@/lib/database/spotLocations";
 import { selectAllZonePhotos, selectUnansweredMarks, selectZones } from "@/lib/database/zones";
-import { getNextReminderAt, isReminderOverdue } from "@/lib/rules/reminders/reminders";
-import { getZoneStartDay } from "@/lib/rules/zones/photoSequence";
+import { getDueAt, getReminderStartDay, isReminderOverdue } from "@/lib/rules/reminders/reminders";
 import type { CoreServices } from "@/types/services";
 import type { Settings } from "@/types/settings";
 import { BODY_AREAS } from "@/types/spot";
@@ -28,11 +27,7 @@ export function buildZoneOverview(
   const photoIds = new Set(photos.map(({ id }) => id));
   const zoneLocations = locations.filter(({ zoneId }) => zoneId === zone.id);
   const latestPhoto = photos.at(-1) ?? null;
-  const nextReminderAt = getNextReminderAt(
-    { ...zone, status: "active" },
-    getZoneStartDay(latestPhoto, now),
-    settings.reminderHour,
-  );
+  const nextReminderAt = getDueAt(zone, getReminderStartDay(photos, now), settings, now);
   return {
     zone,
     latestPhoto,

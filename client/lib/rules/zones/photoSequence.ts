@@ -2,16 +2,9 @@ import { addMilliseconds, differenceInCalendarDays, max, parseISO } from "date-f
 import { sortBy } from "es-toolkit";
 
 import { getCalendarDay, setCalendarDay } from "@/lib/rules/photos/calendarDays";
-import type { CalendarDay } from "@/types/calendarDay";
 import type { ZonePhoto } from "@/types/zone";
 
 type PhotoDates = Pick<ZonePhoto, "takenAt" | "takenOn">;
-
-/** The day from which a zone's reminder counts. A photo dated after the clock counts as today's. */
-export function getZoneStartDay(latestPhoto: PhotoDates | null, now: Date): CalendarDay | null {
-  if (latestPhoto === null) return null;
-  return isDatedInFuture(latestPhoto, now) ? getCalendarDay(now) : latestPhoto.takenOn;
-}
 
 export function isDatedInFuture({ takenOn }: PhotoDates, now: Date): boolean {
   return takenOn > getCalendarDay(now);

@@ -27,6 +27,13 @@ CREATE TABLE zonePhotos (
 );
 CREATE INDEX zonePhotosByZone ON zonePhotos (zoneId, takenAt);
 
+CREATE TABLE zoneAlignments (
+  zonePhotoId TEXT PRIMARY KEY REFERENCES zonePhotos (id) ON DELETE CASCADE,
+  earlierPhotoId TEXT NOT NULL REFERENCES zonePhotos (id) ON DELETE CASCADE,
+  mapping TEXT NOT NULL
+);
+CREATE INDEX zoneAlignmentsByEarlierPhoto ON zoneAlignments (earlierPhotoId);
+
 CREATE TABLE marks (
   id TEXT PRIMARY KEY,
   zonePhotoId TEXT NOT NULL REFERENCES zonePhotos (id) ON DELETE CASCADE,

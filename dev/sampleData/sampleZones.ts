@@ -1,0 +1,93 @@
+import type { TestServices } from "@tests/setup/createTestServices";
+import { seedZone, WIDE_ASPECT_RATIO, type ZoneSeed } from "@tests/setup/seedZones";
+import { parseISO, subDays } from "date-fns";
+
+import { listSpots } from "@/lib/operations/spots/listSpots";
+import { loadZoneDetail } from "@/lib/operations/zones/loadZoneDetail";
+import { setSpotLocation } from "@/lib/operations/zones/locateSpot";
+import { searchZone } from "@/lib/operations/zones/searchZone";
+
+import { getWideGroundTruth, type WideScene } from "../syntheticSkin";
+import { SAMPLE_DATE } from "./sampleFile";
+
+export interface SampleZone extends Omit<ZoneSeed, "photos"> {
+  scene: Partial<WideScene>;
+  /** Oldest first. */
+  photos: ({ ageDays: number } & Partial<WideScene>)[];
+  /** Locates the sample's spots of the zone's body area on the largest marks of the first photo. */
+  hasSpots?: boolean;
+  isSearchPending?: boolean;
+}
+
+/** The skin that the fake camera shows, so that a new photo aligns with these. */
+export const UPPER_BACK_ZONE: SampleZone = {
+  scene: {},
+  hasSpots: true,
+  photos: [
+    { ageDays: 190, poseSeed: 1 },
+    { ageDays: 98, poseSeed: 0 },
+    {
+      ageDays: 6,
+      poseSeed: 2,
+      addedMarks: [
+        { centerMm: [-30, 45], diameterMm: 5.5 },
+        { centerMm: [55, -20], diameterMm: 4.5 },
+      ],
+    },
+  ],
+};
+
+/** Overdue with nothing marked, unaligned, not searched, and without photos. */
+export const EDGE_CASE_ZONES: SampleZone[] = [
+  {
+    name: "Lower back",
+    suggestionId: "lowerBack",
+    bodyArea: "lowerBack",
+    hasSpots: true,
+    scene: { seed: 3, tone: "medium" },
+    photos: [{ ageDays: 200 }, { ageDays: 104, poseSeed: 1 }],
+  },
+  {
+    name: "Right inner arm",
+    suggestionId: "rightInnerArm",
+    bodyArea: "arm",
+    side: "right",
+    scene: { seed: 2, bodyPart: "limb" },
+    photos: [{ ageDays: 120 }, { ageDays: 27, seed: 9 }],
+  },
+  {
+    name: "Outside of the left calf, to the heel",
+    suggestionId: null,
+    bodyArea: "leg",
+    side: "left",
+    isSearchPending: true,
+    scene: { seed: 5, tone: "brown", bodyPart: "limb" },
+    photos: [{ ageDays: 110 }, { ageDays: 12, poseSeed: 1 }],
+  },
+  { name: "Soles", suggestionId: "soles", bodyArea: "foot", scene: {}, photos: [] },
+];
+
+export const LARGE_SAMPLE_ZONES: SampleZone[] = [UPPER_BACK_ZONE, EDGE_CASE_ZONES[0]];
+
+export async function addSampleZone(
+  services: TestServices,
+  { scene, photos, hasSpots, isSearchPending, ...values }: SampleZone,
+): Promise<void> {
+  const photoSeeds = photos.map(({ ageDays, ...changes }) => ({
+    takenAt: subDays(parseISO(`${SAMPLE_DATE}T10:00`), ageDays),
+    scene: { ...scene, ...changes },
+  }));
+  const { zoneId, photoIds } = await seedZone(services, { ...values, photos: photoSeeds });
+
+  if (hasSpots) {
+    const { zone } = await loadZoneDetail(services, zoneId);
+    const { marks } = getWideGroundTruth(photoSeeds[0].scene, WIDE_ASPECT_RATIO);
+    const overviews = (await listSpots(services)).filter(
+      ({ spot }) => spot.bodyArea === zone.bodyArea,
+    );
+    for (const [index, { spot }] of overviews.entries()) {
+      await setSpotLocation(services, spot.id, { zonePhotoId: photoIds[0], marker: marks[index] });
+    }
+  }
+  if (!isSearchPending) await searchZone(services, zoneId);
+}
