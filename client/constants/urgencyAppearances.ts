@@ -12,7 +12,7 @@ export interface UrgencyAppearance {
 const NEUTRAL_COLORS = { color: "textMuted", fill: "surfaceRaised" } as const;
 
 /** For chips and pins, on screen and in the report. Only a verified low has the low colors. */
-export const URGENCY_APPEARANCES: Record<Urgency | "removed", UrgencyAppearance> = {
+export const URGENCY_APPEARANCES: Record<Urgency, UrgencyAppearance> = {
   symptom: { icon: "alert-triangle", color: "elevated", fill: "elevatedFill" },
   elevated: { icon: "alert-circle", color: "elevated", fill: "elevatedFill" },
   moderate: { icon: "eye", color: "moderate", fill: "moderateFill" },

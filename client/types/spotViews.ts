@@ -8,7 +8,7 @@ import type { Visit } from "./visit";
 import type { LocationPhoto } from "./zone";
 
 /** A spot with the values that are derived on read, as lists show it. */
-export interface SpotOverview {
+export interface SpotOverview extends SpotAttention {
   spot: Spot;
   /** On the newest zone photo that shows the spot. */
   location: LocationPhoto | null;
@@ -17,10 +17,6 @@ export interface SpotOverview {
   latestPhoto: PhotoSummary | null;
   earliestPhotoId: string | null;
   hasDateAnomaly: boolean;
-  /** Null when the spot has no photos. */
-  assessment: SpotAssessment | null;
-  currentSymptoms: SymptomKind[];
-  urgency: Urgency;
   nextReminderAt: Date | null;
   isOverdue: boolean;
   /** Why the spot takes no new photos; null when it does. */

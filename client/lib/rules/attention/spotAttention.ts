@@ -33,7 +33,7 @@ export function getSpotAttention(
     return {
       assessment: assessment && { ...assessment, warning: null, earlierWarning: null },
       currentSymptoms: [],
-      urgency: "noPhotos",
+      urgency: "removed",
       needsAttention: false,
       lastVisit: findRemoval(visits),
     };

@@ -5,7 +5,7 @@ import type { SpotOverview } from "@/types/spotViews";
 import type { SymptomKind } from "@/types/symptom";
 
 /** A lower rank comes first. */
-const URGENCY_RANKS: Record<Urgency | "removed", number> = {
+const URGENCY_RANKS: Record<Urgency, number> = {
   symptom: 0,
   elevated: 0,
   moderate: 1,

@@ -8,10 +8,12 @@ export function getAlignmentMatrix({
   scale,
   rotationRadians,
   translation,
+  isMirrored,
 }: Alignment): AffineMatrix {
   const cosine = scale * Math.cos(rotationRadians);
   const sine = scale * Math.sin(rotationRadians);
-  return [cosine, sine, -sine, cosine, ...translation];
+  const sign = isMirrored ? -1 : 1;
+  return [sign * cosine, sign * sine, -sine, cosine, ...translation];
 }
 
 export function applyMatrix([a, b, c, d, e, f]: AffineMatrix, [x, y]: Point): Point {

@@ -24,10 +24,17 @@ function createPairs(spotRadius) {
       scale: createNumber(0.7, 1.4),
       rotationRadians: createNumber(-Math.PI, Math.PI),
       offset: createNumber(-0.08, 0.08),
+      isMirrored: fc.boolean(),
       aspectRatio: fc.constantFrom(1, 1.5),
     })
-    .map(({ scale, rotationRadians, offset, aspectRatio }) => {
-      const alignment = createAlignment(scale, rotationRadians, [0.5, 0.5], [0.5 + offset, 0.5]);
+    .map(({ scale, rotationRadians, offset, isMirrored, aspectRatio }) => {
+      const alignment = createAlignment(
+        scale,
+        rotationRadians,
+        [0.5, 0.5],
+        [0.5 + offset, 0.5],
+        isMirrored,
+      );
       const contour = listCorners(2 * spotRadius, 2 * spotRadius).map(([x, y]) => [
         0.5 - spotRadius + x,
         0.5 - spotRadius + y,
