@@ -17,6 +17,8 @@ interface IconButtonProps {
   /** When defined, the button has the switch role. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** Quick presses each count. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function IconButton({
   fill = "transparent",
   isChecked,
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -38,6 +41,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isChecked}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[fill] }, style]}
     >
