@@ -1,20 +1,22 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { ContourEditor } from "@/components/review/editors/ContourEditor";
-import { CropEditor } from "@/components/review/editors/CropEditor";
-import { ScaleEditor } from "@/components/review/editors/ScaleEditor";
+import { DuplicatePhoto } from "@/components/review/DuplicatePhoto";
+import { PhotoEditor } from "@/components/review/editors/PhotoEditor";
 import { ReviewSummary } from "@/components/review/ReviewSummary";
 import { QueryState } from "@/components/ui/QueryState";
 import { PhotoSkeleton } from "@/components/ui/Skeleton";
 import { type PhotoDraft, usePhotoDraft } from "@/hooks/review/usePhotoDraft";
 import { useReview } from "@/hooks/review/useReview";
 import { useSpotDetail } from "@/hooks/spots/queries";
+import { useLastDefined } from "@/hooks/ui/useLastDefined";
 import type { RootScreenProps } from "@/types/navigation";
 import type { PhotoEdits } from "@/types/photoEdits";
 import type { SpotDetail } from "@/types/spotViews";
 
 export function ReviewScreen({ route }: RootScreenProps<"Review">): ReactElement {
   const query = useSpotDetail(route.params.spotId);
+  // The photo and its form stay mounted while "Wrong spot?" loads another spot.
+  const detail = useLastDefined(query.data);
   const { draft: newestDraft, releaseDraft } = usePhotoDraft();
   const [draft] = useState(newestDraft);
 
@@ -22,9 +24,10 @@ export function ReviewScreen({ route }: RootScreenProps<"Review">): ReactElement
     if (draft !== null) return () => releaseDraft(draft);
   }, [draft, releaseDraft]);
 
+  if (detail !== undefined && draft !== null) return <DraftReview draft={draft} detail={detail} />;
   return (
     <QueryState query={query} skeleton={<PhotoSkeleton />}>
-      {(detail) => draft && <DraftReview draft={draft} detail={detail} />}
+      {() => null}
     </QueryState>
   );
 }
@@ -36,27 +39,24 @@ interface DraftReviewProps {
 
 function DraftReview({ draft, detail }: DraftReviewProps): ReactElement {
   const review = useReview(draft, detail);
-
-  function closeEditor(): void {
-    review.setEditorKind(null);
-  }
+  const { editorKind, setEditorKind } = review;
 
   function applyChanges(changes: Partial<PhotoEdits>): void {
     review.changeEdits(changes);
-    closeEditor();
+    setEditorKind(null);
   }
 
-  const { target, edits, initialCrop, baseline } = review;
-  const editorProps = { target, edits, onApply: applyChanges, onCancel: closeEditor };
-
-  switch (review.editorKind) {
-    case "crop":
-      return <CropEditor {...editorProps} initialCrop={initialCrop} baseline={baseline} />;
-    case "contour":
-      return <ContourEditor {...editorProps} />;
-    case "scale":
-      return <ScaleEditor {...editorProps} />;
-    case null:
-      return <ReviewSummary review={review} isDateRequested={draft.takenAt === null} />;
-  }
+  if (review.isDuplicate) return <DuplicatePhoto onChooseAnother={review.retakePhoto} />;
+  if (editorKind === null) return <ReviewSummary review={review} draft={draft} />;
+  return (
+    <PhotoEditor
+      kind={editorKind}
+      target={review.target}
+      edits={review.edits}
+      initialCrop={review.initialCrop}
+      baseline={review.baseline}
+      onApply={applyChanges}
+      onCancel={() => setEditorKind(null)}
+    />
+  );
 }

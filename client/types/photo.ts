@@ -34,7 +34,7 @@ export const photoSchema = captureSettingsSchema.extend({
   thumbnailPath: z.string(),
   /** The uncropped shot; null for a photo that has only its square. */
   shotPath: z.string().nullable(),
-  /** Relative to the shot; null without one. */
+  /** Relative to the shot, or to the square when `shotPath` is null. Null in version 1. */
   edits: photoEditsSchema.nullable(),
   /** Identifies the imported picture, so that a second import of it is recognized. */
   sourceHash: z.string().nullable(),

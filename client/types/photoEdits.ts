@@ -26,6 +26,7 @@ export type Crop = z.infer<typeof cropSchema>;
 
 const coinMarkSchema = z.object({
   kind: z.literal("coin"),
+  /** Empty when the mark was recovered from a size reference that matches no coin. */
   coinId: z.string(),
   circle: circleSchema,
   /** The coin's diameter. */
@@ -50,3 +51,5 @@ export const photoEditsSchema = z.object({
   scaleMark: z.discriminatedUnion("kind", [coinMarkSchema, rulerMarkSchema]).nullable(),
 });
 export type PhotoEdits = z.infer<typeof photoEditsSchema>;
+
+export type EditorKind = "crop" | "contour" | "scale";

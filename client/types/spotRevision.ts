@@ -18,3 +18,9 @@ export interface RevisionEffects {
   /** The spot's status after the edit, without regard to symptoms. */
   newUrgency: Urgency;
 }
+
+/** The spot that receives a moved photo. */
+export interface MoveDestination {
+  label: string;
+  effects: RevisionEffects;
+}

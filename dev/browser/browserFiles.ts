@@ -1,7 +1,7 @@
 import { parse as parseExif } from "exifr";
 
 import type { UriFiles } from "@/lib/device/uriFiles";
-import type { DocumentPicker, PhotoPicker } from "@/types/services";
+import type { DocumentPicker, PhotoPicker, PickedPhoto } from "@/types/services";
 
 import { createFakeFileReader } from "../fakes/fakeFileReader";
 import { FAKE_PDF_HEADER } from "../fakes/fakePdfPrinter";
@@ -16,16 +16,22 @@ export const blobUriFiles: UriFiles = {
   deleteFile: async (uri) => URL.revokeObjectURL(uri),
 };
 
+async function readExifDateTime(photo: PickedPhoto): Promise<PickedPhoto> {
+  const options = { pick: ["DateTimeOriginal"], reviveValues: false };
+  // exifr rejects for a format that it does not know, which then has no date.
+  const exif = await parseExif(await fetchBlob(photo.uri), options).catch(() => null);
+  return { ...photo, exifDateTime: exif?.DateTimeOriginal ?? null };
+}
+
 /** expo-image-picker returns no EXIF in a browser. */
 export function addExifDateTime(photoPicker: PhotoPicker): PhotoPicker {
   return {
     async pickPhoto() {
       const photo = await photoPicker.pickPhoto();
-      if (photo === null) return null;
-      const options = { pick: ["DateTimeOriginal"], reviveValues: false };
-      // exifr rejects for a format that it does not know, which then has no date.
-      const exif = await parseExif(await fetchBlob(photo.uri), options).catch(() => null);
-      return { ...photo, exifDateTime: exif?.DateTimeOriginal ?? null };
+      return photo && readExifDateTime(photo);
+    },
+    async pickPhotos(selectionLimit) {
+      return Promise.all((await photoPicker.pickPhotos(selectionLimit)).map(readExifDateTime));
     },
   };
 }

@@ -1,9 +1,12 @@
 import { TEST_NOW } from "@tests/setup/createTestServices";
+import { editStoredPhoto } from "@tests/setup/photoOperations";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
 import { addDays, subDays } from "date-fns";
 import fc from "fast-check";
 
+import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { movePhoto } from "@/lib/operations/photos/movePhoto";
 import { savePhoto } from "@/lib/operations/photos/savePhoto";
 import { setBaseline } from "@/lib/operations/photos/setBaseline";
 import { updatePhoto } from "@/lib/operations/photos/updatePhoto";
@@ -14,6 +17,11 @@ import { getSeverity } from "@/lib/rules/attention/assessment";
 
 const SCENES = [{}, { areaGrowthPct: 14 }, { areaGrowthPct: 45 }, { exposure: 0.08 }, { seed: 7 }];
 const RENDER_SIZE_PX = 256;
+const EDITS = [
+  { crop: { center: [0, 0], fraction: 0.8, rotationDegrees: 90 } },
+  { correction: { kind: "trace", contour: createRadialPolygon([0, 0], Array(32).fill(0.14)) } },
+  { correction: { kind: "tap", seedPoint: [0.4, 0.4] } },
+];
 
 const photoIndex = fc.nat(7);
 const dayOffset = fc.integer({ min: -900, max: 900 });
@@ -30,13 +38,19 @@ const commandArbitrary = fc.oneof(
   fc.record({ kind: fc.constant("delete"), photoIndex }),
   fc.record({ kind: fc.constant("setBaseline"), photoIndex }),
   fc.record({ kind: fc.constant("setDate"), photoIndex, ageDays: fc.nat(900) }),
+  fc.record({ kind: fc.constant("moveAway"), photoIndex }),
+  fc.record({ kind: fc.constant("moveHere"), photoIndex }),
+  fc.record({ kind: fc.constant("edit"), photoIndex, changes: fc.constantFrom(...EDITS) }),
   fc.record({ kind: fc.constant("setClock"), dayOffset }),
 );
 
 /** Returns the effects that the operation reported before it stored anything. */
-async function runCommand(services, { spot, photos }, command) {
+async function runCommand(services, [{ spot, photos }, otherDetail], command) {
   const reportedEffects = [];
-  const control = { confirmRevision: async (effects) => reportedEffects.push(effects) > 0 };
+  const control = {
+    confirmRevision: async (effects, destination) =>
+      reportedEffects.push(effects, destination?.effects ?? effects) > 0,
+  };
   const now = services.clock.getNow();
   const photoId = photos[command.photoIndex % photos.length]?.id;
   const takenAt = subDays(now, command.ageDays ?? 0);
@@ -52,7 +66,15 @@ async function runCommand(services, { spot, photos }, command) {
     };
     await savePhoto(services, await prepareNewPhoto(services, spot.id, seed), control);
     services.clock.setNow(addDays(now, 1));
+  } else if (command.kind === "moveHere") {
+    const photo = otherDetail.photos[command.photoIndex % otherDetail.photos.length];
+    if (photo)
+      await movePhoto(services, { photoId: photo.id, destinationSpotId: spot.id }, control);
   } else if (photoId !== undefined) {
+    if (command.kind === "edit") await editStoredPhoto(services, photoId, command.changes, control);
+    if (command.kind === "moveAway") {
+      await movePhoto(services, { photoId, destinationSpotId: otherDetail.spot.id }, control);
+    }
     if (command.kind === "delete") await deletePhoto(services, photoId, control);
     if (command.kind === "setBaseline") await setBaseline(services, photoId, control);
     if (command.kind === "setDate") await updatePhoto(services, photoId, { takenAt }, control);
@@ -87,7 +109,7 @@ function expectNothingUncomparedToBeLow({ photos, assessment, latestPhoto }) {
   expect(assessment?.attention).toEqual(latestPhoto?.attention);
 }
 
-function expectWarningToBeAccountedFor(previousDetail, detail, reportedEffects) {
+function expectWarningToBeAccountedFor(previousDetail, detail, reportedEffects, canReplace) {
   const warning = previousDetail.assessment?.warning ?? null;
   if (getSeverity(detail.assessment?.warning ?? null) >= getSeverity(warning)) return;
 
@@ -96,6 +118,7 @@ function expectWarningToBeAccountedFor(previousDetail, detail, reportedEffects) 
   );
   const warningIndex = detail.photos.findIndex(({ id }) => id === warning.photoId);
   const isReplaced =
+    canReplace &&
     warningIndex !== -1 &&
     detail.spot.baselinePhotoId === previousDetail.spot.baselinePhotoId &&
     detail.photos
@@ -117,17 +140,28 @@ it("keeps every view consistent and loses no warning over random edits and clock
           scene,
           renderSizePx: RENDER_SIZE_PX,
         }));
-        const { spotId } = await seedSpot(services, { photos });
+        const spots = [await seedSpot(services, { photos }), await seedSpot(services, { photos })];
+        const loadDetails = () =>
+          Promise.all(spots.map(({ spotId }) => loadSpotDetail(services, spotId)));
 
-        let detail = await loadSpotDetail(services, spotId);
+        let details = await loadDetails();
         for (const command of commands) {
-          const previousDetail = detail;
-          const reportedEffects = await runCommand(services, previousDetail, command);
-          detail = await loadSpotDetail(services, spotId);
+          const previousDetails = details;
+          const reportedEffects = await runCommand(services, previousDetails, command);
+          details = await loadDetails();
 
-          await expectViewsToAgree(services, detail);
-          expectNothingUncomparedToBeLow(detail);
-          expectWarningToBeAccountedFor(previousDetail, detail, reportedEffects);
+          await expectViewsToAgree(services, details[0]);
+          // An edit always asks. Only a new photo or the clock may replace a warning unasked.
+          const canReplace = ["capture", "import", "setClock"].includes(command.kind);
+          details.forEach((detail, index) => {
+            expectNothingUncomparedToBeLow(detail);
+            expectWarningToBeAccountedFor(
+              previousDetails[index],
+              detail,
+              reportedEffects,
+              canReplace,
+            );
+          });
         }
       },
     ),

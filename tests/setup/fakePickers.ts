@@ -2,16 +2,18 @@ import { createFakeFileReader } from "@dev/fakes/fakeFileReader";
 import type { FakeFileStore } from "@dev/fakes/fakeFileStore";
 import sharp from "sharp";
 
-import type { DocumentPicker, PhotoPicker } from "@/types/services";
+import type { DocumentPicker, PhotoPicker, PickedPhoto } from "@/types/services";
 
-/** Each pick takes the next queued item. With an empty queue, the user cancels. */
+/** Each pick takes the next queued item. `pickPhotos` takes all. With an empty queue, the user cancels. */
 export interface FakePhotoPicker extends PhotoPicker {
-  queuePhoto(bytes: Uint8Array, exifDateTime?: string): void;
+  queuePhoto(bytes: Uint8Array, exifDateTime?: string, fileName?: string): void;
 }
 
 export interface FakeDocumentPicker extends DocumentPicker {
   queueFile(bytes: Uint8Array): void;
 }
+
+type QueuedPhoto = Pick<PickedPhoto, "exifDateTime" | "fileName"> & { bytes: Uint8Array };
 
 let copyCount = 0;
 
@@ -31,24 +33,29 @@ async function readDimensions(bytes: Uint8Array): Promise<{ width: number; heigh
 }
 
 export function createFakePhotoPicker(fileStore: FakeFileStore): FakePhotoPicker {
-  const queue: { bytes: Uint8Array; exifDateTime: string | null }[] = [];
+  const queue: QueuedPhoto[] = [];
+
+  async function createPickedPhoto({ bytes, ...fields }: QueuedPhoto): Promise<PickedPhoto> {
+    const uri = copyToCache(fileStore, bytes);
+    return {
+      uri,
+      ...fields,
+      ...(await readDimensions(bytes)),
+      async deleteCopy() {
+        fileStore.cacheFiles.delete(uri);
+      },
+    };
+  }
+
   return {
-    queuePhoto(bytes, exifDateTime) {
-      queue.push({ bytes, exifDateTime: exifDateTime ?? null });
+    queuePhoto(bytes, exifDateTime, fileName) {
+      queue.push({ bytes, exifDateTime: exifDateTime ?? null, fileName: fileName ?? null });
     },
     async pickPhoto() {
       const photo = queue.shift();
-      if (photo === undefined) return null;
-      const uri = copyToCache(fileStore, photo.bytes);
-      return {
-        uri,
-        ...(await readDimensions(photo.bytes)),
-        exifDateTime: photo.exifDateTime,
-        async deleteCopy() {
-          fileStore.cacheFiles.delete(uri);
-        },
-      };
+      return photo === undefined ? null : createPickedPhoto(photo);
     },
+    pickPhotos: () => Promise.all(queue.splice(0).map(createPickedPhoto)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { ChipButton } from "@/components/ui/ChipButton";
@@ -8,7 +8,7 @@ import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SPACING } from "@/constants/theme";
 import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
-import { useZoom } from "@/hooks/zoom/useZoom";
+import type { Zoom } from "@/hooks/zoom/useZoom";
 import type { TimelinePhoto } from "@/types/spotViews";
 
 import { ContourOverlay } from "./ContourOverlay";
@@ -19,11 +19,21 @@ import { StoredPhoto } from "./StoredPhoto";
 interface PhotoViewerProps {
   photo: TimelinePhoto;
   spotLabel: string;
+  zoom: Zoom;
+  /** False for a neighboring page, which shows only the photo. */
+  hasOverlay: boolean;
+  isContourShown: boolean;
+  onToggleContour: () => void;
 }
 
-export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElement {
-  const zoom = useZoom();
-  const [isContourShown, setIsContourShown] = useState(true);
+export function PhotoViewer({
+  photo,
+  spotLabel,
+  zoom,
+  hasOverlay,
+  isContourShown,
+  onToggleContour,
+}: PhotoViewerProps): ReactElement {
   const { contour } = photo.measurement;
   const date = formatDate(photo.takenOn);
   const caption = photo.isBaseline
@@ -32,7 +42,7 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
 
   if (photo.isFileMissing) {
     return (
-      <StoredPhoto photo={photo} size="full" style={styles.missing}>
+      <StoredPhoto photo={photo} size="full" style={styles.photo}>
         <PhotoCaption text={caption} />
       </StoredPhoto>
     );
@@ -57,7 +67,7 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
             icon={isContourShown ? "eye" : "eye-off"}
             fill="photoScrim"
             isSelected={isContourShown}
-            onPress={() => setIsContourShown(!isContourShown)}
+            onPress={onToggleContour}
             style={styles.toggle}
           />
         </ColorSchemeContext>
@@ -69,7 +79,8 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
     <ZoomView
       zoom={zoom}
       label={PHOTO_DETAIL_TEXT.formatPhotoLabel(spotLabel, date)}
-      overlay={overlay}
+      overlay={hasOverlay && overlay}
+      style={styles.photo}
     >
       <StoredPhoto photo={photo} size="full" style={styles.photo} />
     </ZoomView>
@@ -78,7 +89,6 @@ export function PhotoViewer({ photo, spotLabel }: PhotoViewerProps): ReactElemen
 
 const styles = StyleSheet.create({
   photo: { borderRadius: 0 },
-  missing: { aspectRatio: 2 },
   // Leaves the top right corner to the scale bar.
   caption: { right: "40%" },
   toggle: { position: "absolute", right: SPACING.md, bottom: SPACING.md },

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { AttentionChip } from "@/components/attention/AttentionChip";
 import { AttentionReasons } from "@/components/attention/AttentionPanel";
 import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
+import { PhotoFixNotice } from "@/components/photos/PhotoFixNotice";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
@@ -11,18 +12,23 @@ import { SectionCard } from "@/components/ui/SectionCard";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
+import { SCALE_CONFLICT_TEXT } from "@/constants/text/photoDetail";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { RADII, SIZES } from "@/constants/theme";
 import type { Review } from "@/hooks/review/useReview";
-import { getCropCorrection } from "@/lib/rules/review/photoEdits";
+import { isCorrectionCroppedOut } from "@/lib/rules/review/photoEdits";
 import type { Attention, Warning } from "@/types/attention";
 
 import { BaselineOfferNotice } from "./BaselineOfferNotice";
-import { CropSuggestion } from "./CropSuggestion";
 import { ReviewMetrics } from "./ReviewMetrics";
 
-export function ReviewResults({ review }: { review: Review }): ReactElement | null {
+interface ReviewResultsProps {
+  review: Review;
+  onChangeSpot: () => void;
+}
+
+export function ReviewResults({ review, onChangeSpot }: ReviewResultsProps): ReactElement | null {
   const { preview, edits, baseline, baselineOffer } = review;
   if (review.measurementError !== null) return null;
   if (preview === null) return <Skeleton style={styles.skeleton} />;
@@ -31,18 +37,24 @@ export function ReviewResults({ review }: { review: Review }): ReactElement | nu
   // Without its date, an old photo would read as a change since the baseline.
   const isLevelKnown =
     review.form.values.takenAt !== null || photo.attention?.status === "unavailable";
-  const isCorrectionCroppedOut = edits.correction !== null && getCropCorrection(edits) === null;
 
   return (
     <>
-      {isCorrectionCroppedOut && (
+      {isCorrectionCroppedOut(edits) && (
         <Notice tone="warning" message={REVIEW_TEXT.correctionOutsideCrop} />
       )}
-      {baseline !== null && (
-        <CropSuggestion
-          photo={photo}
-          baseline={baseline}
-          onCrop={() => review.setEditorKind("crop")}
+      <PhotoFixNotice
+        photo={photo}
+        baseline={baseline}
+        onOpenEditor={review.setEditorKind}
+        onChangeSpot={onChangeSpot}
+      />
+      {preview.hasScaleConflict && (
+        <Notice
+          tone="warning"
+          icon="disc"
+          title={SCALE_CONFLICT_TEXT.title}
+          message={SCALE_CONFLICT_TEXT.draftMessage}
         />
       )}
       {baselineOffer !== null && (

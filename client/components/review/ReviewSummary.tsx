@@ -1,28 +1,35 @@
 import { type ReactElement, useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { HeaderSubtitle } from "@/components/header/HeaderSubtitle";
+import { EditorButtons } from "@/components/photos/EditorButtons";
+import { SpotPickerSheet } from "@/components/photos/SpotPickerSheet";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { ProgressDialog } from "@/components/ui/ProgressDialog";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { PHOTOS_TITLES, REVIEW_TEXT } from "@/constants/text/review";
+import type { PhotoDraft } from "@/hooks/review/usePhotoDraft";
 import type { Review } from "@/hooks/review/useReview";
 import { useHeaderButton, useHeaderTitle } from "@/hooks/ui/useHeader";
 
 import { FooterButtons } from "./FooterButtons";
 import { ReviewDateField, ReviewNoteField, ReviewSymptomsField } from "./ReviewFields";
-import { ReviewPhoto } from "./ReviewPhoto";
+import { ReviewPhotos } from "./ReviewPhotos";
 import { ReviewResults } from "./ReviewResults";
-import { ReviewTools } from "./ReviewTools";
 
 interface ReviewSummaryProps {
   review: Review;
-  /** The file had no date, so the date field comes before the results. */
-  isDateRequested: boolean;
+  draft: PhotoDraft;
 }
 
-export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): ReactElement {
+export function ReviewSummary({ review, draft }: ReviewSummaryProps): ReactElement {
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const [isSpotPickerOpen, setIsSpotPickerOpen] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { control, values } = review.form;
+  // A date that the user must give or check comes before the results.
+  const isDateRequested = draft.takenAt === null || draft.isDateFromFileName;
   // An editor replaces both while it is open.
   useHeaderTitle(PHOTOS_TITLES.Review);
   useHeaderButton(null);
@@ -35,6 +42,9 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
   const dateField = (
     <ReviewDateField
       control={control}
+      isFromFileName={
+        Boolean(draft.isDateFromFileName) && values.takenAt?.getTime() === draft.takenAt?.getTime()
+      }
       isPickerOpen={isDatePickerOpen}
       setIsPickerOpen={setIsDatePickerOpen}
     />
@@ -46,6 +56,7 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
       ) : (
         <ErrorNotice error={review.saveError} onRetry={handleSave} />
       )}
+      {!isKeyboardVisible && <ReviewSymptomsField control={control} />}
       <FooterButtons
         secondary={{
           label: REVIEW_TEXT.retake,
@@ -64,13 +75,23 @@ export function ReviewSummary({ review, isDateRequested }: ReviewSummaryProps): 
 
   return (
     <ScreenLayout footer={footer}>
-      <ReviewPhoto review={review} />
-      <ReviewTools review={review} />
+      <HeaderSubtitle text={review.spot.label} />
+      <ReviewPhotos review={review} />
+      <EditorButtons
+        hasScale={review.edits.scaleMark !== null}
+        isDisabled={review.isSaving || !review.isCropKnown}
+        onOpen={review.setEditorKind}
+      />
       {isDateRequested && dateField}
-      <ReviewResults review={review} />
+      <ReviewResults review={review} onChangeSpot={() => setIsSpotPickerOpen(true)} />
       <ReviewNoteField control={control} />
-      <ReviewSymptomsField control={control} />
       {!isDateRequested && dateField}
+      <SpotPickerSheet
+        isVisible={isSpotPickerOpen}
+        currentSpotId={review.spot.id}
+        onChoose={review.changeSpot}
+        onClose={() => setIsSpotPickerOpen(false)}
+      />
       <ProgressDialog
         isVisible={review.saveProgress !== null}
         title={REVIEW_TEXT.comparing}

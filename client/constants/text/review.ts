@@ -7,6 +7,9 @@ export const REVIEW_TEXT = {
   addScale: "Add scale",
   editScale: "Edit scale",
   retake: "Retake",
+  chooseAnother: "Choose another photo",
+  baseline: "Baseline",
+  baselineLabel: "Baseline photo",
 
   firstPhotoTitle: "First photo, nothing to compare yet",
   firstPhotoMessage:
@@ -24,17 +27,12 @@ export const REVIEW_TEXT = {
   dateQuestion: "When was this photo taken?",
   datePlaceholder: "Choose a date",
   dateMissingHint: "This file has no date, so Dapple needs it from you.",
+  dateFromFileNameHint: "From the file's name. Check that it is the day the photo was taken.",
   dateRequired: "Choose the date this photo was taken.",
   note: "Note",
   notePlaceholder: "Add a note",
   symptomsTitle: "Noticed anything?",
   comparing: "Comparing photos again",
-} as const;
-
-export const CROP_SUGGESTION_TEXT = {
-  title: "Taken from farther away?",
-  message: "Crop it to the same skin as the baseline. A coin still works from outside the crop.",
-  action: "Crop to match",
 } as const;
 
 export const BASELINE_OFFER_TEXT = {

@@ -51,7 +51,7 @@ export const COIN_TEXT = {
 
 export const RULER_TEXT = {
   length: "Length between the points (mm)",
-  lengthPlaceholder: "For example, 20",
+  lengthPlaceholder: "For example, 20 or 1/2 in",
   /** By the number of points placed. */
   instructions: [
     "Tap a mark on the ruler. It should lie flat on the skin, beside the spot.",
@@ -66,8 +66,8 @@ export const RULER_TEXT = {
 
 export const RULER_ERROR_TEXT = {
   empty: "Type the length between the two points.",
-  notANumber: "Type one number, such as 20 or 12.5.",
-  unknownUnit: "Use millimeters, centimeters or inches.",
+  notANumber: "Type one number, such as 20, 12.5 or 1/2 in.",
+  unknownUnit: "Add a unit: mm, cm or in.",
   tooShort: `That is too short to measure. Use at least ${MIN_RULER_LENGTH_MM} mm.`,
   tooLong: `That is longer than a ruler. Use ${MAX_RULER_LENGTH_MM} mm or less.`,
   pointsTooClose: "The points are too close together. Choose marks that are farther apart.",

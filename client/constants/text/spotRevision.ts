@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit";
 
-import type { RevisionEffects } from "@/types/spotRevision";
+import type { MoveDestination, RevisionEffects } from "@/types/spotRevision";
 
 import { getAttentionLabel, URGENCY_LABELS } from "./attention";
 import { formatDate } from "./formats";
@@ -26,4 +26,17 @@ export function describeEffects({
     newBaseline?.isUsable === false &&
       "That photo is unclear, so the level is Unavailable until you set a clearer baseline.",
   ]);
+}
+
+/** Names the effects on the spot that a photo leaves, and on the one that receives it. */
+export function describeMove(effects: RevisionEffects, destination: MoveDestination): string[] {
+  const sourceSentences = describeEffects(effects);
+  const destinationSentences = describeEffects(destination.effects);
+  return [
+    `It goes to “${destination.label}”, with any symptoms logged with it.`,
+    ...(sourceSentences.length > 0 ? ["In this spot:", ...sourceSentences] : []),
+    ...(destinationSentences.length > 0
+      ? [`In “${destination.label}”:`, ...destinationSentences]
+      : []),
+  ];
 }

@@ -1,4 +1,4 @@
-import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
+import { MOVE_PHOTO_TEXT, PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { useToast } from "@/hooks/ui/useToast";
@@ -6,17 +6,19 @@ import { hasErrorCode } from "@/types/errors";
 import type { Progress } from "@/types/progress";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-import { useDeletePhoto, useSetBaseline } from "./queries";
+import { useDeletePhoto, useMovePhoto, useSetBaseline } from "./queries";
 import { useRevisionConfirmation } from "./useRevisionConfirmation";
 
 export interface PhotoActions {
   confirmBaseline: () => void;
   confirmDeletion: () => void;
+  confirmMove: (destinationSpotId: string) => void;
   /** Of the comparisons that precede the confirmation. */
   progress: Progress | null;
 }
 
-export function usePhotoActions(photo: TimelinePhoto, onDeleted: () => void): PhotoActions {
+/** `onRemoved` runs when the photo has left its spot. */
+export function usePhotoActions(photo: TimelinePhoto, onRemoved: () => void): PhotoActions {
   const text = PHOTO_DETAIL_TEXT;
   const setBaseline = useSetBaseline(
     useRevisionConfirmation({
@@ -33,6 +35,13 @@ export function usePhotoActions(photo: TimelinePhoto, onDeleted: () => void): Ph
       isDestructive: true,
     }),
   );
+  const movePhoto = useMovePhoto(
+    useRevisionConfirmation({
+      title: MOVE_PHOTO_TEXT.confirmTitle,
+      message: MOVE_PHOTO_TEXT.confirmMessage,
+      confirmLabel: MOVE_PHOTO_TEXT.confirm,
+    }),
+  );
   const { showToast, showError } = useToast();
   const { playSuccess } = useHaptics();
 
@@ -41,9 +50,9 @@ export function usePhotoActions(photo: TimelinePhoto, onDeleted: () => void): Ph
     showToast(text.baselineSet);
   }
 
-  function handleDeleted(): void {
-    showToast(text.deleted);
-    onDeleted();
+  function handleRemoved(message: string): void {
+    showToast(message);
+    onRemoved();
   }
 
   function handleError(error: unknown): void {
@@ -55,8 +64,13 @@ export function usePhotoActions(photo: TimelinePhoto, onDeleted: () => void): Ph
       setBaseline.mutateAsync(photo.id).then(handleBaselineSet, handleError),
     ),
     confirmDeletion: useExclusiveAction(() =>
-      deletePhoto.mutateAsync(photo.id).then(handleDeleted, handleError),
+      deletePhoto.mutateAsync(photo.id).then(() => handleRemoved(text.deleted), handleError),
     ),
-    progress: setBaseline.progress ?? deletePhoto.progress,
+    confirmMove: useExclusiveAction((destinationSpotId: string) =>
+      movePhoto
+        .mutateAsync({ photoId: photo.id, destinationSpotId })
+        .then(() => handleRemoved(MOVE_PHOTO_TEXT.moved), handleError),
+    ),
+    progress: setBaseline.progress ?? deletePhoto.progress ?? movePhoto.progress,
   };
 }

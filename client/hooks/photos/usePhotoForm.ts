@@ -3,9 +3,11 @@ import { noop } from "es-toolkit";
 import { type Control, useForm, useFormState } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { UNSAVED_WORK_TEXT } from "@/constants/text/common";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { REVISION_TEXT } from "@/constants/text/spotRevision";
 import { getValidationText } from "@/constants/text/validation";
+import { useConfirmation } from "@/hooks/ui/useConfirmation";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { useToast } from "@/hooks/ui/useToast";
@@ -28,12 +30,14 @@ export interface PhotoFormState {
   saveError: Error | null;
   submitForm: () => void;
   allowLeaving: () => void;
+  /** Resolves to false if the user keeps unsaved changes, and otherwise discards them. */
+  confirmDiscard: () => Promise<boolean>;
 }
 
 export function usePhotoForm({ id, note, ...photo }: Photo): PhotoFormState {
   const takenAt = setCalendarDay(photo.takenAt, photo.takenOn);
   const { control, handleSubmit, reset } = useForm<PhotoFormValues>({
-    defaultValues: { note, takenAt },
+    values: { note, takenAt },
     resolver: zodResolver(photoFormSchema, { error: getValidationText }),
   });
   const { isDirty } = useFormState({ control });
@@ -47,6 +51,14 @@ export function usePhotoForm({ id, note, ...photo }: Photo): PhotoFormState {
   );
   const { playSuccess } = useHaptics();
   const { showToast } = useToast();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmDiscard(): Promise<boolean> {
+    if (!isDirty) return true;
+    const isDiscarded = await requestConfirmation({ isDestructive: true, ...UNSAVED_WORK_TEXT });
+    if (isDiscarded) reset();
+    return isDiscarded;
+  }
 
   async function saveValues(values: PhotoFormValues): Promise<void> {
     Keyboard.dismiss();
@@ -69,5 +81,6 @@ export function usePhotoForm({ id, note, ...photo }: Photo): PhotoFormState {
     saveError: updatePhoto.error,
     submitForm,
     allowLeaving,
+    confirmDiscard,
   };
 }

@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit";
 
-import { describeEffects } from "@/constants/text/spotRevision";
+import { describeEffects, describeMove } from "@/constants/text/spotRevision";
 import type { ConfirmationRequest } from "@/contexts/ConfirmationContext";
 import { useConfirmation } from "@/hooks/ui/useConfirmation";
 import type { ConfirmRevision } from "@/lib/operations/photos/reviseSpot";
@@ -11,10 +11,13 @@ export function useRevisionConfirmation(
 ): ConfirmRevision {
   const requestConfirmation = useConfirmation();
 
-  return (effects) =>
+  return (effects, destination) =>
     requestConfirmation({
-      isDestructive: effects.loweredWarning !== null,
+      isDestructive: Boolean(effects.loweredWarning ?? destination?.effects.loweredWarning),
       ...request,
-      message: compact([...describeEffects(effects), request.message]).join(" "),
+      message: compact([
+        ...(destination ? describeMove(effects, destination) : describeEffects(effects)),
+        request.message,
+      ]).join(" "),
     });
 }

@@ -5,6 +5,11 @@ import type { ConfirmRevision, RevisionControl } from "@/lib/operations/photos/r
 import { hasErrorCode } from "@/types/errors";
 import type { Services } from "@/types/services";
 
+export type RevisionMutation<Variables, Result> = RecordMutation<Variables, Result> & {
+  /** The operation is running and has asked no question yet. */
+  isPlanning: boolean;
+};
+
 /**
  * Runs an operation that may ask for confirmation. `progress` is null from the question on, and a
  * refusal rejects with `cancelled` but leaves `error` null.
@@ -16,19 +21,23 @@ export function useRevisionMutation<Variables, Result = void>(
     control: RevisionControl,
   ) => Promise<Result>,
   confirmRevision: ConfirmRevision,
-): RecordMutation<Variables, Result> {
+): RevisionMutation<Variables, Result> {
   const [isPlanned, setIsPlanned] = useState(false);
   const mutation = useRecordMutation<Variables, Result>((services, variables, onProgress) => {
     setIsPlanned(false);
     return operation(services, variables, {
       onProgress,
-      confirmRevision: (effects) => {
+      confirmRevision: (...question) => {
         setIsPlanned(true);
-        return confirmRevision(effects);
+        return confirmRevision(...question);
       },
     });
   });
 
   const error = hasErrorCode(mutation.error, "cancelled") ? null : mutation.error;
-  return { ...mutation, error, progress: isPlanned ? null : mutation.progress } as typeof mutation;
+  const progress = isPlanned ? null : mutation.progress;
+  return {
+    ...({ ...mutation, error, progress } as typeof mutation),
+    isPlanning: mutation.isPending && !isPlanned,
+  };
 }

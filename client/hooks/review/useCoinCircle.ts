@@ -25,6 +25,7 @@ export interface CoinCircleState {
   /** The last tap found no edge, so the circle is only a starting point. */
   isNotFound: boolean;
   error: Error | null;
+  retryFinding: () => void;
   placeCircle: () => void;
   moveCircle: (direction: Point) => void;
   resizeCircle: (factor: number) => void;
@@ -92,6 +93,7 @@ export function useCoinCircle(
     isFinding: findCoin.isPending,
     isNotFound: findCoin.data === null,
     error: findCoin.error,
+    retryFinding: () => findCoin.variables && fitCircle(findCoin.variables),
     placeCircle: () => setValue(createManualCircle(crop.get().center)),
     moveCircle,
     resizeCircle: (factor) => setValue(circle && resizeCoinCircle(circle, circle.radius * factor)),

@@ -10,7 +10,8 @@ export interface PhotoDraft {
   source: Photo["source"];
   /** Null for an imported file that has no usable date. */
   takenAt: Date | null;
-  /** `cropFraction` is the baseline's for a follow-up, and 1 for a first photo. */
+  isDateFromFileName?: boolean;
+  /** `cropFraction` is the baseline's for a camera follow-up, and 1 for a first photo. */
   captureSettings: CaptureSettings;
 }
 

@@ -12,7 +12,10 @@ import { useHaptics } from "@/hooks/ui/useHaptics";
 import type { NewPhoto } from "@/lib/operations/photos/savePhoto";
 import { type DraftPreview, previewDraft } from "@/lib/operations/review/previewDraft";
 import { type BaselineOffer, getBaselineOffer } from "@/lib/rules/photos/baseline";
+import { hasErrorCode } from "@/types/errors";
+import type { EditorKind } from "@/types/photoEdits";
 import type { Progress } from "@/types/progress";
+import type { Spot } from "@/types/spot";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 import type { SymptomKind } from "@/types/symptom";
 
@@ -22,10 +25,12 @@ import { type PhotoEditing, usePhotoEdits } from "./usePhotoEdits";
 import { type ReviewForm, useReviewForm } from "./useReviewForm";
 import { useReviewNavigation } from "./useReviewNavigation";
 
-export type EditorKind = "crop" | "contour" | "scale";
-
 export interface Review extends PhotoEditing {
   target: DraftTarget;
+  spot: Spot;
+  /** The spot already has this picture, so there is nothing to review. */
+  isDuplicate: boolean;
+  changeSpot: (spotId: string) => void;
   form: ReviewForm;
   /** Null while the summary shows. */
   editorKind: EditorKind | null;
@@ -45,16 +50,21 @@ export interface Review extends PhotoEditing {
 
 export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review {
   // A save refetches the spot before Review closes, and the draft must not be compared with itself.
-  const [detail] = useState(currentDetail);
+  const [detail, setDetail] = useState(currentDetail);
+  if (detail.spot.id !== currentDetail.spot.id) setDetail(currentDetail);
   const [editorKind, setEditorKind] = useState<EditorKind | null>(null);
   const { clock } = useServices();
   const { isPro } = useEntitlement();
   const { playSuccess } = useHaptics();
-  const target = useDraftTarget(detail.spot.id, draft.image);
-  const editing = usePhotoEdits(target, draft, detail.baseline);
+  const target = useDraftTarget({ spotId: detail.spot.id, shot: draft.image });
+  const editing = usePhotoEdits(target, draft);
   const form = useReviewForm(draft.takenAt);
-  const { returnToCapture, leaveAfterSave } = useReviewNavigation(editorKind === null);
+  const isDuplicate = hasErrorCode(editing.measurementError, "photoDuplicate");
+  const { returnToCapture, changeSpot, leaveAfterSave } = useReviewNavigation(
+    editorKind === null && !isDuplicate,
+  );
   const saveMutation = useSavePhoto(
+    draft.image,
     useRevisionConfirmation({
       title: REVISION_TEXT.saveTitle,
       confirmLabel: REVISION_TEXT.saveConfirm,
@@ -79,6 +89,8 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
     ...measuredDraft,
     spotId: detail.spot.id,
     source: draft.source,
+    sourceHash: editing.sourceHash,
+    shotJpeg: null,
     takenAt,
     note,
     symptomKinds,
@@ -99,7 +111,15 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
 
   return {
     ...editing,
+    // The error of an earlier save says nothing about the photo after an edit.
+    changeEdits: (changes) => {
+      saveMutation.reset();
+      editing.changeEdits(changes);
+    },
     target,
+    spot: detail.spot,
+    isDuplicate,
+    changeSpot,
     form,
     editorKind,
     setEditorKind,

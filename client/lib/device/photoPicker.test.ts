@@ -9,7 +9,7 @@ jest.mock("expo-image-picker", () => ({
 
 const URI = "file:///cache/ImagePicker/a.jpg";
 const uriFiles = { getMimeType: jest.fn(), deleteFile: jest.fn() };
-const { pickPhoto } = createPhotoPicker(uriFiles);
+const { pickPhoto, pickPhotos } = createPhotoPicker(uriFiles);
 
 function setPickedAsset(overrides: Partial<ImagePickerAsset> = {}) {
   const asset = { uri: URI, width: 4032, height: 3024, ...overrides };
@@ -51,6 +51,15 @@ it("deletes the picker's copy on deleteCopy", async () => {
   await (await pickPhoto())?.deleteCopy();
 
   expect(uriFiles.deleteFile).toHaveBeenCalledWith(URI);
+});
+
+it("requests several photos, and returns their names", async () => {
+  setPickedAsset({ fileName: "IMG-20240203-WA0001.jpg" });
+
+  expect(await pickPhotos(50)).toMatchObject([{ fileName: "IMG-20240203-WA0001.jpg" }]);
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 50 }),
+  );
 });
 
 it("resolves to null on cancel", async () => {

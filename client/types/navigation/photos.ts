@@ -1,3 +1,5 @@
+import type { EditorKind } from "@/types/photoEdits";
+
 export interface CaptureParams {
   spotId: string;
   /** Saving the photo returns to the screen that opened Capture, instead of opening SpotDetail. */
@@ -6,6 +8,10 @@ export interface CaptureParams {
 
 export type PhotosParamList = {
   PhotoDetail: { spotId: string; photoId: string };
+  /** `editor` defaults to "crop". */
+  EditPhoto: { spotId: string; photoId: string; editor?: EditorKind };
+  /** Opens the picker itself. */
+  ImportPhotos: { spotId: string };
   Capture: CaptureParams;
   Review: CaptureParams;
 };

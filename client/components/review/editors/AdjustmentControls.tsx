@@ -29,6 +29,7 @@ export function AdjustmentControls({ onMove, children }: AdjustmentControlsProps
         {MOVE_BUTTONS.map(({ icon, label, direction }) => (
           <IconButton
             key={label}
+            isRepeatable
             icon={icon}
             label={label}
             fill="surface"
@@ -55,7 +56,7 @@ export function ResizeButtons({
   isDisabled,
   onResize,
 }: ResizeButtonsProps): ReactElement {
-  const buttonProps = { fill: "surface", isDisabled } as const;
+  const buttonProps = { fill: "surface", isRepeatable: true, isDisabled } as const;
 
   return (
     <View style={styles.group}>

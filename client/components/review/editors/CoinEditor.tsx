@@ -29,7 +29,7 @@ export function CoinEditor({
   onDone,
   onCancel,
 }: ScaleMethodProps<CoinMark>): ReactElement {
-  const [coinId, setCoinId] = useState(initialMark?.coinId ?? null);
+  const [coinId, setCoinId] = useState(initialMark?.coinId || null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const editor = useCoinCircle(shot, viewport, initialMark?.circle ?? null);
   const { circle, liveCircle } = editor;
@@ -49,16 +49,19 @@ export function CoinEditor({
   return (
     <EditorLayout
       title={SCALE_TEXT.title}
+      hasUnsavedWork={circle !== (initialMark?.circle ?? null)}
+      fields={
+        <CoinFields
+          coinId={coinId}
+          error={isSubmitted && coinId === null ? COIN_TEXT.coinRequired : undefined}
+          onChange={setCoinId}
+        />
+      }
       isDoneDisabled={circle === null || editor.isFinding}
       onDone={submitMark}
       onCancel={onCancel}
     >
       {methodControl}
-      <CoinFields
-        coinId={coinId}
-        error={isSubmitted && coinId === null ? COIN_TEXT.coinRequired : undefined}
-        onChange={setCoinId}
-      />
       <EditorInstruction text={getInstruction(editor)} isWarning={editor.isNotFound} />
       <EditorFrame
         shot={shot}
@@ -69,7 +72,7 @@ export function CoinEditor({
         <MarkOverlay path={path} side={cropSide} label={circle && COIN_TEXT.circleLabel} />
         {editor.isFinding && <BusyCaption text={COIN_TEXT.finding} />}
       </EditorFrame>
-      <ErrorNotice error={editor.error} />
+      <ErrorNotice error={editor.error} onRetry={editor.retryFinding} />
       {circle === null ? (
         <Button
           isCompact

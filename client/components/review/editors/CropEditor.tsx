@@ -24,10 +24,10 @@ const MOVE_STEP = 0.05;
 const ZOOM_FACTOR = 1.2;
 const ZOOM_LABELS = { smaller: COMMON_TEXT.zoomOut, larger: COMMON_TEXT.zoomIn };
 
-interface CropEditorProps extends EditorProps {
+export interface CropEditorProps extends EditorProps {
   /** The crop that Reset restores. */
   initialCrop: Crop;
-  /** Null for a first photo. */
+  /** Null for a first photo, and for the baseline itself. */
   baseline: TimelinePhoto | null;
 }
 

@@ -4,6 +4,7 @@ import { type ComposedGesture, GestureDetector } from "react-native-gesture-hand
 
 import { RADII } from "@/constants/theme";
 import type { Viewport } from "@/hooks/review/useViewport";
+import { useDoubleTapGuard } from "@/hooks/ui/useDoubleTapGuard";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { LoadedImage } from "@/types/services";
 
@@ -27,6 +28,7 @@ export function EditorFrame({
   children,
 }: EditorFrameProps): ReactElement {
   const { colors } = useTheme();
+  const { pointerEvents } = useDoubleTapGuard();
 
   return (
     <GestureDetector gesture={gesture}>
@@ -34,7 +36,7 @@ export function EditorFrame({
         testID="editor-frame"
         collapsable={false}
         onLayout={onLayout}
-        style={[styles.frame, { backgroundColor: colors.cameraBackground }]}
+        style={[styles.frame, { backgroundColor: colors.cameraBackground, pointerEvents }]}
       >
         <ShotImage shot={shot} crop={crop} cropSide={cropSide} label={label} />
         {children}

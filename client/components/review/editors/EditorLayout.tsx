@@ -2,8 +2,10 @@ import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
-import { COMMON_TEXT } from "@/constants/text/common";
+import { COMMON_TEXT, UNSAVED_WORK_TEXT } from "@/constants/text/common";
 import type { DraftTarget } from "@/hooks/review/queries";
+import { useConfirmation } from "@/hooks/ui/useConfirmation";
+import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useHeaderTitle } from "@/hooks/ui/useHeader";
 import type { PhotoEdits } from "@/types/photoEdits";
 
@@ -18,6 +20,10 @@ export interface EditorProps {
 
 interface EditorLayoutProps {
   title: string;
+  /** Cancelling then asks first. */
+  hasUnsavedWork?: boolean;
+  /** Pinned above the buttons, so that their errors show wherever the photo is scrolled. */
+  fields?: ReactNode;
   isDoneDisabled?: boolean;
   onDone: () => void;
   onCancel: () => void;
@@ -26,20 +32,31 @@ interface EditorLayoutProps {
 
 export function EditorLayout({
   title,
+  hasUnsavedWork = false,
+  fields,
   isDoneDisabled,
   onDone,
   onCancel,
   children,
 }: EditorLayoutProps): ReactElement {
+  const requestConfirmation = useConfirmation();
   useHeaderTitle(title);
+
+  const cancelEditing = useExclusiveAction(async () => {
+    const request = { isDestructive: true, ...UNSAVED_WORK_TEXT };
+    if (!hasUnsavedWork || (await requestConfirmation(request))) onCancel();
+  });
   // The header's Close button and Android's back button cancel the editor and keep Review open.
-  usePreventRemove(true, onCancel);
+  usePreventRemove(true, () => cancelEditing());
 
   const footer = (
-    <FooterButtons
-      secondary={{ label: COMMON_TEXT.cancel, onPress: onCancel }}
-      primary={{ label: COMMON_TEXT.done, isDisabled: isDoneDisabled, onPress: onDone }}
-    />
+    <>
+      {fields}
+      <FooterButtons
+        secondary={{ label: COMMON_TEXT.cancel, onPress: cancelEditing }}
+        primary={{ label: COMMON_TEXT.done, isDisabled: isDoneDisabled, onPress: onDone }}
+      />
+    </>
   );
 
   return <ScreenLayout footer={footer}>{children}</ScreenLayout>;

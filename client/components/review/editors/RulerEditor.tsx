@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { isEqual, round } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
@@ -56,20 +56,25 @@ export function RulerEditor({
   return (
     <EditorLayout
       title={SCALE_TEXT.title}
+      hasUnsavedWork={!isEqual(points, initialMark?.endpoints ?? [])}
+      fields={
+        <TextField
+          autoCapitalize="none"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          label={RULER_TEXT.length}
+          placeholder={RULER_TEXT.lengthPlaceholder}
+          error={errorCode === null ? undefined : RULER_ERROR_TEXT[errorCode]}
+          value={lengthText}
+          onChangeText={setLengthText}
+        />
+      }
       isDoneDisabled={result === null}
       onDone={submitMark}
       onCancel={onCancel}
     >
       {methodControl}
-      <TextField
-        inputMode="decimal"
-        returnKeyType="done"
-        label={RULER_TEXT.length}
-        placeholder={RULER_TEXT.lengthPlaceholder}
-        error={errorCode === null ? undefined : RULER_ERROR_TEXT[errorCode]}
-        value={lengthText}
-        onChangeText={setLengthText}
-      />
       <EditorInstruction text={RULER_TEXT.instructions[points.length]} />
       <EditorFrame
         shot={shot}

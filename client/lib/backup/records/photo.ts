@@ -14,7 +14,11 @@ const editsSchema = z.object({
   }),
   correction: z
     .discriminatedUnion("kind", [
-      z.object({ kind: z.literal("tap"), seedPoint: backupPoint }),
+      z.object({
+        kind: z.literal("tap"),
+        seedPoint: backupPoint,
+        candidateIndex: z.int().min(0).optional(),
+      }),
       z.object({ kind: z.literal("trace"), contour: z.array(backupPoint) }),
     ])
     .nullable(),

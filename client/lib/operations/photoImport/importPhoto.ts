@@ -1,11 +1,13 @@
 import { runRecoverableStep } from "@/lib/operations/storage/writeQueue";
-import { assertImportableSize, parseExifDateTime } from "@/lib/rules/photoImport/photoImport";
+import {
+  assertImportableSize,
+  getImportDate,
+  type ImportDate,
+} from "@/lib/rules/photoImport/photoImport";
 import type { CoreServices, ImageProcessor, LoadedImage, PickedPhoto } from "@/types/services";
 
-export interface ImportedPhoto {
+export interface ImportedPhoto extends ImportDate {
   image: LoadedImage;
-  /** Null when the file has no usable date. */
-  takenAt: Date | null;
 }
 
 /** Opens the photo picker. Returns null on cancel; otherwise the caller owns `image`. */
@@ -15,15 +17,15 @@ export async function importPhoto(services: CoreServices): Promise<ImportedPhoto
   try {
     return {
       image: await loadPickedImage(services.imageProcessor, pickedPhoto),
-      takenAt: parseExifDateTime(pickedPhoto.exifDateTime, services.clock.getNow()),
+      ...getImportDate(pickedPhoto, services.clock.getNow()),
     };
   } finally {
-    await runRecoverableStep("deleteCopy", () => pickedPhoto.deleteCopy());
+    await deletePickedCopies([pickedPhoto]);
   }
 }
 
 /** Checks the picker's dimensions where it has them, so that an oversized file is never decoded. */
-async function loadPickedImage(
+export async function loadPickedImage(
   imageProcessor: ImageProcessor,
   pickedPhoto: PickedPhoto,
 ): Promise<LoadedImage> {
@@ -36,4 +38,10 @@ async function loadPickedImage(
     image.releaseMemory();
     throw error;
   }
+}
+
+/** The launch cleanup clears the cache of any copy that remains. */
+export async function deletePickedCopies(pickedPhotos: PickedPhoto[]): Promise<void> {
+  for (const photo of pickedPhotos)
+    await runRecoverableStep("deleteCopy", () => photo.deleteCopy());
 }

@@ -5,11 +5,16 @@ import { runTransaction } from "@/lib/database/connection";
 import { syncRemindersAfterCommit } from "@/lib/operations/reminders/syncReminders";
 import type { DraftAnalysis } from "@/lib/operations/review/analyzePhoto";
 import { readSpotWithPhotos } from "@/lib/operations/spotDetail/loadSpotDetail";
-import { commitWithNewFiles, createPhotoPaths } from "@/lib/operations/storage/files";
+import {
+  commitWithNewFiles,
+  createPhotoPaths,
+  createShotPath,
+} from "@/lib/operations/storage/files";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 import { insertSymptoms } from "@/lib/operations/symptoms/symptoms";
 import { getSeries } from "@/lib/rules/attention/assessment";
 import { isWarningReplacedBy } from "@/lib/rules/attention/revisionEffects";
+import { assertNotDuplicate } from "@/lib/rules/photoImport/duplicates";
 import { assertNotInFuture } from "@/lib/rules/photoImport/photoImport";
 import { isUsableAsBaseline } from "@/lib/rules/photos/baseline";
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
@@ -28,8 +33,15 @@ import {
 } from "./reviseSpot";
 
 export interface NewPhoto
-  extends CaptureSettings, Pick<Photo, "spotId" | "takenAt" | "source" | "note" | "sizeReference"> {
+  extends
+    CaptureSettings,
+    Pick<
+      Photo,
+      "spotId" | "takenAt" | "source" | "note" | "sizeReference" | "edits" | "sourceHash"
+    > {
   encodedPhoto: EncodedPhoto;
+  /** From `encodeShot`; null keeps only the square. */
+  shotJpeg: Uint8Array | null;
   analysis: DraftAnalysis;
   symptomKinds: SymptomKind[];
   /** `takenAt` is the phone's time at the shutter, and the user has not changed it. */
@@ -41,17 +53,21 @@ export interface NewPhoto
   isNewBaseline: boolean | null;
 }
 
-/** Returns the new photo's id. Asks for confirmation only if the photo displaces a warning. */
+/**
+ * Returns the new photo's id. Asks for confirmation only if the photo displaces a warning. Rejects
+ * with `photoDuplicate` for an import that the spot already has.
+ */
 export async function savePhoto(
   services: CoreServices,
   newPhoto: NewPhoto,
   control: RevisionControl,
 ): Promise<string> {
   const { database, fileStore, clock } = services;
-  const { spotId, takenAt, encodedPhoto, analysis, symptomKinds } = newPhoto;
+  const { spotId, takenAt, encodedPhoto, shotJpeg, analysis, symptomKinds } = newPhoto;
   assertNotInFuture(takenAt, clock.getNow());
 
   const stored = await readSpotWithPhotos(services, spotId);
+  assertNotDuplicate(stored.photos, { ...newPhoto, luminance: analysis.measurement.luminance });
   const photo = buildPhoto(createUuid(), newPhoto, stored.photos);
   const isComparisonCurrent = analysis.baselinePhotoId === stored.spot.baselinePhotoId;
   const revision = await planRevision(
@@ -68,6 +84,7 @@ export async function savePhoto(
   const files = {
     [photo.filePath]: encodedPhoto.jpeg,
     [photo.thumbnailPath]: encodedPhoto.thumbnailJpeg,
+    ...(shotJpeg && { [createShotPath(photo.id)]: shotJpeg }),
   };
   await enqueueWrite(async () => {
     await commitWithNewFiles(fileStore, files, () =>
@@ -90,8 +107,15 @@ export function buildPhoto(
   newPhoto: NewPhoto,
   storedPhotos: PhotoDate[],
 ): AnalyzedPhoto {
-  const { encodedPhoto, analysis, symptomKinds, isDateFromClock, isNewBaseline, ...fields } =
-    newPhoto;
+  const {
+    encodedPhoto,
+    shotJpeg,
+    analysis,
+    symptomKinds,
+    isDateFromClock,
+    isNewBaseline,
+    ...fields
+  } = newPhoto;
   return {
     ...fields,
     ...createPhotoPaths(id),
@@ -100,9 +124,7 @@ export function buildPhoto(
     conflictingPhotoId: isDateFromClock
       ? getConflictingPhotoId(storedPhotos, fields.takenAt)
       : null,
-    shotPath: null,
-    edits: null,
-    sourceHash: null,
+    shotPath: shotJpeg && createShotPath(id),
     widthPx: PHOTO_SIZE_PX,
     measurement: analysis.measurement,
     comparison: analysis.comparison,

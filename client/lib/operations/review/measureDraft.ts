@@ -1,3 +1,5 @@
+import { isEqual } from "es-toolkit";
+
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { fitCoinCircle } from "@/lib/analysis/coin/fitCoinCircle";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
@@ -23,7 +25,16 @@ import { analyzePhoto, type DraftAnalysis } from "./analyzePhoto";
 /** The long side of the copy that `fitCoinCircle` reads. */
 const COIN_IMAGE_SIZE_PX = 512;
 
+export interface DraftSource {
+  spotId: string;
+  /** Uncropped. */
+  shot: LoadedImage;
+  /** A saved photo's files. They are used while the crop stays, so that no pixel changes. */
+  storedSquare?: { crop: Crop; encodedPhoto: EncodedPhoto };
+}
+
 export interface MeasuredDraft {
+  edits: PhotoEdits;
   encodedPhoto: EncodedPhoto;
   analysis: DraftAnalysis;
   sizeReference: SizeReference | null;
@@ -33,13 +44,17 @@ export interface MeasuredDraft {
 /** Applies `edits` to the uncropped `shot` and measures the result. Nothing is stored. */
 export async function measureDraft(
   services: CoreServices,
-  { spotId, shot, edits }: { spotId: string; shot: LoadedImage; edits: PhotoEdits },
+  { spotId, shot, storedSquare }: DraftSource,
+  edits: PhotoEdits,
 ): Promise<MeasuredDraft> {
   const { crop, scaleMark } = edits;
-  const encodedPhoto = await encodePhoto(services.imageProcessor, shot, {
-    rotationDegrees: crop.rotationDegrees,
-    crop: getCropRect(shot, crop),
-  });
+  const encodedPhoto =
+    storedSquare !== undefined && isEqual(storedSquare.crop, crop)
+      ? storedSquare.encodedPhoto
+      : await encodePhoto(services.imageProcessor, shot, {
+          rotationDegrees: crop.rotationDegrees,
+          crop: getCropRect(shot, crop),
+        });
   const sizeReference = getSizeReference(scaleMark, crop);
   const analysis = await analyzePhoto(services, {
     spotId,
@@ -47,11 +62,11 @@ export async function measureDraft(
     correction: getCropCorrection(edits),
     sizeReference,
   });
-  return { encodedPhoto, analysis, sizeReference, cropFraction: crop.fraction };
+  return { edits, encodedPhoto, analysis, sizeReference, cropFraction: crop.fraction };
 }
 
-/** Fits a crop to the spot, or returns the center square. Only for a spot's first photo. */
-export async function proposeFirstCrop(
+/** Fits a crop to the spot, or returns the center square. */
+export async function proposeSpotCrop(
   { imageProcessor }: CoreServices,
   shot: LoadedImage,
 ): Promise<Crop> {

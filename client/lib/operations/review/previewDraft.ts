@@ -7,6 +7,8 @@ import {
   getSeries,
 } from "@/lib/rules/attention/assessment";
 import { sortPhotos } from "@/lib/rules/photos/photoOrder";
+import { listConflictingScales } from "@/lib/rules/photos/physicalScale";
+import { findLastVisit } from "@/lib/rules/visits/visitOrder";
 import type { BorderTrend, Warning } from "@/types/attention";
 import type { CheckedPhoto } from "@/types/photo";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
@@ -20,6 +22,8 @@ export interface DraftPreview {
   earlierWarning: Warning | null;
   /** The stored photo whose later day contradicts the clock; null when there is none. */
   conflictingPhoto: TimelinePhoto | null;
+  /** The draft has a scale, and the spot's scales then disagree. */
+  hasScaleConflict: boolean;
 }
 
 /** The values that `newPhoto` will show in its spot's timeline once it is saved. */
@@ -38,7 +42,8 @@ export function previewDraft(
 
   const series = getSeries(photos, baselinePhotoId);
   const seriesIndex = series.findIndex(({ id }) => id === DRAFT_ID);
-  const warning = assessSeries(series, context)?.warning ?? null;
+  const lastVisit = findLastVisit(detail.visits, context.now);
+  const warning = assessSeries(series, { ...context, lastVisit })?.warning ?? null;
   const timeline = buildTimeline(photos, baselinePhotoId, context);
   return {
     photo: timeline[photos.findIndex(({ id }) => id === DRAFT_ID)],
@@ -47,6 +52,7 @@ export function previewDraft(
         ? "insufficient"
         : assessPhoto(series, seriesIndex, context.isPro).borderTrend,
     earlierWarning: warning?.photoId === DRAFT_ID ? null : warning,
+    hasScaleConflict: draft.sizeReference !== null && listConflictingScales(photos).length > 0,
     conflictingPhoto:
       detail.photos.find(
         ({ id, takenOn }) => id === draft.conflictingPhotoId && takenOn > draft.takenOn,

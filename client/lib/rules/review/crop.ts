@@ -1,13 +1,10 @@
 import { MIN_IMPORT_SIDE_PX } from "@/constants/thresholds";
 import { rotatePoint, translatePoint } from "@/lib/geometry/points";
 import type { PixelRect, Point } from "@/types/geometry";
-import type { Photo, PhotoAnalysis } from "@/types/photo";
+import type { Photo } from "@/types/photo";
 import type { Crop, ShotSize } from "@/types/photoEdits";
 
 import { convertToShotOffset, convertToShotPoint } from "./shotCoordinates";
-
-/** Alignment fails below about 0.55 times the baseline's scale, which is 0.3 times its area. */
-const MIN_ALIGNABLE_AREA_FRACTION = 0.3;
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
@@ -109,21 +106,14 @@ export function getCropRect({ width, height }: ShotSize, crop: Crop): PixelRect 
 }
 
 /**
- * A follow-up repeats the baseline's `cropFraction`, because a crop fitted to the spot would hide
- * growth. The exception is an import that follows a camera baseline: that fraction refers to the
- * app's zoomed camera frame, so the import starts uncropped.
+ * The size of a follow-up's crop until alignment gives a better one. It repeats the baseline's,
+ * because a crop fitted to the spot would hide growth. The exception is an import that follows a
+ * camera baseline: that fraction refers to the app's zoomed camera frame.
  */
 export function getFollowUpCropFraction(
   draft: Pick<Photo, "source" | "cropFraction">,
-  baselineSource: Photo["source"],
+  baseline: Pick<Photo, "source" | "cropFraction">,
 ): number {
-  return draft.source === "library" && baselineSource === "camera" ? 1 : draft.cropFraction;
-}
-
-/** True for an unaligned follow-up whose spot is far smaller in the frame than the baseline's. */
-export function shouldSuggestCrop(photo: PhotoAnalysis, baseline: PhotoAnalysis): boolean {
-  const { areaRatio } = photo.measurement;
-  const isUnaligned = photo.comparison !== null && photo.comparison.alignment === null;
-  const minAreaRatio = MIN_ALIGNABLE_AREA_FRACTION * baseline.measurement.areaRatio;
-  return isUnaligned && areaRatio > 0 && areaRatio < minAreaRatio;
+  if (draft.source === "camera") return draft.cropFraction;
+  return baseline.source === "camera" ? 1 : baseline.cropFraction;
 }

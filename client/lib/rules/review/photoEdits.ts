@@ -20,7 +20,7 @@ export function getCropCorrection({ correction, crop }: PhotoEdits): ContourCorr
   if (correction === null) return null;
   if (correction.kind === "tap") {
     const seedPoint = convertToCropPoint(correction.seedPoint, crop);
-    return isInsideCrop(seedPoint) ? { kind: "tap", seedPoint } : null;
+    return isInsideCrop(seedPoint) ? { ...correction, seedPoint } : null;
   }
   const contour = correction.contour.map((point) => convertToCropPoint(point, crop));
   return contour.every(isInsideCrop) ? { kind: "trace", contour } : null;
@@ -43,4 +43,8 @@ export function getSizeReference(mark: ScaleMark | null, crop: Crop): SizeRefere
     frameWidthMm,
     coin: { center: convertToCropPoint(center, crop), radius: radius / crop.fraction },
   };
+}
+
+export function isCorrectionCroppedOut(edits: PhotoEdits): boolean {
+  return edits.correction !== null && getCropCorrection(edits) === null;
 }

@@ -6,14 +6,19 @@ import { ChipButton } from "@/components/ui/ChipButton";
 import type { IconName } from "@/components/ui/Icon";
 import { REVIEW_TEXT } from "@/constants/text/review";
 import { SPACING } from "@/constants/theme";
-import type { EditorKind, Review } from "@/hooks/review/useReview";
+import type { EditorKind } from "@/types/photoEdits";
 
-export function ReviewTools({ review }: { review: Review }): ReactElement {
-  const scaleLabel = review.edits.scaleMark === null ? REVIEW_TEXT.addScale : REVIEW_TEXT.editScale;
+interface EditorButtonsProps {
+  hasScale: boolean;
+  isDisabled?: boolean;
+  onOpen: (kind: EditorKind) => void;
+}
+
+export function EditorButtons({ hasScale, isDisabled, onOpen }: EditorButtonsProps): ReactElement {
   const tools: { kind: EditorKind; icon: IconName; label: string }[] = [
     { kind: "crop", icon: "crop", label: REVIEW_TEXT.crop },
     { kind: "contour", icon: "edit-3", label: REVIEW_TEXT.outline },
-    { kind: "scale", icon: "disc", label: scaleLabel },
+    { kind: "scale", icon: "disc", label: hasScale ? REVIEW_TEXT.editScale : REVIEW_TEXT.addScale },
   ];
 
   return (
@@ -23,8 +28,8 @@ export function ReviewTools({ review }: { review: Review }): ReactElement {
           key={kind}
           icon={icon}
           label={label}
-          isDisabled={review.isSaving || !review.isCropKnown}
-          onPress={() => review.setEditorKind(kind)}
+          isDisabled={isDisabled}
+          onPress={() => onOpen(kind)}
           style={styles.chip}
         />
       ))}

@@ -5,9 +5,10 @@ import { useDerivedValue } from "react-native-reanimated";
 import { ContourOverlay } from "@/components/photos/ContourOverlay";
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
 import { ScaleBar } from "@/components/photos/ScaleBar";
-import { formatPhotoDate } from "@/constants/text/formats";
+import { StoredPhoto } from "@/components/photos/StoredPhoto";
+import { formatDate, formatPhotoDate } from "@/constants/text/formats";
 import { REVIEW_TEXT } from "@/constants/text/review";
-import { RADII } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import type { Review } from "@/hooks/review/useReview";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
@@ -16,8 +17,34 @@ import { useTheme } from "@/hooks/ui/useTheme";
 import { BusyCaption } from "./BusyCaption";
 import { ShotImage } from "./ShotImage";
 
+/** The new photo, beside its spot's baseline if there is one. */
+export function ReviewPhotos({ review }: { review: Review }): ReactElement {
+  const { baseline } = review;
+
+  return (
+    <View style={styles.row}>
+      {baseline !== null && (
+        <View style={styles.cell}>
+          <StoredPhoto
+            photo={baseline}
+            size="full"
+            label={REVIEW_TEXT.baselineLabel}
+            style={styles.frame}
+          >
+            <PhotoCaption text={REVIEW_TEXT.baseline} corner="topLeft" />
+            <PhotoCaption text={formatDate(baseline.takenOn)} />
+          </StoredPhoto>
+        </View>
+      )}
+      <View style={styles.cell}>
+        <DraftPhoto review={review} />
+      </View>
+    </View>
+  );
+}
+
 /** Draws the shot from memory, so that it shows before it is encoded and when the disk is full. */
-export function ReviewPhoto({ review }: { review: Review }): ReactElement {
+function DraftPhoto({ review }: { review: Review }): ReactElement {
   const { clock } = useServices();
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
@@ -48,5 +75,7 @@ export function ReviewPhoto({ review }: { review: Review }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden" },
+  row: { flexDirection: "row", gap: SPACING.sm },
+  cell: { flex: 1 },
+  frame: { aspectRatio: 1, borderRadius: RADII.row, overflow: "hidden" },
 });

@@ -1,0 +1,175 @@
+import { isEqual, uniqWith } from "es-toolkit";
+
+import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
+import { invertAlignment, transformPoint } from "@/lib/analysis/alignment/transform";
+import { getPointDistance } from "@/lib/geometry/points";
+import { getCentroid, getDistanceToPolygon } from "@/lib/geometry/polygon";
+import { getSourceHash } from "@/lib/operations/photos/shots";
+import { readSpotWithPhotos } from "@/lib/operations/spotDetail/loadSpotDetail";
+import { assertNotDuplicate } from "@/lib/rules/photoImport/duplicates";
+import {
+  clampCrop,
+  createCenteredCrop,
+  getCropLimits,
+  getFollowUpCropFraction,
+} from "@/lib/rules/review/crop";
+import { convertToCropPoint, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
+import type { Alignment } from "@/types/analysis";
+import type { Point } from "@/types/geometry";
+import type { AnalyzedPhoto, Photo } from "@/types/photo";
+import type { Crop } from "@/types/photoEdits";
+import type { CoreServices } from "@/types/services";
+
+import {
+  type DraftSource,
+  type MeasuredDraft,
+  measureDraft,
+  proposeSpotCrop,
+} from "./measureDraft";
+
+/** In crop widths. A crop that would change by less is not worth another measurement. */
+const CROP_TOLERANCE = 0.1;
+/** A crop that the spot fills more than this may cut it, and leaves no skin to align on. */
+const MAX_AREA_RATIO = 0.35;
+
+export interface DraftOrigin extends Pick<Photo, "source" | "cropFraction"> {
+  takenAt: Date | null;
+}
+
+export interface DraftProposal {
+  draft: MeasuredDraft;
+  /** Null for a camera photo. */
+  sourceHash: string | null;
+}
+
+interface FollowUp extends DraftSource {
+  baseline: AnalyzedPhoto;
+  origin: DraftOrigin;
+}
+
+/**
+ * Crops and measures a new shot before the user edits it. Rejects with `photoDuplicate` for an
+ * import that the spot already has.
+ */
+export async function proposeDraft(
+  services: CoreServices,
+  source: DraftSource,
+  origin: DraftOrigin,
+): Promise<DraftProposal> {
+  const { spot, photos } = await readSpotWithPhotos(services, source.spotId);
+  const sourceHash =
+    origin.source === "library" ? await getSourceHash(services.imageProcessor, source.shot) : null;
+  const identity = { sourceHash, takenAt: origin.takenAt };
+  assertNotDuplicate(photos, { ...identity, luminance: null });
+
+  const baseline = photos.find(({ id }) => id === spot.baselinePhotoId);
+  const draft =
+    baseline === undefined
+      ? await measureCrop(services, source, await proposeSpotCrop(services, source.shot))
+      : await proposeFollowUp(services, { ...source, baseline, origin });
+  assertNotDuplicate(photos, { ...identity, luminance: draft.analysis.measurement.luminance });
+  return { draft, sourceHash };
+}
+
+/**
+ * Tries the crops that may show the baseline's skin until one aligns. A crop that is fitted to the
+ * spot serves only for that search, because its size would hide growth.
+ */
+async function proposeFollowUp(services: CoreServices, followUp: FollowUp): Promise<MeasuredDraft> {
+  const { shot, baseline, origin } = followUp;
+  const limits = getCropLimits(shot);
+  const fraction = getFollowUpCropFraction(origin, baseline);
+  const spotCrop = await proposeSpotCrop(services, shot);
+  const centeredCrop = clampCrop(createCenteredCrop(fraction), limits);
+  const movedCrop = clampCrop({ ...spotCrop, fraction }, limits);
+  const baselineCrop = clampCrop(baseline.edits?.crop ?? centeredCrop, limits);
+  const crops = origin.source === "camera" ? [centeredCrop, movedCrop] : [spotCrop, baselineCrop];
+
+  const trials: MeasuredDraft[] = [];
+  for (const crop of uniqWith(crops, areCropsSimilar)) {
+    const trial = await measureSameSpot(services, followUp, crop);
+    if (getAlignment(trial) !== null) return matchBaselineField(services, followUp, trial);
+    trials.push(trial);
+  }
+  if (origin.source === "camera") return trials.find(hasClearContour) ?? trials[0];
+
+  const spotArea = trials[0].analysis.measurement.areaRatio * spotCrop.fraction ** 2;
+  const isSpotCut = spotArea > MAX_AREA_RATIO * movedCrop.fraction ** 2;
+  const crop = isSpotCut ? clampCrop({ ...spotCrop, fraction: 1 }, limits) : movedCrop;
+  return (
+    trials.find(({ edits }) => isEqual(edits.crop, crop)) ??
+    measureSameSpot(services, followUp, crop)
+  );
+}
+
+/** Centers an aligned crop on the spot, and sizes an import's to the baseline's field of skin. */
+async function matchBaselineField(
+  services: CoreServices,
+  followUp: FollowUp,
+  trial: MeasuredDraft,
+): Promise<MeasuredDraft> {
+  const { crop } = trial.edits;
+  const scale = followUp.origin.source === "camera" ? 1 : (getAlignment(trial)?.scale ?? 1);
+  const center = convertToShotPoint(getCentroid(trial.analysis.measurement.contour), crop);
+  const matchedCrop = clampCrop(
+    { ...crop, center, fraction: crop.fraction / scale },
+    getCropLimits(followUp.shot),
+  );
+  if (areCropsSimilar(crop, matchedCrop)) return trial;
+
+  const draft = await measureSameSpot(services, followUp, matchedCrop, center);
+  return getAlignment(draft) === null ? trial : draft;
+}
+
+/**
+ * Outlines the spot that the baseline outlines. Alignment says where that is. Without one, it is
+ * expected at `knownPoint` of the shot, or else at the same position in the frame.
+ */
+async function measureSameSpot(
+  services: CoreServices,
+  followUp: FollowUp,
+  crop: Crop,
+  knownPoint?: Point,
+): Promise<MeasuredDraft> {
+  const automatic = await measureCrop(services, followUp, crop);
+  const { contour, seedPoint } = followUp.baseline.measurement;
+  if (contour.length === 0) return automatic;
+
+  const alignment = getAlignment(automatic);
+  const baselinePoint = getCentroid(contour);
+  const unalignedPoint = knownPoint ? convertToCropPoint(knownPoint, crop) : baselinePoint;
+  const point = alignment
+    ? transformPoint(invertAlignment(alignment), baselinePoint)
+    : unalignedPoint;
+  const isOutlined = getDistanceToPolygon(point, automatic.analysis.measurement.contour) === 0;
+  if (seedPoint === null && isOutlined) return automatic;
+
+  const correction = { kind: "tap", seedPoint: convertToShotPoint(point, crop) } as const;
+  const seeded = await measureDraft(services, followUp, { crop, correction, scaleMark: null });
+  const isSeedTrusted = seedPoint !== null && alignment === null && hasClearContour(seeded);
+  return getAlignment(seeded) !== null || isSeedTrusted ? seeded : automatic;
+}
+
+function measureCrop(
+  services: CoreServices,
+  source: DraftSource,
+  crop: Crop,
+): Promise<MeasuredDraft> {
+  return measureDraft(services, source, { crop, correction: null, scaleMark: null });
+}
+
+function getAlignment({ analysis }: MeasuredDraft): Alignment | null {
+  return analysis.comparison?.alignment ?? null;
+}
+
+function hasClearContour({ analysis }: MeasuredDraft): boolean {
+  return analysis.measurement.contourConfidence >= MIN_CONTOUR_CONFIDENCE;
+}
+
+function areCropsSimilar(first: Crop, second: Crop): boolean {
+  const tolerance = CROP_TOLERANCE * first.fraction;
+  return (
+    Math.abs(first.fraction - second.fraction) < tolerance &&
+    getPointDistance(first.center, second.center) < tolerance
+  );
+}
