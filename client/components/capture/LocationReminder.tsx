@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { LocationPhotoView } from "@/components/location/LocationPhotoView";
+import { LocationPhotoView } from "@/components/zones/LocationPhotoView";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Icon } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";

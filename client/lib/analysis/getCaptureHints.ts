@@ -1,9 +1,6 @@
-import {
-  MAX_CENTER_OFFSET,
-  MAX_LUMINANCE,
-  MIN_LUMINANCE,
-  MIN_SHARPNESS,
-} from "@/constants/thresholds";
+import { compact } from "es-toolkit";
+
+import { MAX_CENTER_OFFSET, MIN_SHARPNESS } from "@/constants/thresholds";
 import { getCenterOffset, getCentroid, getPolygonArea } from "@/lib/geometry/polygon";
 import type { RgbaImage } from "@/types/analysis";
 import type { DirectionHint, LiveHint } from "@/types/capture";
@@ -13,7 +10,9 @@ import { detectSpot, FAST_SCHEDULE } from "./contour/detectSpot";
 import { convertToLuma } from "./image/luma";
 import { getMean } from "./image/statistics";
 import { getDistanceHint } from "./quality/distanceHint";
+import { getLightHint } from "./quality/qualityHints";
 import { getSharpness } from "./quality/sharpness";
+import { runSteps } from "./steps";
 
 /** Under this confidence a contour is skin texture or shading, and its position means nothing. */
 const MIN_VISIBLE_CONFIDENCE = 0.35;
@@ -24,7 +23,7 @@ function getDirectionHint([x, y]: Point): DirectionHint {
 }
 
 function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
-  const detection = detectSpot(image, { schedule: FAST_SCHEDULE });
+  const detection = runSteps(detectSpot(image, { schedule: FAST_SCHEDULE }));
   // A spot that cannot be seen is either too small to resolve or outside the frame.
   if (detection === null || detection.confidence < MIN_VISIBLE_CONFIDENCE) return ["noSpot"];
   const { contour } = detection;
@@ -41,11 +40,9 @@ function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): Li
  */
 export function getCaptureHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
   const luma = convertToLuma(image);
-  const luminance = getMean(luma.data);
-  const hints: LiveHint[] = [];
-  if (luminance < MIN_LUMINANCE) hints.push("tooDark");
-  if (luminance > MAX_LUMINANCE) hints.push("tooBright");
-  hints.push(...getFramingHints(image, baselineAreaRatio));
-  if (getSharpness(luma) < MIN_SHARPNESS) hints.push("holdStill");
-  return hints;
+  return compact<LiveHint>([
+    getLightHint(getMean(luma.data)),
+    ...getFramingHints(image, baselineAreaRatio),
+    getSharpness(luma) < MIN_SHARPNESS && "holdStill",
+  ]);
 }

@@ -5,49 +5,24 @@ import type { ContourCorrection, Measurement, RgbaImage } from "@/types/analysis
 import type { Circle, Point } from "@/types/geometry";
 
 import { ALGORITHM_VERSION } from "./algorithmVersion";
-import { getFramingConfidence } from "./contour/confidence";
-import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
+import { findContour, type StoredCorrection } from "./contour/findContour";
 import { getIrregularity } from "./contour/irregularity";
-import { closeTracedPath } from "./contour/tracedContour";
 import { getMeanLab, type Lab } from "./image/lab";
 import { convertToLuma } from "./image/luma";
 import { subtractMask } from "./image/plane";
 import { getMean } from "./image/statistics";
 import { getSharpness } from "./quality/sharpness";
 import { rasterizeCircle, rasterizePolygon } from "./raster/rasterize";
+import { runSteps, runStepsAsync, type Steps } from "./steps";
 
 /** These keep a stored contour under 2 kB, at a tenth of a pixel of the 1024 px photo. */
 const MAX_POINT_COUNT = 96;
 const DECIMAL_COUNT = 4;
 
-interface ScoredContour {
-  contour: Point[];
-  confidence: number;
-}
-
-const NO_SPOT: ScoredContour = { contour: [], confidence: 0 };
-
 export interface MeasureOptions {
-  /** A "storedTrace" is used as it is, because smoothing it again would shrink it. */
-  correction: ContourCorrection | { kind: "storedTrace"; contour: Point[] } | null;
+  correction: ContourCorrection | StoredCorrection | null;
   /** A coin in the frame, whose pixels are neither spot nor skin. */
   coin: Circle | null;
-}
-
-function findContour(image: RgbaImage, { correction, coin }: MeasureOptions): ScoredContour {
-  if (correction?.kind === "storedTrace") return { contour: correction.contour, confidence: 1 };
-  if (correction?.kind === "trace") {
-    const contour = closeTracedPath(correction.contour);
-    return contour.length === 0 ? NO_SPOT : { contour, confidence: 1 };
-  }
-  const seedPoint = correction?.seedPoint ?? null;
-  const detection = detectSpot(image, { schedule: ACCURATE_SCHEDULE, seedPoint, coin });
-  if (detection === null) return NO_SPOT;
-  if (seedPoint !== null) return detection;
-  return {
-    ...detection,
-    confidence: detection.confidence * getFramingConfidence(detection.contour),
-  };
 }
 
 function compactContour(contour: Point[]): Point[] {
@@ -66,15 +41,20 @@ function getSpotColor(image: RgbaImage, contour: Point[], coin: Circle | null): 
 }
 
 /** Measures the 256 px copy of a photo. Without a spot, the contour is empty and its metrics are 0. */
-export function measurePhoto(image: RgbaImage, options: MeasureOptions): Measurement {
+export function* measurePhotoInSteps(
+  image: RgbaImage,
+  options: MeasureOptions,
+): Steps<Measurement> {
   const { correction, coin } = options;
-  const detection = findContour(image, options);
+  const detection = yield* findContour(image, correction, coin);
+  yield;
   const contour = compactContour(detection.contour);
+  const seedPoint = correction !== null && "seedPoint" in correction ? correction.seedPoint : null;
   const luma = convertToLuma(image);
   return {
     contour,
-    seedPoint: correction?.kind === "tap" ? correction.seedPoint : null,
-    isTraced: correction !== null && correction.kind !== "tap" && contour.length > 0,
+    seedPoint,
+    isTraced: correction !== null && seedPoint === null && contour.length > 0,
     contourConfidence: detection.confidence,
     luminance: getMean(luma.data),
     sharpness: getSharpness(luma),
@@ -84,4 +64,12 @@ export function measurePhoto(image: RgbaImage, options: MeasureOptions): Measure
     irregularity: getIrregularity(contour),
     algorithmVersion: ALGORITHM_VERSION,
   };
+}
+
+export function measurePhoto(image: RgbaImage, options: MeasureOptions): Measurement {
+  return runSteps(measurePhotoInSteps(image, options));
+}
+
+export function measurePhotoAsync(image: RgbaImage, options: MeasureOptions): Promise<Measurement> {
+  return runStepsAsync(measurePhotoInSteps(image, options));
 }

@@ -1,4 +1,5 @@
 import { getMedian } from "../image/statistics";
+import type { Steps } from "../steps";
 import type { LogPlanes } from "./convertToLogPlanes";
 
 const { atan2, cos, sin, sqrt } = Math;
@@ -28,10 +29,10 @@ interface Tensors {
 }
 
 /** Finds the strongest color edges, each thinned to one block. */
-export function findEdgePoints(planes: LogPlanes): EdgePoint[] {
+export function* findEdgePoints(planes: LogPlanes): Steps<EdgePoint[]> {
   const columnCount = Math.floor(planes[0].width / BLOCK_SIZE_PX);
   const rowCount = Math.floor(planes[0].height / BLOCK_SIZE_PX);
-  const { xx, xy, yy } = computeTensors(planes, columnCount, rowCount);
+  const { xx, xy, yy } = yield* computeTensors(planes, columnCount, rowCount);
   const energies = xx.map((value, index) => value + yy[index]);
   const medianEnergy = getMedian(energies.filter((_, index) => index % MEDIAN_SAMPLE_STRIDE === 0));
   const minEnergy = MIN_STRENGTH_RATIO ** 2 * medianEnergy;
@@ -52,13 +53,14 @@ export function findEdgePoints(planes: LogPlanes): EdgePoint[] {
       strength: sqrt(energy),
     });
   }
+  yield;
   return points
     .sort((first, second) => second.strength - first.strength)
     .slice(0, MAX_EDGE_POINT_COUNT);
 }
 
 /** Scharr gradients at each block's first pixel. The blocks on the border stay 0. */
-function computeTensors(planes: LogPlanes, columnCount: number, rowCount: number): Tensors {
+function* computeTensors(planes: LogPlanes, columnCount: number, rowCount: number): Steps<Tensors> {
   const xx = new Float32Array(columnCount * rowCount);
   const xy = new Float32Array(xx.length);
   const yy = new Float32Array(xx.length);
@@ -76,6 +78,7 @@ function computeTensors(planes: LogPlanes, columnCount: number, rowCount: number
         yy[block] += gradientY * gradientY;
       }
     }
+    yield;
   }
   return { xx, xy, yy };
 }

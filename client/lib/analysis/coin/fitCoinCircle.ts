@@ -2,6 +2,7 @@ import { getPointDistance } from "@/lib/geometry/points";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
+import { runSteps, runStepsAsync, type Steps } from "../steps";
 import { alignRays } from "./alignRays";
 import { convertToLogPlanes } from "./convertToLogPlanes";
 import { estimateRadius } from "./estimateRadius";
@@ -20,7 +21,7 @@ const MAX_TAP_DISTANCE_RADII = 1.1;
  * Fits the outer edge of the coin under `tapPoint`, or returns null when there is none. `image` is
  * about 512 px on its long side. `tapPoint` and the result are in image widths on both axes.
  */
-export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null {
+export function* fitCoinCircleInSteps(image: RgbaImage, tapPoint: Point): Steps<Circle | null> {
   const { width, height } = image;
   const shortSide = Math.min(width, height);
   const area: SearchArea = {
@@ -31,17 +32,29 @@ export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null 
     maxRadius: MAX_RADIUS * shortSide,
   };
   const planes = convertToLogPlanes(image);
-  const edgePoints = findEdgePoints(planes);
+  yield;
+  const edgePoints = yield* findEdgePoints(planes);
 
-  for (const center of voteForCenters(edgePoints, area)) {
+  for (const center of yield* voteForCenters(edgePoints, area)) {
     const estimate = { center, radius: estimateRadius(edgePoints, center, area) };
-    const edge = findOuterEdge(alignRays(sampleRays(planes, estimate), estimate.radius));
+    const rays = sampleRays(planes, estimate);
+    yield;
+    const edge = findOuterEdge(alignRays(rays, estimate.radius));
+    yield;
     if (edge && isPlausibleCoin(edge, area)) {
       const [x, y] = edge.center;
       return { center: [(x + 0.5) / width, (y + 0.5) / width], radius: edge.radius / width };
     }
   }
   return null;
+}
+
+export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null {
+  return runSteps(fitCoinCircleInSteps(image, tapPoint));
+}
+
+export function fitCoinCircleAsync(image: RgbaImage, tapPoint: Point): Promise<Circle | null> {
+  return runStepsAsync(fitCoinCircleInSteps(image, tapPoint));
 }
 
 function isPlausibleCoin({ center, radius }: Circle, { tap, minRadius }: SearchArea): boolean {

@@ -2,12 +2,14 @@ import type { Point } from "@/types/geometry";
 
 import { applyBoxBlur } from "../image/blur";
 import { createPlane, type Plane } from "../image/plane";
+import type { Steps } from "../steps";
 import type { EdgePoint } from "./findEdgePoints";
 
 const { floor, max, sqrt } = Math;
 
 const CELL_SIZE_PX = 3;
 const CANDIDATE_COUNT = 4;
+const POINTS_PER_STEP = 500;
 /** Candidates lie at least this many cells apart. */
 const MIN_SEPARATION_CELLS = 4;
 /** How far from a center the tap may be, in radii of the voting edge. Above 1 admits the rim. */
@@ -26,16 +28,17 @@ export interface SearchArea {
  * A gradient Hough transform: each edge point votes along its normal for the centers of circles
  * that hold the tap. The edge, the rim and an inner disc all vote for the same center.
  */
-export function voteForCenters(edgePoints: EdgePoint[], area: SearchArea): Point[] {
+export function* voteForCenters(edgePoints: EdgePoint[], area: SearchArea): Steps<Point[]> {
   const votes = createPlane(
     Math.ceil(area.width / CELL_SIZE_PX),
     Math.ceil(area.height / CELL_SIZE_PX),
   );
-  for (const point of edgePoints) {
+  for (const [index, point] of edgePoints.entries()) {
     // Of the two directions along the normal, a circle that holds the tap lies on the tap's side.
     const isTapAhead =
       (area.tap[0] - point.x) * point.normalX + (area.tap[1] - point.y) * point.normalY > 0;
     castVotes(votes, point, isTapAhead ? 1 : -1, area);
+    if (index % POINTS_PER_STEP === 0) yield;
   }
   const smoothed = applyBoxBlur(votes, 0.5);
   return Array.from({ length: CANDIDATE_COUNT }, () => extractPeak(smoothed));

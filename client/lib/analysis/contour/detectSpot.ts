@@ -4,6 +4,7 @@ import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
 import { buildPyramid } from "../image/pyramid";
+import type { Steps } from "../steps";
 import { getSuspectedCoin, isSpotBesideCoin } from "./coinHeuristic";
 import { findBlobs } from "./findBlobs";
 import { maskCoin } from "./maskCoin";
@@ -37,10 +38,11 @@ export interface DetectOptions {
   coin?: Circle | null;
 }
 
-function searchFromBlob(scene: Scene, blob: Circle, rayCount: number): Detection | null {
+function* searchFromBlob(scene: Scene, blob: Circle, rayCount: number): Steps<Detection | null> {
   let contour = createRadialPolygon(blob.center, new Array<number>(rayCount).fill(blob.radius));
   for (let passCount = 1; ; passCount++) {
     const detection = refineContour(scene, contour, rayCount);
+    yield;
     if (detection === null || passCount === MAX_SEARCH_PASS_COUNT) return detection;
     const ratio = getEquivalentRadius(detection.contour) / getEquivalentRadius(contour);
     if (Math.max(ratio, 1 / ratio) < CONVERGED_RADIUS_RATIO) return detection;
@@ -48,21 +50,24 @@ function searchFromBlob(scene: Scene, blob: Circle, rayCount: number): Detection
   }
 }
 
-function createScene(pyramid: RgbaImage[], coin: Circle | null): Scene {
+export function createScene(pyramid: RgbaImage[], coin: Circle | null): Scene {
   return { pyramid, coin: coin && { ...coin, radius: coin.radius * COIN_MARGIN_FACTOR } };
 }
 
-function searchScene(
+function* searchScene(
   scene: Scene,
   schedule: PassSchedule,
   seedPoint: Point | null,
-): Detection | null {
+): Steps<Detection | null> {
   const coarsest = scene.pyramid[scene.pyramid.length - 1];
   const blobs = findBlobs(scene.coin ? maskCoin(coarsest, scene.coin) : coarsest, seedPoint);
+  yield;
+  const candidates: Detection[] = [];
   // A tap follows a wrong result, so every size is tried.
-  const candidates = (seedPoint ? blobs : selectStartBlobs(blobs)).flatMap(
-    (blob) => searchFromBlob(scene, blob, schedule.searchRayCount) ?? [],
-  );
+  for (const blob of seedPoint ? blobs : selectStartBlobs(blobs)) {
+    const detection = yield* searchFromBlob(scene, blob, schedule.searchRayCount);
+    if (detection !== null) candidates.push(detection);
+  }
   const selected = seedPoint
     ? selectTappedSpot(candidates, seedPoint)
     : selectCentralSpot(candidates);
@@ -70,15 +75,15 @@ function searchScene(
 }
 
 /** Finds the spot's contour; null when nothing differs from the skin. */
-export function detectSpot(image: RgbaImage, options: DetectOptions): Detection | null {
+export function* detectSpot(image: RgbaImage, options: DetectOptions): Steps<Detection | null> {
   const { schedule, seedPoint = null, coin = null } = options;
   const pyramid = buildPyramid(image);
-  const detection = searchScene(createScene(pyramid, coin), schedule, seedPoint);
+  const detection = yield* searchScene(createScene(pyramid, coin), schedule, seedPoint);
   if (detection === null || seedPoint !== null || coin !== null) return detection;
 
   // A coin that the user has not marked yet is larger and clearer than the spot beside it.
   const suspectedCoin = getSuspectedCoin(detection.contour);
   if (suspectedCoin === null) return detection;
-  const spot = searchScene(createScene(pyramid, suspectedCoin), schedule, null);
+  const spot = yield* searchScene(createScene(pyramid, suspectedCoin), schedule, null);
   return spot !== null && isSpotBesideCoin(spot, suspectedCoin) ? spot : detection;
 }

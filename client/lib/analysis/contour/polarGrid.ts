@@ -23,6 +23,8 @@ export interface PolarGrid {
   ringCount: number;
   /** Difference in log radius between adjacent rings. */
   ringStep: number;
+  /** Radius of the contour on each ray. */
+  profile: number[];
   /** Radius of ring 0 on each ray. */
   innerRadii: number[];
   xs: Float32Array;
@@ -96,6 +98,7 @@ export function createPolarGrid(
     rayCount,
     ringCount,
     ringStep,
+    profile,
     innerRadii,
     xs,
     ys,

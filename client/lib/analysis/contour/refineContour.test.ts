@@ -6,7 +6,7 @@ import type { RgbaImage } from "@/types/analysis";
 
 import { buildPyramid } from "../image/pyramid";
 import { sampleColors } from "../image/sampleColors";
-import { getBoundaryScores } from "./boundaryScores";
+import { DEFAULT_BOUNDARY_RULE, getBoundaryScores } from "./boundaryScores";
 import { createPolarGrid } from "./polarGrid";
 import { refineContour } from "./refineContour";
 import { getSkinDistance } from "./skinDistance";
@@ -79,6 +79,7 @@ it("peaks the boundary score at the disc's edge", () => {
   const scores = getBoundaryScores(
     GRID,
     getSkinDistance(GRID, getRelativeColors(buildDiscImage([DISC]))),
+    DEFAULT_BOUNDARY_RULE,
   );
 
   const [peak] = range(GRID.ringCount).sort((first, second) => scores[second] - scores[first]);

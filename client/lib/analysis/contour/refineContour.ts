@@ -8,7 +8,7 @@ import type { Circle, Point } from "@/types/geometry";
 import { selectLevel } from "../image/pyramid";
 import { sampleColors } from "../image/sampleColors";
 import { findBoundaryPath } from "./boundaryPath";
-import { getBoundaryScores } from "./boundaryScores";
+import { type BoundaryRule, DEFAULT_BOUNDARY_RULE, getBoundaryScores } from "./boundaryScores";
 import { getConfidence } from "./confidence";
 import { createPolarGrid } from "./polarGrid";
 import { getSkinDistance } from "./skinDistance";
@@ -39,7 +39,12 @@ export interface Scene {
 }
 
 /** One pass: models the skin around `contour` and moves it to the spot's edge; null for no spot. */
-export function refineContour(scene: Scene, contour: Point[], rayCount: number): Detection | null {
+export function refineContour(
+  scene: Scene,
+  contour: Point[],
+  rayCount: number,
+  rule: BoundaryRule = DEFAULT_BOUNDARY_RULE,
+): Detection | null {
   const grid = createPolarGrid(contour, rayCount, scene.coin);
   if (grid.skinIndices.length < MIN_SKIN_SAMPLE_COUNT) return null;
 
@@ -49,7 +54,7 @@ export function refineContour(scene: Scene, contour: Point[], rayCount: number):
   const contrast = skinDistance.spotLevel - skinDistance.skinLevel;
   if (contrast < MIN_CONTRAST) return null;
 
-  const path = findBoundaryPath(grid, getBoundaryScores(grid, skinDistance));
+  const path = findBoundaryPath(grid, getBoundaryScores(grid, skinDistance, rule));
   const radii = path.map(
     ({ ring, deviation }, ray) =>
       grid.innerRadii[ray] * Math.exp((ring + DEVIATION_MARGIN * deviation) * grid.ringStep),

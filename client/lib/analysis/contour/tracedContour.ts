@@ -9,7 +9,7 @@ import { smoothPolygon } from "../raster/smoothPolygon";
 const SMOOTHING_SIGMA = 0.03;
 const RASTER_SIZE_PX = 160;
 /** One pixel of the analyzed copy, in frame widths. A smaller loop encloses no color to measure. */
-const MIN_RADIUS = 1 / 256;
+export const MIN_TRACE_RADIUS = 1 / 256;
 
 /** Closes a traced `path` into a simple polygon in the frame; empty when it encloses nothing. */
 export function closeTracedPath(path: Point[]): Point[] {
@@ -17,5 +17,5 @@ export function closeTracedPath(path: Point[]): Point[] {
   // The hull's area is meaningful even where the path crosses itself or goes around twice.
   const sigma = SMOOTHING_SIGMA * getEquivalentRadius(getConvexHull(clamped));
   const contour = smoothPolygon(clamped, sigma, RASTER_SIZE_PX);
-  return getEquivalentRadius(contour) < MIN_RADIUS ? [] : contour;
+  return getEquivalentRadius(contour) < MIN_TRACE_RADIUS ? [] : contour;
 }

@@ -1,5 +1,4 @@
 import { daysInYear, millisecondsInDay, monthsInYear } from "date-fns/constants";
-import { meanBy, sumBy } from "es-toolkit";
 
 import type { BorderTrend } from "@/types/attention";
 
@@ -14,27 +13,33 @@ export interface BorderSample {
   irregularity: number;
 }
 
-/** Classifies the least-squares slope of irregularity over time.  */
-export function getBorderTrend(samples: BorderSample[]): BorderTrend {
-  if (samples.length < MIN_SAMPLE_COUNT) return "insufficient";
-
-  const startTime = samples[0].takenAt.getTime();
-  const points = samples.map(({ takenAt, irregularity }) => ({
-    x: (takenAt.getTime() - startTime) / MILLISECONDS_PER_MONTH,
-    y: irregularity,
-  }));
-  const months = points.map(({ x }) => x);
-  const spanMonths = Math.max(...months) - Math.min(...months);
+function classifySlope(fittedSlope: number, spanMonths: number): BorderTrend {
   if (spanMonths === 0) return "stable";
-
-  const meanX = meanBy(points, ({ x }) => x);
-  const meanY = meanBy(points, ({ y }) => y);
-  const fittedSlope =
-    sumBy(points, ({ x, y }) => (x - meanX) * (y - meanY)) /
-    sumBy(points, ({ x }) => (x - meanX) ** 2);
   const slope = (fittedSlope * spanMonths) / Math.max(spanMonths, MIN_SPAN_MONTHS);
-
   if (slope > SLOPE_THRESHOLD_PER_MONTH) return "rising";
-  if (slope < -SLOPE_THRESHOLD_PER_MONTH) return "falling";
-  return "stable";
+  return slope < -SLOPE_THRESHOLD_PER_MONTH ? "falling" : "stable";
+}
+
+/** For each sample, the least-squares trend of irregularity over the samples up to it. */
+export function listBorderTrends(samples: BorderSample[]): BorderTrend[] {
+  const sums = { x: 0, y: 0, xx: 0, xy: 0 };
+  let minX = 0;
+  let maxX = 0;
+  return samples.map(({ takenAt, irregularity: y }, index) => {
+    const x = (takenAt.getTime() - samples[0].takenAt.getTime()) / MILLISECONDS_PER_MONTH;
+    sums.x += x;
+    sums.y += y;
+    sums.xx += x * x;
+    sums.xy += x * y;
+    minX = Math.min(minX, x);
+    maxX = Math.max(maxX, x);
+    const count = index + 1;
+    if (count < MIN_SAMPLE_COUNT) return "insufficient";
+    const slope = (count * sums.xy - sums.x * sums.y) / (count * sums.xx - sums.x ** 2);
+    return classifySlope(slope, maxX - minX);
+  });
+}
+
+export function getBorderTrend(samples: BorderSample[]): BorderTrend {
+  return listBorderTrends(samples).at(-1) ?? "insufficient";
 }
