@@ -1,47 +1,40 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { SkinCheckStep } from "@/components/skinCheck/SkinCheckStep";
+import { SkinCheckStart } from "@/components/skinCheck/SkinCheckStart";
 import { SkinCheckSummary } from "@/components/skinCheck/SkinCheckSummary";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { StepView } from "@/components/skinCheck/StepView";
+import { IconButton } from "@/components/ui/IconButton";
 import { QueryState } from "@/components/ui/QueryState";
-import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { PhotoSkeleton } from "@/components/ui/Skeleton";
-import { COMMON_TEXT } from "@/constants/text/common";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
-import { useSkinCheck } from "@/hooks/skinCheck/useSkinCheck";
-import { useSpotList } from "@/hooks/spots/queries";
-import type { SpotOverview } from "@/types/spotViews";
+import { useActiveSpotGate } from "@/hooks/paywall/useActiveSpotGate";
+import { useSkinCheckActions } from "@/hooks/skinCheck/useSkinCheckActions";
+import { useSkinCheckState } from "@/hooks/skinCheck/useSkinCheckState";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
+import type { RootScreenProps } from "@/types/navigation";
 
-export function SkinCheckScreen(): ReactElement {
-  const spotList = useSpotList();
+export function SkinCheckScreen({ navigation }: RootScreenProps<"SkinCheck">): ReactElement {
+  const { state, blockingQuery } = useSkinCheckState();
+  const actions = useSkinCheckActions(state?.progress?.steps ?? []);
+  const { runIfSlotFree } = useActiveSpotGate();
 
-  return (
-    <QueryState query={spotList} skeleton={<PhotoSkeleton />}>
-      {(overviews) => <SkinCheckSteps overviews={overviews} />}
-    </QueryState>
-  );
-}
-
-function SkinCheckSteps({ overviews }: { overviews: SpotOverview[] }): ReactElement {
-  const navigation = useNavigation();
-  const skinCheck = useSkinCheck(overviews);
-
-  if (skinCheck.current !== null) {
-    return <SkinCheckStep overview={skinCheck.current} skinCheck={skinCheck} />;
+  function addSpot(): void {
+    runIfSlotFree(() => navigation.navigate("NewSpot", { shouldReturnToOpener: true }));
   }
-  if (skinCheck.totalCount > 0) return <SkinCheckSummary skinCheck={skinCheck} />;
 
-  return (
-    <ScreenLayout>
-      <EmptyState
-        illustration="spots"
-        title={SKIN_CHECK_TEXT.emptyTitle}
-        message={SKIN_CHECK_TEXT.emptyMessage}
-      >
-        <Button label={COMMON_TEXT.done} onPress={() => navigation.goBack()} />
-      </EmptyState>
-    </ScreenLayout>
-  );
+  useHeaderButton(<IconButton icon="plus" label={SKIN_CHECK_TEXT.addSpot} onPress={addSpot} />);
+
+  if (state === undefined) {
+    return (
+      <QueryState query={blockingQuery} skeleton={<PhotoSkeleton />}>
+        {() => null}
+      </QueryState>
+    );
+  }
+  if (state.progress === null) return <SkinCheckStart items={state.items} onAddSpot={addSpot} />;
+
+  const { steps, currentStep } = state.progress;
+  if (currentStep === null) return <SkinCheckSummary steps={steps} actions={actions} />;
+  // The key mounts new buttons for each step, and those ignore the second tap of a double tap.
+  return <StepView key={currentStep.key} step={currentStep} steps={steps} actions={actions} />;
 }

@@ -1,32 +1,35 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
-import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
+import { seedZone } from "@tests/setup/seedZones";
+import { OVERDUE_PHOTOS } from "@tests/setup/skinCheckSteps";
+import { chooseMenuAction, findSpotRow, openSpot, pressButton } from "@tests/setup/spotSteps";
 
 import { updateSettings } from "@/lib/operations/settings/settings";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 
 const NOTES = "Just above the strap line";
+const REMINDER_ID = "due-2027-02-10";
 
 async function createServicesWithSpot() {
   const services = await createOnboardedServices();
-  const { spotId } = await seedSpot(services, { notes: NOTES });
+  const { spotId } = await seedSpot(services, { notes: NOTES, photos: OVERDUE_PHOTOS });
   return { services, spotId };
 }
 
 it("opens the spot while the app is running", async () => {
-  const { services, spotId } = await createServicesWithSpot();
+  const { services } = await createServicesWithSpot();
   renderApp(services);
   await findSpotRow();
 
-  services.reminderScheduler.tapReminder(spotId);
+  services.reminderScheduler.tapReminder(REMINDER_ID);
 
   expect(await screen.findByText(NOTES)).toBeOnTheScreen();
 });
 
 it("opens the spot from a cold start", async () => {
-  const { services, spotId } = await createServicesWithSpot();
-  services.reminderScheduler.tapReminder(spotId);
+  const { services } = await createServicesWithSpot();
+  services.reminderScheduler.tapReminder(REMINDER_ID);
 
   renderApp(services);
 
@@ -34,9 +37,9 @@ it("opens the spot from a cold start", async () => {
 });
 
 it("opens the spot only after the disclaimer is accepted", async () => {
-  const { services, spotId } = await createServicesWithSpot();
+  const { services } = await createServicesWithSpot();
   await updateSettings(services, { disclaimerAcceptedAt: null });
-  services.reminderScheduler.tapReminder(spotId);
+  services.reminderScheduler.tapReminder(REMINDER_ID);
   renderApp(services);
 
   fireEvent.press(await screen.findByRole("checkbox", { name: "I understand" }));
@@ -47,24 +50,71 @@ it("opens the spot only after the disclaimer is accepted", async () => {
 });
 
 it("keeps the unsaved input of the screen beneath", async () => {
-  const { services, spotId } = await createServicesWithSpot();
+  const { services } = await createServicesWithSpot();
   renderApp(services);
   await pressButton("New spot");
   fireEvent.changeText(await screen.findByLabelText("Name"), "Draft");
 
-  services.reminderScheduler.tapReminder(spotId);
+  services.reminderScheduler.tapReminder(REMINDER_ID);
   await screen.findByText(NOTES);
   await pressButton("Back");
 
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Draft");
 });
 
-it("explains that a deleted spot is gone", async () => {
-  const { services, spotId } = await createServicesWithSpot();
-  await deleteSpot(services, spotId);
-  services.reminderScheduler.tapReminder(spotId);
+it("opens the skin check when several items are due", async () => {
+  const { services } = await createServicesWithSpot();
+  await seedZone(services, { photos: OVERDUE_PHOTOS });
+  services.reminderScheduler.tapReminder(REMINDER_ID);
 
   renderApp(services);
 
-  expect(await screen.findByText("No longer here")).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("heading", { name: "1 spot and 1 area are due" }),
+  ).toBeOnTheScreen();
+});
+
+it("opens the zone when only that is due", async () => {
+  const services = await createOnboardedServices();
+  await seedZone(services, { name: "Both shoulders", photos: OVERDUE_PHOTOS });
+  services.reminderScheduler.tapReminder(REMINDER_ID);
+
+  renderApp(services);
+
+  expect(await screen.findByRole("heading", { name: "Both shoulders" })).toBeOnTheScreen();
+});
+
+it("returns to the spot when it is already open, and adds no second copy", async () => {
+  const { services } = await createServicesWithSpot();
+  renderApp(services);
+  await openSpot();
+  await chooseMenuAction("Edit spot");
+  await screen.findByLabelText("Name");
+
+  services.reminderScheduler.tapReminder(REMINDER_ID);
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "New spot" })).toBeOnTheScreen();
+});
+
+describe("a version 1 notification", () => {
+  it("opens its own spot, although several are due", async () => {
+    const { services, spotId } = await createServicesWithSpot();
+    await seedSpot(services, { photos: OVERDUE_PHOTOS });
+    services.reminderScheduler.tapReminder(spotId);
+
+    renderApp(services);
+
+    expect(await screen.findByText(NOTES)).toBeOnTheScreen();
+  });
+
+  it("explains that a deleted spot is gone", async () => {
+    const { services, spotId } = await createServicesWithSpot();
+    await deleteSpot(services, spotId);
+    services.reminderScheduler.tapReminder(spotId);
+
+    renderApp(services);
+
+    expect(await screen.findByText("No longer here")).toBeOnTheScreen();
+  });
 });

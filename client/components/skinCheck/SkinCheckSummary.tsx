@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SpotRow } from "@/components/spots/SpotRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ChipButton } from "@/components/ui/ChipButton";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { Notice } from "@/components/ui/Notice";
@@ -14,36 +14,57 @@ import { VirtualList } from "@/components/ui/VirtualList";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatDecimal } from "@/constants/text/formats";
-import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
+import { FINDING_TEXT, SKIN_CHECK_SUMMARY_TEXT, SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { SPACING } from "@/constants/theme";
-import type { SkinCheck } from "@/hooks/skinCheck/useSkinCheck";
-import { sortByUrgency } from "@/lib/rules/attention/urgency";
-import type { SpotOverview } from "@/types/spotViews";
+import { useFinishSkinCheck } from "@/hooks/skinCheck/queries";
+import type { SkinCheckActions } from "@/hooks/skinCheck/useSkinCheckActions";
+import { useToast } from "@/hooks/ui/useToast";
+import {
+  listReportSpotIds,
+  sortStepsByUrgency,
+  summarizeFindings,
+} from "@/lib/rules/skinCheck/skinCheckFindings";
+import type { FindingKind, SkinCheckStep, StepOutcome } from "@/types/skinCheck";
+
+import { ItemRow } from "./ItemRow";
+
+const OUTCOMES: StepOutcome[] = ["photographed", "selfChecked", "skipped"];
+const WARNING_FINDINGS: FindingKind[] = ["changeMeasured", "attentionStanding", "marksUnanswered"];
 
 type SummaryItem =
-  | { key: string; type: "heading"; title: string; spotCount: number }
-  | { key: string; type: "spot"; overview: SpotOverview };
+  | { key: string; type: "heading"; outcome: StepOutcome; stepCount: number }
+  | { key: string; type: SkinCheckStep["kind"]; step: SkinCheckStep };
 
-export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): ReactElement {
+interface SkinCheckSummaryProps {
+  steps: SkinCheckStep[];
+  actions: SkinCheckActions;
+}
+
+export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): ReactElement {
   const navigation = useNavigation();
-  const { photographed, skipped, totalCount, revisitSkippedSpots } = skinCheck;
-  const spotIds = photographed.map(({ spot }) => spot.id);
-  const hasPhotos = photographed.length > 0;
-  const warningCount = photographed.filter(
-    ({ assessment }) => assessment !== null && assessment.warning !== null,
-  ).length;
+  const { mutateAsync: finishCheck } = useFinishSkinCheck();
+  const { showError } = useToast();
+  const photographedSteps = filterByOutcome(steps, "photographed");
+  const skippedSteps = filterByOutcome(steps, "skipped");
+  const spotIds = listReportSpotIds(steps);
+
+  // Leaves first, because this screen shows the start of a new check once the stored one is gone.
+  function finish(): void {
+    navigation.goBack();
+    finishCheck().catch(showError);
+  }
 
   const footer = (
     <ButtonRow>
       <Button
-        variant={hasPhotos ? "outline" : "filled"}
+        variant={spotIds.length > 0 ? "outline" : "filled"}
         label={COMMON_TEXT.done}
-        onPress={() => navigation.goBack()}
+        onPress={finish}
       />
-      {hasPhotos && (
+      {spotIds.length > 0 && (
         <Button
           icon="file-text"
-          label={SKIN_CHECK_TEXT.makeReport}
+          label={SKIN_CHECK_SUMMARY_TEXT.makeReport}
           onPress={() => navigation.navigate("ReportBuilder", { spotIds })}
         />
       )}
@@ -54,60 +75,51 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
     <>
       <View style={styles.title}>
         <AppText role="heading" variant="title">
-          {SKIN_CHECK_TEXT.summaryTitle}
+          {SKIN_CHECK_SUMMARY_TEXT.title}
         </AppText>
         <AppText color="textMuted">
-          {hasPhotos
-            ? SKIN_CHECK_TEXT.formatSummary(photographed.length, totalCount)
-            : SKIN_CHECK_TEXT.nothingPhotographed}
+          {SKIN_CHECK_SUMMARY_TEXT.formatPhotographed(photographedSteps, steps.length)}
         </AppText>
       </View>
-      {warningCount > 0 && (
+      {summarizeFindings(steps).map(({ kind, stepCount }) => (
         <Notice
-          tone="warning"
-          title={SKIN_CHECK_TEXT.formatWarningCount(warningCount)}
-          message={SKIN_CHECK_TEXT.warningAdvice}
+          key={kind}
+          tone={WARNING_FINDINGS.includes(kind) ? "warning" : "info"}
+          title={FINDING_TEXT[kind].formatTitle(stepCount)}
+          message={FINDING_TEXT[kind].message}
         />
-      )}
+      ))}
     </>
   );
 
   const listFooter = (
     <>
-      {skipped.length > 0 && (
-        <Button
-          isCompact
-          variant="text"
-          icon="rotate-ccw"
-          label={SKIN_CHECK_TEXT.revisitSkipped}
-          onPress={revisitSkippedSpots}
+      <ButtonRow>
+        <ChipButton
+          icon="chevron-left"
+          label={SKIN_CHECK_TEXT.previousStep}
+          onPress={() => actions.revisitStep(steps[steps.length - 1])}
         />
-      )}
-      <IconLabel icon="info" text={ATTENTION_TEXT.disclaimer} style={styles.disclaimer} />
+        {skippedSteps.length > 0 && (
+          <ChipButton
+            icon="rotate-ccw"
+            label={SKIN_CHECK_SUMMARY_TEXT.revisitSkipped}
+            onPress={() => actions.reopenSteps(skippedSteps)}
+          />
+        )}
+      </ButtonRow>
+      <IconLabel
+        icon="info"
+        text={`${SKIN_CHECK_SUMMARY_TEXT.limits} ${ATTENTION_TEXT.disclaimer}`}
+        style={styles.title}
+      />
     </>
   );
-
-  const items = [
-    ...createGroupItems(SKIN_CHECK_TEXT.photographed, sortByUrgency(photographed)),
-    ...createGroupItems(SKIN_CHECK_TEXT.skipped, skipped),
-  ];
-
-  function renderItem(item: SummaryItem): ReactElement {
-    if (item.type === "heading")
-      return <ListHeading title={item.title} detail={formatDecimal(item.spotCount, 0)} />;
-    const spotId = item.overview.spot.id;
-    return (
-      <SpotRow
-        overview={item.overview}
-        onPress={() => navigation.navigate("SpotDetail", { spotId })}
-      />
-    );
-  }
 
   return (
     <ScreenLayout isScrollable={false} footer={footer}>
       <VirtualList
-        items={items}
+        items={OUTCOMES.flatMap((outcome) => createGroupItems(steps, outcome))}
         renderItem={renderItem}
         header={listHeader}
         footer={listFooter}
@@ -117,15 +129,25 @@ export function SkinCheckSummary({ skinCheck }: { skinCheck: SkinCheck }): React
   );
 }
 
-function createGroupItems(title: string, overviews: SpotOverview[]): SummaryItem[] {
-  if (overviews.length === 0) return [];
+function renderItem(item: SummaryItem): ReactElement {
+  if (item.type !== "heading") return <ItemRow item={item.step} />;
+  const title = SKIN_CHECK_SUMMARY_TEXT.groups[item.outcome];
+  return <ListHeading title={title} detail={formatDecimal(item.stepCount, 0)} />;
+}
+
+function filterByOutcome(steps: SkinCheckStep[], outcome: StepOutcome): SkinCheckStep[] {
+  return steps.filter((step) => step.outcome === outcome);
+}
+
+function createGroupItems(steps: SkinCheckStep[], outcome: StepOutcome): SummaryItem[] {
+  const groupSteps = sortStepsByUrgency(filterByOutcome(steps, outcome));
+  if (groupSteps.length === 0) return [];
   return [
-    { key: title, type: "heading", title, spotCount: overviews.length },
-    ...overviews.map((overview) => ({ key: overview.spot.id, type: "spot" as const, overview })),
+    { key: outcome, type: "heading", outcome, stepCount: groupSteps.length },
+    ...groupSteps.map((step) => ({ key: step.key, type: step.kind, step })),
   ];
 }
 
 const styles = StyleSheet.create({
   title: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  disclaimer: { alignSelf: "center" },
 });

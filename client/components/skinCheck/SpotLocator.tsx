@@ -1,89 +1,137 @@
+import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { PinPreview } from "@/components/body/PinPreview";
-import { LocationPhotoView } from "@/components/location/LocationPhotoView";
+import { SideLabels } from "@/components/body/SideLabels";
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
 import { StoredPhoto } from "@/components/photos/StoredPhoto";
-import { Skeleton } from "@/components/ui/Skeleton";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { LocationPhotoView } from "@/components/zones/LocationPhotoView";
+import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import { BODY_VIEW_LABELS } from "@/constants/text/body";
+import { formatDate } from "@/constants/text/formats";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
-import { RADII, SPACING } from "@/constants/theme";
-import { useSpotDetail } from "@/hooks/spots/queries";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useTheme } from "@/hooks/ui/useTheme";
+import type { PhotoSummary } from "@/types/photo";
 import type { BodyPin } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
+import type { LocationPhoto } from "@/types/zone";
 
-const MIN_HEIGHT = 160;
+interface SpotLocatorProps {
+  overview: SpotOverview;
+  isPhotographed: boolean;
+}
 
-/** Fills the free height with the best aid to finding the spot: location photo, pin or baseline. */
-export function SpotLocator({ overview }: { overview: SpotOverview }): ReactElement {
-  const { width, height, onLayout } = useLayoutSize();
+/** Where the spot is, beside its latest photo. Once it is photographed, only that photo. */
+export function SpotLocator({ overview, isPhotographed }: SpotLocatorProps): ReactElement | null {
+  const { colors } = useTheme();
+  const { spot, location, latestPhoto } = overview;
+  const hasPosition = location !== null || spot.pin !== null;
+  if (isPhotographed || !hasPosition) return latestPhoto && <DatedPhoto photo={latestPhoto} />;
 
   return (
-    <View onLayout={onLayout} style={styles.container}>
-      <View style={styles.content}>
-        {width > 0 && <LocatorImage overview={overview} width={width} height={height} />}
+    <View style={styles.row}>
+      <View style={[styles.position, { backgroundColor: colors.surface }]}>
+        {location ? <LocationCrop location={location} /> : spot.pin && <PinFigure pin={spot.pin} />}
+      </View>
+      <View style={styles.photos}>
+        {latestPhoto ? (
+          <DatedPhoto photo={latestPhoto} style={styles.smallPhoto} />
+        ) : (
+          <EmptyPhoto icon="image" text={SKIN_CHECK_TEXT.noPhotos} />
+        )}
+        <EmptyPhoto icon="camera" text={SKIN_CHECK_TEXT.today} />
       </View>
     </View>
   );
 }
 
-interface LocatorImageProps {
-  overview: SpotOverview;
-  width: number;
-  height: number;
-}
-
-function LocatorImage({ overview, width, height }: LocatorImageProps): ReactElement {
-  const { spot, location: locationPhoto } = overview;
-  const { pin } = spot;
-  if (locationPhoto !== null) {
-    const style = { width: Math.min(width, height * locationPhoto.aspectRatio) };
-    return <LocationPhotoView locationPhoto={locationPhoto} style={style} />;
-  }
-  if (pin !== null) return <PinFigure pin={pin} height={height} />;
-  return <BaselinePhoto spotId={spot.id} side={Math.min(width, height)} />;
-}
-
-function PinFigure({ pin, height }: { pin: BodyPin; height: number }): ReactElement {
-  const { colors } = useTheme();
+/** Covers its parent, with the marker as near to the center as the photo allows. */
+function LocationCrop({ location }: { location: LocationPhoto }): ReactElement {
+  const { width, height, onLayout } = useLayoutSize();
+  const photoWidth = Math.max(width, height * location.aspectRatio);
+  const photoHeight = photoWidth / location.aspectRatio;
+  const left = clamp(width / 2 - location.marker[0] * photoWidth, width - photoWidth, 0);
+  const top = clamp(height / 2 - location.marker[1] * photoHeight, height - photoHeight, 0);
 
   return (
-    <View style={[styles.figure, { height, backgroundColor: colors.surface }]}>
-      <PinPreview pin={pin} style={{ height: height - 2 * SPACING.md }} />
-      <PhotoCaption text={BODY_VIEW_LABELS[pin.view]} />
+    <View onLayout={onLayout} style={styles.layer}>
+      <LocationPhotoView
+        locationPhoto={location}
+        style={[styles.crop, { width: photoWidth, left, top }]}
+      />
     </View>
   );
 }
 
-function BaselinePhoto({ spotId, side }: { spotId: string; side: number }): ReactElement | null {
-  const { data: detail, isPending } = useSpotDetail(spotId);
-  if (isPending)
-    return <Skeleton style={{ width: side, height: side, borderRadius: RADII.card }} />;
-  if (!detail?.baseline) return null;
+function PinFigure({ pin }: { pin: BodyPin }): ReactElement {
+  const { width, height, onLayout } = useLayoutSize();
+  const fittingHeight = (width * BODY_VIEW_BOX.height) / BODY_VIEW_BOX.width;
 
   return (
+    <View style={styles.layer}>
+      <SideLabels view={pin.view} />
+      <View onLayout={onLayout} style={styles.figure}>
+        <PinPreview
+          pin={pin}
+          style={[styles.preview, { height: Math.min(height, fittingHeight) }]}
+        />
+      </View>
+      <AppText variant="captionStrong" color="textMuted" align="center" style={styles.viewLabel}>
+        {BODY_VIEW_LABELS[pin.view]}
+      </AppText>
+    </View>
+  );
+}
+
+function DatedPhoto({ photo, style }: { photo: PhotoSummary; style?: ViewStyle }): ReactElement {
+  return (
     <StoredPhoto
-      photo={detail.baseline}
+      photo={photo}
       size="full"
-      label={SKIN_CHECK_TEXT.baseline}
-      style={{ width: side }}
+      label={SKIN_CHECK_TEXT.formatPhotoLabel(photo.takenOn)}
+      style={style}
     >
-      <PhotoCaption text={SKIN_CHECK_TEXT.baseline} />
+      <PhotoCaption text={formatDate(photo.takenOn)} />
     </StoredPhoto>
   );
 }
 
+function EmptyPhoto({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={[styles.emptyPhoto, { borderColor: colors.divider }]}>
+      <Icon name={icon} size={SIZES.iconLarge} color="textMuted" />
+      <AppText variant="captionStrong" color="textMuted" align="center">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: MIN_HEIGHT },
-  // Absolute, so that the image's size does not feed back into the container's measured size.
-  content: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  figure: {
-    width: "100%",
+  row: { flexDirection: "row", gap: SPACING.sm },
+  position: { flex: 4, borderRadius: RADII.row, overflow: "hidden" },
+  photos: { flex: 3, gap: SPACING.sm },
+  smallPhoto: { borderRadius: RADII.row },
+  emptyPhoto: {
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADII.card,
+    gap: SPACING.xs,
+    borderRadius: RADII.row,
+    borderWidth: SIZES.border,
+    borderStyle: "dashed",
   },
+  // Absolute, so that a size that is derived from the layout does not feed back into it.
+  layer: { position: "absolute", inset: 0 },
+  crop: { position: "absolute", borderRadius: 0 },
+  figure: { flex: 1, alignItems: "center", justifyContent: "center" },
+  preview: { position: "absolute" },
+  viewLabel: { paddingVertical: SPACING.sm },
 });

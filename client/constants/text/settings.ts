@@ -25,20 +25,3 @@ export const HIBERNATION_TEXT = {
     "On Dapple's page in your phone's settings, turn off “Pause app activity if unused”. Some phones call it “Manage app if unused” or “Remove permissions and free up space”.",
   confirmLabel: "Open Settings",
 } as const;
-
-export const DELETE_ALL_TEXT = {
-  heading: "This cannot be undone",
-  message: "Dapple has no account and no server, so only a backup can bring this data back.",
-  listTitle: "What is deleted",
-  allRecords: "Every spot and photo",
-  formatRecords: (spots: string, photos: string): string => `${spots} and ${photos}`,
-  details: "Notes and measurements",
-  reports: "Reports and reminders",
-  settings: "Settings and recovery key",
-  keptMessage:
-    "Backups and reports that you saved elsewhere stay there, and so does a Pro purchase. To open a backup later, you need your own copy of the recovery key.",
-  backUpFirst: "Back up first",
-  confirmationWord: "DELETE",
-  fieldLabel: "Type DELETE to confirm",
-  action: "Delete all data",
-} as const;

@@ -5,11 +5,9 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { dismissOverlays } from "@/hooks/ui/useOverlayDismissal";
 import { useToast } from "@/hooks/ui/useToast";
-import {
-  findReminderTarget,
-  type ReminderTarget,
-} from "@/lib/operations/reminders/findReminderTarget";
+import { findReminderTarget } from "@/lib/operations/reminders/findReminderTarget";
 import type { RootStackParamList } from "@/types/navigation";
+import type { ItemReference } from "@/types/skinCheck";
 
 interface Destination {
   name: keyof RootStackParamList;
@@ -46,7 +44,8 @@ export function useReminderTaps(): void {
   );
 }
 
-function getDestination(target: ReminderTarget | null): Destination {
+function getDestination(target: ItemReference | null): Destination {
   if (target?.kind === "spot") return { name: "SpotDetail", params: { spotId: target.id } };
+  if (target?.kind === "zone") return { name: "Zone", params: { zoneId: target.id } };
   return { name: "SkinCheck" };
 }

@@ -1,12 +1,13 @@
 import { minBy } from "es-toolkit";
 
 import { runRead } from "@/lib/database/connection";
-import { type ReminderSource, selectReminderSources } from "@/lib/database/reminders";
+import { selectReminderSources } from "@/lib/database/reminders";
 import { selectSettings } from "@/lib/database/settings";
 import { getDueAt, getReminderStartDay } from "@/lib/rules/reminders/reminders";
 import type { CoreServices } from "@/types/services";
+import type { ItemReference } from "@/types/skinCheck";
 
-export interface DueItem extends Pick<ReminderSource, "id" | "kind"> {
+export interface DueItem extends ItemReference {
   dueAt: Date;
 }
 

@@ -1,10 +1,9 @@
 import { isReminderOverdue } from "@/lib/rules/reminders/reminders";
 import { getLegacySpotId } from "@/lib/rules/reminders/reminderSchedule";
 import type { CoreServices } from "@/types/services";
+import type { ItemReference } from "@/types/skinCheck";
 
-import { type DueItem, listDueItems } from "./dueItems";
-
-export type ReminderTarget = Pick<DueItem, "id" | "kind">;
+import { listDueItems } from "./dueItems";
 
 /**
  * The item that a tapped reminder stands for, or null unless exactly one is overdue. It is decided
@@ -13,7 +12,7 @@ export type ReminderTarget = Pick<DueItem, "id" | "kind">;
 export async function findReminderTarget(
   services: CoreServices,
   reminderId: string,
-): Promise<ReminderTarget | null> {
+): Promise<ItemReference | null> {
   const legacySpotId = getLegacySpotId(reminderId);
   if (legacySpotId !== null) return { id: legacySpotId, kind: "spot" };
 

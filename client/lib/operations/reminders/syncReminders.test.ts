@@ -1,5 +1,6 @@
 import { TEST_NOW } from "@tests/setup/createTestServices";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
+import { seedZone } from "@tests/setup/seedZones";
 import { addYears, subYears } from "date-fns";
 
 import { refreshReminders } from "@/lib/operations/app/launchApp";
@@ -98,6 +99,12 @@ it("schedules one notification a day for 5 spots that are due together", async (
   for (let index = 0; index < 4; index++) await seedSpot(services, SPOT);
 
   expect(await services.reminderScheduler.listReminders()).toEqual(singleSpotReminders);
+});
+
+it("schedules the reminder of a zone", async () => {
+  await seedZone(services, SPOT);
+
+  expect((await listFireTimes())[0]).toEqual(DUE_AT);
 });
 
 it("replaces the version 1 notification of a spot at launch", async () => {

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { PoseCard } from "@/components/zones/PoseCard";
+import { ZoneImage } from "@/components/zones/ZoneImage";
+import { formatDate } from "@/constants/text/formats";
+import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
+import { RADII } from "@/constants/theme";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { findSuggestion } from "@/lib/rules/zones/suggestions";
+import type { ZoneOverview } from "@/types/zone";
+
+const MAX_PHOTO_HEIGHT = 340;
+
+/** The zone's latest photo, or the pose to take for its first one. */
+export function ZoneReference({ overview }: { overview: ZoneOverview }): ReactElement | null {
+  const { colors } = useTheme();
+  const { zone, latestPhoto } = overview;
+  if (latestPhoto === null) {
+    const suggestion = findSuggestion(zone.suggestionId);
+    return suggestion ? <PoseCard suggestion={suggestion} /> : null;
+  }
+
+  const { aspectRatio, takenOn } = latestPhoto;
+  const maxWidth = MAX_PHOTO_HEIGHT * aspectRatio;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={SKIN_CHECK_TEXT.formatPhotoLabel(takenOn)}
+      style={[styles.photo, { aspectRatio, maxWidth, backgroundColor: colors.surfaceRaised }]}
+    >
+      <ZoneImage photo={latestPhoto} size="full" />
+      <PhotoCaption text={formatDate(takenOn)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: "100%", alignSelf: "center", borderRadius: RADII.card, overflow: "hidden" },
+});
