@@ -2,8 +2,6 @@
 export const PHOTO_SIZE_PX = 1024;
 /** Side of the stored copy that lists and the analysis read. */
 export const THUMBNAIL_SIZE_PX = 256;
-/** The longest side of a stored location photo. */
-export const LOCATION_PHOTO_SIZE_PX = 1600;
 /** Side of the camera frame that live hints read. */
 export const HINT_FRAME_SIZE_PX = 96;
 

@@ -55,9 +55,6 @@ export function hasSkinPattern(
     );
   }
   const contrasts = getSkinContrasts(frame, excluded);
-    contrasts.length / 4096,
-    getPercentile(contrasts, 1 - PATTERNED_SHARE),
-  ];
   if (contrasts.length < MIN_SKIN_SHARE * width * height) return false;
   return getPercentile(contrasts, 1 - PATTERNED_SHARE) >= MIN_PATTERN_LEVELS;
 }
