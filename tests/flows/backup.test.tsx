@@ -15,6 +15,7 @@ import { findSpotRow, pressButton } from "@tests/setup/spotSteps";
 import { subDays } from "date-fns";
 import * as Clipboard from "expo-clipboard";
 
+import { SHARE_TEXT } from "@/constants/text/share";
 import { loadSettings, updateSettings } from "@/lib/operations/settings/settings";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -157,11 +158,11 @@ describe("making a backup", () => {
 
   it("asks for confirmation after the file is saved to a directory", async () => {
     const { services } = await prepareServices();
-    services.shareSheet.saveToDirectory = jest.fn(async () => true);
+
     await openBackupScreen(services);
     await pressButton("Create backup");
 
-    await pressButton("Save to a folder");
+    await pressButton(SHARE_TEXT.saveToDirectory);
 
     expect(await screen.findByText("Did you save the file?")).toBeVisible();
   });

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { RecoveryOptions } from "@/components/recovery/RecoveryOptions";
 import { ConfirmationProvider } from "@/components/ui/ConfirmationProvider";
 import { useBackgroundWork, useLaunch } from "@/hooks/app/queries";
+import { useShareCleanup } from "@/hooks/app/useShareCleanup";
 import { useSubscriptionCheck } from "@/hooks/paywall/queries";
 import { useRepairFollowUp } from "@/hooks/recovery/queries";
 import { isRecoverableError, useRecoveryStore } from "@/hooks/recovery/useRecovery";
@@ -44,6 +45,7 @@ function LaunchedApp({
 }): ReactNode {
   useBackgroundWork(launch);
   useRepairFollowUp();
+  useShareCleanup();
   useSubscriptionCheck();
   useEffect(() => SplashScreen.hide(), []);
 

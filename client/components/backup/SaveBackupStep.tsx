@@ -9,6 +9,7 @@ import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { BACKUP_TEXT } from "@/constants/text/backup";
 import { RECOVERY_TEXT } from "@/constants/text/recovery";
+import { SHARE_TEXT } from "@/constants/text/share";
 import { useBackupSharing } from "@/hooks/backup/useBackupSharing";
 import type { BackupFile } from "@/types/backup";
 
@@ -38,7 +39,7 @@ export function SaveBackupStep({ file }: { file: BackupFile }): ReactElement {
       )}
       {saveToDirectory && (
         <Button
-          label={BACKUP_TEXT.saveToDirectory}
+          label={SHARE_TEXT.saveToDirectory}
           icon="folder"
           variant="text"
           onPress={saveToDirectory}

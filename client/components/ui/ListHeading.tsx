@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
@@ -7,19 +7,33 @@ import { AppText } from "./AppText";
 
 interface ListHeadingProps {
   title: string;
-  /** Muted text after the title, such as a count. */
+  /** Muted text at the right, such as a count. */
   detail?: string;
 }
 
 export function ListHeading({ title, detail }: ListHeadingProps): ReactElement {
   return (
-    <AppText role="heading" variant="bodyStrong" style={styles.heading}>
-      {title}
-      {detail !== undefined && <AppText color="textMuted">{`  ${detail}`}</AppText>}
-    </AppText>
+    <View style={styles.heading}>
+      <AppText role="heading" variant="bodyStrong" style={styles.title}>
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="small" color="textMuted">
+          {detail}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
+  title: { flexShrink: 1 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
 });

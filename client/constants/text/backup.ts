@@ -60,7 +60,7 @@ export const BACKUP_TEXT = {
   readyMessage:
     "Save it somewhere other than this phone, such as a cloud drive or your computer. Only your recovery key opens it.",
   share: "Save backup file",
-  saveToDirectory: "Save to a folder",
+
   shareTitle: "Save your Dapple backup",
   askTitle: "Did you save the file?",
   askMessage: "Dapple cannot see where it went, so the backup counts only once you confirm.",

@@ -1,8 +1,4 @@
-import {
-  MAX_IMPORT_MEGAPIXELS,
-  MAX_REPORT_PHOTO_COUNT,
-  MIN_IMPORT_SIDE_PX,
-} from "@/constants/thresholds";
+import { MAX_IMPORT_MEGAPIXELS, MIN_IMPORT_SIDE_PX } from "@/constants/thresholds";
 import { AppError, type AppErrorCode } from "@/types/errors";
 
 export interface ErrorText {
@@ -69,8 +65,8 @@ export const ERROR_TEXT: Record<AppErrorCode, ErrorText> = {
     message: "Check your payment method in the store, then try again.",
   },
   reportTooLarge: {
-    title: "Too many photos for one report",
-    message: `A report holds up to ${MAX_REPORT_PHOTO_COUNT} photos. Choose fewer, or make several reports.`,
+    title: "Too much for one report",
+    message: "Choose fewer spots or photos, or make several reports.",
   },
   printFailed: {
     title: "The PDF could not be made",

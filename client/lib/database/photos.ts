@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { sizeReferenceSchema } from "@/types/analysis";
-import { type AnalyzedPhoto, type Photo, photoSchema, type PhotoSummary } from "@/types/photo";
+import type { Point } from "@/types/geometry";
+import { type AnalyzedPhoto, type Photo, photoSchema } from "@/types/photo";
 import { photoEditsSchema } from "@/types/photoEdits";
 
 import { comparisonRowSchema, measurementRowSchema } from "./analyses";
@@ -25,43 +26,17 @@ export const photoRowSchema = photoSchema.extend({
 const analyzedPhotoSchema: z.ZodType<AnalyzedPhoto> = z.preprocess(
   nestAnalysisColumns,
   photoRowSchema.extend({
-    measurement: measurementRowSchema,
+    // Checking each point would take most of the time that reading a long history does.
+    measurement: measurementRowSchema.extend({
+      contour: createJsonColumn(z.custom<Point[]>(Array.isArray)),
+    }),
     comparison: comparisonRowSchema.nullable(),
-  }),
-);
-
-const summaryPhotoSchema = photoRowSchema.pick({
-  id: true,
-  spotId: true,
-  takenAt: true,
-  takenOn: true,
-  conflictingPhotoId: true,
-  filePath: true,
-  thumbnailPath: true,
-});
-const summaryMeasurementSchema = measurementRowSchema.pick({
-  isTraced: true,
-  contourConfidence: true,
-  luminance: true,
-  sharpness: true,
-  areaRatio: true,
-  irregularity: true,
-});
-const summaryComparisonSchema = comparisonRowSchema.omit({ alignment: true, framingRatio: true });
-const photoSummarySchema: z.ZodType<PhotoSummary> = z.preprocess(
-  nestAnalysisColumns,
-  summaryPhotoSchema.extend({
-    measurement: summaryMeasurementSchema,
-    comparison: summaryComparisonSchema.nullable(),
   }),
 );
 
 const photoIdRowSchema = photoSchema.pick({ id: true }).transform(({ id }) => id);
 
-const SUMMARY_COLUMNS = [summaryPhotoSchema, summaryMeasurementSchema, summaryComparisonSchema]
-  .flatMap((schema) => Object.keys(schema.shape))
-  .join();
-const FROM_ANALYZED_PHOTOS = `FROM photos
+export const FROM_ANALYZED_PHOTOS = `FROM photos
   LEFT JOIN measurements ON measurements.photoId = photos.id
   LEFT JOIN comparisons ON comparisons.photoId = photos.id`;
 
@@ -93,15 +68,6 @@ export function selectSpotPhotoIds(reader: ReadHandle, spotId: string): Promise<
 export function selectSpotPhotos(reader: ReadHandle, spotId: string): Promise<AnalyzedPhoto[]> {
   const sql = `SELECT * ${FROM_ANALYZED_PHOTOS} WHERE spotId = ? ORDER BY takenAt, photos.rowid`;
   return selectRecords(reader, analyzedPhotoSchema, sql, [spotId]);
-}
-
-/** The photos of all spots, oldest first within each spot. */
-export function selectPhotoSummaries(reader: ReadHandle): Promise<PhotoSummary[]> {
-  return selectRecords(
-    reader,
-    photoSummarySchema,
-    `SELECT ${SUMMARY_COLUMNS} ${FROM_ANALYZED_PHOTOS} ORDER BY spotId, takenAt, photos.rowid`,
-  );
 }
 
 export function upsertPhoto(transaction: Transaction, photo: Photo): Promise<void> {

@@ -1,6 +1,7 @@
 import { ANALYSES_VERSION_2 } from "@/lib/database/migrations/002/analyses";
 import { PHOTOS_VERSION_2 } from "@/lib/database/migrations/002/photos";
 import { RECOVERY_VERSION_2 } from "@/lib/database/migrations/002/recovery";
+import { REPORTS_VERSION_2 } from "@/lib/database/migrations/002/reports";
 import { SETTINGS_VERSION_2 } from "@/lib/database/migrations/002/settings";
 import { SKIN_CHECKS_VERSION_2 } from "@/lib/database/migrations/002/skinChecks";
 import { SPOTS_VERSION_2 } from "@/lib/database/migrations/002/spots";
@@ -15,6 +16,7 @@ const VERSION_2_PARTS = [
   SETTINGS_VERSION_2,
   ANALYSES_VERSION_2,
   SKIN_CHECKS_VERSION_2,
+  REPORTS_VERSION_2,
   RECOVERY_VERSION_2,
 ];
 

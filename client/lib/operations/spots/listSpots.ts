@@ -2,7 +2,7 @@ import { groupBy, keyBy } from "es-toolkit";
 
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { runRead } from "@/lib/database/connection";
-import { selectPhotoSummaries } from "@/lib/database/photos";
+import { selectPhotoSummaries } from "@/lib/database/photoSummaries";
 import { selectNewestLocations } from "@/lib/database/spotLocations";
 import { selectSpots } from "@/lib/database/spots";
 import { selectCurrentSymptoms } from "@/lib/database/symptoms";
