@@ -8,11 +8,7 @@ export interface RouteOptions {
   /** Omitted for a pushed screen. */
   presentation?: "modal" | "fullScreenModal";
   hasHeader?: boolean;
-  /**
-   * For a screen that changes `headerShown`. iOS presents any screen above a modal as a modal too,
-   * and remounts a modal whose native header is shown or hidden.
-   */
-  hasInlineHeader?: boolean;
+
   /** iOS 26 starts the back swipe anywhere on the screen, which conflicts with a horizontal drag. */
   hasHorizontalGesture?: boolean;
 }

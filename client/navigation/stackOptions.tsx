@@ -5,7 +5,6 @@ import { COMMON_TEXT } from "@/constants/text/common";
 import { BACK_LABEL } from "@/constants/text/navigation";
 
 import { HeaderTitle } from "./HeaderTitle";
-import { InlineHeader } from "./InlineHeader";
 import type { RouteOptions } from "./routeTable";
 
 /**
@@ -17,7 +16,7 @@ export function getStackOptions(
     title = "",
     presentation,
     hasHeader = true,
-    hasInlineHeader,
+
     hasHorizontalGesture,
   }: RouteOptions,
   navigation: { goBack: () => void },
@@ -27,7 +26,7 @@ export function getStackOptions(
     fullScreenGestureEnabled: hasHorizontalGesture ? false : undefined,
     title,
     headerShown: hasHeader,
-    header: hasInlineHeader ? (props) => <InlineHeader {...props} /> : undefined,
+
     headerTitleAlign: "center",
     headerShadowVisible: false,
     headerBackVisible: false,

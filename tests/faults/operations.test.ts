@@ -1,5 +1,6 @@
 import { insertStubLocationPhoto } from "@tests/builders/stubSpots";
 import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
+import { editStoredPhoto } from "@tests/setup/photoOperations";
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
 
@@ -9,16 +10,16 @@ import { launchApp, runLaunchMaintenance } from "@/lib/operations/app/launchApp"
 import { createBackup } from "@/lib/operations/backup/createBackup";
 import { pickBackup } from "@/lib/operations/backup/pickBackup";
 import { restoreBackup } from "@/lib/operations/backup/restoreBackup";
-import {
-  deleteLocationPhoto,
-  moveLocationMarker,
-  saveLocationPhoto,
-} from "@/lib/operations/location/locationPhoto";
 import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { movePhoto } from "@/lib/operations/photos/movePhoto";
 import { savePhoto } from "@/lib/operations/photos/savePhoto";
 import { setBaseline } from "@/lib/operations/photos/setBaseline";
 import { deleteAllData } from "@/lib/operations/settings/deleteAllData";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
+import { deleteZone, deleteZonePhoto } from "@/lib/operations/zones/deleteZone";
+import { setSpotLocation, trackSpot } from "@/lib/operations/zones/locateSpot";
+import { saveZonePhoto } from "@/lib/operations/zones/saveZonePhoto";
+import { createCenteredCrop } from "@/lib/rules/review/crop";
 
 import { cloneServices, maskNewIds, readDeviceState } from "./deviceState";
 import { injectFault } from "./faultInjection";
@@ -31,7 +32,8 @@ async function createFixture() {
   const { spotId, photoIds } = await seedSpot(initialServices, {
     photos: [{}, { scene: { areaGrowthPct: 15 }, symptomKinds: ["itchy"] }],
   });
-  await insertStubLocationPhoto(initialServices, spotId);
+  const location = await insertStubLocationPhoto(initialServices, spotId);
+  const { spotId: emptySpotId } = await seedSpot(initialServices, { label: "Empty spot" });
   const filePath = "reports/report.pdf";
   await initialServices.fileStore.writeFile(filePath, new Uint8Array(8));
   await upsertReport(initialServices.database, {
@@ -56,7 +58,16 @@ async function createFixture() {
   const { path } = await createBackup(otherServices, { recoveryKey });
   const backupBytes = await otherServices.fileStore.readFile(path);
 
-  return { initialServices, spotId, photoIds, newPhoto, backupBytes, recoveryKey };
+  return {
+    initialServices,
+    spotId,
+    emptySpotId,
+    location,
+    photoIds,
+    newPhoto,
+    backupBytes,
+    recoveryKey,
+  };
 }
 
 async function completeLaunch(services) {
@@ -93,14 +104,39 @@ const OPERATIONS = {
     deletePhoto(services, fixture.photoIds[0], CONFIRMING_CONTROL),
   "deletePhoto of the latest": (services) =>
     deletePhoto(services, fixture.photoIds[1], CONFIRMING_CONTROL),
-  saveLocationPhoto: (services) =>
-    saveLocationPhoto(services, fixture.spotId, {
-      jpeg: fixture.newPhoto.encodedPhoto.thumbnailJpeg,
+  editPhoto: (services) =>
+    editStoredPhoto(services, fixture.photoIds[1], { crop: createCenteredCrop(0.9) }),
+  movePhoto: (services) =>
+    movePhoto(
+      services,
+      { photoId: fixture.photoIds[0], destinationSpotId: fixture.emptySpotId },
+      CONFIRMING_CONTROL,
+    ),
+  saveZonePhoto: (services) =>
+    saveZonePhoto(services, {
+      ...fixture.newPhoto.encodedPhoto,
+      zoneId: fixture.location.zoneId,
       aspectRatio: 1,
-      marker: [0.5, 0.5],
+      takenAt: TEST_NOW,
+      isDateFromClock: true,
     }),
-  moveLocationMarker: (services) => moveLocationMarker(services, fixture.spotId, [0.1, 0.2]),
-  deleteLocationPhoto: (services) => deleteLocationPhoto(services, fixture.spotId),
+  setSpotLocation: (services) =>
+    setSpotLocation(services, fixture.spotId, { ...fixture.location, marker: [0.1, 0.2] }),
+  trackSpot: (services) =>
+    trackSpot(
+      services,
+      {
+        label: "Tracked",
+        bodyArea: "chest",
+        side: "none",
+        notes: "",
+        reminderMonths: 3,
+        pin: null,
+      },
+      fixture.location,
+    ),
+  deleteZonePhoto: (services) => deleteZonePhoto(services, fixture.location.zonePhotoId),
+  deleteZone: (services) => deleteZone(services, fixture.location.zoneId),
   deleteSpot: (services) => deleteSpot(services, fixture.spotId),
   deleteAllData,
   restoreBackup: async (services) => {

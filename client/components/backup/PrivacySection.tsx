@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppLockRow } from "@/components/appLock/AppLockRow";
+import { StorageUsageRow } from "@/components/photos/StorageUsageRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { PRIVACY_TEXT } from "@/constants/text/backup";
@@ -38,6 +39,7 @@ export function PrivacySection(): ReactElement {
           onPress={() => navigation.navigate("RecoveryKey")}
         />
       )}
+      <StorageUsageRow />
       {setAsidePaths.length > 0 && (
         <ListRow
           icon="archive"

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
+import { useDoubleTapGuard } from "@/hooks/ui/useDoubleTapGuard";
 import { useTheme } from "@/hooks/ui/useTheme";
 
 interface BackdropProps {
@@ -12,6 +13,7 @@ interface BackdropProps {
 /** Hidden from screen readers, which use the close or cancel button of the layer above it. */
 export function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
   const { colors } = useTheme();
+  const { pointerEvents } = useDoubleTapGuard();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -19,7 +21,7 @@ export function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
     >
-      <Pressable tabIndex={-1} onPress={onPress} style={styles.touchArea} />
+      <Pressable tabIndex={-1} onPress={onPress} style={[styles.touchArea, { pointerEvents }]} />
     </Animated.View>
   );
 }

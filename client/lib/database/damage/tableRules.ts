@@ -8,9 +8,12 @@ import { entitlementRowSchema } from "@/lib/database/entitlement";
 import { photoRowSchema } from "@/lib/database/photos";
 import { reportRowSchema } from "@/lib/database/reports";
 import { settingsRowSchema } from "@/lib/database/settings";
+import { spotLocationRowSchema } from "@/lib/database/spotLocations";
 import { spotRowSchema } from "@/lib/database/spots";
 import { symptomRowSchema } from "@/lib/database/symptoms";
 import { visitRowSchema } from "@/lib/database/visits";
+import { zoneAlignmentRowSchema } from "@/lib/database/zoneAlignments";
+import { markRowSchema, zonePhotoRowSchema, zoneRowSchema } from "@/lib/database/zones";
 import type { SqlValue } from "@/types/services";
 import { DEFAULT_SETTINGS } from "@/types/settings";
 
@@ -33,10 +36,15 @@ export const TABLE_RULES: Record<string, TableRules> = {
   photos: { rowSchema: photoRowSchema, origin: "user" },
   symptoms: { rowSchema: symptomRowSchema, origin: "user" },
   visits: { rowSchema: visitRowSchema, origin: "user" },
+  zones: { rowSchema: zoneRowSchema, origin: "user" },
+  zonePhotos: { rowSchema: zonePhotoRowSchema, origin: "user" },
+  marks: { rowSchema: markRowSchema, origin: "user" },
+  spotLocations: { rowSchema: spotLocationRowSchema, origin: "user" },
   reports: { rowSchema: reportRowSchema, origin: "user" },
   settings: { rowSchema: settingsRowSchema, origin: "user" },
   measurements: { rowSchema: measurementRowSchema, origin: "analysis" },
   comparisons: { rowSchema: comparisonRowSchema, origin: "analysis" },
+  zoneAlignments: { rowSchema: zoneAlignmentRowSchema, origin: "cache" },
   entitlement: { rowSchema: entitlementRowSchema, origin: "cache" },
   damagedRecords: { rowSchema: damagedRecordRowSchema, origin: "cache" },
 };
@@ -57,6 +65,7 @@ const NAMED_FALLBACKS: Record<string, SqlValue | undefined> = {
   searchStatus: "pending",
   kind: "worrying",
   outcome: "examined",
+  overexposure: "none",
   meanLab: "[0,0,0]",
   reminderHour: DEFAULT_SETTINGS.reminderHour,
   isAppLockEnabled: 1,

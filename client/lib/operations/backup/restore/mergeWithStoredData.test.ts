@@ -3,13 +3,16 @@ import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpo
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
 
-import { deleteLocationPhoto, moveLocationMarker } from "@/lib/operations/location/locationPhoto";
 import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
+import { movePhoto } from "@/lib/operations/photos/movePhoto";
 import { setBaseline } from "@/lib/operations/photos/setBaseline";
 import { updatePhoto } from "@/lib/operations/photos/updatePhoto";
 import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
+import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { updateSpot } from "@/lib/operations/spots/saveSpot";
 import { clearSymptom, logSymptoms } from "@/lib/operations/symptoms/symptoms";
+import { deleteZone } from "@/lib/operations/zones/deleteZone";
+import { setSpotLocation } from "@/lib/operations/zones/locateSpot";
 import type { BodyPin } from "@/types/spot";
 
 const PIN: BodyPin = { view: "back", position: [0.4, 0.25] };
@@ -145,7 +148,7 @@ describe("location photos", () => {
   it("adds one to a spot that has none", async () => {
     const { services, spotId, backup } = await prepareStubServices();
     const expectedSnapshot = await readSnapshot(services);
-    await deleteLocationPhoto(services, spotId);
+    await deleteZone(services, spotId);
 
     await importBackup(services, backup);
 
@@ -165,7 +168,7 @@ describe("location photos", () => {
 
   it("puts back a missing file and keeps the phone's marker", async () => {
     const { services, spotId, locationPhoto, backup } = await prepareStubServices();
-    await moveLocationMarker(services, spotId, [0.1, 0.1]);
+    await setSpotLocation(services, spotId, { ...locationPhoto, marker: [0.1, 0.1] });
     await services.fileStore.deleteFile(locationPhoto.filePath);
 
     await importBackup(services, backup);
@@ -173,5 +176,34 @@ describe("location photos", () => {
     const { records, files } = await readSnapshot(services);
     expect(records[0].locations[0].marker).toEqual([0.1, 0.1]);
     expect(Object.keys(files)).toContain(records[0].locations[0].filePath);
+  });
+});
+
+describe("a photo that was moved after the backup", () => {
+  async function moveBaseline() {
+    const { services, spotId, photoIds, backup } = await prepareMeasuredServices();
+    const { spotId: destinationSpotId } = await seedSpot(services, { label: "Other" });
+    await movePhoto(services, { photoId: photoIds[0], destinationSpotId }, CONFIRMING_CONTROL);
+    return { services, spotId, photoIds, backup };
+  }
+
+  it("stays in its new spot", async () => {
+    const { services, backup } = await moveBaseline();
+    const expectedRecords = await readSpotRecords(services);
+
+    await importBackup(services, backup);
+
+    expect(await readSpotRecords(services)).toEqual(expectedRecords);
+  });
+
+  it("leaves its restored spot with the earliest remaining photo as the baseline", async () => {
+    const { services, spotId, photoIds, backup } = await moveBaseline();
+    await deleteSpot(services, spotId);
+
+    await importBackup(services, backup);
+
+    expect((await loadSpotDetail(services, spotId)).photos).toMatchObject([
+      { id: photoIds[1], isBaseline: true, comparison: null },
+    ]);
   });
 });

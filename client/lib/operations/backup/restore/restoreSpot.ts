@@ -6,6 +6,7 @@ import { selectSpotLocations, upsertSpotLocation } from "@/lib/database/spotLoca
 import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import { hasSymptom, upsertSymptom } from "@/lib/database/symptoms";
 import { selectSpotVisits, upsertVisit } from "@/lib/database/visits";
+import { selectZonePhotos } from "@/lib/database/zones";
 import type { Spot } from "@/types/spot";
 
 import { hasSameFields, repairRecord, type RestoreContext } from "./restoreContext";
@@ -88,17 +89,20 @@ export async function addVisits(
   }
 }
 
-/** The zone photos must already be stored. */
+/** The zone photos must already be stored. A spot is in one zone, so the phone's zone wins. */
 export async function addLocations(
   { transaction }: RestoreContext,
   { spot, locations }: SpotEntry,
 ): Promise<void> {
   const storedLocations = await selectSpotLocations(transaction, spot.id);
+  const zoneId = storedLocations.at(0)?.zoneId;
+  const zonePhotos = zoneId === undefined ? null : await selectZonePhotos(transaction, zoneId);
   for (const location of differenceBy(
     locations,
     storedLocations,
     ({ zonePhotoId }) => zonePhotoId,
   )) {
+    if (zonePhotos?.every(({ id }) => id !== location.zonePhotoId)) continue;
     await upsertSpotLocation(transaction, { ...location, spotId: spot.id });
   }
 }

@@ -12,6 +12,7 @@ import {
   upsertZonePhoto,
 } from "@/lib/database/zones";
 import { createZonePhotoPaths } from "@/lib/operations/storage/files";
+import { storePhotoSequence } from "@/lib/operations/zones/saveZonePhoto";
 import type { ZonePhoto } from "@/types/zone";
 
 import {
@@ -38,6 +39,7 @@ export async function restoreZone(
     context.differingNames.add(storedZone.name);
   }
 
+  const storedPhotos = await selectZonePhotos(transaction, zone.id);
   for (let index = 0; index < photoCount; index++) {
     const entry = await readPhoto();
     await repairRecord(context, "zonePhotos", entry.photo);
@@ -46,6 +48,14 @@ export async function restoreZone(
     );
     if (storedPhoto === undefined) await addZonePhoto(context, zone.id, entry);
     else await repairZonePhoto(context, storedPhoto, entry);
+  }
+
+  if (storedPhotos.length > 0) {
+    await storePhotoSequence(
+      transaction,
+      storedPhotos,
+      await selectZonePhotos(transaction, zone.id),
+    );
   }
 
   const storedMarks = await selectZoneMarks(transaction, zone.id);
