@@ -66,6 +66,15 @@ describe("New spot", () => {
     expect(await listSpots(services)).toEqual([]);
   });
 
+  it("names the spot after its area and side until a name is typed", async () => {
+    await openNewSpot();
+
+    selectOption("Body area", "Arm");
+    selectOption("Side", "Right");
+
+    expect(await screen.findByDisplayValue("Right arm 1")).toBeOnTheScreen();
+  });
+
   it("requires a body area", async () => {
     await openNewSpot();
 
@@ -175,6 +184,20 @@ describe("Edit spot", () => {
 
     expect((await listSpots(services))[0].spot.pin).toBeNull();
   });
+
+  it.each(["Lower back", "Other"])(
+    "keeps a tailbone pin that was stored as leg when the area becomes %s",
+    async (option) => {
+      const tailbonePin: BodyPin = { view: "back", position: [0.5, 0.51] };
+      const services = await openEditSpot({ pin: tailbonePin, bodyArea: "leg", side: "left" });
+
+      selectOption("Body area", option);
+      await pressButton("Save");
+
+      await screen.findByRole("button", { name: "More actions" });
+      expect((await listSpots(services))[0].spot.pin).toEqual(tailbonePin);
+    },
+  );
 
   it("restores the pin with its area and side on Undo", async () => {
     const location = { pin, ...getBodyRegion(pin) };

@@ -1,4 +1,4 @@
-import { renderWideScene, type WideScene } from "@dev/syntheticSkin";
+import { getWideGroundTruth, renderWideScene, type WideScene } from "@dev/syntheticSkin";
 import { subMonths } from "date-fns";
 import { memoize } from "es-toolkit";
 
@@ -6,6 +6,7 @@ import { consumeImage } from "@/lib/operations/storage/images";
 import { createZone, type NewZone } from "@/lib/operations/zones/saveZone";
 import { type NewZonePhoto, saveZonePhoto } from "@/lib/operations/zones/saveZonePhoto";
 import { encodeZonePhoto } from "@/lib/operations/zones/zoneImages";
+import type { Point } from "@/types/geometry";
 
 import type { TestServices } from "./createTestServices";
 import { openPixels } from "./sharpImageProcessor";
@@ -72,4 +73,20 @@ export async function seedZone(
     photoIds.push(await seedZonePhoto(services, zoneId, { takenAt, ...photo }));
   }
   return { zoneId, photoIds };
+}
+
+/** The back of the default scene in another pose, with one mark added. */
+export const MARKED_SCENE: Partial<WideScene> = {
+  poseSeed: 2,
+  addedMarks: [{ centerMm: [-30, 45], diameterMm: 5.5 }],
+};
+
+/** Where the added mark of `MARKED_SCENE` is, in that scene with `changes`. */
+export function getAddedMarkPosition(changes: Partial<WideScene> = {}): Point {
+  return getWideGroundTruth({ ...MARKED_SCENE, ...changes }, WIDE_ASPECT_RATIO).addedMarks[0];
+}
+
+/** The largest mark that the scene has in every pose. */
+export function getLargestMarkPosition(scene: Partial<WideScene> = {}): Point {
+  return getWideGroundTruth(scene, WIDE_ASPECT_RATIO).marks[0];
 }

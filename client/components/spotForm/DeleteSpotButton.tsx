@@ -20,7 +20,7 @@ export function DeleteSpotButton({ overview, onDeleted }: DeleteSpotButtonProps)
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: SPOT_FORM_TEXT.formatDeleteTitle(overview.spot.label),
-      message: SPOT_FORM_TEXT.formatDeleteMessage(overview.photoCount),
+      message: SPOT_FORM_TEXT.formatDeleteMessage(overview.photoCount, overview.location !== null),
       confirmLabel: SPOT_FORM_TEXT.deleteConfirm,
       isDestructive: true,
     });

@@ -31,7 +31,7 @@ export function LocationCard({
       ) : (
         <SpringPressable
           aria-label={SPOT_LOCATION_TEXT.openZone}
-          onPress={() => navigation.navigate("Zone", { zoneId: location.zoneId })}
+          onPress={() => navigation.navigate("Zone", { zoneId: location.zoneId }, { pop: true })}
         >
           <LocationPhotoView
             locationPhoto={location}

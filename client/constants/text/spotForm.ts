@@ -33,8 +33,8 @@ export const SPOT_FORM_TEXT = {
   deleteConfirm: "Delete",
   spotDeleted: "Spot deleted",
   formatDeleteTitle: (label: string): string => `Delete “${label}”?`,
-  formatDeleteMessage: (photoCount: number): string =>
-    `This removes the spot with its ${photoCount > 0 ? `${formatCount(photoCount, "photo")}, ` : ""}notes and reminder, and any saved reports that include it. This cannot be undone.`,
+  formatDeleteMessage: (photoCount: number, hasLocation: boolean): string =>
+    `This removes the spot with its ${photoCount > 0 ? `${formatCount(photoCount, "photo")}, ` : ""}notes and reminder, and any saved reports that include it.${hasLocation ? " The photos of its skin area stay." : ""} This cannot be undone.`,
 } as const;
 
 export const SPOT_FORM_TITLES = {

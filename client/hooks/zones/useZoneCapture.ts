@@ -1,6 +1,6 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { pick } from "es-toolkit";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { getSearchText } from "@/constants/text/marks";
 import { DISCARD_PHOTO_TEXT } from "@/constants/text/review";
@@ -34,6 +34,12 @@ export interface ZoneCapture {
   search: MarkSearch;
 }
 
+interface SaveResult {
+  photoId: string;
+  /** Null when the search failed. */
+  detail: ZoneDetail | null;
+}
+
 /** Takes or imports a photo, saves it, searches it, and leaves the screen. */
 export function useZoneCapture(): ZoneCapture {
   const navigation = useNavigation<RootScreenProps<"ZoneCapture">["navigation"]>();
@@ -44,6 +50,8 @@ export function useZoneCapture(): ZoneCapture {
   const saving = useSaveZonePhoto(zoneId);
   const search = useMarkSearch(zoneId);
   const [draft, setDraft] = useState<ZonePhotoDraft | null>(null);
+  const [result, setResult] = useState<SaveResult | null>(null);
+  const isFocused = useIsFocused();
   const { allowLeaving } = useUnsavedWorkGuard(draft !== null, DISCARD_PHOTO_TEXT);
   const image = draft?.image;
   useEffect(() => () => image?.releaseMemory(), [image]);
@@ -56,8 +64,7 @@ export function useZoneCapture(): ZoneCapture {
     });
   });
 
-  function leaveScreen(detail: ZoneDetail | null, photoId: string): void {
-    if (!navigation.isFocused()) return;
+  const leaveScreen = useEffectEvent(({ detail, photoId }: SaveResult) => {
     if (!shouldReturnToOpener) return navigation.popTo("Zone", { zoneId });
     if (detail === null) return navigation.goBack();
     if (detail.unansweredMarkCount > 0) return navigation.replace("MarkReview", { zoneId });
@@ -68,7 +75,11 @@ export function useZoneCapture(): ZoneCapture {
       showToast(title, message);
     }
     navigation.goBack();
-  }
+  });
+  // A reminder's tap can cover this screen during the search.
+  useEffect(() => {
+    if (isFocused && result !== null) leaveScreen(result);
+  }, [isFocused, result]);
 
   const saveDraft = useExclusiveAction(async (takenAt: Date) => {
     if (draft === null || saving.isSuccess) return;
@@ -77,7 +88,7 @@ export function useZoneCapture(): ZoneCapture {
     if (photoId === null) return;
     playSuccess();
     allowLeaving();
-    leaveScreen(await search.startSearch(), photoId);
+    setResult({ photoId, detail: await search.startSearch() });
   });
 
   return {
