@@ -43,7 +43,7 @@ export const MARK_SEARCH_TEXT = {
 export const MARK_REVIEW_TEXT = {
   question: "Is this mark new?",
   advice:
-    "Look at your skin too. A pimple, a scratch or a shadow can look like a new mark, and Dapple can miss one.",
+    "Look at your skin too. A pimple, a scratch or a shadow can look like a new mark, and Dapple can miss one. Show a new spot to a clinician.",
   dismiss: "Not a new spot",
   track: "Track this spot",
   skip: "Decide later",
