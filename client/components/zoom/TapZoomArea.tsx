@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { useDoubleTapGuard } from "@/hooks/ui/useDoubleTapGuard";
 import type { Zoom } from "@/hooks/zoom/useZoom";
 import { useZoomGesture } from "@/hooks/zoom/useZoomGesture";
 import type { FrameSize, Point } from "@/types/geometry";
@@ -28,6 +29,8 @@ export function TapZoomArea({
   onTap,
   children,
 }: TapZoomAreaProps): ReactElement {
+  const { pointerEvents } = useDoubleTapGuard();
+
   function handleTap({ x, y }: { x: number; y: number }): void {
     const scale = zoom.scale.get();
     onTap([
@@ -45,7 +48,11 @@ export function TapZoomArea({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID={testID} collapsable={false} style={styles.area}>
+      <View
+        testID={testID}
+        collapsable={false}
+        style={[styles.area, pointerEvents && { pointerEvents }]}
+      >
         {children}
       </View>
     </GestureDetector>

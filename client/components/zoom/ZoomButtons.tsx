@@ -34,6 +34,7 @@ export function ZoomButtons({ zoom, focus }: ZoomButtonsProps): ReactElement {
   return (
     <View style={styles.buttons}>
       <IconButton
+        isRepeatable
         icon="zoom-in"
         label={COMMON_TEXT.zoomIn}
         fill="surfaceRaised"
@@ -41,6 +42,7 @@ export function ZoomButtons({ zoom, focus }: ZoomButtonsProps): ReactElement {
         onPress={() => multiplyScale(2)}
       />
       <IconButton
+        isRepeatable
         icon="zoom-out"
         label={COMMON_TEXT.zoomOut}
         fill="surfaceRaised"

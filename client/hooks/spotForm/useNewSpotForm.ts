@@ -22,7 +22,7 @@ export interface NewSpotForm extends SpotFormState {
 /** `zone` is the zone of the route's `origin`. `spots` is oldest first. */
 export function useNewSpotForm(spots: Spot[], zone: Zone | undefined): NewSpotForm {
   const navigation = useNavigation<RootScreenProps<"NewSpot">["navigation"]>();
-  const { pin, origin, shouldReturnToOpener } =
+  const { pin, origin, shouldReturnToOpener, shouldSkipCapture } =
     useRoute<RootScreenProps<"NewSpot">["route"]>().params ?? {};
   const creation = useRecordMutation((services, values: SpotFormValues) =>
     origin ? trackSpot(services, values, origin) : createSpot(services, values),
@@ -49,7 +49,10 @@ export function useNewSpotForm(spots: Spot[], zone: Zone | undefined): NewSpotFo
       reminderMonths: suggestReminderMonths(spots),
     },
     saveSpot: creation.mutateAsync,
-    onSaved: (spotId) => navigation.replace("Capture", { spotId, shouldReturnToOpener }),
+    onSaved: (spotId) =>
+      shouldSkipCapture
+        ? navigation.goBack()
+        : navigation.replace("Capture", { spotId, shouldReturnToOpener }),
   });
 
   // The name follows the area and side until the user types one.

@@ -6,6 +6,8 @@ export interface NewSpotParams {
   origin?: SpotOrigin;
   /** Saving the first photo returns to the screen that opened the form. */
   shouldReturnToOpener?: boolean;
+  /** Saving returns to the opener, which moves a photo into the new spot. */
+  shouldSkipCapture?: boolean;
 }
 
 export type SpotFormParamList = {
