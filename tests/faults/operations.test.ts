@@ -15,6 +15,7 @@ import { movePhoto } from "@/lib/operations/photos/movePhoto";
 import { savePhoto } from "@/lib/operations/photos/savePhoto";
 import { setBaseline } from "@/lib/operations/photos/setBaseline";
 import { deleteAllData } from "@/lib/operations/settings/deleteAllData";
+import { startSkinCheck } from "@/lib/operations/skinCheck/saveSkinCheck";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { deleteZone, deleteZonePhoto } from "@/lib/operations/zones/deleteZone";
 import { setSpotLocation, trackSpot } from "@/lib/operations/zones/locateSpot";
@@ -136,6 +137,7 @@ const OPERATIONS = {
       fixture.location,
     ),
   deleteZonePhoto: (services) => deleteZonePhoto(services, fixture.location.zonePhotoId),
+  startSkinCheck: (services) => startSkinCheck(services, "all"),
   deleteZone: (services) => deleteZone(services, fixture.location.zoneId),
   deleteSpot: (services) => deleteSpot(services, fixture.spotId),
   deleteAllData,

@@ -8,6 +8,11 @@ import { entitlementRowSchema } from "@/lib/database/entitlement";
 import { photoRowSchema } from "@/lib/database/photos";
 import { reportRowSchema } from "@/lib/database/reports";
 import { settingsRowSchema } from "@/lib/database/settings";
+import {
+  priorPhotoRowSchema,
+  skinCheckRowSchema,
+  skinCheckStepRowSchema,
+} from "@/lib/database/skinChecks";
 import { spotLocationRowSchema } from "@/lib/database/spotLocations";
 import { spotRowSchema } from "@/lib/database/spots";
 import { symptomRowSchema } from "@/lib/database/symptoms";
@@ -45,6 +50,9 @@ export const TABLE_RULES: Record<string, TableRules> = {
   measurements: { rowSchema: measurementRowSchema, origin: "analysis" },
   comparisons: { rowSchema: comparisonRowSchema, origin: "analysis" },
   zoneAlignments: { rowSchema: zoneAlignmentRowSchema, origin: "cache" },
+  skinChecks: { rowSchema: skinCheckRowSchema, origin: "cache" },
+  skinCheckSteps: { rowSchema: skinCheckStepRowSchema, origin: "cache" },
+  skinCheckPriorPhotos: { rowSchema: priorPhotoRowSchema, origin: "cache" },
   entitlement: { rowSchema: entitlementRowSchema, origin: "cache" },
   damagedRecords: { rowSchema: damagedRecordRowSchema, origin: "cache" },
 };
