@@ -4,13 +4,14 @@ import {
   type OverviewContext,
   type SpotRecords,
 } from "@/lib/operations/spots/spotOverview";
-import { type AssessmentContext, assessPhoto, getSeries } from "@/lib/rules/attention/assessment";
+import { type AssessmentContext, assessPhotos, getSeries } from "@/lib/rules/attention/assessment";
 import { getMetricValues } from "@/lib/rules/attention/metricValues";
 import { isPhotoUsable } from "@/lib/rules/attention/usability";
 import { limitTrendPhotos } from "@/lib/rules/paywall/tiers";
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import { getDateAnomaly, sortPhotos } from "@/lib/rules/photos/photoOrder";
 import { getFrameWidthsMm } from "@/lib/rules/photos/physicalScale";
+import type { CalendarDay } from "@/types/calendarDay";
 import type { CheckedPhoto } from "@/types/photo";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
@@ -30,6 +31,9 @@ export function buildSpotDetail(
     baseline !== null && isPhotoUsable(baseline)
       ? photos.filter((photo) => isPhotoUsable(photo) && photo.dateAnomaly === null)
       : [];
+  const photoDays = new Map<string | null, CalendarDay>(
+    photos.map(({ id, takenOn }) => [id, takenOn]),
+  );
   const trendPhotos = limitTrendPhotos(chartablePhotos, context.isPro);
 
   return {
@@ -44,9 +48,7 @@ export function buildSpotDetail(
     visits: records.visits,
     symptoms: records.symptoms.map((symptom) => ({
       ...symptom,
-      loggedOn:
-        photos.find(({ id }) => id === symptom.photoId)?.takenOn ??
-        getCalendarDay(symptom.loggedAt),
+      loggedOn: photoDays.get(symptom.photoId) ?? getCalendarDay(symptom.loggedAt),
     })),
   };
 }
@@ -59,6 +61,7 @@ export function buildTimeline(
 ): TimelinePhoto[] {
   const series = getSeries(photos, baselinePhotoId);
   const baselineIndex = photos.length - series.length;
+  const results = assessPhotos(series, isPro);
   const frameWidthsMm = getFrameWidthsMm(photos);
 
   return photos.map((photo, index) => {
@@ -68,8 +71,7 @@ export function buildTimeline(
     return {
       ...photo,
       isBaseline: index === baselineIndex,
-      attention:
-        index < baselineIndex ? null : assessPhoto(series, index - baselineIndex, isPro).attention,
+      attention: index < baselineIndex ? null : results[index - baselineIndex].attention,
       frameWidthMm,
       values: getMetricValues(photo, series[0], longestDiameterMm),
       dateAnomaly: getDateAnomaly(photo, photos, now),

@@ -1,8 +1,9 @@
 import { buildBaselineMetrics, buildFollowUpMetrics } from "@tests/builders/photoMetrics";
+import fc from "fast-check";
 
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 
-import { assessSeries } from "./assessment";
+import { assessPhoto, assessPhotos, assessSeries } from "./assessment";
 
 const DARK_PHOTO = buildFollowUpMetrics({ comparability: 0.2 }, { luminance: 30, irregularity: 3 });
 const ELEVATED_PHOTO = buildFollowUpMetrics({ relativeAreaPct: 30 });
@@ -82,4 +83,27 @@ it.each([
   const followUps = [1.4, 1.4, 1.4].map((value) => buildBorderPhoto(value));
 
   expect(assessMonthlySeries(followUps, { isPro }).borderTrend).toBe(expectedTrend);
+});
+
+it("assesses all photos at once as it does each alone", () => {
+  const photoValues = fc.record({
+    monthIndex: fc.nat(12),
+    irregularity: fc.constantFrom(1, 1.3, 2),
+    isTraced: fc.boolean(),
+    luminance: fc.constantFrom(140, 140, 30),
+  });
+
+  fc.assert(
+    fc.property(fc.array(photoValues), fc.boolean(), (photos, isPro) => {
+      const series = photos.map(({ monthIndex, ...measurement }, index) => ({
+        ...buildFollowUpMetrics({}, measurement),
+        takenAt: new Date(2026, index + monthIndex, 1),
+      }));
+
+      expect(assessPhotos(series, isPro)).toEqual(
+        series.map((_photo, index) => assessPhoto(series, index, isPro)),
+      );
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

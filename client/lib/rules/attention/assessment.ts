@@ -8,11 +8,13 @@ import type { PhotoDate, PhotoMetrics } from "@/types/photo";
 import type { Visit } from "@/types/visit";
 
 import { getPhotoAttention, isWarning } from "./attention";
-import { type BorderSample, getBorderTrend } from "./borderTrend";
+import { type BorderSample, getBorderTrend, listBorderTrends } from "./borderTrend";
 import { isPhotoUsable } from "./usability";
 
 /** A spot's baseline followed by its later photos, in the order of `sortPhotos`. */
 export type PhotoSeries = (PhotoMetrics & PhotoDate)[];
+
+type PhotoResult = Pick<SpotAssessment, "attention" | "borderTrend">;
 
 export interface AssessmentContext {
   isPro: boolean;
@@ -37,19 +39,15 @@ export function assessSeries(
 ): SpotAssessment | null {
   if (series.length === 0) return null;
   const latestIndex = getLatestIndex(series, context.now);
-  const latestResult = assessPhoto(series, latestIndex, context.isPro);
+  const results = assessPhotos(series, context.isPro);
   const latestPhoto = series[latestIndex];
-  const warning = findWarning(series, latestIndex, context);
+  const warning = findWarning(series, results, latestIndex, context);
   const earlierWarning = warning?.photoId === latestPhoto.id ? null : warning;
-  return { ...latestResult, warning, earlierWarning };
+  return { ...results[latestIndex], warning, earlierWarning };
 }
 
 /** The result of `series[index]`, which depends on no later photo and not on the clock. */
-export function assessPhoto(
-  series: PhotoSeries,
-  index: number,
-  isPro: boolean,
-): Pick<SpotAssessment, "attention" | "borderTrend"> {
+export function assessPhoto(series: PhotoSeries, index: number, isPro: boolean): PhotoResult {
   const photo = series[index];
   const usablePhotos = series
     .slice(0, index + 1)
@@ -66,6 +64,37 @@ export function assessPhoto(
   return { attention, borderTrend };
 }
 
+/** The result of `assessPhoto` for every index, in linear time. */
+export function assessPhotos(series: PhotoSeries, isPro: boolean): PhotoResult[] {
+  const fullTrends = listBorderTrends(listBorderSamples(series.filter(isPhotoUsable)));
+  const usablePhotos: PhotoSeries = [];
+  let sampleCount = 0;
+  let newestTime = -Infinity;
+
+  return series.map((photo, index) => {
+    if (isPhotoUsable(photo)) {
+      usablePhotos.push(photo);
+      sampleCount += listBorderSamples([photo]).length;
+    }
+    // The trend of a backdated photo leaves out the photos with later dates.
+    if (photo.takenAt.getTime() < newestTime) return assessPhoto(series, index, isPro);
+    newestTime = photo.takenAt.getTime();
+
+    const trendPhotos = limitTrendPhotos(usablePhotos, isPro);
+    const isBorderTrendLimited = trendPhotos.length < usablePhotos.length;
+    const borderTrend = isBorderTrendLimited
+      ? getBorderTrend(listBorderSamples(trendPhotos))
+      : (fullTrends[sampleCount - 1] ?? "insufficient");
+    const attention = getPhotoAttention({
+      photo,
+      baseline: series[0],
+      borderTrend,
+      isBorderTrendLimited,
+    });
+    return { attention, borderTrend };
+  });
+}
+
 /** Only a later photo that is usable and scale-verified replaces a warning. */
 export function canReplaceWarning(photo: PhotoMetrics): boolean {
   return photo.comparison !== null && photo.comparison.isScaleVerified && isPhotoUsable(photo);
@@ -78,8 +107,9 @@ export function canReplaceWarning(photo: PhotoMetrics): boolean {
  */
 function findWarning(
   series: PhotoSeries,
+  results: PhotoResult[],
   latestIndex: number,
-  { isPro, now, lastVisit = null }: AssessmentContext,
+  { now, lastVisit = null }: AssessmentContext,
 ): Warning | null {
   const isClockBehind = series[latestIndex].takenAt > now;
   const replacingIndex = series.findLastIndex(
@@ -93,7 +123,7 @@ function findWarning(
   const warnings = newestFirstIndices
     .filter((index) => index === latestIndex || !isBeforeVisit(series[index], series, lastVisit))
     .map((index) => ({
-      attention: assessPhoto(series, index, isPro).attention,
+      attention: results[index].attention,
       photoId: series[index].id,
       takenOn: series[index].takenOn,
     }))
