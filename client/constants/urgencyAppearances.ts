@@ -4,7 +4,15 @@ import type { ColorToken } from "./theme";
 
 export interface UrgencyAppearance {
   /** A Feather icon, which the report draws too. */
-  icon: "alert-triangle" | "alert-circle" | "eye" | "help-circle" | "flag" | "minus" | "camera";
+  icon:
+    | "alert-triangle"
+    | "alert-circle"
+    | "eye"
+    | "help-circle"
+    | "flag"
+    | "minus"
+    | "camera"
+    | "scissors";
   color: ColorToken;
   fill: ColorToken;
 }
@@ -20,6 +28,6 @@ export const URGENCY_APPEARANCES: Record<Urgency, UrgencyAppearance> = {
   sizeUnchecked: { icon: "help-circle", ...NEUTRAL_COLORS },
   baselineOnly: { icon: "flag", ...NEUTRAL_COLORS },
   low: { icon: "minus", color: "low", fill: "lowFill" },
-  removed: { icon: "minus", ...NEUTRAL_COLORS },
+  removed: { icon: "scissors", ...NEUTRAL_COLORS },
   noPhotos: { icon: "camera", ...NEUTRAL_COLORS },
 };

@@ -2,20 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { SpotActions } from "@/components/spotDetail/SpotActions";
-import { SpotMenu } from "@/components/spotDetail/SpotMenu";
+import { SpotHeader } from "@/components/spotDetail/SpotHeader";
 import { SpotSummary } from "@/components/spotDetail/SpotSummary";
+import { TimelineSymptomRow, TimelineVisitRow } from "@/components/spotDetail/TimelineEventRows";
 import { TimelinePhotoRow } from "@/components/spotDetail/TimelinePhotoRow";
-import { TimelineSymptomRow } from "@/components/spotDetail/TimelineSymptomRow";
+import { GroupedRow } from "@/components/spots/GroupedRow";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { QueryState } from "@/components/ui/QueryState";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { CardsSkeleton } from "@/components/ui/Skeleton";
 import { VirtualList } from "@/components/ui/VirtualList";
-import { formatCount } from "@/constants/text/formats";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { useSpotDetail } from "@/hooks/spots/queries";
-import { useHeaderTitle } from "@/hooks/ui/useHeader";
 import { getTimelineEntries, type TimelineEntry } from "@/lib/rules/spotDetail/timelineEntries";
+import { getGroupPosition } from "@/lib/rules/spots/spotGroups";
 import type { RootScreenProps } from "@/types/navigation";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
@@ -31,14 +31,18 @@ export function SpotDetailScreen({ route }: RootScreenProps<"SpotDetail">): Reac
 
 function SpotTimeline({ detail }: { detail: SpotDetail }): ReactElement {
   const navigation = useNavigation();
-  const entries = getTimelineEntries(detail.photos, detail.symptoms);
-  useHeaderTitle(detail.spot.label);
+  const entries = getTimelineEntries(detail.photos, detail.symptoms, detail.visits);
+  const items = entries.map((entry, index) => ({
+    ...entry,
+    groupPosition: getGroupPosition(index, entries.length),
+  }));
 
   function openPhoto(photo: TimelinePhoto): void {
     navigation.navigate("PhotoDetail", { spotId: photo.spotId, photoId: photo.id });
   }
 
   function renderEntry(entry: TimelineEntry): ReactElement {
+    if (entry.type === "visit") return <TimelineVisitRow visit={entry.visit} />;
     if (entry.type !== "photo") return <TimelineSymptomRow entry={entry} />;
     return <TimelinePhotoRow entry={entry} onPress={() => openPhoto(entry.photo)} />;
   }
@@ -46,19 +50,21 @@ function SpotTimeline({ detail }: { detail: SpotDetail }): ReactElement {
   const header = (
     <>
       <SpotSummary detail={detail} onOpenPhoto={openPhoto} />
-      {entries.length > 0 && (
-        <ListHeading
-          title={SPOT_DETAIL_TEXT.timelineTitle}
-          detail={detail.photoCount > 0 ? formatCount(detail.photoCount, "photo") : undefined}
-        />
-      )}
+      {entries.length > 0 && <ListHeading title={SPOT_DETAIL_TEXT.timelineTitle} />}
     </>
   );
 
   return (
     <ScreenLayout isScrollable={false} footer={<SpotActions overview={detail} />}>
-      <VirtualList items={entries} renderItem={renderEntry} header={header} bottomInset={0} />
-      <SpotMenu overview={detail} />
+      <VirtualList
+        items={items}
+        renderItem={(item) => (
+          <GroupedRow groupPosition={item.groupPosition}>{renderEntry(item)}</GroupedRow>
+        )}
+        header={header}
+        bottomInset={0}
+      />
+      <SpotHeader detail={detail} />
     </ScreenLayout>
   );
 }

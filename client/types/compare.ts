@@ -6,3 +6,6 @@ export interface ComparedPair {
   later: TimelinePhoto;
   isLaterLatest: boolean;
 }
+
+export const PAIR_SIDES = ["earlier", "later"] as const;
+export type PairSide = (typeof PAIR_SIDES)[number];

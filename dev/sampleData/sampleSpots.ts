@@ -8,7 +8,6 @@ import { SAMPLE_DATE } from "./sampleFile";
 export const SAMPLE_NOW = parseISO(`${SAMPLE_DATE}T00:00`);
 
 export interface SampleSpot extends SpotSeed {
-  hasLocationPhoto?: boolean;
   isBaselineFileMissing?: boolean;
 }
 
@@ -42,7 +41,6 @@ export const BASELINE_ONLY_SPOT: SampleSpot = {
 export const ELEVATED_SPOT: SampleSpot = {
   ...BASELINE_ONLY_SPOT,
   notes: "Just below the shoulder blade. First noticed at the pool.",
-  hasLocationPhoto: true,
   photos: buildSeries({}, [
     { ageDays: 280, sizeReference: { frameWidthMm: 20, coin: null } },
     { ageDays: 190, scene: { areaGrowthPct: 4 } },

@@ -55,6 +55,31 @@ test("spot list", async ({ page, openApp, captureScreen }) => {
   await captureScreen("spot-detail-archived");
 });
 
+test("with 40 spots, each one that needs attention is on the first screen", async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp({ sample: "large" });
+  const tiles = getButton(page, /^Needs attention: /);
+
+  await expect(tiles).toHaveCount(5);
+  for (const tile of await tiles.all()) await expect(tile).toBeInViewport({ ratio: 1 });
+  await captureScreen("spots-40", { isDense: true });
+});
+
+test("search", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "full" });
+  await getButton(page, "Search").click();
+  await page.getByLabel("Search spots").fill("left");
+  await expect(getButton(page, /^Left calf, /)).toBeVisible();
+  await captureScreen("spots-search");
+
+  await page.getByLabel("Search spots").fill("elbow");
+  await expect(page.getByText("No spots found")).toBeVisible();
+  await captureScreen("spots-search-empty");
+});
+
 test("new spot", async ({ page, openApp, setSwitches, captureScreen }) => {
   await openApp();
   await getButton(page, "Add spot").click();
@@ -106,7 +131,7 @@ test("spot detail", async ({ page, openApp, captureScreen }) => {
   await openSpot(page, "Left shoulder mole");
   await captureScreen("spot-detail", { isDense: true });
 
-  await scrollBy(page, 500);
+  await scrollBy(page, 650);
   await expect(page.getByRole("img", { name: /^Area chart/ })).toBeInViewport();
   await captureScreen("spot-detail-trend-area", { isDense: true });
   await page.getByRole("img", { name: /^Area chart/ }).click({ position: { x: 60, y: 60 } });

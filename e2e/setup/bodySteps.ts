@@ -3,7 +3,6 @@ import type { Locator, Page } from "@playwright/test";
 import { convertToFramePoint } from "@/lib/rules/body/figureLayout";
 import type { Point } from "@/types/geometry";
 
-import { openSpot } from "./appSteps";
 import { getBox, type PagePoint, performPinch } from "./gestures";
 
 export async function openBodyTab(page: Page): Promise<void> {
@@ -28,9 +27,4 @@ export async function tapFigure(map: Locator, position: Point): Promise<PagePoin
 /** Spreads two touches about `center` to `factor` times their distance. */
 export async function pinchOpen(page: Page, center: PagePoint, factor: number): Promise<void> {
   await performPinch(page, center, { startGap: 40, endGap: 40 * factor });
-}
-
-export async function openLocationPhoto(page: Page, label: string): Promise<void> {
-  await openSpot(page, label);
-  await page.getByRole("button", { name: /^(Add|Open) location photo$/ }).click();
 }

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { insertStubSpot } from "@tests/builders/stubSpots";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { openSpot, pressButton } from "@tests/setup/spotSteps";
+
+import { ATTENTION_TEXT } from "@/constants/text/attention";
 
 async function openCompare(...scenes) {
   const services = await createOnboardedServices();
@@ -10,6 +12,8 @@ async function openCompare(...scenes) {
   renderApp(services);
   await openSpot();
   await pressButton("Compare");
+  await screen.findByText(ATTENTION_TEXT.disclaimer);
+  return services;
 }
 
 async function selectView(name) {
@@ -26,6 +30,23 @@ it("says that distance was not checked on featureless skin", async () => {
   await openCompare({ hasSkinFeatures: false }, { hasSkinFeatures: false, noiseSeed: 2 });
 
   expect(await screen.findByText(/^Distance could not be checked, so/)).toBeOnTheScreen();
+});
+
+it("labels an unaligned pair as not to scale", async () => {
+  await openCompare({ hasSkinFeatures: false }, { hasSkinFeatures: false, noiseSeed: 2 });
+
+  expect(await screen.findAllByText("Not to scale")).toHaveLength(2);
+});
+
+it.each([
+  ["Similar", { noiseSeed: 2 }],
+  ["Changed", { darkening: 0.4 }],
+])("leads the color difference with the word %s", async (word, scene) => {
+  await openCompare({}, scene);
+
+  expect(await screen.findByRole("button", { name: /^Color · / })).toHaveAccessibleName(
+    new RegExp(`, ${word}$`),
+  );
 });
 
 it("shows no area change for a photo that is too dark", async () => {
@@ -65,4 +86,12 @@ it("draws both outlines on the later photo", async () => {
   await selectView("Outlines");
 
   expect(screen.getByLabelText("Both outlines, drawn on the later photo")).toBeOnTheScreen();
+});
+
+it("shares the pair as one picture", async () => {
+  const { shareSheet } = await openCompare({}, {});
+
+  await pressButton("Share before and after");
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toMatchObject([{ kind: "jpeg" }]));
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { selectBodyView, tapFigure } from "@tests/setup/bodySteps";
-import { renderApp } from "@tests/setup/renderApp";
+import { launchWithSpot, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { chooseMenuAction, openSpot, pressButton } from "@tests/setup/spotSteps";
 
@@ -60,6 +60,31 @@ it("moves the pin to the other view", async () => {
     bodyArea: "abdomen",
     side: "center",
   });
+});
+
+it("does not submit a pin that the shown side hides", async () => {
+  await openEditSpot(SHOULDER_PIN);
+  await pressButton(/Move pin$/);
+
+  selectBodyView("Front");
+
+  expect(screen.getByText("This moves it from the back.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+});
+
+it("shows the pins of the other spots", async () => {
+  await launchWithSpot({ pin: SHOULDER_PIN }, ({ services }) =>
+    seedSpot(services, { label: "Other", pin: { view: "back", position: [0.6, 0.4] } }),
+  );
+  await openSpot();
+  await chooseMenuAction("Edit spot");
+
+  await pressButton(/Move pin$/);
+
+  const options = { includeHiddenElements: true };
+  expect(
+    within(await screen.findByTestId("other-pin", options)).getByText("2", options),
+  ).toBeTruthy();
 });
 
 it("places a pin with a screen reader's actions", async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { insertStubSpot } from "@tests/builders/stubSpots";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot, type SpotSeed } from "@tests/setup/seedData";
 import { chooseMenuAction, getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
@@ -35,6 +36,12 @@ describe("attention panel", () => {
     expect(screen.getByText(/consider showing this spot to a clinician/)).toBeOnTheScreen();
   });
 
+  it("leads with a carried-over warning, not with the latest photo", async () => {
+    await openSeededSpot({ photos: [{}, { scene: { areaGrowthPct: 30 } }, DARK_PHOTO] });
+
+    expect(screen.getByRole("heading", { name: /^\d\d% larger$/ })).toBeOnTheScreen();
+  });
+
   it("shows no bare Low when the scale is unverified", async () => {
     const photo = { scene: { hasSkinFeatures: false } };
     await openSeededSpot({ photos: [photo, { scene: { ...photo.scene, noiseSeed: 2 } }] });
@@ -57,6 +64,25 @@ describe("attention panel", () => {
 
     expect(await screen.findByText(/^How clearly the spot's outline/)).toBeOnTheScreen();
   });
+});
+
+it("offers to log symptoms after a first photo", async () => {
+  await openSeededSpot({ photos: [{}] });
+
+  await pressButton(/^Is it new, changing or sore/);
+
+  expect(await screen.findByRole("checkbox", { name: "Itchy" })).toBeOnTheScreen();
+});
+
+it("mounts few of 500 photos, and starts the strip at the newest", async () => {
+  const services = await createOnboardedServices();
+  await insertStubSpot(services, { photoCount: 500 });
+  renderApp(services);
+
+  await openSpot();
+
+  expect(screen.getByLabelText(/^Photo 500 of 500, /)).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Photo (of|\d+ of) /).length).toBeLessThan(60);
 });
 
 describe("trend", () => {

@@ -16,17 +16,19 @@ import { QualityBars } from "./QualityBars";
 interface AttentionPanelProps {
   attention: Attention;
   photo: PhotoMetrics;
+  /** False for a removed spot, whose advice has ended. */
+  hasAdvice?: boolean;
   /** Shown between the reasons and the quality values. */
   children?: ReactNode;
 }
 
-export function AttentionPanel({ attention, photo, children }: AttentionPanelProps): ReactElement {
+export function AttentionPanel({ attention, photo, hasAdvice, children }: AttentionPanelProps): ReactElement {
   return (
     <SectionCard
       title={SPOT_DETAIL_TEXT.attentionTitle}
       accessory={<AttentionChip attention={attention} />}
     >
-      <AttentionReasons attention={attention} />
+      <AttentionReasons attention={attention} hasAdvice={hasAdvice} />
       {children}
       <View>
         <QualityBars
@@ -46,12 +48,16 @@ interface AttentionReasonsProps {
   attention: Attention;
   /** Shown for a moderate or elevated level. */
   warningAdvice?: string;
+  hasAdvice?: boolean;
 }
 
 export function AttentionReasons({
   attention,
   warningAdvice = ATTENTION_TEXT.warningAdvice,
-}: AttentionReasonsProps): ReactElement {
+  hasAdvice = true,
+}: AttentionReasonsProps): ReactElement | null {
+  if (attention.reasons.length === 0 && !isWarning(attention)) return null;
+
   return (
     <View style={styles.reasons}>
       {attention.reasons.map((reason) => (
@@ -59,8 +65,8 @@ export function AttentionReasons({
           {getReasonText(reason)}
         </AppText>
       ))}
-      {isWarning(attention) && <AppText variant="smallStrong">{warningAdvice}</AppText>}
-      {attention.status === "baselineOnly" && (
+      {hasAdvice && isWarning(attention) && <AppText variant="smallStrong">{warningAdvice}</AppText>}
+      {hasAdvice && attention.status === "baselineOnly" && (
         <AppText variant="smallStrong">{ATTENTION_TEXT.baselineAdvice}</AppText>
       )}
     </View>

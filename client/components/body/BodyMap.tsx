@@ -28,6 +28,7 @@ interface BodyMapProps {
   onTap: (position: Point) => void;
   /** Gives a screen reader actions that each report a position one step from `focus`. */
   onMove?: (position: Point) => void;
+  leaderLines?: [Point, Point][];
   /** Pins, each in a `ZoomAnchor`. */
   children: ReactNode;
 }
@@ -40,6 +41,7 @@ export function BodyMap({
   focus = UPPER_TORSO_POSITION,
   onTap,
   onMove,
+  leaderLines,
   children,
 }: BodyMapProps): ReactElement {
   return (
@@ -59,7 +61,7 @@ export function BodyMap({
           {...(onMove && getMoveActionProps(focus, onMove))}
           style={StyleSheet.absoluteFill}
         >
-          <BodyFigure view={view} frame={frame} zoom={zoom} />
+          <BodyFigure view={view} frame={frame} zoom={zoom} leaderLines={leaderLines} />
         </View>
         <SideLabels view={view} />
         {children}

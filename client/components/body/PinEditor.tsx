@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,6 +17,7 @@ import type { BodyPin, BodyView } from "@/types/spot";
 
 import { BodyMap } from "./BodyMap";
 import { BodyViewControl } from "./BodyViewControl";
+import { OtherPins } from "./OtherPins";
 import { PinDot } from "./PinDot";
 
 const DOT_SIZE = SIZES.touchTarget;
@@ -26,13 +27,20 @@ const MAP_HEIGHT = { min: 200, max: 520 };
 
 interface PinEditorProps {
   pin: BodyPin | null;
-  /** The view to start on when `pin` is null. */
-  defaultView: BodyView;
+  /** The pin that is being moved, which is not drawn among the other spots. */
+  initialPin: BodyPin | null;
+  view: BodyView;
+  onChangeView: (view: BodyView) => void;
   onChange: (pin: BodyPin) => void;
 }
 
-export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): ReactElement {
-  const [view, setView] = useState(pin?.view ?? defaultView);
+export function PinEditor({
+  pin,
+  initialPin,
+  view,
+  onChangeView,
+  onChange,
+}: PinEditorProps): ReactElement {
   const zoom = useZoom();
   const { playSelection } = useHaptics();
   const { width, onLayout } = useLayoutSize();
@@ -52,7 +60,7 @@ export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): React
 
   return (
     <View style={styles.editor}>
-      <BodyViewControl value={view} onChange={setView} />
+      <BodyViewControl value={view} onChange={onChangeView} />
       <View onLayout={onLayout} style={{ height: frame.height }}>
         {width > 0 && (
           <BodyMap
@@ -64,6 +72,7 @@ export function PinEditor({ pin, defaultView, onChange }: PinEditorProps): React
             onTap={placePin}
             onMove={placePin}
           >
+            <OtherPins view={view} excludedPin={initialPin} zoom={zoom} frame={frame} />
             {position && (
               <ZoomAnchor
                 zoom={zoom}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { RADII, SIZES } from "@/constants/theme";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import type { UrgencyAppearance } from "@/constants/urgencyAppearances";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { SpotOverview } from "@/types/spotViews";
@@ -13,7 +13,7 @@ import { getPinAppearance } from "./pinAppearance";
 export const PIN_SIZE = 28;
 const BADGE = { size: 16, iconSize: 12, offset: -7 };
 const SELECTION_RING_OFFSET = -3;
-const SMALL_TEXT = { fontSize: 9, lineHeight: 12 };
+const SMALL_TEXT = { fontSize: 10, lineHeight: 12 };
 
 interface PinMarkerProps {
   overview: SpotOverview;
@@ -49,13 +49,8 @@ export function PinMarker({
       {warning && <PinBadge appearance={warning} style={styles.warningBadge} />}
       {nearbyCount > 0 && (
         <View style={styles.countRow}>
-          <View style={[styles.count, { backgroundColor: colors.textPrimary }]}>
-            <AppText
-              variant="captionStrong"
-              color="background"
-              allowFontScaling={false}
-              style={SMALL_TEXT}
-            >
+          <View style={[styles.count, { backgroundColor: colors.background, borderColor: color }]}>
+            <AppText variant="captionStrong" allowFontScaling={false} style={styles.countText}>
               {`+${nearbyCount}`}
             </AppText>
           </View>
@@ -93,6 +88,7 @@ const styles = StyleSheet.create({
   badge: { ...CENTERED_CIRCLE, position: "absolute", width: BADGE.size, height: BADGE.size },
   levelBadge: { top: BADGE.offset, right: BADGE.offset },
   warningBadge: { top: BADGE.offset, left: BADGE.offset },
-  countRow: { position: "absolute", insetInline: BADGE.offset, bottom: -6, alignItems: "center" },
-  count: { paddingHorizontal: 3, borderRadius: RADII.pill },
+  countRow: { position: "absolute", insetInline: -SPACING.md, bottom: -10, alignItems: "center" },
+  count: { paddingHorizontal: SPACING.xs, borderRadius: RADII.pill, borderWidth: 1 },
+  countText: { lineHeight: 14 },
 });

@@ -38,28 +38,36 @@ export function PinSheet({
   onClose,
 }: PinSheetProps): ReactElement {
   const [pin, setPin] = useState(initialPin);
+  const initialView =
+    initialPin?.view ?? (currentRegion ? getViewOfArea(currentRegion.bodyArea) : "front");
+  const [view, setView] = useState(initialView);
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (isVisible !== wasVisible) {
     setWasVisible(isVisible);
-    if (isVisible) setPin(initialPin);
+    if (isVisible) {
+      setPin(initialPin);
+      setView(initialView);
+    }
   }
+  // A pin on the other side of the body can be neither described nor submitted unseen.
+  const visiblePin = pin?.view === view ? pin : null;
 
   const footer = (
     <>
       <View accessible>
         <AppText variant="bodyStrong" align="center">
-          {pin ? formatLocation(getBodyRegion(pin)) : PIN_TEXT.instruction}
+          {visiblePin ? formatLocation(getBodyRegion(visiblePin)) : PIN_TEXT.instruction}
         </AppText>
         <AppText variant="caption" color="textMuted" align="center">
-          {getCaption(pin, currentRegion)}
+          {pin && !visiblePin ? PIN_TEXT.formatMovesPin(pin.view) : getCaption(pin, currentRegion)}
         </AppText>
       </View>
       <ErrorNotice error={error} />
       <Button
         label={submitLabel}
         isBusy={isBusy}
-        isDisabled={pin === null}
-        onPress={() => pin && onSubmit(pin)}
+        isDisabled={visiblePin === null}
+        onPress={() => visiblePin && onSubmit(visiblePin)}
       />
     </>
   );
@@ -68,7 +76,9 @@ export function PinSheet({
     <BottomSheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
       <PinEditor
         pin={pin}
-        defaultView={currentRegion ? getViewOfArea(currentRegion.bodyArea) : "front"}
+        initialPin={initialPin}
+        view={view}
+        onChangeView={setView}
         onChange={setPin}
       />
     </BottomSheet>

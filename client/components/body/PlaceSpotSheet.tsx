@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { BODY_TEXT } from "@/constants/text/body";
 import { COMMON_TEXT } from "@/constants/text/common";
-import { useSetSpotPin } from "@/hooks/location/queries";
+import { useSetSpotPin } from "@/hooks/spots/queries";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { useLastDefined } from "@/hooks/ui/useLastDefined";
 import { useToast } from "@/hooks/ui/useToast";

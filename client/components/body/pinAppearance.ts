@@ -1,4 +1,4 @@
-import { getAttentionLabel } from "@/constants/text/attention";
+import { getAttentionLabel, URGENCY_LABELS } from "@/constants/text/attention";
 import { BODY_TEXT } from "@/constants/text/body";
 import { formatLocation, formatSymptoms } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
@@ -13,7 +13,7 @@ export interface PinAppearance {
 }
 
 export function getPinAppearance({ assessment, urgency }: SpotOverview): PinAppearance {
-  const status = assessment?.attention.status ?? "noPhotos";
+  const status = urgency === "removed" ? urgency : (assessment?.attention.status ?? "noPhotos");
   return {
     level: URGENCY_APPEARANCES[status],
     warning: urgency === status ? null : URGENCY_APPEARANCES[urgency],
@@ -22,13 +22,14 @@ export function getPinAppearance({ assessment, urgency }: SpotOverview): PinAppe
 
 /** Everything that a pin and its position show, for a screen reader. */
 export function formatPinLabel(overview: SpotOverview, nearbyCount = 0): string {
-  const { spot, assessment, currentSymptoms } = overview;
+  const { spot, assessment, currentSymptoms, urgency } = overview;
   const earlierAttention = assessment?.earlierWarning?.attention;
+  const level = assessment ? getAttentionLabel(assessment.attention) : SPOT_LIST_TEXT.noPhotos;
   return [
     BODY_TEXT.formatSpotNumber(spot.spotNumber),
     spot.label,
     formatLocation(spot),
-    assessment ? getAttentionLabel(assessment.attention) : SPOT_LIST_TEXT.noPhotos,
+    urgency === "removed" ? URGENCY_LABELS.removed : level,
     earlierAttention && BODY_TEXT.formatEarlierLevel(getAttentionLabel(earlierAttention)),
     formatSymptoms(currentSymptoms),
     nearbyCount > 0 && BODY_TEXT.formatNearbyCount(nearbyCount),

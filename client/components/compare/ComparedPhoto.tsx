@@ -3,30 +3,33 @@ import { StyleSheet, View } from "react-native";
 
 import { StoredPhoto } from "@/components/photos/StoredPhoto";
 import { useTheme } from "@/hooks/ui/useTheme";
-import type { Alignment } from "@/types/analysis";
+import type { AffineMatrix } from "@/types/services";
 import type { TimelinePhoto } from "@/types/spotViews";
 
-import { getEarlierPhotoTransform } from "./pairGeometry";
+import { getViewTransform } from "./pairGeometry";
 
 interface ComparedPhotoProps {
   photo: TimelinePhoto;
-  /** Draws the earlier photo in register with the later one. */
-  alignment?: Alignment | null;
+  /** From `framePair`, for the parent's aspect ratio. */
+  matrix: AffineMatrix;
 }
 
-/** Fills its square parent. The pixels are moved, never recolored. */
-export function ComparedPhoto({ photo, alignment }: ComparedPhotoProps): ReactElement {
+/** Fills its parent. The pixels are moved, never recolored. */
+export function ComparedPhoto({ photo, matrix }: ComparedPhotoProps): ReactElement {
   const { colors } = useTheme();
-  const transform = alignment && !photo.isFileMissing ? getEarlierPhotoTransform(alignment) : [];
+  const placement = photo.isFileMissing
+    ? styles.placeholder
+    : { transform: getViewTransform(matrix) };
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceRaised }]}>
-      <StoredPhoto photo={photo} size="full" style={[styles.photo, { transform }]} />
+      <StoredPhoto photo={photo} size="full" style={[styles.photo, placement]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { position: "absolute", inset: 0, overflow: "hidden" },
-  photo: { borderRadius: 0 },
+  photo: { position: "absolute", top: 0, left: 0, width: "100%", borderRadius: 0 },
+  placeholder: { height: "100%", aspectRatio: "auto" },
 });

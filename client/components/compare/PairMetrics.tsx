@@ -1,8 +1,11 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
+import type { Metric } from "@/components/ui/ExplainedValue";
 import { IconLabel } from "@/components/ui/IconLabel";
-import { type Metric, MetricCard } from "@/components/ui/MetricCard";
+import { MetricCard } from "@/components/ui/MetricCard";
 import { ATTENTION_TEXT, getReasonText } from "@/constants/text/attention";
 import { COMPARE_TEXT } from "@/constants/text/compare";
 import {
@@ -15,28 +18,33 @@ import {
 } from "@/constants/text/formats";
 import { METRIC_TEXT } from "@/constants/text/metrics";
 import { SPACING } from "@/constants/theme";
-import { getIrregularityChange, isPairMeasurable } from "@/lib/rules/compare/comparedPair";
+import { useTheme } from "@/hooks/ui/useTheme";
+import { listLocalFindings } from "@/lib/rules/attention/findings";
+import {
+  getIrregularityChange,
+  getPairChanges,
+  isPairMeasurable,
+} from "@/lib/rules/compare/comparedPair";
 import type { Comparison } from "@/types/analysis";
 import type { ComparedPair } from "@/types/compare";
 
 interface PairMetricsProps {
   pair: ComparedPair;
   comparison: Comparison;
+  isAtSameScale: boolean;
 }
 
-export function PairMetrics({ pair, comparison }: PairMetricsProps): ReactElement {
+export function PairMetrics({ pair, comparison, isAtSameScale }: PairMetricsProps): ReactElement {
+  const { colors } = useTheme();
   const isMeasurable = isPairMeasurable(pair, comparison);
-  const metrics = buildMetrics(pair, comparison).map((metric) =>
-    isMeasurable ? metric : { ...metric, value: MISSING_VALUE },
-  );
+  const interval = formatInterval(pair.earlier.takenOn, pair.later.takenOn);
 
   return (
-    <MetricCard metrics={metrics}>
-      <View style={styles.notes}>
-        <IconLabel
-          icon="calendar"
-          text={formatInterval(pair.earlier.takenOn, pair.later.takenOn)}
-        />
+    <MetricCard metrics={buildMetrics(pair, isMeasurable ? comparison : null)}>
+      <AppText variant="caption" color="textMuted" align="center">
+        {isAtSameScale ? COMPARE_TEXT.formatSameScale(interval) : interval}
+      </AppText>
+      <View style={[styles.notes, { borderColor: colors.divider }]}>
         {isMeasurable ? (
           <MeasurementNotes pair={pair} comparison={comparison} />
         ) : (
@@ -48,12 +56,24 @@ export function PairMetrics({ pair, comparison }: PairMetricsProps): ReactElemen
   );
 }
 
-function MeasurementNotes({ pair, comparison }: PairMetricsProps): ReactElement {
+function MeasurementNotes({
+  pair,
+  comparison,
+}: Omit<PairMetricsProps, "isAtSameScale">): ReactElement {
   const { earlier, later } = pair;
   const verifiedText = comparison.alignment ? COMPARE_TEXT.aligned : COMPARE_TEXT.scaledByReference;
 
   return (
     <>
+      {listLocalFindings(comparison).map((kind) => (
+        <IconLabel
+          key={kind}
+          icon="eye"
+          variant="captionStrong"
+          color="moderate"
+          text={getReasonText({ kind })}
+        />
+      ))}
       {(earlier.values.size !== null || later.values.size !== null) && (
         <IconLabel
           icon="maximize-2"
@@ -62,12 +82,6 @@ function MeasurementNotes({ pair, comparison }: PairMetricsProps): ReactElement 
             formatMillimeters(later.values.size),
           )}
         />
-      )}
-      {comparison.hasLocalDarkening && (
-        <IconLabel icon="eye" color="moderate" text={getReasonText({ kind: "localDarkening" })} />
-      )}
-      {comparison.hasSpread && (
-        <IconLabel icon="eye" color="moderate" text={getReasonText({ kind: "spread" })} />
       )}
       {(earlier.measurement.isTraced || later.measurement.isTraced) && (
         <IconLabel icon="edit-3" text={ATTENTION_TEXT.traced} />
@@ -81,26 +95,50 @@ function MeasurementNotes({ pair, comparison }: PairMetricsProps): ReactElement 
   );
 }
 
-function buildMetrics(pair: ComparedPair, comparison: Comparison): Metric[] {
-  const irregularityChange = getIrregularityChange(pair);
+/** A null `comparison` gives every metric without a value. */
+function buildMetrics(pair: ComparedPair, comparison: Comparison | null): Metric[] {
+  const changes = comparison && getPairChanges(pair, comparison);
+  const colorDeltaE = comparison?.colorDeltaE ?? null;
+  const irregularityChange = comparison && getIrregularityChange(pair);
+
   return [
     {
       label: METRIC_TEXT.area.label,
-      value: formatAreaChange(comparison.relativeAreaPct),
+      value: formatAreaChange(comparison?.relativeAreaPct ?? null),
       explanation: COMPARE_TEXT.areaExplanation,
     },
     {
-      label: METRIC_TEXT.color.label,
-      value: formatColorDifference(comparison.colorDeltaE),
+      ...describeChange(
+        METRIC_TEXT.color.shortLabel,
+        colorDeltaE === null ? null : formatColorDifference(colorDeltaE),
+        changes?.hasColorChange,
+      ),
       explanation: COMPARE_TEXT.colorExplanation,
     },
     {
-      label: METRIC_TEXT.border.label,
-      value:
-        irregularityChange === null ? MISSING_VALUE : formatSignedDecimal(irregularityChange, 2),
+      ...describeChange(
+        METRIC_TEXT.border.shortLabel,
+        irregularityChange === null ? null : formatSignedDecimal(irregularityChange, 2),
+        changes?.hasBorderChange,
+      ),
       explanation: COMPARE_TEXT.borderExplanation,
     },
   ];
 }
 
-const styles = StyleSheet.create({ notes: { gap: SPACING.sm } });
+/** A unitless number goes into the label, below a word. "Similar" needs a measured number. */
+function describeChange(
+  name: string,
+  numberText: string | null,
+  hasChanged = false,
+): Pick<Metric, "label" | "value"> {
+  const unchangedValue = numberText === null ? MISSING_VALUE : COMPARE_TEXT.similar;
+  return {
+    label: compact([name, numberText]).join(" · "),
+    value: hasChanged ? COMPARE_TEXT.changed : unchangedValue,
+  };
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1 },
+});

@@ -6,47 +6,55 @@ import { ScaleBar } from "@/components/photos/ScaleBar";
 import { ZoomView } from "@/components/zoom/ZoomView";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { formatDate } from "@/constants/text/formats";
-import { RADII, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useZoom } from "@/hooks/zoom/useZoom";
+import { framePair } from "@/lib/rules/compare/pairFraming";
 import type { Alignment } from "@/types/analysis";
-import type { ComparedPair } from "@/types/compare";
+import { type ComparedPair, PAIR_SIDES } from "@/types/compare";
 
 import { ComparedPhoto } from "./ComparedPhoto";
+import { getFramedWidthMm } from "./pairGeometry";
+import { type PairPicker, PhotoPickerPill } from "./PhotoPickerButtons";
+
+const PANE_ASPECT_RATIO = 1.45;
 
 export interface PairViewProps {
   pair: ComparedPair;
-  /** Null shows both photos as they were taken. */
+  /** Null neither turns nor resizes a photo to match the other. */
   alignment: Alignment | null;
+  picker: PairPicker;
 }
 
-export function SideBySideView({ pair, alignment }: PairViewProps): ReactElement {
+/** One photo above the other, so that each has the screen's full width. They zoom together. */
+export function SideBySideView({ pair, alignment, picker }: PairViewProps): ReactElement {
   const zoom = useZoom();
-  const { earlier, later } = pair;
-  const panes = [
-    { photo: earlier, alignment, frameWidthMm: (alignment ? later : earlier).frameWidthMm },
-    { photo: later, alignment: null, frameWidthMm: later.frameWidthMm },
-  ];
+  const framing = framePair(pair, alignment, PANE_ASPECT_RATIO);
 
   return (
-    <View style={styles.row}>
-      {panes.map((pane) => {
-        const name = getComparedPhotoName(pane.photo, pair);
+    <View style={styles.panes}>
+      {PAIR_SIDES.map((side) => {
+        const photo = pair[side];
+        const frameWidthMm = getFramedWidthMm(photo, framing[side]);
         return (
           <ZoomView
-            key={pane.photo.id}
+            key={side}
             zoom={zoom}
-            label={COMPARE_TEXT.formatPhotoLabel(name, formatDate(pane.photo.takenOn))}
+            label={COMPARE_TEXT.formatPhotoLabel(
+              getComparedPhotoName(photo, pair),
+              formatDate(photo.takenOn),
+            )}
             style={styles.pane}
             overlay={
               <>
-                {pane.frameWidthMm !== null && (
-                  <ScaleBar frameWidthMm={pane.frameWidthMm} zoom={zoom} />
+                {frameWidthMm !== null && <ScaleBar frameWidthMm={frameWidthMm} zoom={zoom} />}
+                {alignment === null && (
+                  <PhotoCaption text={COMPARE_TEXT.notToScale} corner="topLeft" />
                 )}
-                <PhotoCaption text={name} />
+                <PhotoPickerPill pair={pair} side={side} picker={picker} />
               </>
             }
           >
-            <ComparedPhoto photo={pane.photo} alignment={pane.alignment} />
+            <ComparedPhoto photo={photo} matrix={framing[side]} />
           </ZoomView>
         );
       })}
@@ -55,6 +63,6 @@ export function SideBySideView({ pair, alignment }: PairViewProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
-  pane: { flex: 1, borderRadius: RADII.row },
+  panes: { gap: SPACING.xs },
+  pane: { aspectRatio: PANE_ASPECT_RATIO },
 });

@@ -12,8 +12,10 @@ import { formatFraction } from "@/constants/text/formats";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useTheme } from "@/hooks/ui/useTheme";
+import { framePair } from "@/lib/rules/compare/pairFraming";
 
 import { ComparedPhoto } from "./ComparedPhoto";
+import { getFramedWidthMm } from "./pairGeometry";
 import type { PairViewProps } from "./SideBySideView";
 
 const INITIAL_POSITION = 0.5;
@@ -25,6 +27,8 @@ const ACTIVATION_DISTANCE = 6;
 export function SliderView({ pair, alignment }: PairViewProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
+  const framing = framePair(pair, alignment, 1);
+  const frameWidthMm = alignment && getFramedWidthMm(pair.later, framing.later);
   /** The divider's position from 0 to 1. The state copy is for screen readers. */
   const position = useSharedValue(INITIAL_POSITION);
   const [settledPosition, setSettledPosition] = useState(INITIAL_POSITION);
@@ -68,15 +72,16 @@ export function SliderView({ pair, alignment }: PairViewProps): ReactElement {
         onLayout={onLayout}
         style={styles.frame}
       >
-        <ComparedPhoto photo={pair.later} />
-        {pair.later.frameWidthMm !== null && <ScaleBar frameWidthMm={pair.later.frameWidthMm} />}
+        <ComparedPhoto photo={pair.later} matrix={framing.later} />
         <PhotoCaption text={getComparedPhotoName(pair.later, pair)} corner="bottomRight" />
         <Animated.View style={[styles.clip, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-            <ComparedPhoto photo={pair.earlier} alignment={alignment} />
+            <ComparedPhoto photo={pair.earlier} matrix={framing.earlier} />
             <PhotoCaption text={getComparedPhotoName(pair.earlier, pair)} />
           </Animated.View>
         </Animated.View>
+        {frameWidthMm !== null && <ScaleBar frameWidthMm={frameWidthMm} />}
+        {alignment === null && <PhotoCaption text={COMPARE_TEXT.notToScale} corner="topLeft" />}
         <Animated.View style={[styles.divider, dividerStyle]}>
           <View style={[styles.line, { backgroundColor: colors.onPhoto }]} />
           <View style={[styles.handle, { backgroundColor: colors.onPhoto }]}>

@@ -1,19 +1,19 @@
-import { isSameYear, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ComparedPhoto } from "@/components/compare/ComparedPhoto";
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
-import { StoredPhoto } from "@/components/photos/StoredPhoto";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
+import { IconLabel } from "@/components/ui/IconLabel";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { formatDate, formatMonth, formatShortDate } from "@/constants/text/formats";
+import { COMPARE_TEXT } from "@/constants/text/compare";
+import { formatDate } from "@/constants/text/formats";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
-import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
-import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
-import { useTheme } from "@/hooks/ui/useTheme";
+import { RADII, SPACING } from "@/constants/theme";
+import { framePair, getPhotoFraming } from "@/lib/rules/compare/pairFraming";
+import type { AffineMatrix } from "@/types/services";
 import type { TimelinePhoto } from "@/types/spotViews";
+
+const SINGLE_PHOTO_ASPECT_RATIO = 1.6;
 
 interface PhotoPairProps {
   baseline: TimelinePhoto;
@@ -21,79 +21,76 @@ interface PhotoPairProps {
   onOpenPhoto: (photo: TimelinePhoto) => void;
 }
 
+/** The baseline beside the latest photo, or alone while it is the latest. */
 export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps): ReactElement {
-  const { colors } = useTheme();
+  if (latestPhoto.isBaseline) {
+    return (
+      <PairPhoto
+        photo={baseline}
+        matrix={getPhotoFraming(baseline, SINGLE_PHOTO_ASPECT_RATIO)}
+        aspectRatio={SINGLE_PHOTO_ASPECT_RATIO}
+        onPress={onOpenPhoto}
+      />
+    );
+  }
 
+  const alignment = latestPhoto.comparison?.alignment ?? null;
+  const framing = framePair({ earlier: baseline, later: latestPhoto }, alignment, 1);
   return (
-    <View style={styles.pair}>
-      <View style={styles.cell}>
-        <PairPhoto photo={baseline} title={SPOT_DETAIL_TEXT.baseline} onPress={onOpenPhoto} />
+    <View style={styles.container}>
+      <View style={styles.pair}>
+        <View style={styles.cell}>
+          <PairPhoto
+            photo={baseline}
+            matrix={framing.earlier}
+            aspectRatio={1}
+            onPress={onOpenPhoto}
+          />
+        </View>
+        <View style={styles.cell}>
+          <PairPhoto
+            photo={latestPhoto}
+            matrix={framing.later}
+            aspectRatio={1}
+            onPress={onOpenPhoto}
+          />
+        </View>
       </View>
-      <View style={styles.cell}>
-        {latestPhoto.isBaseline ? (
-          <View style={[styles.placeholder, { borderColor: colors.divider }]}>
-            <Icon name="clock" size={SIZES.iconLarge} color="textMuted" />
-            <AppText
-              variant="caption"
-              color="textMuted"
-              align="center"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {SPOT_DETAIL_TEXT.noFollowUp}
-            </AppText>
-          </View>
-        ) : (
-          <PairPhoto photo={latestPhoto} title={SPOT_DETAIL_TEXT.latest} onPress={onOpenPhoto} />
-        )}
-      </View>
+      {alignment === null && (
+        <IconLabel icon="maximize-2" text={COMPARE_TEXT.notToScale} style={styles.scaleNote} />
+      )}
     </View>
   );
 }
 
 interface PairPhotoProps {
   photo: TimelinePhoto;
-  title: string;
+  matrix: AffineMatrix;
+  aspectRatio: number;
   onPress: (photo: TimelinePhoto) => void;
 }
 
-function PairPhoto({ photo, title, onPress }: PairPhotoProps): ReactElement {
-  const now = useServices().clock.getNow();
-  const isNarrow = useIsNarrow();
-  const { takenOn } = photo;
-  const date = isSameYear(parseISO(takenOn), now)
-    ? formatShortDate(takenOn, now)
-    : formatMonth(takenOn);
+function PairPhoto({ photo, matrix, aspectRatio, onPress }: PairPhotoProps): ReactElement {
+  const role = photo.isBaseline ? SPOT_DETAIL_TEXT.baseline : SPOT_DETAIL_TEXT.latest;
+  const date = formatDate(photo.takenOn);
 
   return (
     <SpringPressable
-      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(title, formatDate(takenOn))}
+      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(role, date)}
       onPress={() => onPress(photo)}
+      style={[styles.photo, { aspectRatio }]}
     >
-      <StoredPhoto photo={photo} size="full" style={styles.photo}>
-        {isNarrow && <PhotoCaption text={title} corner="topLeft" style={styles.topCaption} />}
-        <PhotoCaption
-          text={isNarrow ? date : SPOT_DETAIL_TEXT.formatCaption(title, date)}
-          style={styles.caption}
-        />
-      </StoredPhoto>
+      <ComparedPhoto photo={photo} matrix={matrix} />
+      <PhotoCaption text={date} style={styles.caption} />
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
   pair: { flexDirection: "row", gap: SPACING.sm },
   cell: { flex: 1 },
-  photo: { borderRadius: RADII.row },
-  caption: { left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
-  topCaption: { left: SPACING.sm, top: SPACING.sm },
-  placeholder: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    borderRadius: RADII.row,
-    borderWidth: SIZES.border,
-    borderStyle: "dashed",
-  },
+  photo: { borderRadius: RADII.row, overflow: "hidden" },
+  caption: { left: SPACING.sm, right: SPACING.xs, bottom: SPACING.sm },
+  scaleNote: { alignSelf: "center" },
 });

@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui/Notice";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { VISIT_TEXT } from "@/constants/text/visits";
 import { useSpotStatus } from "@/hooks/spots/useSpotStatus";
 import { FREE_ACTIVE_SPOT_LIMIT } from "@/lib/rules/paywall/tiers";
 import type { SpotOverview } from "@/types/spotViews";
@@ -12,6 +14,11 @@ export function RestrictionNotice({ overview }: { overview: SpotOverview }): Rea
   const { setStatus } = useSpotStatus(overview.spot.id);
   if (overview.photoRestriction === null) return null;
 
+  if (SPOT_STATUS_RULES[overview.spot.status].isRemoved) {
+    return (
+      <Notice icon="scissors" title={VISIT_TEXT.removedTitle} message={VISIT_TEXT.removedMessage} />
+    );
+  }
   if (overview.photoRestriction === "archived") {
     return (
       <Notice

@@ -1,16 +1,19 @@
 import type { ReactElement } from "react";
 
+import { IconLabel } from "@/components/ui/IconLabel";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDate } from "@/constants/text/formats";
 import { formatLocation, REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { useReminderPermissionNote } from "@/hooks/reminders/useReminderPermissionNote";
 import type { SpotOverview } from "@/types/spotViews";
 
 export function SpotFactsCard({ overview }: { overview: SpotOverview }): ReactElement {
   const { spot } = overview;
   const reminderMonths = SPOT_STATUS_RULES[spot.status].hasReminder ? spot.reminderMonths : 0;
+  const permissionNote = useReminderPermissionNote();
 
   return (
     <SectionCard isList title={SPOT_DETAIL_TEXT.detailsTitle}>
@@ -20,6 +23,16 @@ export function SpotFactsCard({ overview }: { overview: SpotOverview }): ReactEl
         title={REMINDER_INTERVAL_LABELS[reminderMonths]}
         subtitle={getReminderSubtitle(overview)}
       />
+      {reminderMonths > 0 && permissionNote !== null && (
+        <IconLabel icon="bell-off" color="moderate" text={permissionNote} />
+      )}
+      {spot.selfCheckedAt && (
+        <ListRow
+          icon="eye"
+          title={formatDate(spot.selfCheckedAt)}
+          subtitle={SPOT_DETAIL_TEXT.selfChecked}
+        />
+      )}
       {spot.notes.trim() !== "" && (
         <ListRow icon="edit-3" title={spot.notes} subtitle={SPOT_DETAIL_TEXT.notes} />
       )}

@@ -1,18 +1,23 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { AttentionPanel } from "@/components/attention/AttentionPanel";
-import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
-import { LocationPhotoCard } from "@/components/location/LocationPhotoCard";
 import { DateAnomalyNotice } from "@/components/photos/DateAnomalyNotice";
+import { ScaleConflictNotice } from "@/components/photos/ScaleConflictNotice";
+import { LogSymptomsSheet } from "@/components/symptoms/LogSymptomsSheet";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { SymptomsCard } from "@/components/symptoms/SymptomsCard";
 import { TrendCard } from "@/components/trend/TrendCard";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { RemovalCard } from "@/components/visits/RemovalCard";
+import { LocationCard } from "@/components/zones/LocationCard";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { BaselineNotices } from "./BaselineNotices";
+import { LevelCard } from "./LevelCard";
+import { NextSteps } from "./NextSteps";
 import { PhotoPair } from "./PhotoPair";
+import { PhotoStrip } from "./PhotoStrip";
 import { RestrictionNotice } from "./RestrictionNotice";
 import { SpotFactsCard } from "./SpotFactsCard";
 
@@ -23,43 +28,63 @@ interface SpotSummaryProps {
 
 /** Everything above the timeline. */
 export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactElement {
-  const { spot, baseline, latestPhoto, assessment, currentSymptoms, symptoms } = detail;
-  const misdatedPhoto = detail.photos.findLast(({ dateAnomaly }) => dateAnomaly !== null);
+  const { spot, baseline, latestPhoto, photos, symptoms } = detail;
+  const { isRemoved } = SPOT_STATUS_RULES[spot.status];
+  const [isLoggingSymptoms, setIsLoggingSymptoms] = useState(false);
+  const misdatedPhoto = photos.findLast(({ dateAnomaly }) => dateAnomaly !== null);
+  const hasHistory = photos.length >= 2;
 
   return (
     <>
-      <RestrictionNotice overview={detail} />
-      {baseline && latestPhoto && assessment ? (
-        <>
-          <PhotoPair baseline={baseline} latestPhoto={latestPhoto} onOpenPhoto={onOpenPhoto} />
-          <AttentionPanel attention={assessment.attention} photo={latestPhoto}>
-            {assessment.earlierWarning && (
-              <EarlierWarningNote warning={assessment.earlierWarning} />
-            )}
-            <SymptomAdvice kinds={currentSymptoms} />
-          </AttentionPanel>
-          {misdatedPhoto && (
-            <DateAnomalyNotice
-              photo={misdatedPhoto}
-              onCheckDate={() => onOpenPhoto(misdatedPhoto)}
-            />
-          )}
-          <BaselineNotices detail={detail} onOpenPhoto={onOpenPhoto} />
-          <TrendCard detail={detail} />
-        </>
-      ) : (
-        <>
-          <SymptomAdvice kinds={currentSymptoms} />
-          <EmptyState
-            illustration="camera"
-            title={SPOT_DETAIL_TEXT.noPhotosTitle}
-            message={SPOT_DETAIL_TEXT.noPhotosMessage}
-          />
-        </>
+      {!isRemoved && <RestrictionNotice overview={detail} />}
+      {baseline && latestPhoto && (
+        <PhotoPair baseline={baseline} latestPhoto={latestPhoto} onOpenPhoto={onOpenPhoto} />
       )}
-      <SymptomsCard spotId={spot.id} symptoms={symptoms} />
+      {isRemoved ? <RemovalCard removal={detail.lastVisit} /> : <SpotLevel detail={detail} />}
+      {misdatedPhoto && (
+        <DateAnomalyNotice photo={misdatedPhoto} onCheckDate={() => onOpenPhoto(misdatedPhoto)} />
+      )}
+      {!isRemoved && <BaselineNotices detail={detail} onOpenPhoto={onOpenPhoto} />}
+      <ScaleConflictNotice detail={detail} />
+      {hasHistory && <PhotoStrip detail={detail} onOpenPhoto={onOpenPhoto} />}
+      {!isRemoved && <NextSteps detail={detail} onLogSymptoms={() => setIsLoggingSymptoms(true)} />}
+      {hasHistory && <TrendCard detail={detail} />}
+      {!isRemoved && <SymptomsCard symptoms={symptoms} onLog={() => setIsLoggingSymptoms(true)} />}
       <SpotFactsCard overview={detail} />
-      <LocationPhotoCard overview={detail} />
+      <LocationCard overview={detail} />
+      <LogSymptomsSheet
+        spotId={spot.id}
+        isVisible={isLoggingSymptoms}
+        onClose={() => setIsLoggingSymptoms(false)}
+      />
+    </>
+  );
+}
+
+/** A symptom comes before a level that is no warning, so that the level cannot reassure first. */
+function SpotLevel({ detail }: { detail: SpotDetail }): ReactElement {
+  const { assessment, baseline, latestPhoto, currentSymptoms } = detail;
+  const symptomAdvice = <SymptomAdvice kinds={currentSymptoms} />;
+  const hasWarning = Boolean(assessment?.warning);
+
+  return (
+    <>
+      {!hasWarning && symptomAdvice}
+      {assessment && baseline && latestPhoto ? (
+        <LevelCard
+          assessment={assessment}
+          baseline={baseline}
+          latestPhoto={latestPhoto}
+          lastVisit={detail.lastVisit}
+        />
+      ) : (
+        <EmptyState
+          illustration="camera"
+          title={SPOT_DETAIL_TEXT.noPhotosTitle}
+          message={SPOT_DETAIL_TEXT.noPhotosMessage}
+        />
+      )}
+      {hasWarning && symptomAdvice}
     </>
   );
 }

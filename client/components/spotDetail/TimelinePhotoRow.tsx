@@ -8,9 +8,8 @@ import { Badge } from "@/components/ui/Badge";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { formatSymptoms } from "@/constants/text/spot";
-import { RADII, SPACING } from "@/constants/theme";
-import { useIsNarrow, useThumbnailSize } from "@/hooks/ui/useIsNarrow";
-import { useTheme } from "@/hooks/ui/useTheme";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
 import type { PhotoEntry } from "@/lib/rules/spotDetail/timelineEntries";
 
 import { getTimelineRowText } from "./timelineRowText";
@@ -21,11 +20,9 @@ interface TimelinePhotoRowProps {
 }
 
 export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): ReactElement {
-  const { controlFill } = useTheme();
   const isNarrow = useIsNarrow();
   const { fontScale } = useWindowDimensions();
   const metricGap = (isNarrow ? SPACING.sm : SPACING.lg) * fontScale;
-  const thumbnailSize = useThumbnailSize();
   const { photo, symptomKinds } = entry;
   const text = getTimelineRowText(entry);
   const hasChip = photo.attention?.status !== "baselineOnly";
@@ -34,13 +31,9 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
     <SpringPressable
       aria-label={text.accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.row, { backgroundColor: controlFill }]}
+      style={styles.row}
     >
-      <StoredPhoto
-        photo={photo}
-        size="thumbnail"
-        style={{ width: thumbnailSize, height: thumbnailSize }}
-      />
+      <StoredPhoto photo={photo} size="thumbnail" style={styles.thumbnail} />
       <View style={styles.details}>
         <View style={styles.heading}>
           <AppText variant="smallStrong" style={styles.date}>
@@ -78,8 +71,9 @@ export function TimelinePhotoRow({ entry, onPress }: TimelinePhotoRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md, borderRadius: RADII.row },
-  details: { flex: 1, justifyContent: "center", gap: SPACING.sm },
+  row: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
+  thumbnail: { width: SIZES.thumbnailNarrow, height: SIZES.thumbnailNarrow },
+  details: { flex: 1, justifyContent: "center", gap: SPACING.xs },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
   date: { flexGrow: 1 },
   metrics: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.xs },

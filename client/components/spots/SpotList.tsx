@@ -1,22 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { BackupSuggestionCard } from "@/components/backup/BackupSuggestionCard";
-import { DueSpotsCard } from "@/components/skinCheck/DueSpotsCard";
+import { DamageNotice } from "@/components/recovery/DamageNotice";
+import { SkinCheckCard } from "@/components/skinCheck/SkinCheckCard";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { VirtualList } from "@/components/ui/VirtualList";
-import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { formatDecimal } from "@/constants/text/formats";
 import { BODY_AREA_LABELS } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { useSpotFilter } from "@/hooks/spots/useSpotFilter";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spots/spotGroups";
-import type { SpotListFilter } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
+import { NeedsAttentionSection } from "./NeedsAttentionSection";
 import { SpotRow } from "./SpotRow";
+import { SpotSearch } from "./SpotSearch";
 import { SpotsEmptyState } from "./SpotsEmptyState";
 
 const FILTER_OPTIONS = [
@@ -32,10 +34,9 @@ interface SpotListProps {
 export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const [filter, setFilter] = useState<SpotListFilter>("active");
-  const items = groupSpotsByBodyArea(
-    overviews.filter(({ spot }) => SPOT_STATUS_RULES[spot.status].listFilter === filter),
-  );
+  const { filter, setFilter, query, setQuery, visibleSpots } = useSpotFilter(overviews);
+  const isSearching = query !== null;
+  const items = groupSpotsByBodyArea(visibleSpots);
 
   function renderItem(item: SpotListItem): ReactElement {
     if (item.type === "heading") {
@@ -46,42 +47,54 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
     return (
       <SpotRow
         overview={item.overview}
+        groupPosition={item.groupPosition}
         onPress={() => navigation.navigate("SpotDetail", { spotId })}
         onTakeFirstPhoto={() => navigation.navigate("Capture", { spotId })}
       />
     );
   }
 
-  const header = (
+  const header = !isSearching && (
     <>
-      <DueSpotsCard spots={overviews} />
-      <BackupSuggestionCard spots={overviews} />
+      <DamageNotice />
       <SegmentedControl
         label={SPOT_LIST_TEXT.filterLabel}
         options={FILTER_OPTIONS}
         value={filter}
         onChange={setFilter}
       />
+      {filter === "active" && (
+        <>
+          <NeedsAttentionSection overviews={overviews} />
+          <SkinCheckCard />
+          <BackupSuggestionCard spots={overviews} />
+        </>
+      )}
     </>
   );
 
-  if (items.length === 0) {
-    return (
-      <ScreenLayout>
-        {header}
-        <SpotsEmptyState filter={filter} hasAnySpot={overviews.length > 0} onAddSpot={onAddSpot} />
-      </ScreenLayout>
-    );
-  }
-
   return (
     <ScreenLayout isScrollable={false}>
-      <VirtualList
-        items={items}
-        renderItem={renderItem}
-        header={header}
-        bottomInset={bottomInset}
-      />
+      <SpotSearch query={query} isAvailable={overviews.length > 0} onChange={setQuery} />
+      {items.length > 0 ? (
+        <VirtualList
+          // The key returns the list to its top when the search opens or closes.
+          key={String(isSearching)}
+          items={items}
+          renderItem={renderItem}
+          header={header}
+          bottomInset={bottomInset}
+        />
+      ) : (
+        <ScreenLayout>
+          {header}
+          <SpotsEmptyState
+            filter={isSearching ? "search" : filter}
+            hasAnySpot={overviews.length > 0}
+            onAddSpot={onAddSpot}
+          />
+        </ScreenLayout>
+      )}
     </ScreenLayout>
   );
 }

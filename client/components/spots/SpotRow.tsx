@@ -1,136 +1,117 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { StoredPhoto } from "@/components/photos/StoredPhoto";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Icon } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
+import { SIZES, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
-import { useThumbnailSize } from "@/hooks/ui/useIsNarrow";
-import { useTheme } from "@/hooks/ui/useTheme";
+import type { GroupPosition } from "@/lib/rules/spots/spotGroups";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { SpotRowBanner, SpotStatusLine } from "./SpotRowParts";
+import { GroupedRow } from "./GroupedRow";
+import { SpotChip, SpotNumber, SpotRowNotes } from "./SpotRowParts";
 import { getSpotRowText } from "./spotRowText";
+import { SpotThumbnail } from "./SpotThumbnail";
+
+const THUMBNAIL_SIZE = 48;
+/** At the default text size. With less room, the chip moves below the text. */
+const MIN_TEXT_WIDTH = 128;
+/** A longer label takes the whole width. */
+const MAX_SHARED_LINE_LABEL_LENGTH = 24;
 
 interface SpotRowProps {
   overview: SpotOverview;
+  /** Joins the row with its neighbors into one card. */
+  groupPosition?: GroupPosition;
   onPress: () => void;
   /** Adds a button for a spot that has no photos and can take one. */
   onTakeFirstPhoto?: () => void;
 }
 
-export function SpotRow({ overview, onPress, onTakeFirstPhoto }: SpotRowProps): ReactElement {
-  const { colors, controlFill } = useTheme();
-  const thumbnailSize = useThumbnailSize();
+export function SpotRow({
+  overview,
+  groupPosition,
+  onPress,
+  onTakeFirstPhoto,
+}: SpotRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { clock } = useServices();
-  const { spot, latestPhoto, assessment, isOverdue, photoRestriction } = overview;
+  const { spot, latestPhoto, photoRestriction } = overview;
   const text = getSpotRowText(overview, clock.getNow());
-  const hasButton = onTakeFirstPhoto && latestPhoto === null && photoRestriction === null;
+  const textWidth = MIN_TEXT_WIDTH * fontScale;
+  const isLabelLong = spot.label.length > MAX_SHARED_LINE_LABEL_LENGTH;
 
   return (
-    <View style={[styles.card, { backgroundColor: controlFill }]}>
-      <SpringPressable
-        aria-label={text.accessibilityLabel}
-        onPress={() => onPress()}
-        style={styles.summary}
-      >
-        {latestPhoto ? (
-          <StoredPhoto
-            photo={latestPhoto}
-            size="thumbnail"
-            style={[styles.thumbnail, { width: thumbnailSize }]}
-          />
-        ) : (
-          <View
-            style={[
-              styles.thumbnail,
-              styles.emptyThumbnail,
-              { width: thumbnailSize, borderColor: colors.divider },
-            ]}
-          >
-            <Icon name="camera" size={SIZES.iconLarge} color="textMuted" />
-          </View>
-        )}
-        <View style={[styles.details, hasButton && styles.detailsAboveButton]}>
-          <AppText variant="bodyStrong">{spot.label}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {text.subtitle}
-          </AppText>
-          {assessment && (
-            <SpotStatusLine
-              attention={assessment.attention}
-              isOverdue={isOverdue}
-              reminderText={text.reminder}
-            />
-          )}
-        </View>
-      </SpringPressable>
-      {/* A sibling of the row's button, because a screen reader cannot reach a nested one. */}
-      {hasButton && (
+    <GroupedRow groupPosition={groupPosition}>
+      <View style={styles.row}>
         <SpringPressable
-          aria-label={SPOT_LIST_TEXT.formatTakeFirstPhotoLabel(spot.label)}
-          onPress={() => onTakeFirstPhoto()}
-          style={[styles.button, { marginLeft: thumbnailSize + 2 * SPACING.md }]}
+          aria-label={text.accessibilityLabel}
+          onPress={() => onPress()}
+          style={[styles.summary, { flexBasis: THUMBNAIL_SIZE + 3 * SPACING.md + textWidth }]}
         >
-          <Badge label={SPOT_LIST_TEXT.takeFirstPhoto} icon="plus" color="onAccent" fill="accent" />
+          <View style={styles.thumbnail}>
+            <SpotThumbnail photo={latestPhoto} style={{ width: THUMBNAIL_SIZE }} />
+            <SpotNumber spotNumber={spot.spotNumber} />
+          </View>
+          <View style={styles.details}>
+            <View style={styles.mainLine}>
+              <View style={[styles.text, { flexBasis: isLabelLong ? "100%" : textWidth }]}>
+                <AppText variant="smallStrong">{spot.label}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {text.subtitle}
+                  {overview.isOverdue && (
+                    <>
+                      {" · "}
+                      <AppText variant="captionStrong" color="moderate">
+                        {SPOT_LIST_TEXT.overdue}
+                      </AppText>
+                    </>
+                  )}
+                </AppText>
+              </View>
+              <View style={styles.chip}>
+                <SpotChip overview={overview} />
+              </View>
+            </View>
+            <SpotRowNotes overview={overview} text={text} />
+          </View>
         </SpringPressable>
-      )}
-      {/* The label of the row's button already includes the banners. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onPress()}>
-        {assessment?.earlierWarning && text.earlierWarning && (
-          <SpotRowBanner
-            text={text.earlierWarning}
-            {...URGENCY_APPEARANCES[assessment.earlierWarning.attention.status]}
-          />
+        {/* A sibling of the row's button, because a screen reader cannot reach a nested one. */}
+        {onTakeFirstPhoto && latestPhoto === null && photoRestriction === null && (
+          <SpringPressable
+            aria-label={SPOT_LIST_TEXT.formatTakeFirstPhotoLabel(spot.label)}
+            onPress={() => onTakeFirstPhoto()}
+            style={styles.button}
+          >
+            <Badge label={SPOT_LIST_TEXT.takeFirstPhoto} color="onAccent" fill="accent" />
+          </SpringPressable>
         )}
-        {text.symptomAdvice && (
-          <SpotRowBanner text={text.symptomAdvice} {...URGENCY_APPEARANCES.symptom} />
-        )}
-        {text.dateQuestion && (
-          <SpotRowBanner
-            text={text.dateQuestion}
-            icon="calendar"
-            color="textMuted"
-            fill="surfaceRaised"
-          />
-        )}
-        {text.restriction && (
-          <SpotRowBanner
-            text={text.restriction}
-            icon="lock"
-            color="textMuted"
-            fill="surfaceRaised"
-          />
-        )}
-      </Pressable>
-    </View>
+      </View>
+    </GroupedRow>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.row, overflow: "hidden" },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  thumbnail: { aspectRatio: 1, alignSelf: "flex-start" },
-  emptyThumbnail: {
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.thumbnail,
-    borderWidth: SIZES.border,
-    borderStyle: "dashed",
+    gap: SPACING.md,
+    padding: SPACING.md,
   },
-  details: { flex: 1, gap: SPACING.xxs },
-  detailsAboveButton: { paddingBottom: SPACING.xxxl + SPACING.xs },
+  thumbnail: { alignSelf: "flex-start" },
+  details: { flex: 1, gap: SPACING.xs },
+  mainLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  chip: { maxWidth: "100%" },
   button: {
-    alignSelf: "flex-start",
-    minHeight: SIZES.input,
+    minHeight: SIZES.touchTarget,
+    maxWidth: "100%",
     justifyContent: "center",
-    marginTop: -SIZES.input - SPACING.xs,
-    marginBottom: SPACING.xs,
-    marginRight: SPACING.md,
+    paddingRight: SPACING.md,
   },
 });

@@ -1,65 +1,83 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AttentionChip } from "@/components/attention/AttentionChip";
-import type { IconName } from "@/components/ui/Icon";
+import { AttentionChip, RemovedChip } from "@/components/attention/AttentionChip";
+import { AppText } from "@/components/ui/AppText";
 import { IconLabel } from "@/components/ui/IconLabel";
-import { SPACING } from "@/constants/theme";
-import type { UrgencyAppearance } from "@/constants/urgencyAppearances";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
+import { RADII, SPACING } from "@/constants/theme";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import { useTheme } from "@/hooks/ui/useTheme";
-import type { Attention } from "@/types/attention";
+import type { SpotOverview } from "@/types/spotViews";
 
-interface SpotStatusLineProps {
-  attention: Attention;
-  isOverdue: boolean;
-  reminderText: string | null;
-}
+import type { SpotRowText } from "./spotRowText";
 
-export function SpotStatusLine({
-  attention,
-  isOverdue,
-  reminderText,
-}: SpotStatusLineProps): ReactElement {
+const NUMBER_SIZE = 22;
+
+/** The number that the body map and reports show, on a thumbnail's corner. */
+export function SpotNumber({ spotNumber }: { spotNumber: number }): ReactElement {
+  const { colors } = useTheme();
+
   return (
-    <View style={styles.line}>
-      <AttentionChip attention={attention} />
-      {reminderText && (
-        <IconLabel
-          icon="bell"
-          text={reminderText}
-          variant={isOverdue ? "captionStrong" : "caption"}
-          color={isOverdue ? "moderate" : "textMuted"}
-          style={styles.reminder}
-        />
-      )}
+    <View style={[styles.number, { backgroundColor: colors.background }]}>
+      <AppText variant="captionStrong" allowFontScaling={false}>
+        {spotNumber}
+      </AppText>
     </View>
   );
 }
 
-/** A notice across the bottom of a `SpotRow`. */
-export function SpotRowBanner({
-  text,
-  icon,
-  color,
-  fill,
-}: Omit<UrgencyAppearance, "icon"> & { icon: IconName; text: string }): ReactElement {
-  const { colors } = useTheme();
+/** The level of the latest photo, or "Removed". */
+export function SpotChip({ overview }: { overview: SpotOverview }): ReactElement | null {
+  if (SPOT_STATUS_RULES[overview.spot.status].isRemoved) return <RemovedChip />;
+  return overview.assessment && <AttentionChip attention={overview.assessment.attention} />;
+}
+
+interface SpotRowNotesProps {
+  overview: SpotOverview;
+  text: SpotRowText;
+}
+
+/** Whatever the chip does not say, one line each. */
+export function SpotRowNotes({ overview, text }: SpotRowNotesProps): ReactElement {
+  const warning = overview.assessment?.earlierWarning;
+  const warningAppearance = warning && URGENCY_APPEARANCES[warning.attention.status];
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <IconLabel icon={icon} text={text} variant="captionStrong" color={color} />
-    </View>
+    <>
+      {warningAppearance && text.earlierWarning && (
+        <IconLabel
+          text={text.earlierWarning}
+          variant="captionStrong"
+          icon={warningAppearance.icon}
+          color={warningAppearance.color}
+        />
+      )}
+      {text.symptomAdvice && (
+        <IconLabel
+          text={text.symptomAdvice}
+          variant="captionStrong"
+          icon="alert-triangle"
+          color="elevated"
+        />
+      )}
+      {text.visit && <IconLabel text={text.visit} icon="user" />}
+      {text.dateQuestion && <IconLabel text={text.dateQuestion} icon="calendar" />}
+      {text.restriction && <IconLabel text={text.restriction} icon="lock" />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
+  number: {
+    position: "absolute",
+    top: -SPACING.xs,
+    left: -SPACING.xs,
+    minWidth: NUMBER_SIZE,
+    height: NUMBER_SIZE,
     alignItems: "center",
-    gap: SPACING.xs,
-    marginTop: SPACING.xs,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
   },
-  reminder: { marginLeft: "auto" },
-  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

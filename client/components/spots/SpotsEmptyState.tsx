@@ -7,7 +7,7 @@ import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
 import type { SpotListFilter } from "@/types/spot";
 
 interface SpotsEmptyStateProps {
-  filter: SpotListFilter;
+  filter: SpotListFilter | "search";
   hasAnySpot: boolean;
   onAddSpot: () => void;
 }
@@ -19,6 +19,11 @@ export function SpotsEmptyState({
 }: SpotsEmptyStateProps): ReactElement {
   const navigation = useNavigation();
 
+  if (filter === "search") {
+    return (
+      <EmptyState illustration="spots" title={SPOT_LIST_TEXT.noMatchTitle} message={SPOT_LIST_TEXT.noMatchMessage} />
+    );
+  }
   if (filter === "archived") {
     return (
       <EmptyState

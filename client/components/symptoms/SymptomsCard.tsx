@@ -1,5 +1,5 @@
 import { uniqBy } from "es-toolkit";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { ChipButton } from "@/components/ui/ChipButton";
@@ -8,32 +8,27 @@ import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import type { TimelineSymptom } from "@/types/spotViews";
 
 import { CurrentSymptomRow } from "./CurrentSymptomRow";
-import { LogSymptomsSheet } from "./LogSymptomsSheet";
 
 interface SymptomsCardProps {
-  spotId: string;
   /** Current and cleared, oldest first. */
   symptoms: TimelineSymptom[];
+  onLog: () => void;
 }
 
-export function SymptomsCard({ spotId, symptoms }: SymptomsCardProps): ReactElement {
-  const [isLogging, setIsLogging] = useState(false);
+export function SymptomsCard({ symptoms, onLog }: SymptomsCardProps): ReactElement {
   const currentSymptoms = symptoms.filter(({ clearedAt }) => clearedAt === null);
 
   return (
-    <>
-      <SectionCard title={SYMPTOM_TEXT.title}>
-        {currentSymptoms.length === 0 && (
-          <AppText variant="small" color="textMuted">
-            {SYMPTOM_TEXT.noneCurrent}
-          </AppText>
-        )}
-        {uniqBy(currentSymptoms, ({ kind }) => kind).map((symptom) => (
-          <CurrentSymptomRow key={symptom.kind} symptom={symptom} />
-        ))}
-        <ChipButton label={SYMPTOM_TEXT.log} icon="plus" onPress={() => setIsLogging(true)} />
-      </SectionCard>
-      <LogSymptomsSheet spotId={spotId} isVisible={isLogging} onClose={() => setIsLogging(false)} />
-    </>
+    <SectionCard title={SYMPTOM_TEXT.title}>
+      {currentSymptoms.length === 0 && (
+        <AppText variant="small" color="textMuted">
+          {SYMPTOM_TEXT.noneCurrent}
+        </AppText>
+      )}
+      {uniqBy(currentSymptoms, ({ kind }) => kind).map((symptom) => (
+        <CurrentSymptomRow key={symptom.kind} symptom={symptom} />
+      ))}
+      <ChipButton label={SYMPTOM_TEXT.log} icon="plus" onPress={onLog} />
+    </SectionCard>
   );
 }

@@ -8,6 +8,7 @@ export const OWN_SIDE_LABELS = { left: "Your left", right: "Your right" } as con
 
 export const BODY_TEXT = {
   viewLabel: "Body view",
+  zones: "Skin areas",
   formatFigureLabel: (view: BodyView): string => `Your body from the ${view}`,
 
   emptyTitle: "Where is your first spot?",
@@ -42,5 +43,6 @@ export const PIN_TEXT = {
   zoomInstruction: "Pinch to zoom in.",
   formatChosen: (location: string): string => `You chose “${location}”.`,
   formatReplaces: (location: string): string => `This changes it from “${location}”.`,
+  formatMovesPin: (view: BodyView): string => `This moves it from the ${view}.`,
   formatPinned: (view: BodyView): string => `Pinned on the ${view}`,
 } as const;

@@ -53,12 +53,18 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${formatDecimal(count, 0)} ${singularNoun}${count === 1 ? "" : "s"}`;
 }
 
-/** "Same day", "12 days apart", "14 months apart" */
-export function formatInterval(earlier: CalendarDay, later: CalendarDay): string {
+/** "12 days", "14 months"; null for the same day */
+export function formatDuration(earlier: CalendarDay, later: CalendarDay): string | null {
   const dayCount = Math.abs(differenceInCalendarDays(parseISO(later), parseISO(earlier)));
   const monthCount = Math.round((dayCount * monthsInYear) / daysInYear);
-  if (monthCount >= 2) return `${formatCount(monthCount, "month")} apart`;
-  return dayCount === 0 ? "Same day" : `${formatCount(dayCount, "day")} apart`;
+  if (monthCount >= 2) return formatCount(monthCount, "month");
+  return dayCount === 0 ? null : formatCount(dayCount, "day");
+}
+
+/** "Same day", "12 days apart", "14 months apart" */
+export function formatInterval(earlier: CalendarDay, later: CalendarDay): string {
+  const duration = formatDuration(earlier, later);
+  return duration === null ? "Same day" : `${duration} apart`;
 }
 
 export function formatDecimal(value: number, digitCount: 0 | 1 | 2): string {

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { isEqual, sortBy } from "es-toolkit";
 import { useState } from "react";
 
 import { SIZES } from "@/constants/theme";
@@ -7,10 +7,10 @@ import { useZoom, type Zoom } from "@/hooks/zoom/useZoom";
 import { useZoomViewport } from "@/hooks/zoom/useZoomViewport";
 import { snapTapToBody } from "@/lib/rules/body/bodySilhouette";
 import { convertToFramePoint, getFigureScale } from "@/lib/rules/body/figureLayout";
+import { getMarkerPosition } from "@/lib/rules/body/markerPosition";
 import {
   clusterPins,
   findNearestItem,
-  getInitialView,
   type PinCluster,
   type PinnedSpot,
   selectPinnedSpots,
@@ -20,7 +20,7 @@ import type { BodyPin, BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
 /** In screen points. Pins that are closer than this would cover each other's numbers. */
-const MIN_PIN_DISTANCE = 32;
+const MIN_PIN_DISTANCE = 36;
 
 /** One cluster as drawn: its selected spot, or else its most urgent one. */
 export interface MapPin {
@@ -35,11 +35,11 @@ export interface MapSelection {
 }
 
 export interface BodyMapState {
-  view: BodyView;
-  setView: (view: BodyView) => void;
   zoom: Zoom;
   /** Those in or near the viewport, from head to foot, which is the screen reader's order. */
   pins: MapPin[];
+  /** From a pin's position to its marker, where the two differ. */
+  leaderLines: [Point, Point][];
   selection: MapSelection | undefined;
   selectSpot: (spotId: string) => void;
   /** Selects a nearby pin, or adds a spot on the body, or else clears the selection. */
@@ -48,19 +48,23 @@ export interface BodyMapState {
 
 interface BodyMapOptions {
   overviews: SpotOverview[];
+  view: BodyView;
   frame: FrameSize;
   onAddSpot: (pin: BodyPin) => void;
 }
 
-export function useBodyMap({ overviews, frame, onAddSpot }: BodyMapOptions): BodyMapState {
-  const [view, setView] = useState(() => getInitialView(overviews));
+export function useBodyMap({ overviews, view, frame, onAddSpot }: BodyMapOptions): BodyMapState {
   const [selectedSpotId, setSelectedSpotId] = useState<string | null>(null);
   const { playSelection } = useHaptics();
   const zoom = useZoom();
   const viewport = useZoomViewport(zoom);
 
-  const minDistance = MIN_PIN_DISTANCE / (getFigureScale(frame) * viewport.scale);
-  const clusters = clusterPins(selectPinnedSpots(overviews, view), minDistance);
+  const settledScale = getFigureScale(frame) * viewport.scale;
+  const markedSpots = selectPinnedSpots(overviews, view).map((overview) => ({
+    ...overview,
+    position: getMarkerPosition(overview.position, settledScale),
+  }));
+  const clusters = clusterPins(markedSpots, MIN_PIN_DISTANCE / settledScale);
   const selection = findSelection(clusters, selectedSpotId);
   const pins = sortBy(clusters, [([first]) => first.position[1]])
     .map((cluster): MapPin => {
@@ -71,6 +75,12 @@ export function useBodyMap({ overviews, frame, onAddSpot }: BodyMapOptions): Bod
     .filter(({ overview }) =>
       viewport.isNearViewport(convertToFramePoint(overview.position, frame)),
     );
+
+  const leaderLines = pins.flatMap(({ overview: { spot, position } }): [Point, Point][] =>
+    spot.pin === null || isEqual(spot.pin.position, position)
+      ? []
+      : [[spot.pin.position, position]],
+  );
 
   function selectSpot(spotId: string): void {
     if (spotId !== selectedSpotId) playSelection();
@@ -88,7 +98,7 @@ export function useBodyMap({ overviews, frame, onAddSpot }: BodyMapOptions): Bod
     else onAddSpot({ view, position: snappedPosition });
   }
 
-  return { view, setView, zoom, pins, selection, selectSpot, handleTap };
+  return { zoom, pins, leaderLines, selection, selectSpot, handleTap };
 }
 
 function findSelection(clusters: PinCluster[], spotId: string | null): MapSelection | undefined {

@@ -5,14 +5,14 @@ import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import { type LayoutSize, useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import type { FrameSize } from "@/types/geometry";
 
-/** The view control above the map, and the cluster picker and spot row below it. */
-const RESERVED_HEIGHT = 236;
+/** The cluster picker and the spot row below the map. */
+const RESERVED_HEIGHT = 152;
 const MIN_MAP_HEIGHT = 248;
 
 export interface MapFrame {
   /** Null until the first layout. */
   mapFrame: FrameSize | null;
-  /** For a view that fills the Body tab. */
+  /** For a view that fills the Body tab below its segmented control. */
   onLayout: LayoutSize["onLayout"];
 }
 

@@ -6,7 +6,8 @@ import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { listSpots } from "@/lib/operations/spots/listSpots";
 import { createSpot, type SpotChanges, updateSpot } from "@/lib/operations/spots/saveSpot";
-import type { SpotFormValues } from "@/types/spot";
+import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
+import type { BodyPin, SpotFormValues } from "@/types/spot";
 import type { SpotDetail, SpotOverview } from "@/types/spotViews";
 
 /** Active and archived spots, oldest first. */
@@ -34,4 +35,11 @@ export function useUpdateSpot(spotId: string): RecordMutation<SpotChanges> {
 
 export function useDeleteSpot(): RecordMutation<string> {
   return useRecordMutation(deleteSpot);
+}
+
+/** Also sets the pin's area and side. */
+export function useSetSpotPin(): RecordMutation<{ spotId: string; pin: BodyPin }> {
+  return useRecordMutation((services, { spotId, pin }) =>
+    updateSpot(services, spotId, { pin, ...getBodyRegion(pin) }),
+  );
 }

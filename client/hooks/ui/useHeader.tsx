@@ -15,3 +15,12 @@ export function useHeaderTitle(title: string): void {
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 }
+
+/** Shows `button` at the left of a tab's header, which has no back button. */
+export function useLeadingHeaderButton(button: ReactNode): void {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerLeft: () => button });
+  }, [navigation, button]);
+}

@@ -1,16 +1,13 @@
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
 import { findLastVisit, findRemoval, isBeforeVisit } from "@/lib/rules/visits/visitOrder";
-import type { Urgency } from "@/types/attention";
 import type { Spot } from "@/types/spot";
 import type { SpotAttention } from "@/types/spotViews";
 import type { Symptom } from "@/types/symptom";
 import type { Visit } from "@/types/visit";
 
 import { type AssessmentContext, assessSeries, type PhotoSeries } from "./assessment";
-import { getUrgency } from "./urgency";
-
-const PRESSING_URGENCIES: Urgency[] = ["symptom", "elevated", "moderate"];
+import { getUrgency, isFlagged } from "./urgency";
 
 interface AttentionRecords {
   spot: Pick<Spot, "status">;
@@ -47,8 +44,7 @@ export function getSpotAttention(
     symptoms.every(
       ({ loggedAt, clearedAt }) => clearedAt !== null || loggedAt <= lastVisit.visitedAt,
     );
-  const needsAttention =
-    listFilter === "active" && PRESSING_URGENCIES.includes(urgency) && !hasClinicianSeenAll;
+  const needsAttention = listFilter === "active" && isFlagged(urgency) && !hasClinicianSeenAll;
 
   return { assessment, currentSymptoms, urgency, needsAttention, lastVisit };
 }

@@ -26,6 +26,11 @@ export function getUrgency(
   return (assessment.warning ?? assessment).attention.status;
 }
 
+/** True for a current symptom and for a warning. */
+export function isFlagged(urgency: Urgency): boolean {
+  return URGENCY_RANKS[urgency] <= URGENCY_RANKS.moderate;
+}
+
 export function getUrgencyRank(urgency: Urgency): number {
   return URGENCY_RANKS[urgency];
 }

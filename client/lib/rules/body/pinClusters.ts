@@ -6,6 +6,7 @@ import type { BodyView } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 
 export interface PinnedSpot extends SpotOverview {
+  /** Where the marker is drawn. */
   position: Point;
 }
 

@@ -1,8 +1,6 @@
 import type { Alignment } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
-
-/** `[a, b, c, d, e, f]` maps `[x, y]` to `[a·x + c·y + e, b·x + d·y + f]`, as in CSS and SVG. */
-export type AffineMatrix = [number, number, number, number, number, number];
+import type { AffineMatrix } from "@/types/services";
 
 export function getAlignmentMatrix({
   scale,

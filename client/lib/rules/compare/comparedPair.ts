@@ -1,7 +1,18 @@
+import { getPhotoAttention } from "@/lib/rules/attention/attention";
 import { isPhotoUsable } from "@/lib/rules/attention/usability";
 import type { Comparison } from "@/types/analysis";
-import type { ComparedPair } from "@/types/compare";
+import type { AttentionReason } from "@/types/attention";
+import type { ComparedPair, PairSide } from "@/types/compare";
 import type { TimelinePhoto } from "@/types/spotViews";
+
+const COLOR_REASONS: AttentionReason["kind"][] = [
+  "colorChange",
+  "localDarkening",
+  "localLightening",
+  "spread",
+];
+/** The smallest change of irregularity that can make a border trend rise. */
+const MIN_IRREGULARITY_CHANGE = 0.1;
 
 /**
  * Returns the two chosen photos, or else the baseline and the latest. When the baseline is the
@@ -28,7 +39,29 @@ export function isPairMeasurable(
 }
 
 /** Null when either contour is traced, because its irregularity is that of the user's stroke. */
-export function getIrregularityChange({ earlier, later }: ComparedPair): number | null {
+export function getIrregularityChange({
+  earlier,
+  later,
+}: Pick<ComparedPair, PairSide>): number | null {
   if (earlier.measurement.isTraced || later.measurement.isTraced) return null;
   return later.measurement.irregularity - earlier.measurement.irregularity;
+}
+
+/** Whether the attention rules find a change of color or border, with `earlier` as the baseline. */
+export function getPairChanges(
+  { earlier, later }: ComparedPair,
+  comparison: Comparison,
+): { hasColorChange: boolean; hasBorderChange: boolean } {
+  const { reasons } = getPhotoAttention({
+    photo: { measurement: later.measurement, comparison },
+    baseline: { measurement: earlier.measurement, comparison: null },
+    borderTrend: "insufficient",
+    isBorderTrendLimited: false,
+  });
+  const irregularityChange = getIrregularityChange({ earlier, later }) ?? 0;
+  return {
+    hasColorChange: reasons.some(({ kind }) => COLOR_REASONS.includes(kind)),
+    hasBorderChange:
+      comparison.hasShapeChange || Math.abs(irregularityChange) >= MIN_IRREGULARITY_CHANGE,
+  };
 }

@@ -3,8 +3,9 @@ import { maxBy } from "es-toolkit";
 import { scalePoint } from "@/lib/geometry/points";
 import type { Alignment, Measurement } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
+import type { AffineMatrix } from "@/types/services";
 
-import { type AffineMatrix, applyMatrix, getAlignmentMatrix, invertMatrix } from "./affineMatrix";
+import { applyMatrix, getAlignmentMatrix, invertMatrix } from "./affineMatrix";
 
 /** A frame that is this many times the size of the spot needs no more skin around it. */
 const AMPLE_CLEARANCE = 2;
@@ -47,6 +48,19 @@ export function getPairFraming(
   return {
     earlier: mapIntoFrame(IDENTITY, frame, aspectRatio),
     later: mapIntoFrame(toEarlier, frame, aspectRatio),
+  };
+}
+
+/** Without an `alignment`, each photo fills its own frame and the pair is not to scale. */
+export function framePair(
+  pair: { earlier: OutlinedPhoto; later: OutlinedPhoto },
+  alignment: Alignment | null,
+  aspectRatio: number,
+): PairFraming {
+  if (alignment !== null) return getPairFraming(pair, alignment, aspectRatio);
+  return {
+    earlier: getPhotoFraming(pair.earlier, aspectRatio),
+    later: getPhotoFraming(pair.later, aspectRatio),
   };
 }
 

@@ -1,7 +1,8 @@
 import { groupBy, sortBy } from "es-toolkit";
 
 import type { TimelinePhoto } from "@/types/spotViews";
-import { SYMPTOM_KINDS, type Symptom, type SymptomKind } from "@/types/symptom";
+import { type Symptom, SYMPTOM_KINDS, type SymptomKind } from "@/types/symptom";
+import type { Visit } from "@/types/visit";
 
 interface EntryFields {
   key: string;
@@ -11,19 +12,25 @@ interface EntryFields {
 
 export type PhotoEntry = EntryFields & { type: "photo"; photo: TimelinePhoto };
 export type SymptomEntry = EntryFields & { type: "symptomsLogged" | "symptomsCleared" };
-export type TimelineEntry = PhotoEntry | SymptomEntry;
+export type VisitEntry = { type: "visit"; key: string; date: Date; visit: Visit };
+export type TimelineEntry = PhotoEntry | SymptomEntry | VisitEntry;
 
 /**
  * Returns the entries newest first. A symptom that was logged with a photo is part of that photo's
  * entry, and symptoms that were logged or cleared at the same time share one entry.
  */
-export function getTimelineEntries(photos: TimelinePhoto[], symptoms: Symptom[]): TimelineEntry[] {
+export function getTimelineEntries(
+  photos: TimelinePhoto[],
+  symptoms: Symptom[],
+  visits: Visit[] = [],
+): TimelineEntry[] {
+  const symptomsByPhotoId = groupBy(symptoms, ({ photoId }) => photoId ?? "");
   const photoEntries = photos.map((photo): PhotoEntry => ({
     type: "photo",
     key: photo.id,
     date: photo.takenAt,
     photo,
-    symptomKinds: getDistinctKinds(symptoms.filter(({ photoId }) => photoId === photo.id)),
+    symptomKinds: getDistinctKinds(symptomsByPhotoId[photo.id] ?? []),
   }));
   const loggedEvents = symptoms.flatMap(({ kind, photoId, loggedAt }) =>
     photoId === null ? [{ kind, date: loggedAt }] : [],
@@ -36,6 +43,12 @@ export function getTimelineEntries(photos: TimelinePhoto[], symptoms: Symptom[])
     ...photoEntries,
     ...groupEvents("symptomsLogged", loggedEvents),
     ...groupEvents("symptomsCleared", clearedEvents),
+    ...visits.map((visit): VisitEntry => ({
+      type: "visit",
+      key: visit.id,
+      date: visit.visitedAt,
+      visit,
+    })),
   ];
   return sortBy(entries, [({ date }) => date.getTime()]).reverse();
 }

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { getAttentionLabel } from "@/constants/text/attention";
+import { formatShortDate } from "@/constants/text/formats";
+import { formatHeadline } from "@/constants/text/headlines";
+import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { RADII, SPACING } from "@/constants/theme";
+import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
+import { useServices } from "@/contexts/ServicesContext";
+import { useTheme } from "@/hooks/ui/useTheme";
+import type { SpotOverview } from "@/types/spotViews";
+
+import { getSpotRowText } from "./spotRowText";
+import { SpotThumbnail } from "./SpotThumbnail";
+
+const WIDE_PHOTO_SIZE = 96;
+const PHOTO_ASPECT_RATIO = 1.3;
+
+interface AttentionTileProps {
+  overview: SpotOverview;
+  width: number;
+  /** Puts the photo beside the text. */
+  isWide?: boolean;
+}
+
+/** A spot that needs attention, with its strongest finding and its symptoms. */
+export function AttentionTile({
+  overview,
+  width,
+  isWide = false,
+}: AttentionTileProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const now = useServices().clock.getNow();
+  const { spot, assessment, latestPhoto } = overview;
+  const { symptomAdvice } = getSpotRowText(overview, now);
+  const warning = assessment?.warning ?? null;
+
+  const chipLabel = warning ? getAttentionLabel(warning.attention) : SPOT_LIST_TEXT.symptom;
+  const finding =
+    assessment?.earlierWarning && warning
+      ? SPOT_LIST_TEXT.formatEarlierWarning(
+          formatHeadline(warning.attention),
+          formatShortDate(warning.takenOn, now),
+        )
+      : warning && formatHeadline(warning.attention);
+  const description = compact([spot.label, chipLabel, finding, symptomAdvice]).join(", ");
+
+  return (
+    <SpringPressable
+      aria-label={`${SPOT_LIST_TEXT.needsAttention}: ${description}`}
+      onPress={() => navigation.navigate("SpotDetail", { spotId: spot.id })}
+      style={[styles.tile, isWide && styles.wideTile, { width, backgroundColor: colors.surface }]}
+    >
+      <SpotThumbnail
+        photo={latestPhoto}
+        style={[styles.photo, isWide ? styles.widePhoto : styles.topPhoto]}
+      />
+      <View style={isWide ? styles.wideText : styles.text}>
+        <View style={!isWide && styles.overlappingChip}>
+          <Badge
+            label={chipLabel}
+            {...URGENCY_APPEARANCES[warning?.attention.status ?? "symptom"]}
+          />
+        </View>
+        <View style={styles.lines}>
+          <AppText variant={isWide ? "bodyStrong" : "smallStrong"} numberOfLines={2}>
+            {spot.label}
+          </AppText>
+          {finding && (
+            <AppText variant="caption" color="textMuted">
+              {finding}
+            </AppText>
+          )}
+          {symptomAdvice && (
+            <AppText variant="captionStrong" color="elevated">
+              {symptomAdvice}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </SpringPressable>
+  );
+}
+
+const INSET = SPACING.xs + SPACING.xxs;
+
+const styles = StyleSheet.create({
+  tile: { padding: INSET, borderRadius: RADII.row },
+  wideTile: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  photo: { borderRadius: RADII.row - INSET },
+  topPhoto: { aspectRatio: PHOTO_ASPECT_RATIO },
+  widePhoto: { width: WIDE_PHOTO_SIZE, alignSelf: "flex-start" },
+  text: { gap: SPACING.xs, paddingBottom: INSET },
+  wideText: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.xs },
+  overlappingChip: { marginTop: -SPACING.md, marginRight: -INSET },
+  lines: { gap: SPACING.xxs, paddingHorizontal: SPACING.xs },
+});
