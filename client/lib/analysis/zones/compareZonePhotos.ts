@@ -13,8 +13,10 @@ import { prepareZonePhoto } from "./prepareZonePhoto";
 /** The long side of both images. Every length in this directory assumes it. */
 export const ZONE_ANALYSIS_SIZE_PX = 768;
 
+/** A narrower image cannot hold one patch of the coarse texture. */
+const MIN_SIDE_PX = 100;
 /** The fraction of the total time that has passed at the end of each step. */
-const PROGRESS = { earlierPrepared: 0.2, laterPrepared: 0.4, aligned: 0.9 };
+const PROGRESS = { earlierPrepared: 0.22, laterPrepared: 0.45, aligned: 0.95 };
 /** Each report of progress renders a screen, so they are limited to about 10 during growth. */
 const MATCHES_PER_REPORT = 64;
 
@@ -40,6 +42,7 @@ export function* compareInSteps(
   laterImage: RgbaImage,
   onProgress: (fraction: number) => void,
 ): Steps<ZoneComparison | null> {
+  if (![earlierImage, laterImage].every(isLargeEnough)) return null;
   const earlier = yield* prepareZonePhoto(earlierImage);
   onProgress(PROGRESS.earlierPrepared);
   const later = yield* prepareZonePhoto(laterImage);
@@ -47,8 +50,10 @@ export function* compareInSteps(
 
   const { columnCount, rowCount } = createGrid(later.size);
   const progressPerMatch = (PROGRESS.aligned - PROGRESS.laterPrepared) / (columnCount * rowCount);
+  let reportedCount = 0;
   const matches = yield* alignZonePhotos(earlier, later, (matchCount) => {
-    if (matchCount % MATCHES_PER_REPORT !== 0) return;
+    if (matchCount < reportedCount + MATCHES_PER_REPORT) return;
+    reportedCount = matchCount;
     onProgress(PROGRESS.laterPrepared + matchCount * progressPerMatch);
   });
   if (matches === null) return null;
@@ -64,6 +69,10 @@ export function* compareInSteps(
     },
     newMarks: yield* findNewMarks(earlier, later, matches, comparedCells),
   };
+}
+
+function isLargeEnough({ width, height }: RgbaImage): boolean {
+  return Math.min(width, height) >= MIN_SIDE_PX;
 }
 
 /** A tenth of a pixel is below a match's accuracy, and keeps the stored mapping small. */

@@ -3,8 +3,8 @@ import type { Steps } from "@/lib/analysis/steps";
 import type { Point } from "@/types/geometry";
 
 /** In pixels of a level: just outside the largest mark that the next level does not resolve. */
-const RING_RADIUS_PX = 3;
-const RING_DIAGONAL_PX = 2;
+export const RING_RADIUS_PX = 3;
+export const RING_DIAGONAL_PX = 2;
 /** Weaker minima are sensor noise. */
 const MIN_STRENGTH = 0.012;
 /** Bounds the time of every later step. */

@@ -1,25 +1,32 @@
-import { applyAffine, type Affine } from "@/lib/analysis/alignment/affine";
-import { samplePlane } from "@/lib/analysis/image/plane";
+import { applyAffine } from "@/lib/analysis/alignment/affine";
 import type { Steps } from "@/lib/analysis/steps";
-import type { Point } from "@/types/geometry";
 import type { NewMark } from "@/types/zoneAnalysis";
 
-import { getRingContrast, type DetectedMark } from "./findMarks";
 import { createGrid, getCellAt } from "./grid";
 import { getMatchesNear, type CellMatches } from "./growMatches";
-import { fitLocalAffine, getAffineScale } from "./localAffine";
+import { fitLocalAffine } from "./localAffine";
 import { convertToFractions } from "./mapping";
-import type { PreparedZonePhoto } from "./prepareZonePhoto";
-import { convertToLevel } from "./scaleSpace";
-import { getSkinFraction } from "./skinMask";
+import {
+  createMarkSite,
+  hasEarlierMark,
+  measureMismatch,
+  measureStrength,
+  type MarkSite,
+} from "./markSite";
+import { isMarkOnSkin, type PreparedZonePhoto } from "./prepareZonePhoto";
 
-const MIN_STRENGTH = 0.12;
+/** About a pale freckle. Fainter marks come and go with the light and the focus. */
+const MIN_STRENGTH = 0.07;
+/** Blur, glare and foreshortening leave an old mark more than this fraction of its strength. */
 const MAX_EARLIER_FRACTION = 0.35;
-const RING_DIRECTIONS = Array.from({ length: 8 }, (_, index): Point => [
-  Math.cos((index * Math.PI) / 4),
-  Math.sin((index * Math.PI) / 4),
-]);
+/** A mark must keep this fraction in the difference of the photos, which a shadow's edge cancels. */
+const MIN_DIFFERENCE_FRACTION = 0.55;
+/** Hair, glints, the background and a wrong alignment all change a mark's surroundings too. */
+const MIN_STRENGTH_PER_MISMATCH = 4;
+/** The error of the mapping, in a cell that was matched and in one that was not. */
+const POSITION_TOLERANCE_PX = { matched: 2, interpolated: 5 };
 
+/** The marks of `later` on compared skin that `earlier` lacks, strongest first. */
 export function* findNewMarks(
   earlier: PreparedZonePhoto,
   later: PreparedZonePhoto,
@@ -28,50 +35,34 @@ export function* findNewMarks(
 ): Steps<NewMark[]> {
   const grid = createGrid(later.size);
   const newMarks: NewMark[] = [];
-  for (const mark of later.marks) {
-    const { position, strength, radius } = mark;
-    const cell = getCellAt(grid, ...position);
-    if (strength < MIN_STRENGTH || !comparedCells.includes(cell)) continue;
-    const affine = fitLocalAffine(getMatchesNear(matches, grid, cell), position);
-    const earlierPosition = applyAffine(affine, position);
-    if (getSkinFraction(earlier.skin, earlierPosition, radius) < 0.75) continue;
-    if (getEarlierStrength(earlier, mark, affine) < MAX_EARLIER_FRACTION * strength) {
-      newMarks.push({
-        position: convertToFractions(position, later.size),
-        earlierPosition: convertToFractions(earlierPosition, earlier.size),
-        strength,
-      });
-    }
+  for (const mark of later.marks.filter(({ strength }) => strength >= MIN_STRENGTH)) {
     yield;
+    const cell = getCellAt(grid, ...mark.position);
+    if (!comparedCells.includes(cell)) continue;
+    const affine = fitLocalAffine(getMatchesNear(matches, grid, cell), mark.position);
+    const earlierPosition = applyAffine(affine, mark.position);
+    if (!isMarkOnSkin(earlier.skin, { ...mark, position: earlierPosition })) continue;
+
+    const site = createMarkSite(earlier.levels, later.levels, mark, affine);
+    if (!isNewMark(site, POSITION_TOLERANCE_PX[matches.has(cell) ? "matched" : "interpolated"]))
+      continue;
+    newMarks.push({
+      position: convertToFractions(mark.position, later.size),
+      earlierPosition: convertToFractions(earlierPosition, earlier.size),
+      strength: mark.strength,
+    });
   }
   return newMarks;
 }
 
-function getEarlierStrength(
-  { levels }: PreparedZonePhoto,
-  mark: DetectedMark,
-  affine: Affine,
-): number {
-  const levelIndex = Math.max(
-    0,
-    Math.min(levels.length - 1, Math.round(Math.log2((mark.radius * getAffineScale(affine)) / 3))),
+export function isNewMark(site: MarkSite, tolerancePx: number): boolean {
+  const { radius, sampleEarlier, sampleLater } = site;
+  const strength = measureStrength(sampleLater, radius);
+  const difference = measureStrength((x, y) => sampleLater(x, y) - sampleEarlier(x, y), radius);
+  return (
+    strength >= MIN_STRENGTH &&
+    difference >= MIN_DIFFERENCE_FRACTION * strength &&
+    !hasEarlierMark(site, MAX_EARLIER_FRACTION * strength, tolerancePx) &&
+    strength >= MIN_STRENGTH_PER_MISMATCH * measureMismatch(site)
   );
-  function sample(x: number, y: number): number {
-    const point = applyAffine(affine, [x, y]);
-    return samplePlane(
-      levels[levelIndex],
-      convertToLevel(point[0], 2 ** levelIndex),
-      convertToLevel(point[1], 2 ** levelIndex),
-    );
-  }
-  let best = -Infinity;
-  for (let y = mark.position[1] - 2; y <= mark.position[1] + 2.1; y++) {
-    for (let x = mark.position[0] - 2; x <= mark.position[0] + 2.1; x++) {
-      const ring = RING_DIRECTIONS.map((direction) =>
-        sample(x + mark.radius * direction[0], y + mark.radius * direction[1]),
-      );
-      best = Math.max(best, getRingContrast(sample(x, y), ring));
-    }
-  }
-  return best;
 }

@@ -18,7 +18,11 @@ const MAX_LOG_SIDE_RATIO_DELTA = 0.16;
 const MAX_LOG_SIZE_DELTA = Math.log(2);
 /** The marks around a triangle that vote on it. Farther ones are moved by the body's curvature. */
 const VOTER_COUNT = 14;
+/** Voters come from this many of the strongest marks, which the other photo probably shows too. */
+const VOTER_POOL_SIZE = 200;
 const VOTE_TOLERANCE_PX = 2;
+/** Spreads the hypotheses over the photo, so that every separate region has some. */
+const HYPOTHESES_PER_MARK = 2;
 /** The number of hypotheses whose texture is compared, which costs far more than a vote. */
 const VERIFIED_COUNT = 40;
 
@@ -56,7 +60,7 @@ export function* findSeeds(earlier: PreparedZonePhoto, later: PreparedZonePhoto)
         voteCount: countVotes(getTriangleAffine(similar, triangle), voters, targets),
       })),
     );
-    hypotheses.push(...selectMostVoted(candidates, 2));
+    hypotheses.push(...selectMostVoted(candidates, HYPOTHESES_PER_MARK));
     yield;
   }
 
@@ -82,7 +86,7 @@ function selectCorners({ marks, texture }: PreparedZonePhoto): Point[] {
 
 function selectVoters({ marks }: PreparedZonePhoto, apex: Point): Point[] {
   return marks
-    .slice(0, 4 * CORNER_COUNT)
+    .slice(0, VOTER_POOL_SIZE)
     .map(({ position }) => ({
       position,
       distance: Math.hypot(position[0] - apex[0], position[1] - apex[1]),

@@ -3,7 +3,7 @@ import type { Steps } from "@/lib/analysis/steps";
 import type { RgbaImage } from "@/types/analysis";
 import type { PixelSize } from "@/types/zoneAnalysis";
 
-import { getColorPlanes, type ColorPlanes } from "./colorPlanes";
+import { getColorPlanes } from "./colorPlanes";
 import { findMarks, type DetectedMark } from "./findMarks";
 import { buildScaleSpace } from "./scaleSpace";
 import { findSkin, getSkinFraction } from "./skinMask";
@@ -15,11 +15,12 @@ const MIN_SKIN_FRACTION = 0.75;
 /** What is known of one photo alone. Lengths are pixels of `size`, which is half of the image's. */
 export interface PreparedZonePhoto {
   size: PixelSize;
-  colors: ColorPlanes;
   /** The scale space of the lightness. */
   levels: Plane[];
   skin: Mask;
   texture: SkinTexture;
+  /** The texture of the second level, whose pixels are twice as wide. */
+  coarseTexture: SkinTexture;
   marks: DetectedMark[];
 }
 
@@ -28,10 +29,12 @@ export function* prepareZonePhoto(image: RgbaImage): Steps<PreparedZonePhoto> {
   const skin = yield* findSkin(colors);
   const levels = yield* buildScaleSpace(colors.lightness);
   const texture = yield* getSkinTexture(levels[0], skin);
-  const marks = yield* findMarks(
-    levels,
-    ({ position, radius }) => getSkinFraction(skin, position, radius) >= MIN_SKIN_FRACTION,
-  );
+  const coarseTexture = yield* getSkinTexture(levels[1], skin);
+  const marks = yield* findMarks(levels, (mark) => isMarkOnSkin(skin, mark));
   const { width, height } = colors.lightness;
-  return { size: { width, height }, colors, levels, skin, texture, marks };
+  return { size: { width, height }, levels, skin, texture, coarseTexture, marks };
+}
+
+export function isMarkOnSkin(skin: Mask, { position, radius }: DetectedMark): boolean {
+  return getSkinFraction(skin, position, radius) >= MIN_SKIN_FRACTION;
 }

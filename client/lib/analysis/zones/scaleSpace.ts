@@ -1,5 +1,6 @@
-import { createPlane, type Plane } from "@/lib/analysis/image/plane";
+import { createPlane, samplePlane, type Plane } from "@/lib/analysis/image/plane";
 import type { Steps } from "@/lib/analysis/steps";
+import type { Point } from "@/types/geometry";
 
 const LEVEL_COUNT = 4;
 
@@ -15,6 +16,21 @@ export function* buildScaleSpace(plane: Plane): Steps<Plane[]> {
     source = halvePlane(source);
   }
   return levels;
+}
+
+/** Samples at a point of level 0, with the smoothing of a level whose pixels are `pixelSize` wide. */
+export function sampleScaleSpace(levels: Plane[], [x, y]: Point, pixelSize: number): number {
+  const position = Math.max(0, Math.min(levels.length - 1, Math.log2(pixelSize)));
+  const index = Math.floor(position);
+  const size = 2 ** index;
+  const fine = samplePlane(levels[index], convertToLevel(x, size), convertToLevel(y, size));
+  if (position === index) return fine;
+  const coarse = samplePlane(
+    levels[index + 1],
+    convertToLevel(x, 2 * size),
+    convertToLevel(y, 2 * size),
+  );
+  return fine + (coarse - fine) * (position - index);
 }
 
 /** The mean of each 2 × 2 block. */
