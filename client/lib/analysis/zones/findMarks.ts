@@ -15,7 +15,7 @@ export interface DetectedMark {
   position: Point;
   /** The radius of the ring of skin that surrounds it. */
   radius: number;
-  /** How much darker it is than that ring, in log units. */
+  /** How much darker it is than that ring, in log units. The level's smoothing lowers it a little. */
   strength: number;
 }
 
