@@ -81,7 +81,7 @@ function SetAsideGrid({ paths }: { paths: string[] }): ReactElement {
               }
             >
               <Image
-                alt=""
+                accessibilityLabel=""
                 source={{ uri: fileStore.getUri(path) }}
                 cachePolicy="memory"
                 style={styles.photo}

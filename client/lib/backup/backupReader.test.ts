@@ -25,6 +25,7 @@ const MANIFEST = JSON.stringify(
     createdAt: new Date(0),
     photoCount: 0,
     zoneCount: 0,
+    zonePhotoCount: 0,
     maxSpotNumber: 0,
     settings: DEFAULT_SETTINGS,
   }),

@@ -2,7 +2,7 @@ import { without } from "es-toolkit";
 import { z } from "zod";
 
 import type { ReadHandle, Transaction } from "./connection";
-import { selectRecord, selectRecords } from "./rows";
+import { countRowSchema, selectRecord, selectRecords } from "./rows";
 
 const textRowSchema = z.object({ text: z.string() }).transform(({ text }) => text);
 
@@ -50,3 +50,6 @@ export async function hasUserRows(reader: ReadHandle): Promise<boolean> {
   );
 }
 
+export function countZonePhotos(reader: ReadHandle): Promise<number> {
+  return selectRecord(reader, countRowSchema, "SELECT COUNT(*) AS count FROM zonePhotos");
+}

@@ -8,6 +8,8 @@ import type { ReadHandle, Transaction } from "./connection";
 export const timestampColumn = z.number().transform((milliseconds) => new Date(milliseconds));
 export const booleanColumn = z.literal([0, 1]).transform((value) => value === 1);
 
+export const countRowSchema = z.object({ count: z.int() }).transform(({ count }) => count);
+
 export function createJsonColumn<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
   return z
     .string()

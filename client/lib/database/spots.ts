@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import {
   bodyPinSchema,
@@ -12,6 +10,7 @@ import {
 import type { ReadHandle, Transaction } from "./connection";
 import {
   booleanColumn,
+  countRowSchema,
   createJsonColumn,
   selectRecord,
   selectRecords,
@@ -27,8 +26,6 @@ export const spotRowSchema = spotSchema.extend({
   createdAt: timestampColumn,
   updatedAt: timestampColumn,
 });
-
-const countRowSchema = z.object({ count: z.int() }).transform(({ count }) => count);
 
 /** Oldest first. */
 export function selectSpots(reader: ReadHandle): Promise<Spot[]> {

@@ -23,6 +23,7 @@ export const manifestSchema = z.object({
   photoCount: z.int().min(0),
   /** This many zone records follow, and then the spots. */
   zoneCount: z.int().min(0).default(0),
+  zonePhotoCount: z.int().min(0).default(0),
   maxSpotNumber: z.int().min(0).default(0),
   settings: settingsSchema,
 });

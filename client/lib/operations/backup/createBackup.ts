@@ -3,6 +3,7 @@ import { sumBy } from "es-toolkit";
 import { type BackupWriter, openBackupWriter } from "@/lib/backup/backupWriter";
 import { runRead } from "@/lib/database/connection";
 import { selectDamagedItems } from "@/lib/database/damage/damagedRecords";
+import { countZonePhotos } from "@/lib/database/maintenance";
 import { selectPhoto, selectSpotPhotoIds } from "@/lib/database/photos";
 import { selectSpotLocations } from "@/lib/database/spotLocations";
 import { selectMaxSpotNumber, selectSpots } from "@/lib/database/spots";
@@ -67,17 +68,23 @@ async function writeContents(
   const spots = await listSpotPhotoIds(services);
   const photoCount = sumBy(spots, ({ photoIds }) => photoIds.length);
   const zones = await runRead(services.database, selectZones);
+  const zonePhotoCount = await runRead(services.database, countZonePhotos);
   const maxSpotNumber = await runRead(services.database, selectMaxSpotNumber);
   const manifest = {
     createdAt,
     photoCount,
     zoneCount: zones.length,
+    zonePhotoCount,
     maxSpotNumber,
     settings: await loadSettings(services),
   };
   let byteCount = 0;
   let completedCount = 0;
   const omittedPhotos: OmittedPhoto[] = [];
+
+  function reportPhoto(): void {
+    onProgress?.({ completedCount: ++completedCount, totalCount: photoCount + zonePhotoCount });
+  }
 
   function writeBytes(bytes: Uint8Array): Promise<void> {
     assertNotCancelled(signal);
@@ -86,13 +93,14 @@ async function writeContents(
   }
 
   const writer = await openBackupWriter(services.cipher, { writeBytes }, { recoveryKey, manifest });
-  for (const zone of zones) omittedPhotos.push(...(await writeZone(services, writer, zone)));
+  for (const zone of zones)
+    omittedPhotos.push(...(await writeZone(services, writer, zone, reportPhoto)));
   for (const { spot, photoIds } of spots) {
     await writeSpot(services, writer, { spot, photoIds });
     for (const photoId of photoIds) {
       const { isFileMissing, takenOn } = await writePhoto(services, writer, photoId);
       if (isFileMissing) omittedPhotos.push({ name: spot.label, takenOn });
-      onProgress?.({ completedCount: ++completedCount, totalCount: photoCount });
+      reportPhoto();
     }
   }
   await writer.writeEnd();
@@ -115,6 +123,7 @@ async function writeZone(
   services: CoreServices,
   writer: BackupWriter,
   zone: Zone,
+  onPhotoWritten: () => void,
 ): Promise<OmittedPhoto[]> {
   const { photos, marks } = await runRead(services.database, async (reader) => ({
     photos: await selectZonePhotos(reader, zone.id),
@@ -128,6 +137,7 @@ async function writeZone(
     const thumbnailJpeg = await readOptionalFile(services, photo.thumbnailPath);
     await writer.writeZonePhoto({ photo, jpeg, thumbnailJpeg });
     if (jpeg === null) omittedPhotos.push({ name: zone.name, takenOn: photo.takenOn });
+    onPhotoWritten();
   }
   return omittedPhotos;
 }

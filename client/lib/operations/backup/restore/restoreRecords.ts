@@ -17,13 +17,16 @@ export async function restoreRecords(
   { reader, storedSpots }: { reader: BackupReader; storedSpots: Spot[] },
   onProgress: ProgressListener,
 ): Promise<number> {
-  const { photoCount: totalCount, zoneCount, maxSpotNumber } = reader.manifest;
+  const { photoCount, zonePhotoCount, zoneCount, maxSpotNumber } = reader.manifest;
+  const totalCount = photoCount + zonePhotoCount;
   const readSpotIds = new Set<string>();
   let completedCount = 0;
 
   for (let index = 0; index < zoneCount; index++) {
-    onProgress({ completedCount, totalCount });
-    await restoreZone(context, await reader.readZone(), reader.readZonePhoto);
+    await restoreZone(context, await reader.readZone(), () => {
+      onProgress({ completedCount: ++completedCount, totalCount });
+      return reader.readZonePhoto();
+    });
   }
 
   for (let entry = await reader.readSpot(); entry !== null; entry = await reader.readSpot()) {
