@@ -8,15 +8,17 @@ import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { CardsSkeleton } from "@/components/ui/Skeleton";
 import { BACKUP_TEXT } from "@/constants/text/backup";
 import { useSpotList } from "@/hooks/spots/queries";
+import { useZoneList } from "@/hooks/zones/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function BackupScreen({ navigation }: RootScreenProps<"Backup">): ReactElement {
   const spotsQuery = useSpotList();
+  const zones = useZoneList().data ?? [];
 
   return (
     <QueryState query={spotsQuery} skeleton={<CardsSkeleton cardCount={2} />}>
       {(spots) =>
-        spots.length > 0 ? (
+        spots.length > 0 || zones.length > 0 ? (
           <BackupSteps spots={spots} />
         ) : (
           <ScreenLayout>

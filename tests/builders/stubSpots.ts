@@ -9,7 +9,7 @@ import { upsertPhoto } from "@/lib/database/photos";
 import { upsertSpotLocation } from "@/lib/database/spotLocations";
 import { selectMaxSpotNumber, selectSpot, upsertSpot } from "@/lib/database/spots";
 import { upsertZone, upsertZonePhoto } from "@/lib/database/zones";
-import { createZonePhotoPaths } from "@/lib/operations/storage/files";
+import { createShotPath, createZonePhotoPaths } from "@/lib/operations/storage/files";
 import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, EncodedPhoto } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
@@ -24,17 +24,19 @@ interface StubSpotOptions extends Partial<Spot> {
   contour?: Point[];
   /** By default the files hold the photo's id, which does not decode. */
   encodedPhoto?: EncodedPhoto;
+  shotJpeg?: Uint8Array;
 }
 
 /** Stores a spot without running the analysis, for tests that only move records and bytes. */
 export async function insertStubSpot(
   { database, fileStore, clock }: CoreServices,
-  { photoCount = 2, contour, encodedPhoto, ...fields }: StubSpotOptions = {},
+  { photoCount = 2, contour, encodedPhoto, shotJpeg, ...fields }: StubSpotOptions = {},
 ): Promise<{ spot: Spot; photos: AnalyzedPhoto[] }> {
   const now = clock.getNow();
   const spotId = createUuid();
   const photos = range(photoCount).map((index) => ({
     ...buildPhotoRecord({ id: createUuid(), spotId, takenAt: subDays(now, photoCount - index) }),
+    shotPath: shotJpeg ? createShotPath(createUuid()) : null,
     measurement: buildMeasurement(contour && { contour }),
     comparison: index === 0 ? null : buildComparison(),
   }));
@@ -46,7 +48,8 @@ export async function insertStubSpot(
     ...fields,
   });
 
-  for (const { id, filePath, thumbnailPath } of photos) {
+  for (const { id, filePath, thumbnailPath, shotPath } of photos) {
+    if (shotPath && shotJpeg) await fileStore.writeFile(shotPath, shotJpeg);
     await fileStore.writeFile(filePath, encodedPhoto?.jpeg ?? buildStubJpeg(`photo ${id}`));
     await fileStore.writeFile(thumbnailPath, encodedPhoto?.thumbnailJpeg ?? buildStubJpeg(id));
   }

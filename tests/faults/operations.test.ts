@@ -1,8 +1,10 @@
 import { insertStubLocationPhoto } from "@tests/builders/stubSpots";
 import { createTestServices, TEST_NOW } from "@tests/setup/createTestServices";
-import { editStoredPhoto } from "@tests/setup/photoOperations";
+import { editStoredPhoto, importFile } from "@tests/setup/photoOperations";
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
+import { answerCurrentStep, startCheck } from "@tests/setup/skinCheckSteps";
+import { renderSkinJpeg } from "@tests/setup/skinImages";
 
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
 import { upsertReport } from "@/lib/database/reports";
@@ -15,8 +17,9 @@ import { movePhoto } from "@/lib/operations/photos/movePhoto";
 import { savePhoto } from "@/lib/operations/photos/savePhoto";
 import { setBaseline } from "@/lib/operations/photos/setBaseline";
 import { deleteAllData } from "@/lib/operations/settings/deleteAllData";
-import { startSkinCheck } from "@/lib/operations/skinCheck/saveSkinCheck";
+import { finishSkinCheck } from "@/lib/operations/skinCheck/saveSkinCheck";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
+import { deleteVisit, saveVisit } from "@/lib/operations/visits/visits";
 import { deleteZone, deleteZonePhoto } from "@/lib/operations/zones/deleteZone";
 import { setSpotLocation, trackSpot } from "@/lib/operations/zones/locateSpot";
 import { saveZonePhoto } from "@/lib/operations/zones/saveZonePhoto";
@@ -27,7 +30,12 @@ import { injectFault } from "./faultInjection";
 
 jest.setTimeout(300_000);
 
-/** A recovery key, and a spot with two photos, a location photo, a symptom and a stored report. */
+const VISIT_ID = "00000000-0000-4000-8000-000000000001";
+
+/**
+ * A recovery key, an open skin check, and a spot with two photos, a location photo, a symptom, a
+ * visit and a stored report.
+ */
 async function createFixture() {
   const initialServices = await createOnboardedServices();
   const { spotId, photoIds } = await seedSpot(initialServices, {
@@ -35,6 +43,9 @@ async function createFixture() {
   });
   const location = await insertStubLocationPhoto(initialServices, spotId);
   const { spotId: emptySpotId } = await seedSpot(initialServices, { label: "Empty spot" });
+  const visit = { visitedOn: "2027-03-01", outcome: "examined", note: "" };
+  await saveVisit(initialServices, spotId, visit, VISIT_ID);
+  await startCheck(initialServices, "all");
   const filePath = "reports/report.pdf";
   await initialServices.fileStore.writeFile(filePath, new Uint8Array(8));
   await upsertReport(initialServices.database, {
@@ -66,6 +77,7 @@ async function createFixture() {
     location,
     photoIds,
     newPhoto,
+    importedJpeg: await renderSkinJpeg({ noiseSeed: 7 }, 512),
     backupBytes,
     recoveryKey,
   };
@@ -137,7 +149,13 @@ const OPERATIONS = {
       fixture.location,
     ),
   deleteZonePhoto: (services) => deleteZonePhoto(services, fixture.location.zonePhotoId),
-  startSkinCheck: (services) => startSkinCheck(services, "all"),
+  importPickedPhoto: (services) => importFile(services, fixture.spotId, fixture.importedJpeg, 0),
+  saveVisit: (services) =>
+    saveVisit(services, fixture.spotId, { visitedOn: "2027-03-10", outcome: "removed", note: "" }),
+  deleteVisit: (services) => deleteVisit(services, { id: VISIT_ID, spotId: fixture.spotId }),
+  startSkinCheck: (services) => startCheck(services, "due"),
+  updateSkinCheck: (services) => answerCurrentStep(services, "selfChecked"),
+  finishSkinCheck,
   deleteZone: (services) => deleteZone(services, fixture.location.zoneId),
   deleteSpot: (services) => deleteSpot(services, fixture.spotId),
   deleteAllData,

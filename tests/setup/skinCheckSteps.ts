@@ -36,7 +36,9 @@ export async function loadProgress(services: TestServices): Promise<SkinCheckPro
 
 /** Answers the current step, as its buttons do. */
 export async function answerCurrentStep(services: TestServices, answer: StepAnswer): Promise<void> {
-  const { steps, currentStep } = await loadProgress(services);
+  const progress = await loadProgress(services);
+  if (!progress?.currentStep) throw new Error(`no current step for answer=${answer}`);
+  const { steps, currentStep } = progress;
   const revisitedStepKey = getNextRevisitedKey(steps, currentStep);
   await updateSkinCheck(services, { items: [currentStep], answer, revisitedStepKey });
 }

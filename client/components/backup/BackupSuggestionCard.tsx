@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +11,7 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSettings, useUpdateSettings } from "@/hooks/settings/queries";
 import { useToast } from "@/hooks/ui/useToast";
+import { useZoneList } from "@/hooks/zones/queries";
 import { shouldSuggestBackup } from "@/lib/rules/backup/backupSuggestion";
 import type { SpotOverview } from "@/types/spotViews";
 
@@ -20,9 +22,13 @@ export function BackupSuggestionCard({ spots }: { spots: SpotOverview[] }): Reac
   const settingsUpdate = useUpdateSettings();
   const { showError } = useToast();
 
-  const changeDates = spots
-    .filter(({ location, photoCount }) => photoCount > 0 || location !== null)
-    .map(({ spot }) => spot.updatedAt);
+  const zones = useZoneList().data ?? [];
+  const changeDates = [
+    ...spots
+      .filter(({ location, photoCount }) => photoCount > 0 || location !== null)
+      .map(({ spot }) => spot.updatedAt),
+    ...compact(zones.map(({ latestPhoto }) => latestPhoto?.takenAt)),
+  ];
   if (!shouldSuggestBackup(settings, changeDates, clock.getNow())) return null;
 
   function dismissSuggestion(): void {

@@ -5,8 +5,8 @@ import type { Settings } from "@/types/settings";
 const BACKUP_INTERVAL_DAYS = 90;
 
 /**
- * `changeDates` holds the `updatedAt` of each spot that has a photo. A dismissal silences the
- * suggestion for as long as a backup does.
+ * `changeDates` holds the `updatedAt` of each spot that has a photo, and the date of each zone's
+ * latest photo. A dismissal silences the suggestion for as long as a backup does.
  */
 export function shouldSuggestBackup(
   {
