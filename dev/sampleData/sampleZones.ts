@@ -1,20 +1,27 @@
 import type { TestServices } from "@tests/setup/createTestServices";
 import { seedZone, WIDE_ASPECT_RATIO, type ZoneSeed } from "@tests/setup/seedZones";
 import { parseISO, subDays } from "date-fns";
+import { without } from "es-toolkit";
 
+import { findNearestIndex } from "@/lib/geometry/points";
 import { listSpots } from "@/lib/operations/spots/listSpots";
 import { loadZoneDetail } from "@/lib/operations/zones/loadZoneDetail";
 import { setSpotLocation } from "@/lib/operations/zones/locateSpot";
 import { searchZone } from "@/lib/operations/zones/searchZone";
+import type { Point } from "@/types/geometry";
+import type { BodyPin } from "@/types/spot";
 
 import { getWideGroundTruth, type WideScene } from "../syntheticSkin";
 import { SAMPLE_DATE } from "./sampleFile";
+
+/** The largest marks of a scene, which are the ones that a user would track. */
+const LOCATED_MARK_COUNT = 24;
 
 export interface SampleZone extends Omit<ZoneSeed, "photos"> {
   scene: Partial<WideScene>;
   /** Oldest first. */
   photos: ({ ageDays: number } & Partial<WideScene>)[];
-  /** Locates the sample's spots of the zone's body area on the largest marks of the first photo. */
+  /** Locates the sample's pinned spots of the zone's body area on marks of the first photo. */
   hasSpots?: boolean;
   isSearchPending?: boolean;
 }
@@ -69,6 +76,11 @@ export const EDGE_CASE_ZONES: SampleZone[] = [
 
 export const LARGE_SAMPLE_ZONES: SampleZone[] = [UPPER_BACK_ZONE, EDGE_CASE_ZONES[0]];
 
+/** Where a pin of the body map's back view is in a wide scene of the back. */
+function projectPin({ position: [x, y] }: BodyPin): Point {
+  return [0.5 + (x - 0.5) * 1.15, 0.22 + (y - 0.18) * 2.15];
+}
+
 export async function addSampleZone(
   services: TestServices,
   { scene, photos, hasSpots, isSearchPending, ...values }: SampleZone,
@@ -81,12 +93,15 @@ export async function addSampleZone(
 
   if (hasSpots) {
     const { zone } = await loadZoneDetail(services, zoneId);
-    const { marks } = getWideGroundTruth(photoSeeds[0].scene, WIDE_ASPECT_RATIO);
-    const overviews = (await listSpots(services)).filter(
-      ({ spot }) => spot.bodyArea === zone.bodyArea,
+    let marks = getWideGroundTruth(photoSeeds[0].scene, WIDE_ASPECT_RATIO).marks.slice(
+      0,
+      LOCATED_MARK_COUNT,
     );
-    for (const [index, { spot }] of overviews.entries()) {
-      await setSpotLocation(services, spot.id, { zonePhotoId: photoIds[0], marker: marks[index] });
+    for (const { spot } of await listSpots(services)) {
+      if (spot.bodyArea !== zone.bodyArea || spot.pin === null) continue;
+      const marker = marks[findNearestIndex(marks, projectPin(spot.pin))];
+      marks = without(marks, marker);
+      await setSpotLocation(services, spot.id, { zonePhotoId: photoIds[0], marker });
     }
   }
   if (!isSearchPending) await searchZone(services, zoneId);

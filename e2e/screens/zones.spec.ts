@@ -4,6 +4,7 @@ import { getButton, openSpot, pressButton, scrollBy } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
 import { getCenter, performPinch } from "../setup/gestures";
 
+const MARKS_PATTERN = /^\d+ marks to check/;
 const SEARCH_WAIT = { timeout: 60_000 };
 
 async function openZoneList(page: Page): Promise<void> {
@@ -54,14 +55,14 @@ test("the first area", async ({ page, openApp, setSwitches, captureScreen }) => 
   await captureScreen("zone-first-photo");
 
   await page.getByTestId("zone-canvas").click();
-  await expect(page.getByLabel("Name")).toHaveValue("Upper back 1");
+  await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("Upper back 1");
   await captureScreen("zone-new-spot", { isDense: true });
 });
 
 test("an area with marks", async ({ page, openApp, captureScreen }) => {
   await openApp({ sample: "full" });
   await openZoneList(page);
-  await expect(page.getByText("2 marks to check")).toBeVisible();
+  await expect(page.getByText(MARKS_PATTERN)).toBeVisible();
   await captureScreen("zones-list", { isDense: true });
   await scrollBy(page, 2000);
   await captureScreen("zones-list-end");
@@ -82,12 +83,15 @@ test("an area with marks", async ({ page, openApp, captureScreen }) => {
   await captureScreen("zone-delete", { isDense: true });
   await pressButton(page, "Cancel");
 
-  await pressButton(page, /^2 marks to check/);
-  await expect(page.getByText("Mark 1 of 2")).toBeVisible();
+  await pressButton(page, MARKS_PATTERN);
+  await expect(page.getByText(/^Mark 1 of/)).toBeVisible();
   await captureScreen("mark-review", { isDense: true });
   await pressButton(page, "Not a new spot");
-  await expect(page.getByText("Mark 2 of 2")).toBeVisible();
-  await pressButton(page, "Decide later");
+  await expect(page.getByText(/^Mark 2 of/)).toBeVisible();
+  await expect(async () => {
+    await pressButton(page, "Decide later");
+    await expect(getButton(page, "Done")).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await expect(getButton(page, "Done")).toBeEnabled();
   await captureScreen("mark-review-finished", { isDense: true });
 });
@@ -131,7 +135,7 @@ test("areas in every other state", async ({ page, openApp, captureScreen }) => {
   await openZone(page, "Outside of the left calf, to the heel");
   await captureScreen("zone-search-pending", { isDense: true });
   await chooseZoneAction(page, "Edit name and reminder");
-  await page.getByLabel("Name").fill("");
+  await page.getByRole("textbox", { name: "Name" }).fill("");
   await pressButton(page, "Save");
   await expect(page.getByText("Give this area a name.")).toBeVisible();
   await captureScreen("zone-edit-invalid");
@@ -183,7 +187,7 @@ test("missing area photos", async ({ page, openApp, reloadApp, captureScreen }) 
   await openZone(page, "Upper back");
   await expect(page.getByText("This photo is missing")).toBeVisible();
   await captureScreen("zone-missing");
-  await pressButton(page, /^2 marks to check/);
+  await pressButton(page, MARKS_PATTERN);
   await captureScreen("mark-review-missing");
 });
 

@@ -95,7 +95,7 @@ export function ZoneCanvas({
         >
           <ZoneImage photo={photo} size="full">
             {shadedRects.length > 0 && (
-              <Svg testID="uncompared-shading" width={width} height={height}>
+              <Svg testID="uncompared-shading" style={styles.shading} width={width} height={height}>
                 <Path
                   d={getRectsPath(shadedRects, frame)}
                   fill={colors.photoMask}
@@ -127,5 +127,6 @@ function getRectsPath(rects: PixelRect[], { width, height }: FrameSize): string 
 }
 
 const styles = StyleSheet.create({
+  shading: { position: "absolute", pointerEvents: "none" },
   frame: { alignSelf: "center", borderRadius: RADII.card, overflow: "hidden" },
 });

@@ -17,6 +17,7 @@ import { useToast } from "@/hooks/ui/useToast";
 import { useSetZonePhotoDate } from "@/hooks/zones/queries";
 import { useMarkSearch } from "@/hooks/zones/useMarkSearch";
 import { setCalendarDay } from "@/lib/rules/photos/calendarDays";
+import { getGroupPosition } from "@/lib/rules/spots/spotGroups";
 import type { SpotOverview } from "@/types/spotViews";
 import type { CheckedZonePhoto, ZoneDetail } from "@/types/zone";
 
@@ -112,10 +113,16 @@ export function ZoneHistory({
       <VirtualList
         // Choosing a photo at the end of the list scrolls back to it.
         key={photo.id}
-        items={spots.map((overview) => ({ key: overview.spot.id, type: "spot", overview }))}
-        renderItem={({ overview }) => (
+        items={spots.map((overview, index) => ({
+          key: overview.spot.id,
+          type: "spot",
+          overview,
+          groupPosition: getGroupPosition(index, spots.length),
+        }))}
+        renderItem={({ overview, groupPosition }) => (
           <SpotRow
             overview={overview}
+            groupPosition={groupPosition}
             onPress={() => navigation.navigate("SpotDetail", { spotId: overview.spot.id })}
           />
         )}

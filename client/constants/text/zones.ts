@@ -90,7 +90,7 @@ function formatLostMarks(markCount: number): string {
 }
 
 export const ZONE_CAPTURE_TEXT = {
-  followUpTip: "Match the pose, distance and light of the last photo.",
+  followUpTip: "Match the pose, distance and light of the earlier photo.",
   previewLabel: "The new photo",
   previewTip: "Check that the skin is sharp and evenly lit.",
   retake: "Retake",
@@ -110,7 +110,7 @@ export const ZONE_COMPARE_TEXT = {
   formatChangeLabel: (caption: string): string => `${caption}, choose another photo`,
   formatPickerTitle: (date: string): string => `Compare with ${date}`,
   aligning: "Lining up the photos…",
-  linked: "Pinch to zoom. Both photos follow, and show the same skin.",
+  linked: "Pinch to zoom. Both photos follow.",
   unlinked:
     "These photos do not line up, so each one zooms by itself. The pose, distance or light may differ too much.",
   failed: "These photos could not be lined up just now, so each one zooms by itself.",

@@ -1,1 +1,0 @@
-export { LocationCard as LocationPhotoCard } from "@/components/zones/LocationCard";

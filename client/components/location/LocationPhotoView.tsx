@@ -1,1 +1,0 @@
-export { LocationPhotoView } from "@/components/zones/LocationPhotoView";
