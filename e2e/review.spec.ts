@@ -122,3 +122,18 @@ test.describe("coin", () => {
     expect(Math.abs((await readMetric(page, "Size")) / SPOT_DIAMETER_MM - 2)).toBeLessThan(0.2);
   });
 });
+
+for (const label of ["Cancel", "Done"]) {
+  test(`stays in Review after a double tap on an editor's ${label}`, async ({ page, openApp }) => {
+    await openApp({ sample: "single" });
+    await openCapture(page, "Left shoulder mole");
+    await takePhoto(page);
+    await getButton(page, "Crop").click();
+
+    await getButton(page, label).dblclick({ delay: 40 });
+
+    // A click waits for the end of the double-tap interval, and fails if Review has closed.
+    await getButton(page, "Outline").click();
+    await expect(page.getByText(/^Found automatically/)).toBeVisible();
+  });
+}

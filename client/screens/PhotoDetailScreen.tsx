@@ -9,6 +9,7 @@ import { PhotoFields } from "@/components/photos/PhotoFields";
 import { PhotoFixNotice } from "@/components/photos/PhotoFixNotice";
 import { PhotoMeasurements } from "@/components/photos/PhotoMeasurements";
 import { PhotoStage } from "@/components/photos/PhotoStage";
+import { QualityNotice } from "@/components/photos/QualityNotice";
 import { ScaleConflictNotice } from "@/components/photos/ScaleConflictNotice";
 import { SpotPickerSheet } from "@/components/photos/SpotPickerSheet";
 import { Button } from "@/components/ui/Button";
@@ -130,6 +131,7 @@ function PhotoDetailForm({ detail, photo }: PhotoDetailFormProps): ReactElement 
         />
       )}
       <DateAnomalyNotice photo={photo} onCheckDate={() => setIsPickerOpen(true)} />
+      {photo.attention === null && <QualityNotice photo={photo} isLevelShown={false} />}
       <PhotoFixNotice
         photo={photo}
         baseline={detail.baseline}

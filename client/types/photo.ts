@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { type Comparison, type Measurement, sizeReferenceSchema } from "./analysis";
+import type { UnusableCause } from "./attention";
 import { calendarDaySchema } from "./calendarDay";
 import { photoEditsSchema } from "./photoEdits";
 import { noteSchema } from "./spot";
@@ -80,3 +81,5 @@ export interface EncodedPhoto {
   jpeg: Uint8Array;
   thumbnailJpeg: Uint8Array;
 }
+
+export type QualityProblem = UnusableCause | "centerSpot" | "moveCloser" | "moveBack";

@@ -120,8 +120,12 @@ test("follow-up from farther away", async ({ page, openApp, captureScreen }) => 
   await openApp({ sample: "single", coin: "silver", distanceMm: 70 });
   await openCapture(page, "Left shoulder mole");
   await takePhoto(page);
-  await expect(page.getByText("Taken from farther away?")).toBeVisible();
+  await expect(page.getByText("Does not match the baseline")).toBeVisible();
   await captureScreen("review-crop-suggestion");
+
+  await getButton(page, "Wrong spot?").click();
+  await captureScreen("review-wrong-spot");
+  await page.getByTestId("sheet").getByRole("button", { name: "Close" }).click();
 
   await getButton(page, "Crop to match").click();
   await expect(page.getByRole("img", { name: "Baseline photo", exact: true })).toBeVisible();

@@ -44,7 +44,10 @@ export async function applyEditor(page: Page): Promise<void> {
 
 /** Converts points of the editor's frame, which spans 0 to 1, to page coordinates. */
 async function getPagePoints(page: Page, framePoints: Point[]): Promise<Point[]> {
-  const box = await getBox(page.getByTestId("editor-frame"));
+  const frame = page.getByTestId("editor-frame");
+  // Waits until the frame takes touches, which it does not right after the tap that opened it.
+  await frame.hover();
+  const box = await getBox(frame);
   return framePoints.map(([x, y]) => [box.x + x * box.width, box.y + y * box.height]);
 }
 
@@ -72,6 +75,7 @@ export function traceCircle(page: Page, [x, y]: Point, radius: number): Promise<
 
 /** Moves two fingers about the frame's center, from `startGap` to `endGap` frame widths apart. */
 export async function pinchFrame(page: Page, startGap: number, endGap: number): Promise<void> {
+  await page.getByTestId("editor-frame").hover();
   const { x, y, width, height } = await getBox(page.getByTestId("editor-frame"));
   const center = { x: x + width / 2, y: y + height / 2 };
   await performPinch(page, center, { startGap: startGap * width, endGap: endGap * width });

@@ -1,13 +1,17 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { TEST_NOW } from "@tests/setup/createTestServices";
+import { dragInFrame, getCirclePoints, openEditor } from "@tests/setup/editorSteps";
 import { pickDateTime } from "@tests/setup/fakeViews";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, type PhotoSeed, seedSpot } from "@tests/setup/seedData";
+import { selectOption } from "@tests/setup/selectOption";
 import { getTimelinePhotos, openSpot, pressButton } from "@tests/setup/spotSteps";
 import { addHours } from "date-fns";
 import { Platform } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
+import { listSpots } from "@/lib/operations/spots/listSpots";
 
 const GROWN_PHOTO = { scene: { areaGrowthPct: 30 } };
 
@@ -58,6 +62,74 @@ describe("viewer", () => {
 
     expect(screen.getByRole("button", { name: "Area, –" })).toBeOnTheScreen();
   });
+});
+
+describe("time", () => {
+  it("turns to the earlier photo on a swipe to the right", async () => {
+    await openPhoto("Latest", [{ note: "First" }, { note: "Second" }]);
+
+    await act(async () => {
+      fireGestureHandler(getByGestureTestId("photo-swipe"), [{ translationX: 200, velocityX: 0 }]);
+    });
+
+    expect(await screen.findByDisplayValue("First")).toBeOnTheScreen();
+  });
+
+  it("asks before another photo replaces an unsaved note", async () => {
+    await openPhoto("Latest", [{}, {}]);
+    fireEvent.changeText(screen.getByLabelText("Note"), "Draft");
+
+    await pressButton("Earlier photo");
+    await pressButton("Discard");
+
+    await screen.findByRole("button", { name: "Earlier photo", disabled: true });
+    expect(screen.queryByDisplayValue("Draft")).toBeNull();
+  });
+});
+
+it("shares the photo", async () => {
+  const { services } = await openPhoto("Baseline", [{}]);
+
+  await pressButton("Share photo");
+
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toMatchObject([{ kind: "jpeg" }]));
+});
+
+it("makes a photo without a spot usable through the offered trace", async () => {
+  const { services, spotId } = await openPhoto("Baseline", [{ scene: { hasSpot: false } }]);
+
+  await openEditor("Trace the outline");
+  await dragInFrame(getCirclePoints([0.5, 0.5], 0.15));
+  await screen.findByText("Traced by you");
+  await pressButton("Done");
+
+  await screen.findByRole("button", { name: "Add scale" });
+  expect((await loadSpotDetail(services, spotId)).urgency).toBe("baselineOnly");
+  await waitFor(() => expect(services.imageProcessor.getUnreleasedImageCount()).toBe(0));
+});
+
+it("offers a choice between scales that disagree", async () => {
+  const photos = [20, 27].map((frameWidthMm) => ({ sizeReference: { frameWidthMm, coin: null } }));
+  await openPhoto("Latest", photos);
+
+  await pressButton(/^[56]\.\d mm, from /);
+
+  expect(await screen.findByRole("button", { name: /^Size, [56]\.\d mm$/ })).toBeOnTheScreen();
+});
+
+it("moves a photo to a new spot after naming the warning that goes with it", async () => {
+  const { services } = await openPhoto("Latest", [{}, GROWN_PHOTO]);
+
+  await pressButton("Move to another spot");
+  await pressButton("New spot");
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Wrist");
+  selectOption("Body area", "Upper back");
+  await pressButton("Save");
+  await screen.findByText(/This removes the Elevated warning/);
+  await pressButton("Move");
+
+  await screen.findByText("Photo moved");
+  expect(await listSpots(services)).toMatchObject([{ photoCount: 1 }, { photoCount: 1 }]);
 });
 
 describe("editing", () => {

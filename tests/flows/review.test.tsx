@@ -43,6 +43,12 @@ describe("results", () => {
     expect(screen.queryByRole("button", { name: /^Area, / })).toBeNull();
   });
 
+  it("says when a first photo's skin has too little pattern", async () => {
+    await launchReview({ scene: { hasSkinFeatures: false } });
+
+    expect(screen.getByText("Little pattern on this skin")).toBeOnTheScreen();
+  });
+
   it("shows a follow-up's metrics and that its distance was checked", async () => {
     await launchReview({ spot: { photos: [{}, {}] }, scene: { noiseSeed: 2 } });
 
@@ -169,6 +175,20 @@ describe("a full disk", () => {
     await screen.findByRole("button", { name: "Add follow-up" });
     expect(await loadPhotos(services, spotId)).toMatchObject([{ note: "Keep this" }]);
   });
+});
+
+it("drops the error of a failed save once an edit is measured", async () => {
+  const { services } = await launchReview();
+  services.disk.isFull = true;
+  await pressButton("Save");
+  await screen.findByText("Not enough space");
+
+  services.disk.isFull = false;
+  await openEditor("Crop");
+  await pressButton("Rotate");
+  await applyEditor();
+
+  expect(screen.queryByText("Not enough space")).toBeNull();
 });
 
 describe("leaving", () => {

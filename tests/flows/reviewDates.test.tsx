@@ -151,3 +151,24 @@ describe("baseline offer", () => {
     expect(queryOffer()).toBeNull();
   });
 });
+
+it("proposes the date in a file's name", async () => {
+  const { services } = await launchCapture();
+  services.photoPicker.queuePhoto(await renderSkinJpeg(), undefined, "IMG-20240203-WA0001.jpg");
+
+  await pressButton("Choose from photos");
+
+  expect(await screen.findByRole("button", { name: "Date taken, Feb 3, 2024" })).toBeOnTheScreen();
+  expect(screen.getByText(/^From the file's name/)).toBeOnTheScreen();
+});
+
+it.each([
+  [{ exposure: 0.08 }, /^Too dark/],
+  [{ blur: 0.02 }, /^Blurry/],
+])("names the problem of an import that precedes the baseline: %j", async (scene, text) => {
+  const { services } = await launchCapture({ spot: { photos: [{}] } });
+
+  await importPhoto(services, await renderSkinJpeg(scene), OLD_EXIF_DATE);
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});

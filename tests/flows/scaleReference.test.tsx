@@ -93,7 +93,7 @@ describe("coin", () => {
     await applyEditor();
 
     expectWithin5Percent(readMetric("Size"), SPOT_DIAMETER_MM);
-    expect(screen.queryByText("Taken from farther away?")).toBeNull();
+    expect(screen.queryByText("Does not match the baseline")).toBeNull();
   });
 
   it("keeps its scale through a later crop and rotation", async () => {

@@ -5,6 +5,7 @@ import { AttentionChip } from "@/components/attention/AttentionChip";
 import { AttentionReasons } from "@/components/attention/AttentionPanel";
 import { EarlierWarningNote } from "@/components/attention/EarlierWarningNote";
 import { PhotoFixNotice } from "@/components/photos/PhotoFixNotice";
+import { QualityNotice } from "@/components/photos/QualityNotice";
 import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
@@ -43,6 +44,7 @@ export function ReviewResults({ review, onChangeSpot }: ReviewResultsProps): Rea
       {isCorrectionCroppedOut(edits) && (
         <Notice tone="warning" message={REVIEW_TEXT.correctionOutsideCrop} />
       )}
+      <QualityNotice photo={photo} isLevelShown={isLevelKnown} />
       <PhotoFixNotice
         photo={photo}
         baseline={baseline}
@@ -75,6 +77,13 @@ export function ReviewResults({ review, onChangeSpot }: ReviewResultsProps): Rea
           icon="flag"
           title={REVIEW_TEXT.firstPhotoTitle}
           message={REVIEW_TEXT.firstPhotoMessage}
+        />
+      )}
+      {review.isSkinPlain && (
+        <Notice
+          icon="zoom-out"
+          title={REVIEW_TEXT.plainSkinTitle}
+          message={REVIEW_TEXT.plainSkinMessage}
         />
       )}
       <ReviewMetrics preview={preview} />

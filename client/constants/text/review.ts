@@ -1,3 +1,7 @@
+import type { QualityProblem } from "@/types/photo";
+
+import { getReasonText } from "./attention";
+
 export const REVIEW_TEXT = {
   photoLabel: "Your new photo",
   contourLabel: "Outline of the spot",
@@ -14,6 +18,10 @@ export const REVIEW_TEXT = {
   firstPhotoTitle: "First photo, nothing to compare yet",
   firstPhotoMessage:
     "It becomes this spot's baseline. If the spot is new or worries you, see a clinician now.",
+  qualityTitle: "This photo could be better",
+  plainSkinTitle: "Little pattern on this skin",
+  plainSkinMessage:
+    "Dapple checks distance by the skin around the spot. Zoom out to show more of it, or include a coin in every photo of this spot.",
   distanceChecked: "Distance and light were checked.",
   distanceCheckedByScale: "Distance was checked with the coin or ruler in both photos.",
   /** Says to save first, because Retake discards the photo that shows the change. */
@@ -34,6 +42,19 @@ export const REVIEW_TEXT = {
   symptomsTitle: "Noticed anything?",
   comparing: "Comparing photos again",
 } as const;
+
+export function getQualityProblemText(problem: QualityProblem): string {
+  switch (problem) {
+    case "centerSpot":
+      return "Off center: crop or retake it with the spot in the middle.";
+    case "moveCloser":
+      return "The spot is very small in the frame: crop it, or retake it closer.";
+    case "moveBack":
+      return "The spot fills the frame: show more of the skin around it.";
+    default:
+      return getReasonText({ kind: problem });
+  }
+}
 
 export const BASELINE_OFFER_TEXT = {
   accept: "Set as baseline",

@@ -12,14 +12,17 @@ export const CROP_TEXT = {
 
 export const CONTOUR_EDITOR_TEXT = {
   title: "Outline",
-  instruction: "Tap the right spot, or trace around its edge with a finger. Pinch to zoom.",
+  instruction: "Tap the spot, again for another outline, or trace around its edge. Pinch to zoom.",
   automatic: "Found automatically",
   tapped: "Found where you tapped",
+  seeded: "Found at the cross",
   formatStatus: (origin: string, confidence: string): string =>
     `${origin}, confidence ${confidence}`,
   noSpot: "No spot was found",
-  noSpotAtTap: "No spot was found there. Tap again, or trace it.",
-  emptyTrace: "That line does not go around anything. Trace all the way around the spot.",
+  noCandidate: "No other outline was found there. Trace around the spot's edge with a finger.",
+  notClosed: "That line does not go around anything. Trace all the way around the spot.",
+  tooSmall: "That outline is too small to measure. Crop closer, then trace it.",
+  nextCandidate: "Try another",
   smaller: "Smaller outline",
   larger: "Larger outline",
   backToAutomatic: "Back to automatic",

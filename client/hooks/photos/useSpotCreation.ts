@@ -24,6 +24,6 @@ export function useSpotCreation(onCreated: (spotId: string) => void): () => void
   return () =>
     runIfSlotFree(() => {
       knownIdsRef.current = overviews?.map(({ spot }) => spot.id) ?? null;
-      navigation.navigate("NewSpot", { shouldReturnToOpener: true });
+      navigation.navigate("NewSpot", { shouldSkipCapture: true });
     });
 }

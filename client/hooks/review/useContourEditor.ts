@@ -3,11 +3,18 @@ import type { ComposedGesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { scalePoint, translatePoint } from "@/lib/geometry/points";
+import { useLastDefined } from "@/hooks/ui/useLastDefined";
+import { REPEAT_TAP_DISTANCE } from "@/lib/analysis/contour/tapCandidates";
+import { getTraceErrorCode, type TraceErrorCode } from "@/lib/analysis/contour/traceError";
+import { getPointDistance, scalePoint, translatePoint } from "@/lib/geometry/points";
 import { getCentroid } from "@/lib/geometry/polygon";
 import { clampPoint, getViewportLimits } from "@/lib/rules/review/crop";
 import { getCropCorrection } from "@/lib/rules/review/photoEdits";
-import { convertToShotOffset, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
+import {
+  convertToCropPoint,
+  convertToShotOffset,
+  convertToShotPoint,
+} from "@/lib/rules/review/shotCoordinates";
 import type { ContourCorrection, Measurement } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 import type { PhotoEdits } from "@/types/photoEdits";
@@ -26,12 +33,16 @@ export interface ContourEditorState {
   correction: ContourCorrection | null;
   /** Null while `correction` is being measured, and after an error. */
   measurement: Measurement | null;
+  /** Why the last tap or trace left the outline as it was. */
+  rejection: TraceErrorCode | "noCandidate" | null;
   error: Error | null;
   /** In shot coordinates: the measured contour, or the trace until that is known. */
   contour: Point[];
   /** The trace in progress. */
   stroke: SharedValue<Point[]>;
   retryMeasurement: () => void;
+  /** Like one more tap on the outlined spot. */
+  selectNextCandidate: () => void;
   moveCorrection: (direction: Point) => void;
   /** Makes the scaled contour a trace. */
   resizeContour: (factor: number) => void;
@@ -40,23 +51,48 @@ export interface ContourEditorState {
 
 export function useContourEditor(target: DraftTarget, edits: PhotoEdits): ContourEditorState {
   const { crop } = edits;
-  const [correction, setCorrection] = useState(getCropCorrection(edits) && edits.correction);
-  const query = useMeasuredDraft(target, { ...edits, correction });
+  const [attempt, setAttempt] = useState(getCropCorrection(edits) && edits.correction);
+  const [traceErrorCode, setTraceErrorCode] = useState<TraceErrorCode | null>(null);
+  const query = useMeasuredDraft(target, { ...edits, correction: attempt });
   const limits = getViewportLimits(crop.center, [crop.fraction, crop.fraction]);
   const viewport = useViewport(crop, limits);
   const stroke = useSharedValue<Point[]>([]);
 
-  const measurement = query.data?.analysis.measurement ?? null;
+  const isTapEmpty =
+    attempt?.kind === "tap" && query.data?.analysis.measurement.contour.length === 0;
+  const lastAccepted = useLastDefined(isTapEmpty ? undefined : query.data);
+  const draft = isTapEmpty ? (lastAccepted ?? query.data) : query.data;
+  const correction = draft ? draft.edits.correction : attempt;
+  const measurement = draft?.analysis.measurement ?? null;
   const trace = correction?.kind === "trace" ? correction.contour : null;
   const contour =
     measurement?.contour.map((point) => convertToShotPoint(point, crop)) ?? trace ?? [];
 
-  function selectPoint(point: Point): void {
-    setCorrection({ kind: "tap", seedPoint: clampPoint(point, limits, 0) });
+  function setCorrection(nextCorrection: ContourCorrection | null): void {
+    setTraceErrorCode(null);
+    setAttempt(nextCorrection);
+  }
+
+  /** A repeated tap selects the next candidate, and the first again after the last. */
+  function selectCandidate(point: Point): void {
+    const seedPoint = clampPoint(point, limits, 0);
+    const isRepeated =
+      attempt?.kind === "tap" &&
+      !isTapEmpty &&
+      getPointDistance(seedPoint, attempt.seedPoint) <
+        REPEAT_TAP_DISTANCE * viewport.crop.get().fraction;
+    setCorrection(
+      isRepeated
+        ? { ...attempt, candidateIndex: (attempt.candidateIndex ?? -1) + 1 }
+        : { kind: "tap", seedPoint, candidateIndex: 0 },
+    );
   }
 
   function setTrace(points: Point[]): void {
-    setCorrection({ kind: "trace", contour: points.map((point) => clampPoint(point, limits, 0)) });
+    const path = points.map((point) => clampPoint(point, limits, 0));
+    const errorCode = getTraceErrorCode(path.map((point) => convertToCropPoint(point, crop)));
+    if (errorCode === null) setCorrection({ kind: "trace", contour: path });
+    else setTraceErrorCode(errorCode);
     stroke.set([]);
   }
 
@@ -81,8 +117,16 @@ export function useContourEditor(target: DraftTarget, edits: PhotoEdits): Contou
     const step = trace === null ? TAP_STEP : TRACE_STEP;
     const offset = convertToShotOffset([x * step, y * step], viewport.crop.get());
     if (trace !== null) return setTrace(trace.map((point) => translatePoint(point, offset)));
-    const origin = correction?.kind === "tap" ? correction.seedPoint : crop.center;
-    selectPoint(translatePoint(origin, offset));
+    const origin = attempt?.kind === "tap" ? attempt.seedPoint : crop.center;
+    setCorrection({
+      kind: "tap",
+      seedPoint: clampPoint(translatePoint(origin, offset), limits, 0),
+    });
+  }
+
+  function selectNextCandidate(): void {
+    if (attempt?.kind === "tap") selectCandidate(attempt.seedPoint);
+    else selectCandidate(contour.length > 0 ? getCentroid(contour) : crop.center);
   }
 
   function resizeContour(factor: number): void {
@@ -91,7 +135,7 @@ export function useContourEditor(target: DraftTarget, edits: PhotoEdits): Contou
   }
 
   const gesture = useEditorGesture(viewport, {
-    onTap: selectPoint,
+    onTap: selectCandidate,
     drag: { startDrag, moveDrag, endDrag },
   });
 
@@ -100,10 +144,12 @@ export function useContourEditor(target: DraftTarget, edits: PhotoEdits): Contou
     gesture,
     correction,
     measurement,
+    rejection: traceErrorCode ?? (isTapEmpty ? "noCandidate" : null),
     error: query.error,
     contour,
     stroke,
     retryMeasurement: () => void query.refetch(),
+    selectNextCandidate,
     moveCorrection,
     resizeContour,
     clearCorrection: () => setCorrection(null),

@@ -1,9 +1,11 @@
+import { isEqual } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useDerivedValue } from "react-native-reanimated";
 
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
 import { BusyCaption } from "@/components/review/BusyCaption";
-import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ChipButton } from "@/components/ui/ChipButton";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { formatFraction } from "@/constants/text/formats";
@@ -23,7 +25,7 @@ const RESIZE_FACTOR = 1.02;
 
 export function ContourEditor({ target, edits, onApply, onCancel }: EditorProps): ReactElement {
   const editor = useContourEditor(target, edits);
-  const { viewport, correction, measurement, contour, stroke } = editor;
+  const { viewport, correction, measurement, contour, stroke, rejection } = editor;
   const { crop, cropSide } = viewport;
   const path = useDerivedValue(() => {
     const view = { crop: crop.get(), cropSide };
@@ -31,14 +33,12 @@ export function ContourEditor({ target, edits, onApply, onCancel }: EditorProps)
     const cross = correction?.kind === "tap" ? buildCrossPath(correction.seedPoint, view) : "";
     return (contour.length > 0 ? `${buildLinePath(contour, view)}Z` : EMPTY_PATH) + cross;
   });
-  const hasCorrectionFailed = correction !== null && measurement?.contour.length === 0;
-  const failureText =
-    correction?.kind === "tap" ? CONTOUR_EDITOR_TEXT.noSpotAtTap : CONTOUR_EDITOR_TEXT.emptyTrace;
 
   return (
     <EditorLayout
       title={CONTOUR_EDITOR_TEXT.title}
-      isDoneDisabled={hasCorrectionFailed}
+      hasUnsavedWork={correction !== null && !isEqual(correction, edits.correction)}
+      isDoneDisabled={correction?.kind === "tap" && contour.length === 0}
       onDone={() => onApply({ correction })}
       onCancel={onCancel}
     >
@@ -53,13 +53,15 @@ export function ContourEditor({ target, edits, onApply, onCancel }: EditorProps)
           side={cropSide}
           label={contour.length > 0 ? REVIEW_TEXT.contourLabel : null}
         />
-        {measurement && <PhotoCaption text={getStatusText(measurement)} />}
+        {measurement && (
+          <PhotoCaption text={getStatusText(measurement, !isEqual(correction, edits.correction))} />
+        )}
         {!measurement && editor.error === null && <BusyCaption text={REVIEW_TEXT.measuring} />}
       </EditorFrame>
       <ErrorNotice error={editor.error} onRetry={editor.retryMeasurement} />
       <EditorInstruction
-        text={hasCorrectionFailed ? failureText : CONTOUR_EDITOR_TEXT.instruction}
-        isWarning={hasCorrectionFailed}
+        text={CONTOUR_EDITOR_TEXT[rejection ?? "instruction"]}
+        isWarning={rejection !== null}
       />
       <AdjustmentControls onMove={editor.moveCorrection}>
         <ResizeButtons
@@ -69,21 +71,32 @@ export function ContourEditor({ target, edits, onApply, onCancel }: EditorProps)
           onResize={editor.resizeContour}
         />
       </AdjustmentControls>
-      {correction !== null && (
-        <Button
-          variant="text"
-          icon="refresh-ccw"
-          label={CONTOUR_EDITOR_TEXT.backToAutomatic}
-          onPress={editor.clearCorrection}
+      <ButtonRow>
+        <ChipButton
+          icon="shuffle"
+          label={CONTOUR_EDITOR_TEXT.nextCandidate}
+          onPress={editor.selectNextCandidate}
         />
-      )}
+        {correction !== null && (
+          <ChipButton
+            icon="refresh-ccw"
+            label={CONTOUR_EDITOR_TEXT.backToAutomatic}
+            onPress={editor.clearCorrection}
+          />
+        )}
+      </ButtonRow>
     </EditorLayout>
   );
 }
 
-function getStatusText({ contour, isTraced, seedPoint, contourConfidence }: Measurement): string {
+function getStatusText(
+  { contour, isTraced, seedPoint, contourConfidence }: Measurement,
+  isChanged: boolean,
+): string {
   if (contour.length === 0) return CONTOUR_EDITOR_TEXT.noSpot;
   if (isTraced) return ATTENTION_TEXT.traced;
-  const origin = seedPoint === null ? CONTOUR_EDITOR_TEXT.automatic : CONTOUR_EDITOR_TEXT.tapped;
+  // A follow-up can have a seed point that the user never tapped.
+  const seededText = isChanged ? CONTOUR_EDITOR_TEXT.tapped : CONTOUR_EDITOR_TEXT.seeded;
+  const origin = seedPoint === null ? CONTOUR_EDITOR_TEXT.automatic : seededText;
   return CONTOUR_EDITOR_TEXT.formatStatus(origin, formatFraction(contourConfidence));
 }

@@ -77,6 +77,21 @@ it("keeps the files and the measurement when only the scale changes", async () =
   expect(await loadPhotos(spot.id)).toMatchObject([{ filePath, measurement, frameWidthMm: 20 }]);
 });
 
+it("keeps a tapped neighbor through a crop that centers it", async () => {
+  const scene = { neighborSpot: { centerMm: [5, 5], diameterMm: 3 } };
+  const { spot, baseline } = await seedImportedSpot(services, [scene]);
+  const correction = { kind: "tap", seedPoint: [0.25, 0.25], candidateIndex: 0 };
+  await editStoredPhoto(services, baseline.id, { correction });
+  const [tapped] = await loadPhotos(spot.id);
+
+  await editStoredPhoto(services, baseline.id, {
+    crop: { ...CROP, center: [0.25, 0.25], fraction: 0.5 },
+  });
+
+  const [{ measurement }] = await loadPhotos(spot.id);
+  expect(measurement.areaRatio / tapped.measurement.areaRatio).toBeCloseTo(4, 0);
+});
+
 it("rebuilds a lost square from the shot", async () => {
   const { spot, baseline } = await seedImportedSpot(services, [{}]);
   await services.fileStore.deleteFile(baseline.filePath);

@@ -1,10 +1,13 @@
 import { isEqual } from "es-toolkit";
 
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
-import { fitCoinCircle } from "@/lib/analysis/coin/fitCoinCircle";
+import { fitCoinCircleAsync } from "@/lib/analysis/coin/fitCoinCircle";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
-import { proposeCrop } from "@/lib/analysis/proposeCrop";
+import { measurePhotoAsync } from "@/lib/analysis/measurePhoto";
+import { proposeCropAsync } from "@/lib/analysis/proposeCrop";
+import { hasSkinPattern } from "@/lib/analysis/quality/skinPattern";
 import { encodePhoto, renderJpeg } from "@/lib/operations/storage/images";
+import { isPhotoUsable } from "@/lib/rules/attention/usability";
 import {
   clampCrop,
   createCenteredCrop,
@@ -14,7 +17,7 @@ import {
 } from "@/lib/rules/review/crop";
 import { getCropCorrection, getSizeReference } from "@/lib/rules/review/photoEdits";
 import { convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
-import type { SizeReference } from "@/types/analysis";
+import type { ContourCorrection, SizeReference } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 import type { EncodedPhoto } from "@/types/photo";
 import type { Crop, PhotoEdits } from "@/types/photoEdits";
@@ -22,7 +25,7 @@ import type { CoreServices, LoadedImage } from "@/types/services";
 
 import { analyzePhoto, type DraftAnalysis } from "./analyzePhoto";
 
-/** The long side of the copy that `fitCoinCircle` reads. */
+/** The long side of the copy that `fitCoinCircleAsync` reads. */
 const COIN_IMAGE_SIZE_PX = 512;
 
 export interface DraftSource {
@@ -39,6 +42,8 @@ export interface MeasuredDraft {
   analysis: DraftAnalysis;
   sizeReference: SizeReference | null;
   cropFraction: number;
+  /** A usable first photo has no scale, and too little skin pattern for later ones to align on. */
+  isSkinPlain: boolean;
 }
 
 /** Applies `edits` to the uncropped `shot` and measures the result. Nothing is stored. */
@@ -62,7 +67,39 @@ export async function measureDraft(
     correction: getCropCorrection(edits),
     sizeReference,
   });
-  return { edits, encodedPhoto, analysis, sizeReference, cropFraction: crop.fraction };
+  const isSkinPlain =
+    analysis.baselinePhotoId === null &&
+    sizeReference === null &&
+    isPhotoUsable(analysis) &&
+    !hasSkinPattern(decodeJpeg(encodedPhoto.thumbnailJpeg), analysis.measurement);
+  const draft = {
+    edits,
+    encodedPhoto,
+    analysis,
+    sizeReference,
+    cropFraction: crop.fraction,
+    isSkinPlain,
+  };
+  return { ...draft, edits: { ...edits, correction: await simplifyCorrection(draft) } };
+}
+
+/**
+ * Drops a tap's `candidateIndex` when the clearest outline under the tap is the same. The index
+ * counts from the automatic outline, which differs in another crop and in a later photo.
+ */
+async function simplifyCorrection(draft: MeasuredDraft): Promise<ContourCorrection | null> {
+  const { correction } = draft.edits;
+  const { seedPoint, contour } = draft.analysis.measurement;
+  if (correction?.kind !== "tap" || correction.candidateIndex === undefined || seedPoint === null) {
+    return correction;
+  }
+  const clearest = await measurePhotoAsync(decodeJpeg(draft.encodedPhoto.thumbnailJpeg), {
+    correction: { kind: "tap", seedPoint },
+    coin: draft.sizeReference?.coin ?? null,
+  });
+  return isEqual(clearest.contour, contour)
+    ? { kind: "tap", seedPoint: correction.seedPoint }
+    : correction;
 }
 
 /** Fits a crop to the spot, or returns the center square. */
@@ -75,7 +112,7 @@ export async function proposeSpotCrop(
     crop: getCropRect(shot, centerSquare),
     outputWidth: THUMBNAIL_SIZE_PX,
   });
-  const proposal = proposeCrop(decodeJpeg(jpeg));
+  const proposal = await proposeCropAsync(decodeJpeg(jpeg));
   if (proposal === null) return centerSquare;
 
   const center = convertToShotPoint(proposal.center, centerSquare);
@@ -92,9 +129,12 @@ export async function findCoinCircle(
   const outputWidth = (COIN_IMAGE_SIZE_PX * width) / Math.max(width, height);
   const image = decodeJpeg(await renderJpeg(imageProcessor, shot, { outputWidth }));
 
-  // `fitCoinCircle` measures from the top left corner, in image widths.
+  // `fitCoinCircleAsync` measures from the top left corner, in image widths.
   const [x, y] = tapPoint;
-  const circle = fitCoinCircle(image, [(x + width / 2) / width, (y + height / 2) / width]);
+  const circle = await fitCoinCircleAsync(image, [
+    (x + width / 2) / width,
+    (y + height / 2) / width,
+  ]);
   if (circle === null) return null;
   return {
     center: [circle.center[0] * width - width / 2, circle.center[1] * width - height / 2],

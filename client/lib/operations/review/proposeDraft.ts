@@ -14,7 +14,7 @@ import {
   getFollowUpCropFraction,
 } from "@/lib/rules/review/crop";
 import { convertToCropPoint, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
-import type { Alignment } from "@/types/analysis";
+import type { Alignment, ContourCorrection } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
 import type { Crop } from "@/types/photoEdits";
@@ -66,7 +66,11 @@ export async function proposeDraft(
   const draft =
     baseline === undefined
       ? await measureCrop(services, source, await proposeSpotCrop(services, source.shot))
-      : await proposeFollowUp(services, { ...source, baseline, origin });
+      : await proposeFollowUp(services, {
+          ...source,
+          baseline,
+          origin,
+        });
   assertNotDuplicate(photos, { ...identity, luminance: draft.analysis.measurement.luminance });
   return { draft, sourceHash };
 }
@@ -136,7 +140,7 @@ async function measureSameSpot(
   if (contour.length === 0) return automatic;
 
   const alignment = getAlignment(automatic);
-  const baselinePoint = getCentroid(contour);
+  const baselinePoint = seedPoint ?? getCentroid(contour);
   const unalignedPoint = knownPoint ? convertToCropPoint(knownPoint, crop) : baselinePoint;
   const point = alignment
     ? transformPoint(invertAlignment(alignment), baselinePoint)
@@ -144,7 +148,12 @@ async function measureSameSpot(
   const isOutlined = getDistanceToPolygon(point, automatic.analysis.measurement.contour) === 0;
   if (seedPoint === null && isOutlined) return automatic;
 
-  const correction = { kind: "tap", seedPoint: convertToShotPoint(point, crop) } as const;
+  const baselineCorrection = followUp.baseline.edits?.correction;
+  const correction: ContourCorrection = {
+    ...(baselineCorrection?.kind === "tap" && baselineCorrection),
+    kind: "tap",
+    seedPoint: convertToShotPoint(point, crop),
+  };
   const seeded = await measureDraft(services, followUp, { crop, correction, scaleMark: null });
   const isSeedTrusted = seedPoint !== null && alignment === null && hasClearContour(seeded);
   return getAlignment(seeded) !== null || isSeedTrusted ? seeded : automatic;
