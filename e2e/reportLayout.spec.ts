@@ -10,9 +10,11 @@ import { writeFile } from "node:fs/promises";
 import { PAGE_SIZES } from "@/lib/report/layout/metrics";
 import { renderReport } from "@/lib/report/renderReport";
 import type { PaperSize } from "@/types/report";
-import { MAX_LABEL_LENGTH } from "@/types/spot";
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "@/types/spot";
 
+import { getButton } from "./setup/appSteps";
 import { expect, test } from "./setup/fixtures";
+import { openReportBuilder, waitForReport } from "./setup/reportSteps";
 
 const PAPER_SIZES: PaperSize[] = ["a4", "letter"];
 const TIER_OPTIONS = {
@@ -58,6 +60,8 @@ for (const paperSize of PAPER_SIZES) {
             ...tierOptions,
             paperSize,
             personName: "Sample <b>'Name'</b> اسم",
+            birthDay: "1980-03-03",
+            history: repeatToLength(DEMANDING_TEXTS[1], MAX_NOTE_LENGTH),
           }),
         );
         await loadDocument(page, html, "print");
@@ -72,6 +76,24 @@ for (const paperSize of PAPER_SIZES) {
     }
   }
 }
+
+test("the default 40-spot report has at most 14 pages", async ({ page, openApp }, testInfo) => {
+  await openApp({ sample: "large" });
+  await openReportBuilder(page);
+  await getButton(page, "Preview").click();
+  await waitForReport(page);
+  const html = await page.getByTitle("Report preview").getAttribute("srcdoc");
+  const printedPage = await page.context().newPage();
+  await loadDocument(printedPage, html ?? "", "print");
+
+  const pdf = await printedPage.pdf({ preferCSSPageSize: true });
+  await writeFile(testInfo.outputPath("report.pdf"), pdf);
+
+  await expect(printedPage.locator(".spot-row")).toHaveCount(40);
+  await expect(printedPage.locator(".flagged-spot")).toHaveCount(5);
+  expect(countPdfPages(pdf)).toBeGreaterThan(5);
+  expect(countPdfPages(pdf)).toBeLessThanOrEqual(14);
+});
 
 test("the widest name and labels fit on the shorter paper", async ({ page }) => {
   const content = buildReportContent(buildWorstCaseSpots(DEMANDING_TEXTS.length), {
@@ -100,7 +122,7 @@ test("markup in a label and a note stays text", async ({ page }) => {
 
   await loadDocument(page, renderReport(content).html, "screen");
 
-  await expect(page.getByRole("heading", { level: 2 })).toHaveText(text);
+  await expect(page.locator(".spot-header").getByRole("heading")).toHaveText(text);
   await expect(page.locator(".user-note")).toHaveText(text);
   await expect(page.locator("script, img[src=x]")).toHaveCount(0);
 });

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 
 import { ReportForm } from "@/components/reports/ReportForm";
 import { QueryState } from "@/components/ui/QueryState";
-import { useSpotList } from "@/hooks/spots/queries";
+import { useReportChoices } from "@/hooks/reports/queries";
 import type { RootScreenProps } from "@/types/navigation";
 
 export function ReportBuilderScreen({ route }: RootScreenProps<"ReportBuilder">): ReactElement {
-  const spotsQuery = useSpotList();
+  const choicesQuery = useReportChoices();
 
   return (
-    <QueryState query={spotsQuery}>
-      {(spots) => <ReportForm spots={spots} initialSpotIds={route.params?.spotIds} />}
+    <QueryState query={choicesQuery}>
+      {(choices) => <ReportForm choices={choices} initialSpotIds={route.params?.spotIds} />}
     </QueryState>
   );
 }

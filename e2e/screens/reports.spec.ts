@@ -36,8 +36,31 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
   await captureScreen("reports-empty");
 
   await getButton(page, "New report").click();
-  await page.getByLabel("Your name (optional)").fill("Sample Name");
+  await expect(page.getByRole("radio", { name: /^Everything/ })).toBeVisible();
   await captureScreen("report-builder", { isDense: true });
+
+  await getButton(page, /^About you/).click();
+  await expect(page.getByLabel("Your name")).toBeVisible();
+  await captureScreen("report-person-empty");
+
+  await page.getByLabel("Your name").fill("Sample Name");
+  await getButton(page, /^Date of birth/).click();
+  await page.locator("input[type=date]").fill("1980-03-03");
+  await getButton(page, "Done").click();
+  await page.getByRole("textbox", { name: "History" }).fill("Two spots removed in 2019.");
+  await captureScreen("report-person", { isDense: true });
+
+  await getButton(page, "Save").click();
+  await getButton(page, /^Skin area photos/).click();
+  await page.getByRole("checkbox", { name: /^Upper back, Jan/ }).click();
+  await captureScreen("report-builder-zone-photos", { isDense: true });
+
+  await getButton(page, "Done").click();
+  await page.getByRole("radio", { name: /^Needs attention/ }).click();
+  await captureScreen("report-builder-needs-attention", { isDense: true });
+
+  await page.getByRole("checkbox", { name: /^Left calf/ }).scrollIntoViewIfNeeded();
+  await captureScreen("report-builder-spots", { isDense: true });
 
   await page.getByRole("button", { name: /Choose photos of Left shoulder mole/ }).click();
   await expect(page.getByRole("checkbox", { name: /Baseline$/ })).toBeChecked();
@@ -69,7 +92,6 @@ test("report preview from building to exported", async ({
 }) => {
   await openApp({ sample: "free", pro: "lifetime" });
   await openReportBuilder(page);
-  await page.getByLabel("Your name (optional)").fill("Sample Name");
 
   await setSwitches({ reads: "paused" });
   await getButton(page, "Preview").click();

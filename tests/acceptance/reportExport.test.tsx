@@ -20,6 +20,6 @@ it("acceptance 7: Export shares a PDF with the images, tables and disclaimer, an
   const content = Buffer.from(sharedFiles[0].bytes).toString();
   expect(content).toMatch(/<img src="data:image\/jpeg;base64,[^"]+" alt="Baseline/);
   expect(content).toMatch(/<img src="data:image\/jpeg;base64,[^"]+" alt="Latest/);
-  expect(content).toMatch(/<td data-title="Area"><p class="body">\+2\d%/);
+  expect(content).toMatch(/<td data-title="Area"><p class="small">\+2\d%/);
   expect(content).toContain("It is not a diagnosis and does not replace medical care.");
 });

@@ -1,4 +1,4 @@
-import { addMonths, max } from "date-fns";
+import { addMonths, max, parseISO } from "date-fns";
 
 import { buildSpotDetail } from "@/lib/operations/spotDetail/buildSpotDetail";
 import type { ReportContent, ReportSpot } from "@/lib/report/reportContent";
@@ -7,7 +7,7 @@ import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, Photo } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 import type { SymptomKind } from "@/types/symptom";
-import type { LocationPhoto } from "@/types/zone";
+import type { VisitFormValues } from "@/types/visit";
 
 import { buildComparison, buildMeasurement } from "./analysisRecords";
 import { buildPhotoRecord, buildSpotRecord } from "./records";
@@ -28,22 +28,37 @@ export interface SpotValues extends Partial<Spot> {
   baselineIndex?: number;
   symptomKinds?: SymptomKind[];
   isImageMissing?: boolean;
-  location?: Pick<LocationPhoto, "filePath" | "aspectRatio" | "marker">;
+  visits?: VisitFormValues[];
+  /** Its position on the report's one zone photo. */
+  marker?: Point;
 }
 
-/** A Pro report on A4 that includes every photo. Derived values come from the app's own rules. */
+/** A Pro report on A4 that pictures every photo. Derived values come from the app's own rules. */
 export function buildReportContent(
   spots: SpotValues[],
   overrides: Partial<ReportContent> = {},
 ): ReportContent {
+  const reportSpots = spots.map(buildReportSpot);
+  const markers = reportSpots.flatMap(({ detail, location }) =>
+    location ? [{ detail, marker: location.marker }] : [],
+  );
+  const zonePhoto = {
+    zoneName: "Back",
+    takenOn: "2026-01-08",
+    aspectRatio: 0.75,
+    image: IMAGE_URI,
+  };
   return {
     createdAt: REPORT_DATE,
     personName: "",
+    birthDay: null,
+    history: "",
     paperSize: "a4",
     isSummaryOnly: false,
     includeMeasurements: true,
     includeTrends: true,
-    spots: spots.map(buildReportSpot),
+    spots: reportSpots,
+    zonePhotos: markers.length > 0 ? [{ ...zonePhoto, markers }] : [],
     ...overrides,
   };
 }
@@ -54,7 +69,8 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     baselineIndex = 0,
     symptomKinds = [],
     isImageMissing = false,
-    location,
+    visits = [],
+    marker,
     ...fields
   } = values;
   const spot = buildSpotRecord({
@@ -83,21 +99,18 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
       spot,
       photos: storedPhotos,
       symptoms,
-      visits: [],
-      location: location
-        ? {
-            spotId: spot.id,
-            zoneId: "zone",
-            zonePhotoId: "zone-photo",
-            thumbnailPath: null,
-            ...location,
-          }
-        : null,
+      visits: visits.map((visit, index) => ({
+        ...visit,
+        id: `visit-${index}`,
+        spotId: spot.id,
+        visitedAt: parseISO(visit.visitedOn),
+      })),
+      location: null,
       olderActiveSpotCount: spotIndex,
     },
     {
       isPro: true,
-      reminderHour: 19,
+      reminderTime: { reminderHour: 19, reminderMinute: 0 },
       now: max([REPORT_DATE, ...storedPhotos.map(({ takenAt }) => takenAt)]),
     },
   );
@@ -107,7 +120,7 @@ function buildReportSpot(values: SpotValues, spotIndex: number): ReportSpot {
     detail,
     photos: detail.photos.map((photo) => ({ photo, image })),
     thumbnail: image,
-    locationImage: image,
+    location: marker ? { image: IMAGE_URI, marker } : null,
   };
 }
 

@@ -31,6 +31,8 @@ const CHANGED: PhotoValues = {
     relativeAreaPct: 1240,
     colorDeltaE: 14,
     hasLocalDarkening: true,
+    hasLocalLightening: true,
+    hasShapeChange: true,
     hasSpread: true,
     isScaleVerified: false,
   },
@@ -46,7 +48,7 @@ const HISTORIES: SpotValues[] = [
     photos: [{}, SCALED, CHANGED, { measurement: { luminance: 20, sharpness: 0.1, areaRatio: 0 } }],
     baselineIndex: 1,
     symptomKinds: ["itchy"],
-    location: { filePath: "location.jpg", aspectRatio: 0.75, marker: [0.3, 0.4] },
+    marker: [0.3, 0.4],
   },
   { photos: [] },
   {
@@ -56,6 +58,7 @@ const HISTORIES: SpotValues[] = [
   },
   { photos: range(45).map(() => SCALED) },
   { photos: [{}, {}] },
+  { status: "removed", visits: [{ visitedOn: "2026-06-01", outcome: "removed", note: "Healed." }] },
 ];
 
 /** Spots that combine the longest texts with every kind of photo history. */
@@ -65,7 +68,7 @@ export function buildWorstCaseSpots(spotCount: number): SpotValues[] {
     return {
       ...HISTORIES[index % HISTORIES.length],
       label: repeatToLength(text, MAX_LABEL_LENGTH),
-      notes: repeatToLength(text, MAX_NOTE_LENGTH),
+      notes: repeatToLength(text, index % 2 === 0 ? MAX_NOTE_LENGTH : MAX_LABEL_LENGTH),
       pin: {
         view: index % 4 === 0 ? "front" : "back",
         position: [0.36 + ((index * 7) % 28) / 100, 0.2 + ((index * 11) % 30) / 100],

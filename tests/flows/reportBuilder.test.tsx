@@ -1,6 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { openReportPreview, setUpBuilder, toggleControl } from "@tests/setup/reportSteps";
+import { renderApp } from "@tests/setup/renderApp";
+import {
+  openReportBuilder,
+  openReportPreview,
+  setUpBuilder,
+  toggleControl,
+} from "@tests/setup/reportSteps";
+import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { seedZone } from "@tests/setup/seedZones";
 import { pressButton } from "@tests/setup/spotSteps";
+
+import { updateSettings } from "@/lib/operations/settings/settings";
 
 describe("builder", () => {
   it("starts with the baseline and the latest photo selected", async () => {
@@ -45,12 +55,59 @@ describe("builder", () => {
     expect(await screen.findByRole("checkbox", { name: /^Ankle/ })).not.toBeChecked();
   });
 
-  it("puts the name in the report", async () => {
+  it("puts the saved name and history in the report", async () => {
     await setUpBuilder();
+    await pressButton(/^About you/);
+    fireEvent.changeText(await screen.findByLabelText("Your name"), "Sample Name");
+    fireEvent.changeText(screen.getByLabelText("History"), "Two removals");
+    await pressButton("Save");
+    await screen.findByRole("button", { name: /^About you, .*Sample Name/ });
 
-    fireEvent.changeText(screen.getByLabelText("Your name (optional)"), "Sample Name");
+    expect(await openReportPreview()).toMatch(/Sample Name[^]*Two removals/);
+  });
 
-    expect(await openReportPreview()).toContain("Sample Name");
+  it("starts with the date of birth that was saved before", async () => {
+    const services = await createOnboardedServices();
+    await seedSpot(services);
+    await updateSettings(services, { reportBirthDay: "1980-03-03" });
+    renderApp(services);
+    await openReportBuilder();
+
+    expect(await openReportPreview()).toContain("Born Mar 3, 1980");
+  });
+
+  it("selects only the spots that need attention with that preset", async () => {
+    await setUpBuilder({
+      spots: [{ label: "Ankle" }, { label: "Neck", photos: [{ symptomKinds: ["itchy"] }] }],
+    });
+
+    await toggleControl("radio", /^Needs attention, 1 spot/);
+
+    expect(screen.getAllByRole("checkbox", { checked: true })).toEqual([
+      screen.getByRole("checkbox", { name: /^Neck/ }),
+    ]);
+  });
+
+  it("selects archived spots with the preset Everything", async () => {
+    await setUpBuilder({ spots: [{}, { label: "Ankle", status: "archived" }] });
+
+    await toggleControl("radio", /^Everything/);
+
+    expect(screen.getByRole("checkbox", { name: /^Ankle/ })).toBeChecked();
+  });
+
+  it("adds a ticked zone photo to the report", async () => {
+    const services = await createOnboardedServices();
+    await seedSpot(services);
+    await seedZone(services, { photos: [{}] });
+    renderApp(services);
+    await openReportBuilder();
+
+    await pressButton(/^Skin area photos/);
+    await toggleControl("checkbox", /^Upper back, Feb 10, 2027/);
+    await pressButton("Done");
+
+    expect(await openReportPreview()).toContain('alt="Skin area on Feb 10, 2027"');
   });
 
   it.each([

@@ -40,7 +40,7 @@ describe("preview", () => {
 
     await pressButton("Preview");
 
-    expect(await screen.findByText("Photo 1 of 1")).toBeOnTheScreen();
+    expect(await screen.findByText("Picture 1 of 1")).toBeOnTheScreen();
   });
 
   it("stops building when its screen unmounts", async () => {
@@ -89,6 +89,24 @@ describe("preview", () => {
     await waitForWrites();
 
     expect(pdfPrinter.printJobs.map((printJob) => printJob.html)).toEqual([html]);
+  });
+
+  it("saves the PDF to a directory without opening the share sheet", async () => {
+    const { shareSheet } = await setUpPreview();
+
+    await pressButton("Save to a folder");
+
+    await screen.findByText("Saved to your folder");
+    expect(shareSheet).toMatchObject({ savedFiles: [{ kind: "pdf" }], sharedFiles: [] });
+  });
+
+  it("offers no directory when the share sheet has no saveToDirectory", async () => {
+    const { shareSheet } = await setUpBuilder();
+    delete shareSheet.saveToDirectory;
+
+    await openReportPreview();
+
+    expect(screen.queryByRole("button", { name: "Save to a folder" })).toBeNull();
   });
 
   it("explains a failed print", async () => {

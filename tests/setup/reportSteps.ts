@@ -31,7 +31,10 @@ export async function openReportPreview(): Promise<string> {
   return (await screen.findByTestId("html-preview")).props.html;
 }
 
-export async function toggleControl(role: "checkbox" | "switch", name: RegExp): Promise<void> {
+export async function toggleControl(
+  role: "checkbox" | "radio" | "switch",
+  name: RegExp,
+): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Notice } from "@/components/ui/Notice";
 import { ListSkeleton } from "@/components/ui/Skeleton";
+import { getAttentionLabel } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import type { SpotChoice } from "@/hooks/reports/useReportSelection";
@@ -67,6 +68,8 @@ function getCaption(
   { overview, requiredPhotoIds }: SpotChoice,
 ): string | null {
   if (photo.isBaseline) return REPORT_BUILDER_TEXT.baseline;
+  const warning = overview.assessment?.earlierWarning;
+  if (photo.id === warning?.photoId) return getAttentionLabel(warning.attention);
   if (photo.id === overview.latestPhoto?.id) return REPORT_BUILDER_TEXT.latest;
   return requiredPhotoIds.includes(photo.id) ? REPORT_BUILDER_TEXT.earliest : null;
 }

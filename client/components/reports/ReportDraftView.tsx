@@ -10,40 +10,56 @@ import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { getErrorText } from "@/constants/text/errors";
 import { REPORT_PREVIEW_TEXT } from "@/constants/text/reports";
+import { SHARE_TEXT } from "@/constants/text/share";
 import { useServices } from "@/contexts/ServicesContext";
 import { useReportExport } from "@/hooks/reports/useReportExport";
+import { useHeaderButton } from "@/hooks/ui/useHeader";
 import type { ReportDraft } from "@/lib/operations/reports/buildReport";
 
 export function ReportDraftView({ draft }: { draft: ReportDraft }): ReactElement {
   const navigation = useNavigation();
-  const { HtmlPreview } = useServices();
-  const { exportReport, isPrinting, isStored, error } = useReportExport(draft);
+  const { HtmlPreview, shareSheet } = useServices();
+  const { exportReport, printingTarget, isStored, error } = useReportExport(draft);
   const pageCountText = REPORT_PREVIEW_TEXT.formatPageCount(draft.pageCount, draft.paperSize);
+  const storageText = isStored ? REPORT_PREVIEW_TEXT.stored : REPORT_PREVIEW_TEXT.notShared;
+  useHeaderButton(
+    isStored && (
+      <Button
+        label={COMMON_TEXT.done}
+        variant="text"
+        isCompact
+        onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Reports" }))}
+      />
+    ),
+  );
 
   const footer = (
     <>
       {error === null ? (
         <View accessible aria-live="polite">
           <AppText variant="caption" color="textMuted" align="center">
-            {pageCountText} {isStored ? REPORT_PREVIEW_TEXT.stored : REPORT_PREVIEW_TEXT.notShared}
+            {pageCountText} {printingTarget === null ? storageText : REPORT_PREVIEW_TEXT.exporting}
           </AppText>
         </View>
       ) : (
         <Notice tone="error" {...getErrorText(error)} />
       )}
       <ButtonRow>
-        {isStored && (
+        {shareSheet.saveToDirectory && (
           <Button
-            label={COMMON_TEXT.done}
+            label={COMMON_TEXT.save}
+            aria-label={SHARE_TEXT.saveToDirectory}
+            icon="folder"
             variant="outline"
-            onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Reports" }))}
+            isBusy={printingTarget === "directory"}
+            onPress={() => exportReport("directory")}
           />
         )}
         <Button
-          label={isPrinting ? REPORT_PREVIEW_TEXT.exporting : REPORT_PREVIEW_TEXT.export}
+          label={REPORT_PREVIEW_TEXT.export}
           icon="share"
-          isBusy={isPrinting}
-          onPress={exportReport}
+          isBusy={printingTarget === "shareSheet"}
+          onPress={() => exportReport("shareSheet")}
         />
       </ButtonRow>
     </>

@@ -35,7 +35,7 @@ export function ReportList({ reports, spots }: ReportListProps): ReactElement {
           <ReportRow
             report={report}
             spotLabels={report.spotIds.flatMap((spotId) => labelsById.get(spotId) ?? [])}
-            onExport={() => exportReport(report)}
+            onExport={(target) => exportReport(report, target)}
             onMakeAgain={() => navigation.navigate("ReportBuilder", { spotIds: report.spotIds })}
             onDelete={() => requestDeletion(report)}
           />

@@ -6,21 +6,19 @@ import { ChipButton } from "@/components/ui/ChipButton";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconLabel } from "@/components/ui/IconLabel";
-import { formatDate, formatTime } from "@/constants/text/formats";
-import {
-  formatReportKind,
-  formatReportSize,
-  formatSpotLabels,
-  REPORT_LIST_TEXT,
-} from "@/constants/text/reports";
+import { formatCount, formatDate, formatTime } from "@/constants/text/formats";
+import { formatReportKind, formatSpotLabels, REPORT_LIST_TEXT } from "@/constants/text/reports";
+import { SHARE_TEXT } from "@/constants/text/share";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useServices } from "@/contexts/ServicesContext";
+import type { ExportTarget } from "@/hooks/reports/queries";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { StoredReport } from "@/lib/operations/reports/reports";
 
 interface ReportRowProps {
   report: StoredReport;
   spotLabels: string[];
-  onExport: () => void;
+  onExport: (target: ExportTarget) => void;
   onMakeAgain: () => void;
   onDelete: () => void;
 }
@@ -33,7 +31,8 @@ export function ReportRow({
   onDelete,
 }: ReportRowProps): ReactElement {
   const { colors } = useTheme();
-  const { createdAt, spotIds, photoIds, isFileMissing } = report;
+  const { shareSheet } = useServices();
+  const { createdAt, spotIds, isFileMissing } = report;
   const title = `${formatDate(createdAt)}, ${formatTime(createdAt)}`;
   const actionLabel = isFileMissing ? REPORT_LIST_TEXT.makeAgain : REPORT_LIST_TEXT.exportAgain;
 
@@ -47,7 +46,7 @@ export function ReportRow({
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="small">{formatSpotLabels(spotLabels)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatReportSize(spotIds.length, photoIds.length)} · {formatReportKind(report)}
+            {formatCount(spotIds.length, "spot")} · {formatReportKind(report)}
           </AppText>
           {isFileMissing && (
             <IconLabel
@@ -66,9 +65,17 @@ export function ReportRow({
           aria-label={REPORT_LIST_TEXT.formatActionLabel(actionLabel, title)}
           icon={isFileMissing ? "refresh-cw" : "share"}
           fill="surfaceRaised"
-          onPress={isFileMissing ? onMakeAgain : onExport}
+          onPress={isFileMissing ? onMakeAgain : () => onExport("shareSheet")}
           style={styles.mainAction}
         />
+        {shareSheet.saveToDirectory && !isFileMissing && (
+          <IconButton
+            icon="folder"
+            label={REPORT_LIST_TEXT.formatActionLabel(SHARE_TEXT.saveToDirectory, title)}
+            fill="surfaceRaised"
+            onPress={() => onExport("directory")}
+          />
+        )}
         <IconButton
           icon="trash-2"
           label={REPORT_LIST_TEXT.formatActionLabel(REPORT_LIST_TEXT.delete, title)}

@@ -4,41 +4,69 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { TextField } from "@/components/ui/TextField";
-import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
+import { formatPersonSummary, REPORT_BUILDER_TEXT } from "@/constants/text/reports";
+import { useReportPerson } from "@/hooks/reports/queries";
 import type { ReportOptions } from "@/types/navigation/reports";
-import { MAX_LABEL_LENGTH } from "@/types/spot";
 
-export type ReportSettings = Omit<ReportOptions, "spotIds" | "photoIds">;
+export type ReportSettings = Required<
+  Pick<ReportOptions, "zonePhotoIds" | "includeMeasurements" | "includeTrends">
+>;
 
 interface ReportSettingsFieldsProps {
   settings: ReportSettings;
   isSummaryOnly: boolean;
+  /** Null when there is no zone photo to choose. */
+  onChooseZonePhotos: (() => void) | null;
   onChange: (settings: ReportSettings) => void;
 }
 
 export function ReportSettingsFields({
   settings,
   isSummaryOnly,
+  onChooseZonePhotos,
   onChange,
 }: ReportSettingsFieldsProps): ReactElement {
   const navigation = useNavigation();
-  const { personName, includeMeasurements, includeTrends } = settings;
+  const person = useReportPerson();
+  const { zonePhotoIds, includeMeasurements, includeTrends } = settings;
 
   return (
     <>
-      <TextField
-        label={REPORT_BUILDER_TEXT.name}
-        hint={REPORT_BUILDER_TEXT.nameHint}
-        value={personName}
-        maxLength={MAX_LABEL_LENGTH}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={(text) => onChange({ ...settings, personName: text })}
-      />
-      {isSummaryOnly ? (
+      <SectionCard title={REPORT_BUILDER_TEXT.include} isList>
+        <ListRow
+          icon="user"
+          title={REPORT_BUILDER_TEXT.person}
+          subtitle={formatPersonSummary(person)}
+          onPress={() => navigation.navigate("ReportPerson")}
+        />
+        {onChooseZonePhotos && (
+          <ListRow
+            icon="maximize"
+            title={REPORT_BUILDER_TEXT.zonePhotos}
+            subtitle={REPORT_BUILDER_TEXT.formatZonePhotoCount(zonePhotoIds.length)}
+            onPress={onChooseZonePhotos}
+          />
+        )}
+        {!isSummaryOnly && (
+          <>
+            <ListRow
+              icon="grid"
+              title={REPORT_BUILDER_TEXT.tables}
+              subtitle={REPORT_BUILDER_TEXT.tablesSubtitle}
+              isChecked={includeMeasurements}
+              onPress={() => onChange({ ...settings, includeMeasurements: !includeMeasurements })}
+            />
+            <ListRow
+              icon="trending-up"
+              title={REPORT_BUILDER_TEXT.trends}
+              subtitle={REPORT_BUILDER_TEXT.trendsSubtitle}
+              isChecked={includeTrends}
+              onPress={() => onChange({ ...settings, includeTrends: !includeTrends })}
+            />
+          </>
+        )}
+      </SectionCard>
+      {isSummaryOnly && (
         <Notice
           icon="lock"
           title={REPORT_BUILDER_TEXT.freeTitle}
@@ -50,23 +78,6 @@ export function ReportSettingsFields({
             },
           ]}
         />
-      ) : (
-        <SectionCard title={REPORT_BUILDER_TEXT.include} isList>
-          <ListRow
-            icon="grid"
-            title={REPORT_BUILDER_TEXT.tables}
-            subtitle={REPORT_BUILDER_TEXT.tablesSubtitle}
-            isChecked={includeMeasurements}
-            onPress={() => onChange({ ...settings, includeMeasurements: !includeMeasurements })}
-          />
-          <ListRow
-            icon="trending-up"
-            title={REPORT_BUILDER_TEXT.trends}
-            subtitle={REPORT_BUILDER_TEXT.trendsSubtitle}
-            isChecked={includeTrends}
-            onPress={() => onChange({ ...settings, includeTrends: !includeTrends })}
-          />
-        </SectionCard>
       )}
     </>
   );

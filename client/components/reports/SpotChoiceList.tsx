@@ -34,8 +34,6 @@ export function SpotChoiceList({
         data={selection.choices}
         keyExtractor={({ overview }) => overview.spot.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -50,7 +48,9 @@ export function SpotChoiceList({
                 }
                 variant="text"
                 isCompact
-                onPress={() => selection.setAllSelected(!hasSelection)}
+                onPress={() =>
+                  selection.setSpotIds(hasSelection ? [] : selection.presets.everything)
+                }
               />
             </View>
           </View>

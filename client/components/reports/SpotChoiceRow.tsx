@@ -41,7 +41,9 @@ export function SpotChoiceRow({
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
   const { clock } = useServices();
-  const { spot, latestPhoto, assessment } = choice.overview;
+  const { spot, latestPhoto, urgency } = choice.overview;
+  // The level of a removed spot's last photo is not current.
+  const assessment = urgency === "removed" ? null : choice.overview.assessment;
   const subtitle = compact([
     formatLocation(spot),
     SPOT_STATUS_LABELS[spot.status],

@@ -1,8 +1,10 @@
+import { compact } from "es-toolkit";
+
 import { MAX_REPORT_PHOTO_COUNT } from "@/constants/thresholds";
 import type { Progress } from "@/types/progress";
-import type { PaperSize, Report } from "@/types/report";
+import type { PaperSize, Report, ReportPerson } from "@/types/report";
 
-import { formatCount, formatDecimal } from "./formats";
+import { formatCount, formatDate, formatDecimal } from "./formats";
 
 const MAX_LISTED_LABEL_COUNT = 2;
 const PAPER_SIZE_LABELS: Record<PaperSize, string> = { a4: "A4", letter: "Letter" };
@@ -29,16 +31,26 @@ export const REPORT_LIST_TEXT = {
 } as const;
 
 export const REPORT_BUILDER_TEXT = {
-  name: "Your name (optional)",
-  nameHint: "Shown on every page.",
+  presets: "Start from",
+  presetLabels: { needsAttention: "Needs attention", everything: "Everything" },
+  formatPresetCount: (spotCount: number): string =>
+    spotCount === 0 ? "None flagged" : formatCount(spotCount, "spot"),
+  person: "About you",
+  zonePhotos: "Skin area photos",
+  formatZonePhotoCount: (chosenCount: number): string =>
+    chosenCount === 0
+      ? "None. Add wide photos with numbered spots"
+      : formatCount(chosenCount, "photo"),
+  zonePhotosExplanation:
+    "Wide photos show more of you, so only the ones that you tick are included.",
   include: "Include",
   tables: "Measurement tables",
-  tablesSubtitle: "Size, color and border of every photo",
+  tablesSubtitle: "Size, area, color and border",
   trends: "Trend charts",
   trendsSubtitle: "How each spot changed over time",
   freeTitle: "Free reports are summaries",
   freeMessage:
-    "You get each spot's baseline and latest photos, level and notes. Pro adds your choice of photos, measurement tables and trend charts.",
+    "You get each spot's key photos, level and notes. Pro adds your choice of photos, measurement tables and trend charts.",
   seePro: "See Dapple Pro",
   spots: "Spots",
   selectAll: "Select all",
@@ -60,25 +72,47 @@ export const REPORT_BUILDER_TEXT = {
   preview: "Preview",
 } as const;
 
+export const REPORT_PERSON_TEXT = {
+  introduction: "All optional. Dapple keeps these on your phone for your next report.",
+  name: "Your name",
+  nameHint: "Shown on every page.",
+  birthDay: "Date of birth",
+  birthDayPlaceholder: "Not included",
+  clearBirthDay: "Remove date of birth",
+  history: "History",
+  historyPlaceholder: "Earlier skin treatments, family history, sunburns, medicines",
+  historyHint: "Anything that a clinician should know. Shown on the first page.",
+} as const;
+
 export const REPORT_PREVIEW_TEXT = {
   previewLabel: "Report preview",
   building: "Making your report",
   formatProgress: (progress: Progress | null): string =>
     progress === null
       ? "Reading your spots"
-      : `Photo ${progress.completedCount + 1} of ${progress.totalCount}`,
+      : `Picture ${progress.completedCount + 1} of ${progress.totalCount}`,
   changeSelection: "Change what's included",
   formatPageCount: (pageCount: number, paperSize: PaperSize): string =>
     `${formatCount(pageCount, "page")}, ${PAPER_SIZE_LABELS[paperSize]}.`,
   notShared: "Nothing is shared until you export.",
   stored: "A copy is saved in Reports.",
   export: "Export",
-  exporting: "Making the PDF",
+  exporting: "Making the PDF.",
 } as const;
 
 /** "3 spots · 6 photos" */
 export function formatReportSize(spotCount: number, photoCount: number): string {
   return `${formatCount(spotCount, "spot")} · ${formatCount(photoCount, "photo")}`;
+}
+
+/** "Sample Name · Mar 3, 1980 · History". The name is isolated, so that it cannot reorder the rest. */
+export function formatPersonSummary({ personName, birthDay, history }: ReportPerson): string {
+  const parts = compact([
+    personName !== "" && `\u2068${personName}\u2069`,
+    birthDay !== null && formatDate(birthDay),
+    history.trim() !== "" && REPORT_PERSON_TEXT.history,
+  ]);
+  return parts.length > 0 ? parts.join(" · ") : "Add your name, date of birth and history";
 }
 
 export function formatReportKind(report: Report): string {
@@ -100,5 +134,6 @@ export function formatSpotLabels(labels: string[]): string {
 
 export const REPORTS_TITLES = {
   ReportBuilder: "New report",
+  ReportPerson: REPORT_BUILDER_TEXT.person,
   ReportPreview: "Preview",
 } as const;

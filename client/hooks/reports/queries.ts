@@ -8,12 +8,17 @@ import {
 import { useLocales } from "expo-localization";
 import { useState } from "react";
 
+import { SHARE_TEXT } from "@/constants/text/share";
 import { useServices } from "@/contexts/ServicesContext";
 import { type RecordMutation, RECORDS_KEY, useRecordMutation } from "@/hooks/app/useRecordMutation";
+import { useSettings } from "@/hooks/settings/queries";
+import { useToast } from "@/hooks/ui/useToast";
 import { buildReport, type ReportDraft } from "@/lib/operations/reports/buildReport";
+import { loadReportChoices, type ReportChoices } from "@/lib/operations/reports/reportChoices";
 import {
   deleteReport,
   listReports,
+  saveReport,
   shareReport,
   type StoredReport,
   storeReport,
@@ -21,7 +26,7 @@ import {
 import { getPaperSize } from "@/lib/rules/reports/paperSize";
 import type { ReportOptions } from "@/types/navigation/reports";
 import type { Progress } from "@/types/progress";
-import type { Report } from "@/types/report";
+import type { Report, ReportPerson } from "@/types/report";
 
 const REPORTS_KEY = [RECORDS_KEY, "reports"];
 
@@ -29,6 +34,22 @@ const REPORTS_KEY = [RECORDS_KEY, "reports"];
 export function useReportList(): UseQueryResult<StoredReport[]> {
   const services = useServices();
   return useQuery({ queryKey: REPORTS_KEY, queryFn: () => listReports(services) });
+}
+
+export function useReportChoices(): UseQueryResult<ReportChoices> {
+  const services = useServices();
+  return useQuery({
+    queryKey: [RECORDS_KEY, "reportChoices"],
+    queryFn: () => loadReportChoices(services),
+    // The builder takes its initial selection from the first result, which must not be stale.
+    gcTime: 0,
+  });
+}
+
+/** The details that the builder remembers. */
+export function useReportPerson(): ReportPerson {
+  const { reportPersonName, reportBirthDay, reportHistory } = useSettings();
+  return { personName: reportPersonName, birthDay: reportBirthDay, history: reportHistory };
 }
 
 /**
@@ -56,11 +77,22 @@ export function useStoreReport(): RecordMutation<ReportDraft, Report> {
   return useRecordMutation(storeReport);
 }
 
-export function useShareReport(): UseMutationResult<void, Error, Report> {
+export type ExportTarget = "shareSheet" | "directory";
+
+/** Confirms a copy in a directory with a toast. The share sheet does not report its outcome. */
+export function useSendReport(): UseMutationResult<
+  void,
+  Error,
+  { report: Report; target: ExportTarget }
+> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const { showToast } = useToast();
   return useMutation({
-    mutationFn: (report: Report) => shareReport(services, report),
+    async mutationFn({ report, target }) {
+      if (target === "shareSheet") await shareReport(services, report);
+      else if (await saveReport(services, report)) showToast(SHARE_TEXT.savedToDirectory);
+    },
     // The failure may be a missing PDF, which the list shows.
     onError: () => queryClient.invalidateQueries({ queryKey: REPORTS_KEY }),
   });

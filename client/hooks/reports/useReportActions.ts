@@ -4,15 +4,15 @@ import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useToast } from "@/hooks/ui/useToast";
 import type { Report } from "@/types/report";
 
-import { useDeleteReport, useShareReport } from "./queries";
+import { type ExportTarget, useDeleteReport, useSendReport } from "./queries";
 
 export interface ReportActions {
-  exportReport: (report: Report) => void;
+  exportReport: (report: Report, target: ExportTarget) => void;
   requestDeletion: (report: Report) => void;
 }
 
 export function useReportActions(): ReportActions {
-  const shareReport = useShareReport();
+  const sendReport = useSendReport();
   const deleteReport = useDeleteReport();
   const requestConfirmation = useConfirmation();
   const { showToast, showError } = useToast();
@@ -24,8 +24,8 @@ export function useReportActions(): ReportActions {
     showToast(REPORT_LIST_TEXT.deleted);
   }
 
-  const exportReport = useExclusiveAction((report: Report) =>
-    shareReport.mutateAsync(report).catch(showError),
+  const exportReport = useExclusiveAction((report: Report, target: ExportTarget) =>
+    sendReport.mutateAsync({ report, target }).catch(showError),
   );
   const requestDeletion = useExclusiveAction((report: Report) =>
     confirmAndDelete(report).catch(showError),

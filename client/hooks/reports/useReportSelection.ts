@@ -2,13 +2,15 @@ import { partition, xor } from "es-toolkit";
 import { useState } from "react";
 
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
-import { sortByUrgency } from "@/lib/rules/attention/urgency";
+import type { ReportChoices } from "@/lib/operations/reports/reportChoices";
 import {
   getDefaultPhotoIds,
   getIncludedPhotoIds,
   getRequiredPhotoIds,
 } from "@/lib/rules/reports/reportPhotos";
 import type { SpotOverview } from "@/types/spotViews";
+
+export type ReportPreset = "needsAttention" | "everything";
 
 export interface SpotChoice {
   overview: SpotOverview;
@@ -19,19 +21,20 @@ export interface SpotChoice {
 }
 
 export interface ReportSelection {
-  /** Active spots first, each group in the order of the report. */
+  /** Archived spots last, and otherwise in the order of the report. */
   choices: SpotChoice[];
   spotIds: string[];
   photoIds: string[];
+  /** The ids of the spots that each preset selects. */
+  presets: Record<ReportPreset, string[]>;
   toggleSpot: (spotId: string) => void;
-  setAllSelected: (isSelected: boolean) => void;
+  setSpotIds: (spotIds: string[]) => void;
   setPhotoIds: (spotId: string, photoIds: string[]) => void;
 }
 
 interface ReportSelectionOptions {
-  spots: SpotOverview[];
-
-  /** Defaults to the active spots. */
+  spots: ReportChoices["spots"];
+  /** Defaults to every spot that is not archived. */
   initialSpotIds: string[] | undefined;
   isSummaryOnly: boolean;
 }
@@ -41,27 +44,21 @@ export function useReportSelection({
   initialSpotIds,
   isSummaryOnly,
 }: ReportSelectionOptions): ReportSelection {
-  const [activeSpots, archivedSpots] = partition(
-    sortByUrgency(spots),
-    ({ spot }) => SPOT_STATUS_RULES[spot.status].isInDefaultReport,
+  const [defaultSpots, archivedSpots] = partition(
+    spots,
+    ({ overview }) => SPOT_STATUS_RULES[overview.spot.status].isInDefaultReport,
   );
   const [selectedSpotIds, setSelectedSpotIds] = useState(
-    initialSpotIds ?? activeSpots.map(({ spot }) => spot.id),
+    initialSpotIds ?? listSpotIds(defaultSpots),
   );
   const [chosenPhotoIds, setChosenPhotoIds] = useState<Record<string, string[] | undefined>>({});
 
   const selectedSpotIdSet = new Set(selectedSpotIds);
-  const choices = [...activeSpots, ...archivedSpots].map((overview) => {
-    const { spot, latestPhoto } = overview;
-    const keyPhotoIds = {
-      earliestId: overview.earliestPhotoId,
-      baselineId: spot.baselinePhotoId,
-      latestId: latestPhoto?.id ?? null,
-    };
-    const chosenIds = chosenPhotoIds[spot.id] ?? getDefaultPhotoIds(keyPhotoIds);
+  const choices = [...defaultSpots, ...archivedSpots].map(({ overview, keyPhotoIds }) => {
+    const chosenIds = chosenPhotoIds[overview.spot.id] ?? getDefaultPhotoIds(keyPhotoIds);
     return {
       overview,
-      isSelected: selectedSpotIdSet.has(spot.id),
+      isSelected: selectedSpotIdSet.has(overview.spot.id),
       photoIds: getIncludedPhotoIds(keyPhotoIds, chosenIds, isSummaryOnly),
       requiredPhotoIds: getRequiredPhotoIds(keyPhotoIds),
     };
@@ -70,12 +67,19 @@ export function useReportSelection({
 
   return {
     choices,
-    spotIds: selectedChoices.map(({ overview }) => overview.spot.id),
+    spotIds: listSpotIds(selectedChoices),
     photoIds: selectedChoices.flatMap(({ photoIds }) => photoIds),
+    presets: {
+      needsAttention: listSpotIds(spots.filter(({ overview }) => overview.needsAttention)),
+      everything: listSpotIds(spots),
+    },
     toggleSpot: (spotId) => setSelectedSpotIds((spotIds) => xor(spotIds, [spotId])),
-    setAllSelected: (isSelected) =>
-      setSelectedSpotIds(isSelected ? spots.map(({ spot }) => spot.id) : []),
+    setSpotIds: setSelectedSpotIds,
     setPhotoIds: (spotId, photoIds) =>
       setChosenPhotoIds((previous) => ({ ...previous, [spotId]: photoIds })),
   };
+}
+
+function listSpotIds(entries: { overview: SpotOverview }[]): string[] {
+  return entries.map(({ overview }) => overview.spot.id);
 }

@@ -1,4 +1,6 @@
-import type { PaperSize } from "@/types/report";
+import type { CalendarDay } from "@/types/calendarDay";
+import type { Point } from "@/types/geometry";
+import type { PaperSize, ReportPerson } from "@/types/report";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 /** A `data:` URI, or null when the file is missing or unreadable. */
@@ -13,17 +15,28 @@ export interface ReportSpot {
   detail: SpotDetail;
   /** The included photos, oldest first. */
   photos: ReportPhoto[];
+  /** Only a flagged spot has one. */
   thumbnail: EmbeddedImage;
-  locationImage: EmbeddedImage;
+  /** A flagged spot's position on a zone photo that the report includes. */
+  location: { image: string; marker: Point } | null;
 }
 
-export interface ReportContent {
+export interface ReportZonePhoto {
+  zoneName: string;
+  takenOn: CalendarDay;
+  aspectRatio: number;
+  image: EmbeddedImage;
+  /** The spots of the report that the photo shows. */
+  markers: { detail: SpotDetail; marker: Point }[];
+}
+
+export interface ReportContent extends ReportPerson {
   createdAt: Date;
-  /** Empty for no name. */
-  personName: string;
   paperSize: PaperSize;
   isSummaryOnly: boolean;
   includeMeasurements: boolean;
   includeTrends: boolean;
+  /** Most urgent first. */
   spots: ReportSpot[];
+  zonePhotos: ReportZonePhoto[];
 }

@@ -1,18 +1,17 @@
-import { fromByteArray as encodeBase64 } from "base64-js";
-import { delay, sumBy } from "es-toolkit";
+import { compact } from "es-toolkit";
 
-import { renderStoredJpeg } from "@/lib/operations/storage/images";
-import { assertNotCancelled } from "@/lib/operations/storage/writeQueue";
-import type { EmbeddedImage, ReportPhoto, ReportSpot } from "@/lib/report/reportContent";
-import { isFeaturedPhoto } from "@/lib/report/spot/photos";
-import { hasErrorCode } from "@/types/errors";
-import type { ProgressListener } from "@/types/progress";
-import type { CoreServices } from "@/types/services";
+import { PHOTO_SIZE_PX } from "@/constants/thresholds";
+import type { EmbeddedImage, ReportContent, ReportZonePhoto } from "@/lib/report/reportContent";
+import { getSpotGroup } from "@/lib/report/spotGroups";
+import type { Point } from "@/types/geometry";
+import type { FileServices } from "@/types/services";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
-/** About 200 dpi at each printed size. */
-const IMAGE_WIDTHS_PX = { featured: 720, gallery: 480, thumbnail: 112 };
-const JPEG_QUALITY = 0.8;
+import { type BuildControl, embedImages, type ImageRequest } from "./embedImages";
+import type { NamedZonePhoto } from "./reportChoices";
+
+/** A flagged spot keeps every pixel, so that a clinician can zoom into the PDF. */
+const SIDES_PX = { flagged: PHOTO_SIZE_PX, other: 600, thumbnail: 128, location: 800, zone: 1600 };
 
 export interface SpotSelection {
   detail: SpotDetail;
@@ -20,63 +19,77 @@ export interface SpotSelection {
   photos: TimelinePhoto[];
 }
 
-export interface BuildControl {
-  onProgress?: ProgressListener;
-  signal?: AbortSignal;
+export interface ZoneSelection extends Pick<ReportZonePhoto, "markers"> {
+  zonePhoto: NamedZonePhoto;
 }
 
-/** Decodes one image at a time, which bounds the memory use. Progress counts the photos. */
+interface SpotRequests {
+  photos: ImageRequest[];
+  thumbnail: ImageRequest | null;
+  location: (ImageRequest & { marker: Point }) | null;
+}
+
 export async function embedReportImages(
-  services: CoreServices,
-  selections: SpotSelection[],
-  { onProgress, signal }: BuildControl,
-): Promise<ReportSpot[]> {
-  const totalCount = sumBy(selections, ({ photos }) => photos.length);
-  let completedCount = 0;
+  services: FileServices,
+  { spots, zones }: { spots: SpotSelection[]; zones: ZoneSelection[] },
+  control: BuildControl,
+): Promise<Pick<ReportContent, "spots" | "zonePhotos">> {
+  const spotRequests = spots.map((spot) => createSpotRequests(spot, zones));
+  const zoneRequests = zones.map(({ zonePhoto }) => ({
+    path: zonePhoto.filePath,
+    sidePx: SIDES_PX.zone,
+  }));
+  const requests = compact([
+    ...spotRequests.flatMap(({ photos, thumbnail, location }) => [...photos, thumbnail, location]),
+    ...zoneRequests,
+  ]);
+  const images = await embedImages(services, requests, control);
 
-  async function embedImage(path: string | undefined, widthPx: number): Promise<EmbeddedImage> {
-    assertNotCancelled(signal);
-    return path === undefined ? null : renderDataUri(services, path, widthPx);
+  function getImage(request: ImageRequest | null): EmbeddedImage {
+    return (request && images.get(request)) ?? null;
   }
 
-  const spots: ReportSpot[] = [];
-  for (const { detail, photos } of selections) {
-    const reportPhotos: ReportPhoto[] = [];
-    for (const photo of photos) {
-      onProgress?.({ completedCount, totalCount });
-      // Yields to the event loop, so that progress renders and Back responds between photos.
-      await delay(0);
-      const widthPx = IMAGE_WIDTHS_PX[isFeaturedPhoto(photo, detail) ? "featured" : "gallery"];
-      reportPhotos.push({ photo, image: await embedImage(photo.filePath, widthPx) });
-      completedCount += 1;
-    }
-    // A photo that the user left out must not appear as the thumbnail either.
-    const newestPhoto = reportPhotos.filter(({ image }) => image !== null).at(-1)?.photo;
-    const thumbnail =
-      (await embedImage(newestPhoto?.thumbnailPath, IMAGE_WIDTHS_PX.thumbnail)) ??
-      (await embedImage(newestPhoto?.filePath, IMAGE_WIDTHS_PX.thumbnail));
-    spots.push({
-      detail,
-      photos: reportPhotos,
-      thumbnail,
-      locationImage: await embedImage(detail.location?.filePath, IMAGE_WIDTHS_PX.gallery),
-    });
-  }
-  return spots;
+  return {
+    spots: spots.map(({ detail, photos }, spotIndex) => {
+      const { photos: photoRequests, thumbnail, location } = spotRequests[spotIndex];
+      const locationImage = getImage(location);
+      return {
+        detail,
+        photos: photos.map((photo, index) => ({ photo, image: getImage(photoRequests[index]) })),
+        thumbnail: getImage(thumbnail),
+        location:
+          location && locationImage ? { image: locationImage, marker: location.marker } : null,
+      };
+    }),
+    zonePhotos: zones.map(({ zonePhoto: { zoneName, takenOn, aspectRatio }, markers }, index) => ({
+      zoneName,
+      takenOn,
+      aspectRatio,
+      markers,
+      image: getImage(zoneRequests[index]),
+    })),
+  };
 }
 
-async function renderDataUri(
-  services: CoreServices,
-  path: string,
-  widthPx: number,
-): Promise<EmbeddedImage> {
-  if (!(await services.fileStore.hasFile(path))) return null;
-  try {
-    const jpeg = await renderStoredJpeg(services, path, widthPx, JPEG_QUALITY);
-    return `data:image/jpeg;base64,${encodeBase64(jpeg)}`;
-  } catch (error) {
-    // One damaged file gets a placeholder, and must not block the whole report.
-    if (hasErrorCode(error, "imageUnreadable")) return null;
-    throw error;
-  }
+function createSpotRequests(
+  { detail, photos }: SpotSelection,
+  zones: ZoneSelection[],
+): SpotRequests {
+  const isFlagged = getSpotGroup(detail) === "flagged";
+  const sidePx = isFlagged ? SIDES_PX.flagged : SIDES_PX.other;
+  const photoRequests = photos.map(({ filePath }) => ({ path: filePath, sidePx }));
+  if (!isFlagged) return { photos: photoRequests, thumbnail: null, location: null };
+
+  // A photo that the user left out must not appear as the thumbnail either.
+  const newestPhoto = photos.findLast(({ isFileMissing }) => !isFileMissing);
+  const locations = zones.flatMap(({ zonePhoto, markers }) =>
+    markers
+      .filter((entry) => entry.detail === detail)
+      .map(({ marker }) => ({ path: zonePhoto.filePath, sidePx: SIDES_PX.location, marker })),
+  );
+  return {
+    photos: photoRequests,
+    thumbnail: newestPhoto ? { path: newestPhoto.filePath, sidePx: SIDES_PX.thumbnail } : null,
+    location: locations.at(0) ?? null,
+  };
 }

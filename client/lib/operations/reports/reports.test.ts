@@ -1,22 +1,17 @@
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
-import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { createOnboardedServices, seedPhoto, seedSpot } from "@tests/setup/seedData";
 
 import { deletePhoto } from "@/lib/operations/photos/deletePhoto";
 
 import { buildReport } from "./buildReport";
 import { deleteReport, listReports, shareReport, storeReport } from "./reports";
 
+const REQUEST = { includeMeasurements: true, includeTrends: false, paperSize: "letter" };
+
 async function setUpDraft() {
   const services = await createOnboardedServices({ isPro: true });
   const { spotId, photoIds } = await seedSpot(services, { photos: [{}] });
-  const draft = await buildReport(services, {
-    spotIds: [spotId],
-    photoIds,
-    personName: "Sample Name",
-    includeMeasurements: true,
-    includeTrends: false,
-    paperSize: "letter",
-  });
+  const draft = await buildReport(services, { ...REQUEST, spotIds: [spotId], photoIds });
   return { services, draft };
 }
 
@@ -101,6 +96,27 @@ describe("a stored report", () => {
     await services.fileStore.deleteFile(report.filePath);
 
     await expect(shareReport(services, report)).rejects.toMatchObject({ code: "fileMissing" });
+  });
+
+  it("is deleted with a photo that only its table shows", async () => {
+    const services = await createOnboardedServices({ isPro: true });
+    const { spotId, photoIds } = await seedSpot(services, { photos: [{}, {}, {}] });
+    const request = { ...REQUEST, spotIds: [spotId], photoIds: [photoIds[0], photoIds[2]] };
+    await storeReport(services, await buildReport(services, request));
+
+    await deletePhoto(services, photoIds[1], CONFIRMING_CONTROL);
+
+    expect(await getStoredState(services)).toEqual(NOTHING_STORED);
+  });
+
+  it("outlives a photo that was added after it", async () => {
+    const { services, draft } = await setUpDraft();
+    await storeReport(services, draft);
+    const photoId = await seedPhoto(services, draft.record.spotIds[0]);
+
+    await deletePhoto(services, photoId, CONFIRMING_CONTROL);
+
+    expect(await listReports(services)).toHaveLength(1);
   });
 
   it("is deleted with its PDF", async () => {

@@ -5,7 +5,9 @@ import { type ReadHandle, runRead, runTransaction } from "@/lib/database/connect
 import { selectPhoto } from "@/lib/database/photos";
 import { deleteReportRows, selectReports, upsertReport } from "@/lib/database/reports";
 import { selectSpot } from "@/lib/database/spots";
+import { selectZonePhoto } from "@/lib/database/zones";
 import { commitWithNewFiles, deleteUnreferencedFiles } from "@/lib/operations/storage/files";
+import { runDeletion } from "@/lib/operations/storage/runDeletion";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 import { AppError } from "@/types/errors";
 import type { Report } from "@/types/report";
@@ -45,18 +47,26 @@ export async function storeReport(services: CoreServices, draft: ReportDraft): P
 async function assertContentsExist(reader: ReadHandle, report: Report): Promise<void> {
   for (const spotId of report.spotIds) await selectSpot(reader, spotId);
   for (const photoId of report.photoIds) await selectPhoto(reader, photoId);
+  for (const zonePhotoId of report.zonePhotoIds) await selectZonePhoto(reader, zonePhotoId);
 }
 
 /** Opens the system share sheet. Rejects with `fileMissing`. */
-export async function shareReport(
-  { fileStore, shareSheet }: CoreServices,
-  { filePath }: Report,
-): Promise<void> {
+export async function shareReport(services: CoreServices, report: Report): Promise<void> {
+  const uri = await getReportUri(services, report);
+  await services.shareSheet.shareFile({ uri, kind: "pdf", title: DOCUMENT_TEXT.title });
+}
+
+/** Copies the PDF to a directory that the user picks. Resolves to false if none was picked. */
+export async function saveReport(services: CoreServices, report: Report): Promise<boolean> {
+  const uri = await getReportUri(services, report);
+  return (await services.shareSheet.saveToDirectory?.(uri)) ?? false;
+}
+
+async function getReportUri({ fileStore }: CoreServices, { filePath }: Report): Promise<string> {
   if (!(await fileStore.hasFile(filePath))) {
     throw new AppError("fileMissing", `no PDF at filePath=${filePath}`);
   }
-  const uri = fileStore.getUri(filePath);
-  await shareSheet.shareFile({ uri, kind: "pdf", title: DOCUMENT_TEXT.title });
+  return fileStore.getUri(filePath);
 }
 
 /** Newest first. */
@@ -70,9 +80,9 @@ export async function listReports({ database, fileStore }: CoreServices): Promis
   );
 }
 
-export function deleteReport({ database, fileStore }: CoreServices, report: Report): Promise<void> {
+export function deleteReport(services: CoreServices, report: Report): Promise<void> {
   return enqueueWrite(async () => {
-    await runTransaction(database, (transaction) => deleteReportRows(transaction, [report]));
-    await deleteUnreferencedFiles(fileStore, [report.filePath]);
+    await runDeletion(services, (transaction) => deleteReportRows(transaction, [report]));
+    await deleteUnreferencedFiles(services.fileStore, [report.filePath]);
   });
 }

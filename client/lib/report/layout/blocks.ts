@@ -9,6 +9,8 @@ export interface Block {
   content: Markup;
   /** An upper bound of the printed height. */
   height: number;
+  /** The spots whose section starts in this block, for the page references of the summary. */
+  spotIds?: string[];
 }
 
 type OptionalBlock = Block | false | null;
@@ -42,6 +44,7 @@ export function stackBlocks(optionalBlocks: OptionalBlock[], gap: number = 0): B
   return {
     content: markup`<div class="stack" style="gap:${gap}px">${blocks.map(({ content }) => content)}</div>`,
     height: sumBy(blocks, ({ height }) => height) + gap * Math.max(0, blocks.length - 1),
+    spotIds: listSpotIds(blocks),
   };
 }
 
@@ -56,4 +59,8 @@ export function joinBlocks(className: string, cells: Block[], extraHeight: numbe
 /** `className` must not change the height. */
 export function addClassName(className: string, block: Block): Block {
   return joinBlocks(className, [block]);
+}
+
+export function listSpotIds(blocks: Block[]): string[] {
+  return blocks.flatMap(({ spotIds = [] }) => spotIds);
 }

@@ -13,13 +13,13 @@ export const CONTENT_WIDTH = 704;
 export const PAGE_PADDING = { top: 32, bottom: 24 };
 export const FOOTER_HEIGHT = 48;
 
-export const SECTION_GAP = 14;
+export const SECTION_GAP = 12;
 export const ITEM_GAP = 12;
 export const TITLE_GAP = 6;
-export const PANEL_PADDING = { x: 16, y: 10 };
+export const PANEL_PADDING = { x: 14, y: 8 };
 export const ROW_PADDING = 5;
 export const RULE_WIDTH = 1;
-export const CHIP_HEIGHT = 22;
+export const CHIP_HEIGHT = 20;
 
 export const TEXT_STYLES = {
   title: { fontSize: 26, lineHeight: 32, weight: "semibold" },
@@ -27,6 +27,8 @@ export const TEXT_STYLES = {
   subheading: { fontSize: 14, lineHeight: 18, weight: "semibold" },
   strong: { fontSize: 12, lineHeight: 17, weight: "semibold" },
   body: { fontSize: 12, lineHeight: 17, weight: "regular" },
+  small: { fontSize: 11, lineHeight: 15, weight: "regular" },
+  smallStrong: { fontSize: 11, lineHeight: 15, weight: "semibold" },
   chip: { fontSize: 10.5, lineHeight: 14, weight: "semibold" },
   caption: { fontSize: 10, lineHeight: 14, weight: "regular" },
 } as const;

@@ -7,7 +7,7 @@ import { paginateSections } from "./paginate";
 
 const TEMPLATE = {
   contentHeight: 900,
-  firstHeader: { content: markup`first`, height: 100 },
+  firstPage: [{ content: markup`first`, height: 100 }],
   continuationHeader: { content: markup`continued`, height: 50 },
 };
 
@@ -40,6 +40,13 @@ it("moves a short section to the next page instead of splitting it", () => {
   expect(getPageTexts([buildSection("a", [650]), buildSection("b", [50, 50])])).toEqual([
     "first a:[a0]",
     "continued b:[b0][b1]",
+  ]);
+});
+
+it("moves rows to a last page that would hold only one", () => {
+  expect(getPageTexts([buildSection("a", Array(8).fill(100))])).toEqual([
+    "first a:[a0][a1][a2][a3][a4]",
+    "continued a:[a5][a6][a7]",
   ]);
 });
 

@@ -1,5 +1,7 @@
+import { sumBy } from "es-toolkit";
+
 import { markup, type Markup } from "../markup";
-import { createTextBlock, type Block } from "./blocks";
+import { type Block, createTextBlock, listSpotIds } from "./blocks";
 import { TITLE_GAP } from "./metrics";
 
 /** Rows that may split across pages, inside a frame that repeats on each of those pages. */
@@ -20,6 +22,15 @@ export function addSectionTitle(title: string, section: Section): Section {
     rows: section.rows,
     frameHeight: height + TITLE_GAP + section.frameHeight,
     renderFrame: (rows) =>
-      markup`<h3 class="subheading section-title">${title}</h3>${section.renderFrame(rows)}`,
+      markup`<h2 class="subheading section-title">${title}</h2>${section.renderFrame(rows)}`,
+  };
+}
+
+/** Puts `rows`, which default to all rows of `section`, in its frame. */
+export function frameRows(section: Section, rows: Block[] = section.rows): Block {
+  return {
+    content: markup`<section>${section.renderFrame(rows.map(({ content }) => content))}</section>`,
+    height: section.frameHeight + sumBy(rows, ({ height }) => height),
+    spotIds: listSpotIds(rows),
   };
 }

@@ -1,35 +1,49 @@
 import { COMMON_TEXT } from "@/constants/text/common";
+import { getMatrixScale } from "@/lib/rules/compare/affineMatrix";
 import { getScaleBarLengthMm } from "@/lib/rules/photos/scaleBar";
-import type { LocationPhoto } from "@/types/zone";
+import type { Point } from "@/types/geometry";
+import type { AffineMatrix } from "@/types/services";
 
 import { renderIcon } from "../icons";
 import { markup, type Markup } from "../markup";
-import type { EmbeddedImage, ReportPhoto } from "../reportContent";
+import type { ReportPhoto } from "../reportContent";
+
+export interface FramedPhoto extends ReportPhoto {
+  /** Maps the photo into its frame; null shows the whole photo. */
+  matrix: AffineMatrix | null;
+}
 
 export function renderPlaceholder(text: string): Markup {
-  return markup`<div class="frame placeholder">${renderIcon("image", 22)}<p class="body">${text}</p></div>`;
+  return markup`<div class="frame placeholder">${renderIcon("image", 18)}<p class="caption">${text}</p></div>`;
 }
 
-export function renderPhotoFrame({ photo, image }: ReportPhoto, description: string): Markup {
-  if (image === null) return renderPlaceholder(COMMON_TEXT.photoMissing);
-  const scaleBar = photo.frameWidthMm !== null && renderScaleBar(photo.frameWidthMm);
-  return markup`<div class="frame"><img src="${image}" alt="${description}">${scaleBar}</div>`;
-}
-
-/** Fits the whole photo into the square frame, so that the marker is never cropped away. */
-export function renderLocationFrame(
-  { aspectRatio, marker: [x, y] }: LocationPhoto,
-  image: EmbeddedImage,
+export function renderPhotoFrame(
+  framedPhoto: FramedPhoto,
   description: string,
+  overlay: Markup | null = null,
 ): Markup {
+  const { image, matrix } = framedPhoto;
   if (image === null) return renderPlaceholder(COMMON_TEXT.photoMissing);
-  const widthPct = 100 * Math.min(1, aspectRatio);
-  const heightPct = 100 * Math.min(1, 1 / aspectRatio);
-  return markup`<div class="frame"><div class="location" style="width:${widthPct}%;height:${heightPct}%"><img src="${image}" alt="${description}"><span class="marker" style="left:${100 * x}%;top:${100 * y}%"></span></div></div>`;
+  const style = matrix !== null && markup` style="transform:${formatTransform(matrix)}"`;
+  return markup`<div class="frame"><img src="${image}" alt="${description}"${style}>${renderScaleBar(framedPhoto)}${overlay}</div>`;
 }
 
-function renderScaleBar(frameWidthMm: number): Markup | null {
-  const lengthMm = getScaleBarLengthMm(frameWidthMm);
+/** A ring around a point of its frame. */
+export function renderMarker([x, y]: Point, label: Markup | null = null): Markup {
+  return markup`<span class="marker" style="left:${100 * x}%;top:${100 * y}%">${label}</span>`;
+}
+
+/** The translation is a percentage, so that it holds at any size of the frame. */
+function formatTransform([a, b, c, d, e, f]: AffineMatrix): string {
+  const linearPart = [a, b, c, d].map((value) => value.toFixed(4)).join();
+  return `translate(${(100 * e).toFixed(2)}%,${(100 * f).toFixed(2)}%) matrix(${linearPart},0,0)`;
+}
+
+/** A photo whose size the app withholds has no bar. */
+function renderScaleBar({ photo, matrix }: FramedPhoto): Markup | null {
+  if (photo.frameWidthMm === null || photo.values.size === null) return null;
+  const visibleWidthMm = photo.frameWidthMm / (matrix === null ? 1 : getMatrixScale(matrix));
+  const lengthMm = getScaleBarLengthMm(visibleWidthMm);
   if (lengthMm === null) return null;
-  return markup`<div class="scale-bar" style="width:${(100 * lengthMm) / frameWidthMm}%"><span>${COMMON_TEXT.formatScaleBarLength(lengthMm)}</span></div>`;
+  return markup`<div class="scale-bar" style="width:${(100 * lengthMm) / visibleWidthMm}%"><span>${COMMON_TEXT.formatScaleBarLength(lengthMm)}</span></div>`;
 }

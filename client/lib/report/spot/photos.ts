@@ -1,87 +1,79 @@
 import { chunk, compact } from "es-toolkit";
 
-import { formatDate, formatMillimeters } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
-import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
+import type { SpotDetail } from "@/types/spotViews";
 
-import { createTextBlock, joinBlocks, stackBlocks, type Block } from "../layout/blocks";
-import { getColumnWidth, TITLE_GAP } from "../layout/metrics";
+import { type Block, createTextBlock, joinBlocks, stackBlocks } from "../layout/blocks";
+import { CONTENT_WIDTH, getColumnWidth, ITEM_GAP, TITLE_GAP } from "../layout/metrics";
 import { addSectionTitle, createPlainSection, type Section } from "../layout/sections";
-import type { Markup } from "../markup";
-import type { ReportPhoto, ReportSpot } from "../reportContent";
-import { renderLocationFrame, renderPhotoFrame, renderPlaceholder } from "./photoFrames";
+import { markup, type Markup } from "../markup";
+import type { ReportSpot } from "../reportContent";
+import { renderLocationFrame } from "./location";
+import { type FramedPhoto, renderPhotoFrame, renderPlaceholder } from "./photoFrames";
+import { formatPhotoCaption, getAbsentPhotoText, type PhotoPair } from "./photoPair";
 
-export const GALLERY_COLUMN_COUNT = 3;
-const NO_BREAK_SPACE = "\u00a0";
-const FEATURED_WIDTH = getColumnWidth(2);
+export const GALLERY_COLUMN_COUNT = 5;
 const GALLERY_WIDTH = getColumnWidth(GALLERY_COLUMN_COUNT);
 
-export function isFeaturedPhoto(photo: TimelinePhoto, { latestPhoto }: SpotDetail): boolean {
-  return photo.isBaseline || photo.id === latestPhoto?.id;
+const LOCATION_WIDTH = 128;
+const MIN_PHOTO_SIDE = 190;
+const PHOTO_SIDE_STEP = 8;
+
+/**
+ * The pair beside the spot's location, as large as `maxHeight` allows. If even the smallest does
+ * not fit, the spot takes another page anyway, and the row has its full size.
+ */
+export function createPairRow(spot: ReportSpot, pair: PhotoPair, maxHeight: number): Block {
+  const locationFrame = renderLocationFrame(spot);
+  const maxSide =
+    locationFrame === null ? getColumnWidth(2) : (CONTENT_WIDTH - LOCATION_WIDTH) / 2 - ITEM_GAP;
+
+  for (let side = maxSide; side >= MIN_PHOTO_SIDE; side -= PHOTO_SIDE_STEP) {
+    const row = createSizedRow(spot.detail, pair, locationFrame, side);
+    if (row.height <= maxHeight) return row;
+  }
+  return createSizedRow(spot.detail, pair, locationFrame, maxSide);
 }
 
-/** The baseline beside the latest photo. Null when the report includes neither. */
-export function createFeaturedPhotos({ detail, photos }: ReportSpot): Block | null {
-  const featuredPhotos = photos.filter(({ photo }) => isFeaturedPhoto(photo, detail));
-  if (featuredPhotos.length === 0) return null;
+/** The included photos other than those of `pair`. */
+export function createGallery({ detail, photos }: ReportSpot, pair: PhotoPair): Section {
+  const pairIds = pair.photos.map(({ photo }) => photo.id);
+  const figures = photos
+    .filter(({ photo }) => !pairIds.includes(photo.id))
+    .map((photo) => createPhotoFigure({ ...photo, matrix: null }, detail, GALLERY_WIDTH));
+  const rows = chunk(figures, GALLERY_COLUMN_COUNT).map((rowFigures) =>
+    joinBlocks("gallery-row", rowFigures, TITLE_GAP),
+  );
+  return addSectionTitle(DOCUMENT_TEXT.morePhotos, createPlainSection(rows));
+}
 
-  const baseline = featuredPhotos.find(({ photo }) => photo.isBaseline);
-  const latest = featuredPhotos.find(({ photo }) => !photo.isBaseline);
-  const noLatestText = detail.latestPhoto?.isBaseline
-    ? DOCUMENT_TEXT.noFollowUp
-    : DOCUMENT_TEXT.photoLeftOut;
-  return joinBlocks("featured-photos", [
-    baseline
-      ? createPhotoFigure(baseline, DOCUMENT_TEXT.baseline, FEATURED_WIDTH)
-      : createFigure(
-          renderPlaceholder(DOCUMENT_TEXT.photoLeftOut),
-          DOCUMENT_TEXT.baseline,
-          FEATURED_WIDTH,
-        ),
-    latest
-      ? createPhotoFigure(latest, DOCUMENT_TEXT.latest, FEATURED_WIDTH)
-      : createFigure(renderPlaceholder(noLatestText), DOCUMENT_TEXT.latest, FEATURED_WIDTH),
+function createSizedRow(
+  detail: SpotDetail,
+  { photos, scaleNote }: PhotoPair,
+  locationFrame: Markup | null,
+  side: number,
+): Block {
+  const photoFigures = [0, 1].map((index) =>
+    index < photos.length
+      ? createPhotoFigure(photos[index], detail, side)
+      : createFigure(renderPlaceholder(getAbsentPhotoText(detail, index)), "", side),
+  );
+  const locationFigure = locationFrame && createFigure(locationFrame, DOCUMENT_TEXT.location, side);
+  const row = joinBlocks("pair-row", compact([...photoFigures, locationFigure]));
+  return stackBlocks([
+    { ...row, content: markup`<div style="--side:${side}px">${row.content}</div>` },
+    scaleNote !== null && createTextBlock(scaleNote, "caption"),
   ]);
 }
 
-/** The location photo, and the included photos other than the baseline and the latest. */
-export function createGallery({ detail, photos, locationImage }: ReportSpot): Section {
-  const locationPhoto = detail.location;
-  const photoFigures = photos
-    .filter(({ photo }) => !isFeaturedPhoto(photo, detail))
-    .map((reportPhoto) => {
-      const isEarliest = reportPhoto.photo.id === detail.photos[0].id;
-      return createPhotoFigure(reportPhoto, isEarliest && DOCUMENT_TEXT.earliest, GALLERY_WIDTH);
-    });
-  const locationFigure =
-    locationPhoto &&
-    createFigure(
-      renderLocationFrame(locationPhoto, locationImage, DOCUMENT_TEXT.locationPhoto),
-      DOCUMENT_TEXT.locationPhoto,
-      GALLERY_WIDTH,
-    );
-
-  const rows = chunk(compact([locationFigure, ...photoFigures]), GALLERY_COLUMN_COUNT).map(
-    (figures) => joinBlocks("gallery-row", figures, TITLE_GAP),
-  );
-  const title = photoFigures.length > 0 ? DOCUMENT_TEXT.morePhotos : DOCUMENT_TEXT.location;
-  return addSectionTitle(title, createPlainSection(rows));
+function createPhotoFigure(framedPhoto: FramedPhoto, detail: SpotDetail, side: number): Block {
+  const caption = formatPhotoCaption(framedPhoto.photo, detail);
+  return createFigure(renderPhotoFrame(framedPhoto, caption), caption, side);
 }
 
-function createPhotoFigure(reportPhoto: ReportPhoto, role: string | false, width: number): Block {
-  const { takenOn, values } = reportPhoto.photo;
-  const caption = compact([
-    role,
-    formatDate(takenOn),
-    values.size !== null && formatMillimeters(values.size).replace(" ", NO_BREAK_SPACE),
-  ]).join(" · ");
-  return createFigure(renderPhotoFrame(reportPhoto, caption), caption, width);
-}
-
-/** `frame` is a square of side `width`. */
-function createFigure(frame: Markup, caption: string, width: number): Block {
+function createFigure(frame: Markup, caption: string, side: number): Block {
   return stackBlocks(
-    [{ content: frame, height: width }, createTextBlock(caption, "strong", width)],
+    [{ content: frame, height: side }, createTextBlock(caption, "smallStrong", side)],
     TITLE_GAP,
   );
 }

@@ -1,11 +1,11 @@
-import { compact } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 
 import { formatCount } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import { formatLocation, SPOT_STATUS_LABELS } from "@/constants/text/spot";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getLatestStatus } from "../chips";
+import { CHIP_COLUMN_WIDTH, CHIP_GAP, createSpotChips, createSpotNumber } from "../chips";
 import {
   addClassName,
   type Block,
@@ -14,35 +14,66 @@ import {
   joinBlocks,
   stackBlocks,
 } from "../layout/blocks";
-import { CONTENT_WIDTH, ITEM_GAP } from "../layout/metrics";
+import { CONTENT_WIDTH, ITEM_GAP, TITLE_GAP } from "../layout/metrics";
 import { markup } from "../markup";
+import { getSpotGroup } from "../spotGroups";
 
 export const HEADING_NUMBER_WIDTH = 34;
-const LABEL_WIDTH = CONTENT_WIDTH - HEADING_NUMBER_WIDTH - CHIP_COLUMN_WIDTH - 2 * ITEM_GAP;
+export const CARD_NUMBER_WIDTH = 26;
+const HEADING_WIDTH = CONTENT_WIDTH - HEADING_NUMBER_WIDTH - 2 * ITEM_GAP;
 
 export function createSpotHeader(detail: SpotDetail): Block {
-  const { spot, photoCount } = detail;
-  const subtitle = compact([
-    formatLocation(spot),
-    photoCount > 0 && formatCount(photoCount, "photo"),
-    SPOT_STATUS_LABELS[spot.status],
-  ]).join(" · ");
-  const label = createUserTextBlock(spot.label, "heading", LABEL_WIDTH);
-
-  return joinBlocks("spot-header", [
+  const chips = createChipRow(detail);
+  const labelWidth = HEADING_WIDTH - chips.width;
+  const header = joinBlocks("spot-header", [
     { ...createSpotNumber(detail), height: HEADING_NUMBER_WIDTH },
     stackBlocks([
-      { ...label, content: markup`<div role="heading" aria-level="2">${label.content}</div>` },
-      addClassName("muted", createTextBlock(subtitle, "body", LABEL_WIDTH)),
+      addHeadingRole(createUserTextBlock(detail.spot.label, "heading", labelWidth), 2),
+      addClassName("muted", createTextBlock(formatSubtitle(detail), "body", labelWidth)),
     ]),
-    createChip(getLatestStatus(detail)),
+    chips,
   ]);
+  return { ...header, spotIds: [detail.spot.id] };
 }
 
 export function createContinuationHeader(detail: SpotDetail): Block {
   return joinBlocks("spot-header", [
     { ...createSpotNumber(detail), height: HEADING_NUMBER_WIDTH },
-    createUserTextBlock(detail.spot.label, "subheading", LABEL_WIDTH),
+    createUserTextBlock(detail.spot.label, "subheading", HEADING_WIDTH - CHIP_COLUMN_WIDTH),
     createTextBlock(DOCUMENT_TEXT.continued, "caption", CHIP_COLUMN_WIDTH),
   ]);
+}
+
+export function createCardHeader(detail: SpotDetail, width: number): Block {
+  const chips = createChipRow(detail);
+  const labelWidth = width - CARD_NUMBER_WIDTH - chips.width - 2 * TITLE_GAP;
+  return joinBlocks("card-header", [
+    createSpotNumber(detail),
+    addHeadingRole(createUserTextBlock(detail.spot.label, "strong", labelWidth), 3),
+    chips,
+  ]);
+}
+
+/** "Neck · Archived". A removed spot has a chip that says so. */
+export function formatPlacement(detail: SpotDetail): string {
+  const { spot } = detail;
+  const statusLabel = getSpotGroup(detail) !== "removed" && SPOT_STATUS_LABELS[spot.status];
+  return compact([formatLocation(spot), statusLabel]).join(" · ");
+}
+
+export function formatSubtitle(detail: SpotDetail): string {
+  const photoCountText = detail.photoCount > 0 && formatCount(detail.photoCount, "photo");
+  return compact([formatPlacement(detail), photoCountText]).join(" · ");
+}
+
+function createChipRow(detail: SpotDetail): Block & { width: number } {
+  const chips = createSpotChips(detail);
+  return { ...joinBlocks("chip-row", chips), width: sumBy(chips, ({ width }) => width + CHIP_GAP) };
+}
+
+function addHeadingRole(block: Block, level: number): Block {
+  return {
+    ...block,
+    content: markup`<div role="heading" aria-level="${level}">${block.content}</div>`,
+  };
 }

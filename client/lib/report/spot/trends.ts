@@ -19,13 +19,27 @@ const TREND_METRICS: Omit<TrendSeries, "points">[] = [
   { kind: "size", formatTick: (value) => formatDecimal(value, 1) },
 ];
 
+/** The trend of a card, in one sentence. Null unless it covers more than a pair of photos. */
+export function formatTrendSummary({ trendPhotos, assessment }: SpotDetail): string | null {
+  if (assessment === null || trendPhotos.length <= MIN_POINT_COUNT) return null;
+  const areaPoints = getTrendPoints(trendPhotos, "area");
+  const areaValues = areaPoints.map(({ value }) => value);
+  return DOCUMENT_TEXT.formatTrendSummary({
+    photoCount: trendPhotos.length,
+    minAreaPct: Math.min(...areaValues),
+    maxAreaPct: Math.max(...areaValues),
+    isAreaUnverified: areaPoints.some(({ isUnverified }) => isUnverified),
+    borderTrend: assessment.borderTrend,
+  });
+}
+
 /** Has no rows for a spot with fewer than two photos. */
 export function createTrends(detail: SpotDetail): Section {
   const rows = detail.photoCount < MIN_POINT_COUNT ? [] : [createCharts(detail)];
   return addSectionTitle(DOCUMENT_TEXT.trends, createPlainSection(rows));
 }
 
-function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
+function createCharts({ trendPhotos, photoCount, assessment }: SpotDetail): Block {
   const allSeries = TREND_METRICS.map((metric) => ({
     ...metric,
     points: getTrendPoints(trendPhotos, metric.kind),
@@ -37,7 +51,7 @@ function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
   const width = getColumnWidth(allSeries.length);
   const charts = allSeries.map((series) =>
     stackBlocks([
-      createTextBlock(DOCUMENT_TEXT.chartTitles[series.kind], "strong", width),
+      createTextBlock(DOCUMENT_TEXT.chartTitles[series.kind], "smallStrong", width),
       { content: renderTrendChart(series, width), height: CHART_HEIGHT },
     ]),
   );
@@ -45,11 +59,14 @@ function createCharts({ trendPhotos, assessment }: SpotDetail): Block {
     points.some(({ isUnverified }) => isUnverified),
   );
   const explanation = compact([
-    DOCUMENT_TEXT.formatBorderTrend(assessment.borderTrend),
+    trendPhotos.length < photoCount &&
+      DOCUMENT_TEXT.formatChartedPhotos(trendPhotos.length, photoCount),
+    assessment.borderTrend !== "insufficient" &&
+      DOCUMENT_TEXT.formatBorderTrend(assessment.borderTrend),
     hasHollowPoint && DOCUMENT_TEXT.hollowPointExplanation,
   ]).join(" ");
   return stackBlocks(
-    [joinBlocks("charts", charts), createTextBlock(explanation, "caption")],
+    [joinBlocks("charts", charts), explanation !== "" && createTextBlock(explanation, "caption")],
     TITLE_GAP,
   );
 }

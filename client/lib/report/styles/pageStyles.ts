@@ -34,8 +34,9 @@ footer {
   min-height: ${FOOTER_HEIGHT - 8}px; margin-top: 8px; padding-top: 6px; border-top: 1px solid ${colors.divider};
 }
 footer > div { flex: none; text-align: right; }
-.running-header { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
-.running-header .user-line { text-align: right; }
+.running-header { display: flex; gap: 8px; }
+.running-header > .user-line { flex: 1; text-align: right; }
+.running-header > :last-child:empty { display: none; }
 @media screen {
   body { background: ${colors.surfaceRaised}; }
   .page { margin: 12px auto; border-radius: 24px; }

@@ -1,9 +1,15 @@
 import { COLORS } from "@/constants/theme";
 
-import { ITEM_GAP, ROW_PADDING, RULE_WIDTH, TITLE_GAP } from "../layout/metrics";
+import { ITEM_GAP, RULE_WIDTH } from "../layout/metrics";
 import { markup } from "../markup";
 import { LOGO_SIZE } from "../summary/coverHeader";
-import { SPOT_LIST_COLUMNS, SPOT_LIST_GAP } from "../summary/spotList";
+import {
+  LOCATION_COLUMN_WIDTH,
+  SPOT_LIST_COLUMNS,
+  SPOT_LIST_GAP,
+  SPOT_ROW_PADDING,
+  THUMBNAIL_SIZE,
+} from "../summary/spotList";
 
 const colors = COLORS.light;
 const COLUMN_WIDTHS = Object.values(SPOT_LIST_COLUMNS).map((width) => markup` ${width}px`);
@@ -17,10 +23,9 @@ export const SUMMARY_STYLES = markup`
   stroke-dasharray: 31.1 16; stroke-dashoffset: -8;
 }
 .logo path { fill: ${colors.onPhoto}; }
-.chip-row { display: flex; flex-wrap: wrap; gap: ${TITLE_GAP}px; }
 
 .body-map { display: grid; grid-template-columns: 1fr 1fr; gap: ${ITEM_GAP}px; }
-.body-view { display: block; width: 100%; border-radius: 24px; background: ${colors.surface}; }
+.body-view { display: block; width: 100%; border-radius: 16px; background: ${colors.surface}; }
 .body-outline { fill: ${colors.accentMuted}; }
 .body-detail { fill: none; stroke: ${colors.background}; stroke-width: 1.5; stroke-linecap: round; }
 .body-view text { fill: currentColor; }
@@ -29,12 +34,17 @@ export const SUMMARY_STYLES = markup`
 .callout > rect { fill: var(--fill); stroke: currentColor; stroke-width: 0.6; }
 .callout > text { font-size: 10px; font-weight: 600; }
 
-.spot-row, .spot-list-titles { display: grid; grid-template-columns:${COLUMN_WIDTHS}; gap: ${SPOT_LIST_GAP}px; }
-.spot-list-titles { padding-bottom: ${ROW_PADDING}px; white-space: nowrap; }
-.spot-list-titles > :first-child { grid-column: span 3; }
-.spot-row { align-items: center; padding: ${ROW_PADDING}px 0; border-top: ${RULE_WIDTH}px solid ${colors.divider}; }
-.page-reference { text-align: right; }
+.spot-row, .spot-list-titles {
+  display: grid; grid-template-columns:${COLUMN_WIDTHS}; gap: ${SPOT_LIST_GAP}px; padding: ${SPOT_ROW_PADDING}px 0;
+}
+.spot-list-titles { align-items: end; white-space: nowrap; }
+.spot-list-titles > :first-child { grid-column: span 2; }
+.spot-row { align-items: center; border-top: ${RULE_WIDTH}px solid ${colors.divider}; }
+.spot-row > :nth-child(n + 4), .spot-list-titles > :nth-child(n + 3) { text-align: right; }
+.spot-label, .flagged-spot { display: grid; align-items: center; gap: ${SPOT_LIST_GAP}px; }
+.spot-label { grid-template-columns: 1fr ${LOCATION_COLUMN_WIDTH}px; }
+.flagged-spot { grid-template-columns: ${THUMBNAIL_SIZE}px 1fr; padding: ${SPOT_ROW_PADDING}px 0; }
 .thumbnail {
-  display: flex; align-items: center; justify-content: center; height: ${SPOT_LIST_COLUMNS.thumbnail}px;
-  border-radius: 12px; overflow: hidden; color: ${colors.textMuted}; background: ${colors.surface};
+  display: flex; align-items: center; justify-content: center; height: ${THUMBNAIL_SIZE}px;
+  border-radius: 10px; overflow: hidden; color: ${colors.textMuted}; background: ${colors.surface};
 }`;

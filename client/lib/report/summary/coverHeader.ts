@@ -1,16 +1,16 @@
-import { sumBy } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 
-import { formatCount, formatDate } from "@/constants/text/formats";
+import { formatCount } from "@/constants/text/formats";
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 
 import { LOGO } from "../icons";
 import {
   addClassName,
+  type Block,
   createTextBlock,
   createUserTextBlock,
   joinBlocks,
   stackBlocks,
-  type Block,
 } from "../layout/blocks";
 import { CONTENT_WIDTH, ITEM_GAP, TEXT_STYLES } from "../layout/metrics";
 import { markup } from "../markup";
@@ -20,13 +20,15 @@ import { createStatusCounts } from "./statusCounts";
 export const LOGO_SIZE = 52;
 const TEXT_WIDTH = CONTENT_WIDTH - LOGO_SIZE - ITEM_GAP;
 
-export function createCoverHeader({ createdAt, personName, spots }: ReportContent): Block {
-  const photoCount = sumBy(spots, ({ photos }) => photos.length);
-  const subtitle = [
-    formatDate(createdAt),
+export function createCoverHeader(content: ReportContent): Block {
+  const { createdAt, personName, birthDay, spots, zonePhotos } = content;
+  const photoCount = sumBy(spots, ({ photos }) => photos.length) + zonePhotos.length;
+  const subtitle = compact([
+    birthDay !== null && DOCUMENT_TEXT.formatBirthDay(birthDay),
+    DOCUMENT_TEXT.formatReportDate(createdAt),
     formatCount(spots.length, "spot"),
     formatCount(photoCount, "photo"),
-  ].join(" · ");
+  ]).join(" · ");
   const text = stackBlocks(
     [
       {

@@ -1,9 +1,13 @@
-import { getAttentionLabel } from "@/constants/text/attention";
-import { DOCUMENT_TEXT, getSummaryReasonText } from "@/constants/text/reportDocument";
-import { formatLocation, formatSymptoms } from "@/constants/text/spot";
+import {
+  formatDate,
+  formatMillimeters,
+  formatMonth,
+  MISSING_VALUE,
+} from "@/constants/text/formats";
+import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 import type { SpotDetail } from "@/types/spotViews";
 
-import { CHIP_COLUMN_WIDTH, createChip, createSpotNumber, getLatestStatus } from "../chips";
+import { CHIP_COLUMN_WIDTH, createSpotChips, createSpotNumber } from "../chips";
 import { renderIcon } from "../icons";
 import {
   addClassName,
@@ -13,81 +17,116 @@ import {
   joinBlocks,
   stackBlocks,
 } from "../layout/blocks";
-import { ROW_PADDING, RULE_WIDTH, TEXT_STYLES } from "../layout/metrics";
+import { RULE_WIDTH, TEXT_STYLES } from "../layout/metrics";
 import type { Section } from "../layout/sections";
 import { markup } from "../markup";
 import type { ReportSpot } from "../reportContent";
+import { listFindings } from "../spot/findings";
+import { formatPlacement } from "../spot/spotHeaders";
+import { filterByGroup, getSpotGroup, SPOT_GROUPS } from "../spotGroups";
 
 /** With five gaps of `SPOT_LIST_GAP`, they add up to `CONTENT_WIDTH`. */
 export const SPOT_LIST_COLUMNS = {
   number: 26,
-  thumbnail: 42,
-  label: 168,
+  spot: 334,
   level: CHIP_COLUMN_WIDTH,
-  reason: 248,
+  size: 54,
+  lastPhoto: 80,
   page: 26,
 };
-export const SPOT_LIST_GAP = 10;
+export const SPOT_LIST_GAP = 8;
+export const SPOT_ROW_PADDING = 2;
+export const THUMBNAIL_SIZE = 46;
+export const LOCATION_COLUMN_WIDTH = 140;
+const CHIP_ROW_GAP = 2;
+const LABEL_WIDTH = SPOT_LIST_COLUMNS.spot - LOCATION_COLUMN_WIDTH - SPOT_LIST_GAP;
+const FINDINGS_WIDTH = SPOT_LIST_COLUMNS.spot - THUMBNAIL_SIZE - SPOT_LIST_GAP;
 
-const COLUMN_TITLES = markup`<div class="spot-list-titles caption"><span>${DOCUMENT_TEXT.spotColumn}</span><span>${DOCUMENT_TEXT.levelColumn}</span><span>${DOCUMENT_TEXT.reasonColumn}</span><span>${DOCUMENT_TEXT.pageColumn}</span></div>`;
+const COLUMN_TITLES = DOCUMENT_TEXT.spotListColumns.map(
+  (title) => markup`<span class="caption">${title}</span>`,
+);
 
-/** `pageNumbers` holds the first page of each of `spots`. */
-export function createSpotList(spots: ReportSpot[], pageNumbers: number[]): Section {
-  return {
-    rows: spots.map((spot, index) => createSpotRow(spot, pageNumbers[index])),
-    frameHeight: TEXT_STYLES.caption.lineHeight + ROW_PADDING,
-    renderFrame: (rows) => markup`${COLUMN_TITLES}${rows}`,
-  };
+/** One table for each of `SPOT_GROUPS`. `pageNumbers` maps a spot's id to its first page. */
+export function createSpotLists(spots: ReportSpot[], pageNumbers: Map<string, number>): Section[] {
+  const hasFlaggedSpots = filterByGroup(spots, "flagged").length > 0;
+  return SPOT_GROUPS.map((group) => {
+    const title = DOCUMENT_TEXT.getGroupTitle(group, hasFlaggedSpots);
+    return {
+      rows: filterByGroup(spots, group).map((spot) =>
+        createSpotRow(spot, pageNumbers.get(spot.detail.spot.id) ?? 0),
+      ),
+      frameHeight: TEXT_STYLES.subheading.lineHeight + 2 * SPOT_ROW_PADDING,
+      renderFrame: (rows) =>
+        markup`<div class="spot-list-titles"><h2 class="subheading">${title}</h2>${COLUMN_TITLES}</div>${rows}`,
+    };
+  });
 }
 
-function createSpotRow({ detail, thumbnail }: ReportSpot, pageNumber: number): Block {
-  const { spot } = detail;
-  const picture =
-    thumbnail === null ? renderIcon("image", 16) : markup`<img src="${thumbnail}" alt="">`;
+function createSpotRow(spot: ReportSpot, pageNumber: number): Block {
+  const { detail } = spot;
   const cells = [
     createSpotNumber(detail),
+    getSpotGroup(detail) === "flagged" ? createFlaggedCell(spot) : createPlainCell(detail),
+    stackBlocks(createSpotChips(detail), CHIP_ROW_GAP),
+    createSizeCell(detail),
+    createLastPhotoCell(detail),
     {
-      content: markup`<div class="thumbnail">${picture}</div>`,
-      height: SPOT_LIST_COLUMNS.thumbnail,
-    },
-    stackBlocks([
-      createUserTextBlock(spot.label, "strong", SPOT_LIST_COLUMNS.label),
-      createTextBlock(formatLocation(spot), "caption", SPOT_LIST_COLUMNS.label),
-    ]),
-    createChip(getLatestStatus(detail)),
-    createReasons(detail),
-    {
-      content: markup`<p class="caption page-reference">${pageNumber}</p>`,
-      height: TEXT_STYLES.caption.lineHeight,
+      content: markup`<p class="small page-reference">${pageNumber}</p>`,
+      height: TEXT_STYLES.small.lineHeight,
     },
   ];
-  return joinBlocks("spot-row", cells, 2 * ROW_PADDING + RULE_WIDTH);
+  return joinBlocks("spot-row", cells, 2 * SPOT_ROW_PADDING + RULE_WIDTH);
 }
 
-function createReasons({ assessment, currentSymptoms }: SpotDetail): Block {
-  const width = SPOT_LIST_COLUMNS.reason;
-  const symptomText = DOCUMENT_TEXT.formatCurrentSymptoms(
-    formatSymptoms(currentSymptoms).toLowerCase(),
-  );
-  const warning = assessment?.earlierWarning ?? null;
-  const warningText =
-    warning &&
-    DOCUMENT_TEXT.formatEarlierWarning(getAttentionLabel(warning.attention), warning.takenOn);
-  // The first reason is the most important, but must not appear without its caveat.
-  const reasonText = assessment?.attention.reasons
-    .filter(
-      ({ kind }, index) =>
-        index === 0 || kind === "distanceUnchecked" || kind === "borderTrendLimited",
-    )
-    .map(getSummaryReasonText)
-    .join(" ");
-
-  return stackBlocks([
-    currentSymptoms.length > 0 &&
-      addClassName("symptom", createTextBlock(symptomText, "strong", width)),
-    warning !== null &&
-      warningText !== null &&
-      addClassName(warning.attention.level, createTextBlock(warningText, "strong", width)),
-    createTextBlock(reasonText ?? DOCUMENT_TEXT.noPhotosReason, "body", width),
+function createPlainCell(detail: SpotDetail): Block {
+  const label = joinBlocks("spot-label", [
+    createUserTextBlock(detail.spot.label, "smallStrong", LABEL_WIDTH),
+    createTextBlock(formatPlacement(detail), "caption", LOCATION_COLUMN_WIDTH),
   ]);
+  if (getSpotGroup(detail) !== "removed") return label;
+  return stackBlocks([label, ...createFindings(detail)]);
+}
+
+function createFlaggedCell({ detail, thumbnail }: ReportSpot): Block {
+  const picture =
+    thumbnail === null ? renderIcon("image", 16) : markup`<img src="${thumbnail}" alt="">`;
+  const text = stackBlocks([
+    createUserTextBlock(detail.spot.label, "strong", FINDINGS_WIDTH),
+    createTextBlock(formatPlacement(detail), "caption", FINDINGS_WIDTH),
+    ...createFindings(detail),
+  ]);
+  return joinBlocks(
+    "flagged-spot",
+    [{ content: markup`<div class="thumbnail">${picture}</div>`, height: THUMBNAIL_SIZE }, text],
+    2 * SPOT_ROW_PADDING,
+  );
+}
+
+/** A flagged spot lists only the findings that flag it. Its page has the others. */
+function createFindings(detail: SpotDetail): Block[] {
+  const isFlagged = getSpotGroup(detail) === "flagged";
+  return listFindings(detail)
+    .filter(({ urgency }) => urgency !== null || !isFlagged)
+    .map(({ text, urgency }) =>
+      addClassName(urgency ?? "muted", createTextBlock(text, "small", FINDINGS_WIDTH)),
+    );
+}
+
+/** The newest known size, with its month when the latest photo has none. */
+function createSizeCell({ photos, latestPhoto }: SpotDetail): Block {
+  const width = SPOT_LIST_COLUMNS.size;
+  const sizedPhoto = photos.findLast(
+    ({ values, dateAnomaly }) => values.size !== null && dateAnomaly !== "future",
+  );
+  if (sizedPhoto === undefined) return createTextBlock(MISSING_VALUE, "small", width);
+  return stackBlocks([
+    createTextBlock(formatMillimeters(sizedPhoto.values.size), "small", width),
+    sizedPhoto !== latestPhoto &&
+      createTextBlock(formatMonth(sizedPhoto.takenOn), "caption", width),
+  ]);
+}
+
+function createLastPhotoCell({ latestPhoto }: SpotDetail): Block {
+  const text = latestPhoto === null ? MISSING_VALUE : formatDate(latestPhoto.takenOn);
+  return createTextBlock(text, "small", SPOT_LIST_COLUMNS.lastPhoto);
 }

@@ -1,58 +1,26 @@
-import { compact, countBy, sortBy, sumBy, uniqBy } from "es-toolkit";
+import { compact, countBy, sumBy, uniq } from "es-toolkit";
 
-import { getAttentionLabel, URGENCY_LABELS } from "@/constants/text/attention";
-import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
+import { URGENCY_LABELS } from "@/constants/text/attention";
 import { getUrgencyRank } from "@/lib/rules/attention/urgency";
 import type { Urgency } from "@/types/attention";
 import type { SpotOverview } from "@/types/spotViews";
 
-import { createChip, getLatestStatus } from "../chips";
+import { CHIP_GAP, createChip } from "../chips";
 import { type Block, joinBlocks } from "../layout/blocks";
-import { CHIP_HEIGHT, CONTENT_WIDTH, TITLE_GAP } from "../layout/metrics";
-import { measureTextWidth } from "../layout/textWidth";
+import { CHIP_HEIGHT, CONTENT_WIDTH } from "../layout/metrics";
 
-interface Status {
-  urgency: Urgency;
-  label: string;
-}
-
-/** A chip's icon and padding, and the gap after it. */
-const CHIP_EXTRA_WIDTH = 32 + TITLE_GAP;
-
-/** One chip for each status, with the number of spots that have it. */
+/** A spot counts under its urgency, and under its warning when a symptom outranks that. */
 export function createStatusCounts(spots: SpotOverview[]): Block {
-  const statuses = sortBy(spots.flatMap(listStatuses), [
-    ({ urgency }) => getUrgencyRank(urgency),
-    ({ urgency }) => urgency !== "symptom",
-  ]);
-  const counts = countBy(statuses, ({ label }) => label);
-  const countedStatuses = uniqBy(statuses, ({ label }) => label).map(({ urgency, label }) => ({
-    urgency,
-    label: `${label}: ${counts[label]}`,
-  }));
-
-  // All statuses together fit on two lines.
-  const totalWidth = sumBy(
-    countedStatuses,
-    ({ label }) => measureTextWidth(label, "chip") + CHIP_EXTRA_WIDTH,
+  const urgencies = spots.flatMap(({ urgency, assessment }) =>
+    uniq(compact([urgency, assessment?.warning?.attention.status])),
   );
-  const secondLineHeight = totalWidth > CONTENT_WIDTH ? TITLE_GAP + CHIP_HEIGHT : 0;
-  return joinBlocks(
-    "chip-row",
-    countedStatuses.map(({ urgency, label }) => createChip(urgency, label)),
-    secondLineHeight,
-  );
-}
+  const counts = countBy(urgencies, (urgency) => urgency);
+  const chips = uniq<Urgency>(["symptom", ...urgencies])
+    .filter((urgency) => urgency in counts)
+    .sort((first, second) => getUrgencyRank(first) - getUrgencyRank(second))
+    .map((urgency) => createChip(urgency, `${URGENCY_LABELS[urgency]}: ${counts[urgency]}`));
 
-function listStatuses(spot: SpotOverview): Status[] {
-  const latestStatus = getLatestStatus(spot);
-  const earlierAttention = spot.assessment?.earlierWarning?.attention;
-  return compact<Status | false | undefined>([
-    spot.currentSymptoms.length > 0 && { urgency: "symptom", label: URGENCY_LABELS.symptom },
-    earlierAttention && {
-      urgency: earlierAttention.status,
-      label: DOCUMENT_TEXT.formatEarlierLevel(getAttentionLabel(earlierAttention)),
-    },
-    { urgency: latestStatus, label: URGENCY_LABELS[latestStatus] },
-  ]);
+  // All urgencies together fit on two lines.
+  const isWrapped = sumBy(chips, ({ width }) => width + CHIP_GAP) > CONTENT_WIDTH;
+  return joinBlocks("chip-row", chips, isWrapped ? CHIP_GAP + CHIP_HEIGHT : 0);
 }

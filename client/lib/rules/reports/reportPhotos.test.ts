@@ -1,14 +1,31 @@
 import { getDefaultPhotoIds, getIncludedPhotoIds, isReportTooLarge } from "./reportPhotos";
 
-const KEY_IDS = { earliestId: "baseline", baselineId: "baseline", latestId: "latest" };
+const KEY_IDS = {
+  earliestId: "baseline",
+  baselineId: "baseline",
+  latestUsableId: "latest",
+  warningId: null,
+};
 
 it("selects a single photo once by default", () => {
-  expect(getDefaultPhotoIds({ ...KEY_IDS, latestId: "baseline" })).toEqual(["baseline"]);
+  expect(getDefaultPhotoIds({ ...KEY_IDS, latestUsableId: "baseline" })).toEqual(["baseline"]);
+});
+
+it("selects the photo behind a warning by default", () => {
+  expect(getDefaultPhotoIds({ ...KEY_IDS, warningId: "warning" })).toEqual([
+    "baseline",
+    "warning",
+    "latest",
+  ]);
 });
 
 it("includes nothing for a spot without photos", () => {
   expect(
-    getIncludedPhotoIds({ earliestId: null, baselineId: null, latestId: null }, [], true),
+    getIncludedPhotoIds(
+      { earliestId: null, baselineId: null, latestUsableId: null, warningId: null },
+      [],
+      true,
+    ),
   ).toEqual([]);
 });
 
