@@ -85,6 +85,7 @@ function PhotoComparison({ detail }: { detail: SpotDetail }): ReactElement {
   const alignment = comparison?.alignment ?? null;
   const canShowOriginals = alignment !== null && viewName !== "outlines";
   const shownAlignment = canShowOriginals && areOriginalsShown ? null : alignment;
+  const hasBothFiles = !pair.earlier.isFileMissing && !pair.later.isFileMissing;
   const PairView = PAIR_VIEWS[viewName];
 
   function openPaywall(): void {
@@ -100,7 +101,7 @@ function PhotoComparison({ detail }: { detail: SpotDetail }): ReactElement {
     <IconButton
       icon="share"
       label={SHARE_TEXT.sharePair}
-      isDisabled={isPending || isSharing || pair.earlier.isFileMissing || pair.later.isFileMissing}
+      isDisabled={isPending || isSharing || !hasBothFiles}
       onPress={() =>
         sharePair({ label: spot.label, earlier: pair.earlier, later: pair.later, alignment })
       }
@@ -123,7 +124,11 @@ function PhotoComparison({ detail }: { detail: SpotDetail }): ReactElement {
       {!isPending && viewName !== "sideBySide" && <PhotoPickerRow pair={pair} picker={picker} />}
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {comparison && (
-        <PairMetrics pair={pair} comparison={comparison} isAtSameScale={shownAlignment !== null} />
+        <PairMetrics
+          pair={pair}
+          comparison={comparison}
+          isAtSameScale={shownAlignment !== null && hasBothFiles}
+        />
       )}
       <SymptomAdvice kinds={currentSymptoms} />
       {isLocked && photos.length > 2 && (

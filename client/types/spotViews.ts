@@ -44,6 +44,7 @@ export interface SpotDetail extends SpotOverview {
   photos: TimelinePhoto[];
   baseline: TimelinePhoto | null;
   latestPhoto: TimelinePhoto | null;
+  warningPhoto: TimelinePhoto | null;
   /** The usable photos that charts show for the current tier, oldest first. */
   trendPhotos: TimelinePhoto[];
   /** The free tier omits usable photos from `trendPhotos`. */
@@ -62,6 +63,8 @@ export interface SpotDetail extends SpotOverview {
 export interface SpotAttention {
   /** Null when the spot has no photos. A removed spot's has no warning. */
   assessment: SpotAssessment | null;
+  /** The photo behind `assessment.warning`. */
+  warningPhoto: PhotoSummary | null;
   /** Empty for a removed spot. */
   currentSymptoms: SymptomKind[];
   urgency: Urgency;

@@ -42,6 +42,12 @@ describe("attention panel", () => {
     expect(screen.getByRole("heading", { name: /^\d\d% larger$/ })).toBeOnTheScreen();
   });
 
+  it("shows the photo behind a carried-over warning beside the baseline", async () => {
+    await openSeededSpot({ photos: [{}, { scene: { areaGrowthPct: 30 } }, DARK_PHOTO] });
+
+    expect(screen.getByRole("button", { name: "Flagged photo, Jan 10, 2027" })).toBeOnTheScreen();
+  });
+
   it("shows no bare Low when the scale is unverified", async () => {
     const photo = { scene: { hasSkinFeatures: false } };
     await openSeededSpot({ photos: [photo, { scene: { ...photo.scene, noiseSeed: 2 } }] });

@@ -7,6 +7,7 @@ import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomButtons } from "@/components/zoom/ZoomButtons";
 import { BODY_TEXT } from "@/constants/text/body";
 import { RADII } from "@/constants/theme";
+import { useDoubleTapGuard } from "@/hooks/ui/useDoubleTapGuard";
 import type { Zoom } from "@/hooks/zoom/useZoom";
 import { convertToFramePoint, convertToPinPosition } from "@/lib/rules/body/figureLayout";
 import type { FrameSize, Point } from "@/types/geometry";
@@ -44,8 +45,10 @@ export function BodyMap({
   leaderLines,
   children,
 }: BodyMapProps): ReactElement {
+  const { pointerEvents } = useDoubleTapGuard();
+
   return (
-    <View style={[styles.map, frame]}>
+    <View style={[styles.map, frame, { pointerEvents }]}>
       <TapZoomArea
         zoom={zoom}
         frame={frame}

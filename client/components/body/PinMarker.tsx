@@ -10,7 +10,7 @@ import type { SpotOverview } from "@/types/spotViews";
 
 import { getPinAppearance } from "./pinAppearance";
 
-export const PIN_SIZE = 28;
+export const PIN_SIZE = 26;
 const BADGE = { size: 16, iconSize: 12, offset: -7 };
 const SELECTION_RING_OFFSET = -3;
 const SMALL_TEXT = { fontSize: 10, lineHeight: 12 };
@@ -31,14 +31,18 @@ export function PinMarker({
   const { colors } = useTheme();
   const { level, warning } = getPinAppearance(overview);
   const color = colors[(warning ?? level).color];
+  const isRemoved = overview.urgency === "removed";
+  const discColors = isRemoved
+    ? { backgroundColor: colors.surfaceRaised, borderColor: colors.textMuted }
+    : { backgroundColor: color, borderColor: colors.background };
 
   return (
     <View style={styles.marker}>
       {isSelected && <View style={[styles.selectionRing, { backgroundColor: colors.accent }]} />}
-      <View style={[styles.disc, { backgroundColor: color, borderColor: colors.background }]}>
+      <View style={[styles.disc, discColors]}>
         <AppText
           variant="captionStrong"
-          color="background"
+          color={isRemoved ? "textMuted" : "background"}
           allowFontScaling={false}
           style={overview.spot.spotNumber >= 100 && SMALL_TEXT}
         >

@@ -103,7 +103,8 @@ function buildMetrics(pair: ComparedPair, comparison: Comparison | null): Metric
 
   return [
     {
-      label: METRIC_TEXT.area.label,
+      label:
+        comparison?.isScaleVerified === false ? COMPARE_TEXT.uncheckedArea : METRIC_TEXT.area.label,
       value: formatAreaChange(comparison?.relativeAreaPct ?? null),
       explanation: COMPARE_TEXT.areaExplanation,
     },

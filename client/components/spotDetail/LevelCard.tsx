@@ -28,6 +28,8 @@ interface LevelCardProps {
   baseline: TimelinePhoto;
   latestPhoto: TimelinePhoto;
   lastVisit: Visit | null;
+  /** Null without a reminder, and once it is overdue. */
+  nextPhotoAt: Date | null;
 }
 
 /** Leads with one fact. A carried-over warning leads, and the latest photo's result follows it. */
@@ -36,6 +38,7 @@ export function LevelCard({
   baseline,
   latestPhoto,
   lastVisit,
+  nextPhotoAt,
 }: LevelCardProps): ReactElement {
   const { colors } = useTheme();
   const { earlierWarning } = assessment;
@@ -70,6 +73,9 @@ export function LevelCard({
         }}
         warningAdvice={earlierWarning ? ATTENTION_TEXT.earlierWarningAdvice : undefined}
       />
+      {nextPhotoAt && attention.status === "baselineOnly" && (
+        <IconLabel icon="bell" text={SPOT_DETAIL_TEXT.formatNextPhoto(formatDate(nextPhotoAt))} />
+      )}
       {lastVisit && (
         <IconLabel icon="user" text={VISIT_TEXT.formatSeen(formatDate(lastVisit.visitedOn))} />
       )}
@@ -120,7 +126,7 @@ function formatContext(baseline: TimelinePhoto, latestPhoto: TimelinePhoto): str
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingTop: SPACING.lg },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   levelRow: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -17,16 +17,24 @@ const SINGLE_PHOTO_ASPECT_RATIO = 1.6;
 
 interface PhotoPairProps {
   baseline: TimelinePhoto;
-  latestPhoto: TimelinePhoto;
+  laterPhoto: TimelinePhoto;
+  /** False when `laterPhoto` is the photo behind a carried-over warning. */
+  isLatest: boolean;
   onOpenPhoto: (photo: TimelinePhoto) => void;
 }
 
-/** The baseline beside the latest photo, or alone while it is the latest. */
-export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps): ReactElement {
-  if (latestPhoto.isBaseline) {
+/** The baseline beside `laterPhoto`, or alone when they are the same. */
+export function PhotoPair({
+  baseline,
+  laterPhoto,
+  isLatest,
+  onOpenPhoto,
+}: PhotoPairProps): ReactElement {
+  if (laterPhoto.isBaseline) {
     return (
       <PairPhoto
         photo={baseline}
+        name={SPOT_DETAIL_TEXT.baseline}
         matrix={getPhotoFraming(baseline, SINGLE_PHOTO_ASPECT_RATIO)}
         aspectRatio={SINGLE_PHOTO_ASPECT_RATIO}
         onPress={onOpenPhoto}
@@ -34,14 +42,15 @@ export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps
     );
   }
 
-  const alignment = latestPhoto.comparison?.alignment ?? null;
-  const framing = framePair({ earlier: baseline, later: latestPhoto }, alignment, 1);
+  const alignment = laterPhoto.comparison?.alignment ?? null;
+  const framing = framePair({ earlier: baseline, later: laterPhoto }, alignment, 1);
   return (
     <View style={styles.container}>
       <View style={styles.pair}>
         <View style={styles.cell}>
           <PairPhoto
             photo={baseline}
+            name={SPOT_DETAIL_TEXT.baseline}
             matrix={framing.earlier}
             aspectRatio={1}
             onPress={onOpenPhoto}
@@ -49,7 +58,8 @@ export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps
         </View>
         <View style={styles.cell}>
           <PairPhoto
-            photo={latestPhoto}
+            photo={laterPhoto}
+            name={isLatest ? SPOT_DETAIL_TEXT.latest : SPOT_DETAIL_TEXT.flagged}
             matrix={framing.later}
             aspectRatio={1}
             onPress={onOpenPhoto}
@@ -65,18 +75,18 @@ export function PhotoPair({ baseline, latestPhoto, onOpenPhoto }: PhotoPairProps
 
 interface PairPhotoProps {
   photo: TimelinePhoto;
+  name: string;
   matrix: AffineMatrix;
   aspectRatio: number;
   onPress: (photo: TimelinePhoto) => void;
 }
 
-function PairPhoto({ photo, matrix, aspectRatio, onPress }: PairPhotoProps): ReactElement {
-  const role = photo.isBaseline ? SPOT_DETAIL_TEXT.baseline : SPOT_DETAIL_TEXT.latest;
+function PairPhoto({ photo, name, matrix, aspectRatio, onPress }: PairPhotoProps): ReactElement {
   const date = formatDate(photo.takenOn);
 
   return (
     <SpringPressable
-      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(role, date)}
+      aria-label={SPOT_DETAIL_TEXT.formatPhotoLabel(name, date)}
       onPress={() => onPress(photo)}
       style={[styles.photo, { aspectRatio }]}
     >

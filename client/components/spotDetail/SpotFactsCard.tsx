@@ -4,6 +4,7 @@ import { IconLabel } from "@/components/ui/IconLabel";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
+import { BODY_TEXT } from "@/constants/text/body";
 import { formatDate } from "@/constants/text/formats";
 import { formatLocation, REMINDER_INTERVAL_LABELS } from "@/constants/text/spot";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
@@ -17,7 +18,12 @@ export function SpotFactsCard({ overview }: { overview: SpotOverview }): ReactEl
 
   return (
     <SectionCard isList title={SPOT_DETAIL_TEXT.detailsTitle}>
-      <ListRow icon="map-pin" title={formatLocation(spot)} subtitle={SPOT_DETAIL_TEXT.location} />
+      <ListRow
+        icon="map-pin"
+        title={formatLocation(spot)}
+        subtitle={SPOT_DETAIL_TEXT.location}
+        value={BODY_TEXT.formatSpotNumber(spot.spotNumber)}
+      />
       <ListRow
         icon={reminderMonths === 0 ? "bell-off" : "bell"}
         title={REMINDER_INTERVAL_LABELS[reminderMonths]}

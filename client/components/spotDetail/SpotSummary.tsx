@@ -3,14 +3,15 @@ import { type ReactElement, useState } from "react";
 import { DateAnomalyNotice } from "@/components/photos/DateAnomalyNotice";
 import { ScaleConflictNotice } from "@/components/photos/ScaleConflictNotice";
 import { LogSymptomsSheet } from "@/components/symptoms/LogSymptomsSheet";
-import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
+import { SymptomBanner } from "@/components/symptoms/SymptomBanner";
 import { SymptomsCard } from "@/components/symptoms/SymptomsCard";
 import { TrendCard } from "@/components/trend/TrendCard";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ListHeading } from "@/components/ui/ListHeading";
 import { RemovalCard } from "@/components/visits/RemovalCard";
 import { LocationCard } from "@/components/zones/LocationCard";
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
-import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
+import { SPOT_DETAIL_TEXT, TREND_TEXT } from "@/constants/text/spotDetail";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
 
 import { BaselineNotices } from "./BaselineNotices";
@@ -32,13 +33,19 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
   const { isRemoved } = SPOT_STATUS_RULES[spot.status];
   const [isLoggingSymptoms, setIsLoggingSymptoms] = useState(false);
   const misdatedPhoto = photos.findLast(({ dateAnomaly }) => dateAnomaly !== null);
+  const laterPhoto = detail.warningPhoto ?? latestPhoto;
   const hasHistory = photos.length >= 2;
 
   return (
     <>
       {!isRemoved && <RestrictionNotice overview={detail} />}
-      {baseline && latestPhoto && (
-        <PhotoPair baseline={baseline} latestPhoto={latestPhoto} onOpenPhoto={onOpenPhoto} />
+      {baseline && laterPhoto && (
+        <PhotoPair
+          baseline={baseline}
+          laterPhoto={laterPhoto}
+          isLatest={laterPhoto === latestPhoto}
+          onOpenPhoto={onOpenPhoto}
+        />
       )}
       {isRemoved ? <RemovalCard removal={detail.lastVisit} /> : <SpotLevel detail={detail} />}
       {misdatedPhoto && (
@@ -48,6 +55,7 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
       <ScaleConflictNotice detail={detail} />
       {hasHistory && <PhotoStrip detail={detail} onOpenPhoto={onOpenPhoto} />}
       {!isRemoved && <NextSteps detail={detail} onLogSymptoms={() => setIsLoggingSymptoms(true)} />}
+      {hasHistory && <ListHeading title={TREND_TEXT.metricLabel} />}
       {hasHistory && <TrendCard detail={detail} />}
       {!isRemoved && <SymptomsCard symptoms={symptoms} onLog={() => setIsLoggingSymptoms(true)} />}
       <SpotFactsCard overview={detail} />
@@ -64,7 +72,7 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
 /** A symptom comes before a level that is no warning, so that the level cannot reassure first. */
 function SpotLevel({ detail }: { detail: SpotDetail }): ReactElement {
   const { assessment, baseline, latestPhoto, currentSymptoms } = detail;
-  const symptomAdvice = <SymptomAdvice kinds={currentSymptoms} />;
+  const symptomAdvice = <SymptomBanner kinds={currentSymptoms} />;
   const hasWarning = Boolean(assessment?.warning);
 
   return (
@@ -76,6 +84,7 @@ function SpotLevel({ detail }: { detail: SpotDetail }): ReactElement {
           baseline={baseline}
           latestPhoto={latestPhoto}
           lastVisit={detail.lastVisit}
+          nextPhotoAt={detail.isOverdue ? null : detail.nextReminderAt}
         />
       ) : (
         <EmptyState

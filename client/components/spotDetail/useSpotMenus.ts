@@ -12,21 +12,26 @@ import { useSpotStatus } from "@/hooks/spots/useSpotStatus";
 import type { SpotDetail } from "@/types/spotViews";
 
 /** Empty for a spot without photos. */
-export function useShareActions({ spot, baseline, latestPhoto }: SpotDetail): MenuAction[] {
+export function useShareActions({
+  spot,
+  baseline,
+  latestPhoto,
+  warningPhoto,
+}: SpotDetail): MenuAction[] {
   const reportAction = useReportAction(spot.id);
   const { sharePhoto, sharePair } = useSharePhoto();
   if (baseline === null || latestPhoto === null) return [];
 
-  const alignment = latestPhoto.comparison?.alignment ?? null;
+  const later = warningPhoto ?? latestPhoto;
+  const alignment = later.comparison?.alignment ?? null;
   return compact<MenuAction | false>([
     reportAction,
-    !latestPhoto.isBaseline &&
+    !later.isBaseline &&
       !baseline.isFileMissing &&
-      !latestPhoto.isFileMissing && {
+      !later.isFileMissing && {
         label: SHARE_TEXT.sharePair,
         icon: "columns",
-        onPress: () =>
-          sharePair({ label: spot.label, earlier: baseline, later: latestPhoto, alignment }),
+        onPress: () => sharePair({ label: spot.label, earlier: baseline, later, alignment }),
       },
     !latestPhoto.isFileMissing && {
       label: SPOT_DETAIL_TEXT.sharePhoto,

@@ -19,8 +19,10 @@ import type { SpotOverview } from "@/types/spotViews";
 import { getSpotRowText } from "./spotRowText";
 import { SpotThumbnail } from "./SpotThumbnail";
 
+const INSET = SPACING.xs + SPACING.xxs;
 const WIDE_PHOTO_SIZE = 96;
-const PHOTO_ASPECT_RATIO = 1.3;
+const MIN_PHOTO_ASPECT_RATIO = 1.25;
+const MAX_PHOTO_HEIGHT = 100;
 
 interface AttentionTileProps {
   overview: SpotOverview;
@@ -38,7 +40,7 @@ export function AttentionTile({
   const navigation = useNavigation();
   const { colors } = useTheme();
   const now = useServices().clock.getNow();
-  const { spot, assessment, latestPhoto } = overview;
+  const { spot, assessment, latestPhoto, warningPhoto } = overview;
   const { symptomAdvice } = getSpotRowText(overview, now);
   const warning = assessment?.warning ?? null;
 
@@ -50,6 +52,7 @@ export function AttentionTile({
           formatShortDate(warning.takenOn, now),
         )
       : warning && formatHeadline(warning.attention);
+  const aspectRatio = Math.max(MIN_PHOTO_ASPECT_RATIO, width / MAX_PHOTO_HEIGHT);
   const description = compact([spot.label, chipLabel, finding, symptomAdvice]).join(", ");
 
   return (
@@ -59,8 +62,8 @@ export function AttentionTile({
       style={[styles.tile, isWide && styles.wideTile, { width, backgroundColor: colors.surface }]}
     >
       <SpotThumbnail
-        photo={latestPhoto}
-        style={[styles.photo, isWide ? styles.widePhoto : styles.topPhoto]}
+        photo={warningPhoto ?? latestPhoto}
+        style={[styles.photo, isWide ? styles.widePhoto : { aspectRatio }]}
       />
       <View style={isWide ? styles.wideText : styles.text}>
         <View style={!isWide && styles.overlappingChip}>
@@ -89,16 +92,13 @@ export function AttentionTile({
   );
 }
 
-const INSET = SPACING.xs + SPACING.xxs;
-
 const styles = StyleSheet.create({
   tile: { padding: INSET, borderRadius: RADII.row },
   wideTile: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   photo: { borderRadius: RADII.row - INSET },
-  topPhoto: { aspectRatio: PHOTO_ASPECT_RATIO },
   widePhoto: { width: WIDE_PHOTO_SIZE, alignSelf: "flex-start" },
   text: { gap: SPACING.xs, paddingBottom: INSET },
   wideText: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.xs },
-  overlappingChip: { marginTop: -SPACING.md, marginRight: -INSET },
+  overlappingChip: { marginTop: -SPACING.md, marginLeft: SPACING.xxs, marginRight: -INSET },
   lines: { gap: SPACING.xxs, paddingHorizontal: SPACING.xs },
 });

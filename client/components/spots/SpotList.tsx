@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { BackupSuggestionCard } from "@/components/backup/BackupSuggestionCard";
 import { DamageNotice } from "@/components/recovery/DamageNotice";
 import { SkinCheckCard } from "@/components/skinCheck/SkinCheckCard";
+import { IconLabel } from "@/components/ui/IconLabel";
 import { ListHeading } from "@/components/ui/ListHeading";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -11,6 +13,8 @@ import { VirtualList } from "@/components/ui/VirtualList";
 import { formatDecimal } from "@/constants/text/formats";
 import { BODY_AREA_LABELS } from "@/constants/text/spot";
 import { SPOT_LIST_TEXT } from "@/constants/text/spotList";
+import { SPACING } from "@/constants/theme";
+import { useReminderPermissionNote } from "@/hooks/reminders/useReminderPermissionNote";
 import { useSpotFilter } from "@/hooks/spots/useSpotFilter";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import { groupSpotsByBodyArea, type SpotListItem } from "@/lib/rules/spots/spotGroups";
@@ -35,6 +39,7 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { filter, setFilter, query, setQuery, visibleSpots } = useSpotFilter(overviews);
+  const permissionNote = useReminderPermissionNote();
   const isSearching = query !== null;
   const items = groupSpotsByBodyArea(visibleSpots);
 
@@ -68,6 +73,10 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
           <NeedsAttentionSection overviews={overviews} />
           <SkinCheckCard />
           <BackupSuggestionCard spots={overviews} />
+          {permissionNote !== null &&
+            overviews.some(({ nextReminderAt }) => nextReminderAt !== null) && (
+              <IconLabel icon="bell-off" text={permissionNote} style={styles.note} />
+            )}
         </>
       )}
     </>
@@ -98,3 +107,5 @@ export function SpotList({ overviews, onAddSpot }: SpotListProps): ReactElement 
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.xs } });

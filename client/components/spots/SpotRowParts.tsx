@@ -62,6 +62,9 @@ export function SpotRowNotes({ overview, text }: SpotRowNotesProps): ReactElemen
         />
       )}
       {text.visit && <IconLabel text={text.visit} icon="user" />}
+      {text.remeasurement && (
+        <IconLabel text={text.remeasurement} icon="refresh-cw" color="moderate" />
+      )}
       {text.dateQuestion && <IconLabel text={text.dateQuestion} icon="calendar" />}
       {text.restriction && <IconLabel text={text.restriction} icon="lock" />}
     </>

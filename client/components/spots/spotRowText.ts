@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
-import { getAttentionLabel } from "@/constants/text/attention";
+import { getAttentionLabel, URGENCY_LABELS } from "@/constants/text/attention";
 import { BODY_TEXT } from "@/constants/text/body";
 import { formatShortDate } from "@/constants/text/formats";
 import { formatSymptoms, SPOT_STATUS_LABELS } from "@/constants/text/spot";
@@ -18,6 +18,7 @@ export interface SpotRowText {
   symptomAdvice: string | null;
   /** Says why a spot with a warning or a symptom is not under "Needs attention". */
   visit: string | null;
+  remeasurement: string | null;
   dateQuestion: string | null;
   restriction: string | null;
   /** Everything that the row shows, because a screen reader reads only the row's label. */
@@ -54,6 +55,7 @@ export function getSpotRowText(overview: SpotOverview, now: Date): SpotRowText {
     reminderDate && SPOT_LIST_TEXT.formatNextReminder(reminderDate),
     notes.symptomAdvice,
     notes.visit,
+    notes.remeasurement,
     notes.dateQuestion,
     notes.restriction,
   ];
@@ -70,6 +72,7 @@ function getNotes(
 ): Omit<SpotRowText, "subtitle" | "accessibilityLabel"> {
   const { assessment, currentSymptoms, lastVisit, needsAttention, urgency } = overview;
   const warning = assessment?.earlierWarning ?? null;
+  const remeasuredWarning = urgency === "removed" ? null : overview.spot.remeasuredWarning;
   const isVisitRelevant = lastVisit !== null && !needsAttention && isFlagged(urgency);
 
   return {
@@ -86,6 +89,8 @@ function getNotes(
     visit: isVisitRelevant
       ? VISIT_TEXT.formatSeen(formatShortDate(lastVisit.visitedOn, now))
       : null,
+    remeasurement:
+      remeasuredWarning && SPOT_LIST_TEXT.formatRemeasured(URGENCY_LABELS[remeasuredWarning.level]),
     dateQuestion: overview.hasDateAnomaly ? SPOT_LIST_TEXT.dateQuestion : null,
     restriction: overview.photoRestriction === "overFreeLimit" ? SPOT_LIST_TEXT.overLimit : null,
   };

@@ -16,6 +16,7 @@ export const COMPARE_TEXT = {
   showOriginalsSubtitle: "Not turned or resized",
   notToScale: "Not to scale",
   formatSameScale: (interval: string): string => `${interval}, shown at the same scale`,
+  uncheckedArea: "Area, unchecked",
   similar: "Similar",
   changed: "Changed",
   choosePhoto: "Choose a photo",

@@ -15,6 +15,7 @@ export const SPOT_DETAIL_TEXT = {
 
   baseline: "Baseline",
   latest: "Latest",
+  flagged: "Flagged",
   formatCaption: (role: string, date: string): string => `${role} · ${date}`,
   formatPhotoLabel: (role: string, date: string): string => `${role} photo, ${date}`,
   share: "Share",
@@ -30,6 +31,7 @@ export const SPOT_DETAIL_TEXT = {
     duration === null ? `${earlier} to ${later}.` : `${earlier} to ${later} in ${duration}.`,
   formatSize: (size: string): string => `${size} across.`,
   formatSinceBaseline: (duration: string): string => `${duration} after the baseline.`,
+  formatNextPhoto: (date: string): string => `Next photo ${date}`,
   traceOutline: "Trace the outline",
   adjustCrop: "Adjust the crop",
   nextTitle: "Next",

@@ -26,6 +26,7 @@ export const SPOT_LIST_TEXT = {
   searchPlaceholder: "Name, body area, note or number",
   noMatchTitle: "No spots found",
   noMatchMessage: "Try part of a name, a body area, a word from a note or a spot's number.",
+  formatRemeasured: (level: string): string => `Was ${level} before remeasuring`,
   formatNextDate: (date: string): string => `next ${date}`,
   formatLastPhoto: (date: string): string => `Last photo ${date}`,
   formatNextReminder: (date: string): string => `Next reminder ${date}`,

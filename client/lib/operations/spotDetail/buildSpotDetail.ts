@@ -11,6 +11,7 @@ import { limitTrendPhotos } from "@/lib/rules/paywall/tiers";
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import { getDateAnomaly, sortPhotos } from "@/lib/rules/photos/photoOrder";
 import { getFrameWidthsMm } from "@/lib/rules/photos/physicalScale";
+import type { SpotAssessment } from "@/types/attention";
 import type { CalendarDay } from "@/types/calendarDay";
 import type { CheckedPhoto } from "@/types/photo";
 import type { SpotDetail, TimelinePhoto } from "@/types/spotViews";
@@ -41,9 +42,10 @@ export function buildSpotDetail(
     photos,
     baseline,
     latestPhoto: photos.find(({ id }) => id === overview.latestPhoto?.id) ?? null,
+    warningPhoto: photos.find(({ id }) => id === overview.warningPhoto?.id) ?? null,
     trendPhotos,
     isTrendTruncated: trendPhotos.length < chartablePhotos.length,
-    baselineDefect: getBaselineDefect(baseline),
+    baselineDefect: getBaselineDefect(baseline, overview.assessment),
     uncountedPhotoCount: baseline === null ? 0 : photos.indexOf(baseline),
     visits: records.visits,
     symptoms: records.symptoms.map((symptom) => ({
@@ -79,8 +81,14 @@ export function buildTimeline(
   });
 }
 
-function getBaselineDefect(baseline: TimelinePhoto | null): SpotDetail["baselineDefect"] {
+function getBaselineDefect(
+  baseline: TimelinePhoto | null,
+  assessment: SpotAssessment | null,
+): SpotDetail["baselineDefect"] {
   if (baseline === null) return null;
   if (baseline.isFileMissing) return "fileMissing";
-  return isPhotoUsable(baseline) ? null : "unusable";
+  const isTooBright = assessment?.attention.reasons.some(
+    ({ kind }) => kind === "baselineTooBright",
+  );
+  return isPhotoUsable(baseline) && !isTooBright ? null : "unusable";
 }

@@ -1,17 +1,19 @@
 import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { getCurrentSymptomKinds } from "@/lib/rules/symptoms/symptoms";
 import { findLastVisit, findRemoval, isBeforeVisit } from "@/lib/rules/visits/visitOrder";
+import type { PhotoSummary } from "@/types/photo";
 import type { Spot } from "@/types/spot";
 import type { SpotAttention } from "@/types/spotViews";
 import type { Symptom } from "@/types/symptom";
 import type { Visit } from "@/types/visit";
 
-import { type AssessmentContext, assessSeries, type PhotoSeries } from "./assessment";
+import { type AssessmentContext, assessSeries } from "./assessment";
 import { getUrgency, isFlagged } from "./urgency";
 
 interface AttentionRecords {
   spot: Pick<Spot, "status">;
-  series: PhotoSeries;
+  /** From `getSeries`. */
+  series: PhotoSummary[];
   symptoms: Symptom[];
   /** Oldest first. */
   visits: Visit[];
@@ -29,6 +31,7 @@ export function getSpotAttention(
   if (isRemoved) {
     return {
       assessment: assessment && { ...assessment, warning: null, earlierWarning: null },
+      warningPhoto: null,
       currentSymptoms: [],
       urgency: "removed",
       needsAttention: false,
@@ -45,6 +48,7 @@ export function getSpotAttention(
       ({ loggedAt, clearedAt }) => clearedAt !== null || loggedAt <= lastVisit.visitedAt,
     );
   const needsAttention = listFilter === "active" && isFlagged(urgency) && !hasClinicianSeenAll;
+  const warningPhoto = series.find(({ id }) => id === assessment?.warning?.photoId) ?? null;
 
-  return { assessment, currentSymptoms, urgency, needsAttention, lastVisit };
+  return { assessment, warningPhoto, currentSymptoms, urgency, needsAttention, lastVisit };
 }

@@ -1,8 +1,8 @@
 import { BODY_VIEW_BOX } from "@/constants/bodyFigure";
 import type { Point } from "@/types/geometry";
 
-/** In view box units. */
-const HEAD = { halfWidth: 19, bottom: 62 };
+/** In view box units. It includes the neck. */
+const HEAD = { halfWidth: 19, bottom: 74 };
 /** In screen points. A head that is narrower on screen would be covered by one marker. */
 const MIN_UNCOVERED_HEAD_WIDTH = 96;
 /** In screen points, from the side of the head to the marker's center. */
