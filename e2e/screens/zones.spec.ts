@@ -64,6 +64,7 @@ test("an area with marks", async ({ page, openApp, captureScreen }) => {
   await openZoneList(page);
   await expect(page.getByText(MARKS_PATTERN)).toBeVisible();
   await captureScreen("zones-list", { isDense: true });
+  await getButton(page, "Add Calves and heels").scrollIntoViewIfNeeded();
   await scrollBy(page, 2000);
   await captureScreen("zones-list-end");
   await scrollBy(page, -2000);
@@ -135,6 +136,8 @@ test("areas in every other state", async ({ page, openApp, captureScreen }) => {
   await openZone(page, "Outside of the left calf, to the heel");
   await captureScreen("zone-search-pending", { isDense: true });
   await chooseZoneAction(page, "Edit name and reminder");
+  // The click waits for the menu to close, which holds the focus until then.
+  await page.getByRole("textbox", { name: "Name" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("");
   await pressButton(page, "Save");
   await expect(page.getByText("Give this area a name.")).toBeVisible();
@@ -220,4 +223,31 @@ test("a spot's location without any area", async ({ page, openApp, captureScreen
   await page.getByTestId("zone-canvas").click();
   await pressButton(page, "Save");
   await expect(getButton(page, "Move marker")).toBeVisible();
+});
+
+test("an area with many spots", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "large" });
+  await openZone(page, "Upper back");
+  await expect(page.getByTestId("spot-marker").first()).toBeVisible();
+  await captureScreen("zone-many-spots", { isDense: true });
+});
+
+test("areas that load slowly or fail to load", async ({
+  page,
+  openApp,
+  setSwitches,
+  captureScreen,
+}) => {
+  await openApp({ sample: "free" });
+  await openZoneList(page);
+  await getButton(page, /^Upper back, /).waitFor();
+
+  await setSwitches({ reads: "paused" });
+  await pressButton(page, /^Upper back, /);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen("zone-loading");
+
+  await setSwitches({ reads: "failing" });
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen("zone-error");
 });

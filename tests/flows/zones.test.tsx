@@ -47,7 +47,7 @@ async function launchZone(
   renderApp(services);
   await openZoneList();
   await pressButton(/^Upper back, /);
-  await screen.findByText("Pinch to zoom. Tap any spot to track it.");
+  await screen.findByText(/Tap any spot to track it/);
   return context;
 }
 

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/ui/useTheme";
 
-const STROKE_WIDTH = 2.5;
+const STROKE_WIDTH = 3;
 const BADGE_SIZE = 20;
 
 interface MarkerRingProps {
@@ -28,7 +28,7 @@ export function MarkerRing({ size, kind = "spot", badge }: MarkerRingProps): Rea
       testID={`${kind}-marker`}
       style={[styles.container, { width: size, height: size }]}
     >
-      <View style={[styles.ring, styles.edge, { borderColor: colors.contourShadow }]} />
+      <View style={[styles.ring, styles.edge, { borderColor: colors.photoMask }]} />
       <View style={[styles.ring, { borderColor, borderStyle }]} />
       {badge !== undefined && (
         <View

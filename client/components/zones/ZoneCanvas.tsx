@@ -1,13 +1,15 @@
 import { minBy } from "es-toolkit";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
+import { IconButton } from "@/components/ui/IconButton";
 import { TapZoomArea } from "@/components/zoom/TapZoomArea";
 import { ZoomAnchor } from "@/components/zoom/ZoomAnchor";
 import { formatDate } from "@/constants/text/formats";
+import { MARK_SEARCH_TEXT } from "@/constants/text/marks";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { useZoom } from "@/hooks/zoom/useZoom";
@@ -63,6 +65,7 @@ export function ZoneCanvas({
   );
   const height = width / photo.aspectRatio;
   const frame = { width, height };
+  const [isShadingOn, setIsShadingOn] = useState(true);
   const zoom = useZoom();
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
@@ -94,7 +97,7 @@ export function ZoneCanvas({
           style={[StyleSheet.absoluteFill, zoomStyle]}
         >
           <ZoneImage photo={photo} size="full">
-            {shadedRects.length > 0 && (
+            {shadedRects.length > 0 && isShadingOn && (
               <Svg testID="uncompared-shading" style={styles.shading} width={width} height={height}>
                 <Path
                   d={getRectsPath(shadedRects, frame)}
@@ -112,6 +115,17 @@ export function ZoneCanvas({
         ))}
       </TapZoomArea>
       <PhotoCaption text={formatDate(photo.takenOn)} />
+      {shadedRects.length > 0 && (
+        <IconButton
+          icon="layers"
+          label={MARK_SEARCH_TEXT.shadingSwitch}
+          color={isShadingOn ? "onCameraAccent" : "onPhoto"}
+          fill={isShadingOn ? "cameraAccent" : "photoScrim"}
+          isChecked={isShadingOn}
+          onPress={() => setIsShadingOn(!isShadingOn)}
+          style={styles.shadingSwitch}
+        />
+      )}
     </View>
   );
 }
@@ -127,6 +141,7 @@ function getRectsPath(rects: PixelRect[], { width, height }: FrameSize): string 
 }
 
 const styles = StyleSheet.create({
+  shadingSwitch: { position: "absolute", right: SPACING.sm, bottom: SPACING.sm },
   shading: { position: "absolute", pointerEvents: "none" },
   frame: { alignSelf: "center", borderRadius: RADII.card, overflow: "hidden" },
 });

@@ -30,7 +30,10 @@ export function ZoneCard({ overview }: { overview: ZoneOverview }): ReactElement
   const date = latestPhoto
     ? formatShortDate(latestPhoto.takenOn, clock.getNow())
     : ZONE_LIST_TEXT.noPhotos;
-  const subtitle = compact([date, spotCount > 0 && formatCount(spotCount, "spot")]).join(" · ");
+  const subtitle = compact([
+    date,
+    !isOverdue && spotCount > 0 && formatCount(spotCount, "spot"),
+  ]).join(" · ");
 
   return (
     <SpringPressable

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { compact } from "es-toolkit";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
@@ -9,7 +10,7 @@ import { DATE_ANOMALY_TEXT, PHOTO_DATE_TEXT } from "@/constants/text/photoDates"
 import { ZONE_TEXT } from "@/constants/text/zones";
 import { useServices } from "@/contexts/ServicesContext";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
-import { useSearchCoverage } from "@/hooks/zones/queries";
+import { useUncomparedRects } from "@/hooks/zones/queries";
 import { useSpotTracking } from "@/hooks/zones/useSpotTracking";
 import { useTapSnapping } from "@/hooks/zones/useTapSnapping";
 import { isDatedInFuture } from "@/lib/rules/zones/photoSequence";
@@ -41,22 +42,15 @@ export function ZonePhotoPanel({
   const { clock } = useServices();
   const trackSpot = useSpotTracking();
   const snapTap = useTapSnapping(photo);
-  const coverage = useSearchCoverage(photo);
-  const [isShaded, setIsShaded] = useState(true);
+  const uncomparedRects = useUncomparedRects(photo);
   const zoneId = detail.zone.id;
-  const shadedRects = coverage?.uncomparedRects ?? [];
+  const shadedRects = photo.isFileMissing ? [] : uncomparedRects;
 
   const handleTap = useExclusiveAction(async ({ point, zoomScale, marker }: CanvasTap) => {
     if (marker?.kind === "spot") navigation.navigate("SpotDetail", { spotId: marker.id });
     else if (marker) navigation.navigate("MarkReview", { zoneId, firstMarkId: marker.id });
     else trackSpot({ zoneId, zonePhotoId: photo.id, marker: await snapTap(point, zoomScale) });
   });
-
-  const shadingAction = {
-    label: isShaded ? MARK_SEARCH_TEXT.hideShading : MARK_SEARCH_TEXT.showShading,
-    onPress: () => setIsShaded(!isShaded),
-  };
-  const { title, message } = getSearchText(photo, detail);
 
   return (
     <>
@@ -65,14 +59,16 @@ export function ZonePhotoPanel({
         label={ZONE_TEXT.formatPhotoLabel(formatDate(photo.takenOn))}
         heightFraction={PHOTO_HEIGHT_FRACTION}
         markers={photo.isFileMissing ? [] : getPhotoMarkers(detail, photo.id, spots)}
-        shadedRects={isShaded ? shadedRects : []}
+        shadedRects={shadedRects}
         onTap={photo.isFileMissing ? undefined : handleTap}
       />
       {photo.isFileMissing ? (
         <Notice tone="warning" title={ZONE_TEXT.missingTitle} message={ZONE_TEXT.missingMessage} />
       ) : (
         <AppText variant="caption" color="textMuted" align="center">
-          {ZONE_TEXT.tapHint}
+          {compact([ZONE_TEXT.tapHint, shadedRects.length > 0 && MARK_SEARCH_TEXT.shading]).join(
+            "\n",
+          )}
         </AppText>
       )}
       <MarksBanner detail={detail} />
@@ -96,9 +92,7 @@ export function ZonePhotoPanel({
       {photo.searchStatus !== "pending" && (
         <Notice
           tone={photo.searchStatus === "unaligned" ? "warning" : "info"}
-          title={title}
-          message={shadedRects.length > 0 ? `${message} ${MARK_SEARCH_TEXT.shading}` : message}
-          actions={shadedRects.length > 0 ? [shadingAction] : []}
+          {...getSearchText(photo, detail)}
         />
       )}
     </>

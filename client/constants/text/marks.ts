@@ -33,8 +33,7 @@ export const MARK_SEARCH_TEXT = {
   progressMessage: "Your photo is saved. If you cancel, you can search later.",
   search: "Search now",
   shading: "Shaded parts could not be compared.",
-  hideShading: "Hide shading",
-  showShading: "Show shading",
+  shadingSwitch: "Shading",
   formatMarkCount: (count: number): string => `${formatCount(count, "mark")} to check`,
   formatBannerMessage: (count: number, date: string | null): string =>
     `Dapple cannot find ${count === 1 ? "it" : "them"} in ${date === null ? "an earlier photo" : `the photo of ${date}`}.`,

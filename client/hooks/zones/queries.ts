@@ -6,11 +6,7 @@ import { deleteZone, deleteZonePhoto } from "@/lib/operations/zones/deleteZone";
 import { setMarkDismissed } from "@/lib/operations/zones/dismissMark";
 import { listZones } from "@/lib/operations/zones/listZones";
 import { loadZoneDetail } from "@/lib/operations/zones/loadZoneDetail";
-import {
-  loadSearchCoverage,
-  loadZoneMapping,
-  type SearchCoverage,
-} from "@/lib/operations/zones/loadZoneMapping";
+import { loadUncomparedRects, loadZoneMapping } from "@/lib/operations/zones/loadZoneMapping";
 import { setSpotLocation } from "@/lib/operations/zones/locateSpot";
 import { createZone, type NewZone, updateZone } from "@/lib/operations/zones/saveZone";
 import {
@@ -19,6 +15,7 @@ import {
   setZonePhotoDate,
 } from "@/lib/operations/zones/saveZonePhoto";
 import { encodeZonePhoto } from "@/lib/operations/zones/zoneImages";
+import type { PixelRect } from "@/types/geometry";
 import type { LoadedImage } from "@/types/services";
 import type { ZoneDetail, ZoneFormValues, ZoneOverview, ZonePhoto, ZonePoint } from "@/types/zone";
 import type { ZoneMapping } from "@/types/zoneAnalysis";
@@ -52,17 +49,17 @@ export function useZoneMapping(pair: {
   });
 }
 
-/** Null while it loads, and for a photo that is not aligned. */
-export function useSearchCoverage(photo: ZonePhoto): SearchCoverage | null {
+/** Empty while it loads, and for a photo that is not aligned. */
+export function useUncomparedRects(photo: ZonePhoto): PixelRect[] {
   const services = useServices();
   const { data } = useQuery({
     ...ALIGNMENT_QUERY_OPTIONS,
     // A photo is pending between two searches, so the status in the key drops the previous result.
-    queryKey: ["searchCoverage", photo.filePath, photo.searchStatus],
-    queryFn: ({ signal }) => loadSearchCoverage(services, photo, signal),
+    queryKey: ["uncomparedRects", photo.filePath, photo.searchStatus],
+    queryFn: ({ signal }) => loadUncomparedRects(services, photo, signal),
     enabled: photo.searchStatus === "aligned",
   });
-  return data ?? null;
+  return data ?? [];
 }
 
 export function useCreateZone(): RecordMutation<NewZone, string> {

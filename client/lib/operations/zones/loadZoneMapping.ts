@@ -29,18 +29,12 @@ export async function loadZoneMapping(
   return (await compareZonePhotos(earlierImage, laterImage, { signal }))?.mapping ?? null;
 }
 
-export interface SearchCoverage {
-  /** The photo that the search compared with. */
-  earlierPhotoId: string;
-  uncomparedRects: PixelRect[];
-}
-
-/** What the search of an aligned photo covered. A restored photo has no stored alignment, so it is aligned again. */
-export async function loadSearchCoverage(
+/** What the search of an aligned photo did not cover. A restored photo has no stored alignment, so it is aligned again. */
+export async function loadUncomparedRects(
   services: CoreServices,
   photo: ZonePhoto,
   signal?: AbortSignal,
-): Promise<SearchCoverage | null> {
+): Promise<PixelRect[]> {
   const { alignment, photos } = await runRead(services.database, async (reader) => ({
     alignment: await selectPhotoAlignment(reader, photo.id),
     photos: await selectZonePhotos(reader, photo.zoneId),
@@ -53,10 +47,7 @@ export async function loadSearchCoverage(
       photo,
       { signal },
     ));
-  return (
-    result && {
-      earlierPhotoId: result.earlierPhotoId,
-      uncomparedRects: getUncomparedRects(result.mapping),
-    }
-  );
+  return result === null
+    ? [{ x: 0, y: 0, width: 1, height: 1 }]
+    : getUncomparedRects(result.mapping);
 }

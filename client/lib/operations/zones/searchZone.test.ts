@@ -17,7 +17,7 @@ import type { Point } from "@/types/geometry";
 import { deleteZonePhoto } from "./deleteZone";
 import { setMarkDismissed } from "./dismissMark";
 import { loadZoneDetail } from "./loadZoneDetail";
-import { loadSearchCoverage } from "./loadZoneMapping";
+import { loadUncomparedRects } from "./loadZoneMapping";
 import { trackSpot } from "./locateSpot";
 import { setZonePhotoDate } from "./saveZonePhoto";
 import { searchZone } from "./searchZone";
@@ -189,11 +189,11 @@ it("keeps a dismissal through a repeated search", async () => {
 
 it("derives the compared skin of a restored photo again", async () => {
   const { services, zoneId, loadDetail } = await prepareSearchedZone();
-  const expectedCoverage = await loadSearchCoverage(services, (await loadDetail()).latestPhoto);
+  const expectedRects = await loadUncomparedRects(services, (await loadDetail()).latestPhoto);
   const restoredServices = await createOnboardedServices();
   await importBackup(restoredServices, await exportBackup(services));
 
   const { latestPhoto } = await loadZoneDetail(restoredServices, zoneId);
 
-  expect(await loadSearchCoverage(restoredServices, latestPhoto)).toEqual(expectedCoverage);
+  expect(await loadUncomparedRects(restoredServices, latestPhoto)).toEqual(expectedRects);
 });
