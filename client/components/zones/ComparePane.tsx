@@ -3,14 +3,12 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { PhotoCaption } from "@/components/photos/PhotoCaption";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { SpringPressable } from "@/components/ui/SpringPressable";
+import { PhotoCaptionButton } from "@/components/photos/PhotoCaptionButton";
 import { MAX_ZOOM_SCALE } from "@/components/zoom/TapZoomArea";
 import { ZoomView } from "@/components/zoom/ZoomView";
 import { formatDate } from "@/constants/text/formats";
 import { ZONE_COMPARE_TEXT } from "@/constants/text/zones";
-import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { Zoom } from "@/hooks/zoom/useZoom";
@@ -78,22 +76,11 @@ export function ComparePane({
       {onChoosePhoto === undefined ? (
         <PhotoCaption text={caption} />
       ) : (
-        <SpringPressable
-          aria-label={ZONE_COMPARE_TEXT.formatChangeLabel(caption)}
-          onPress={() => onChoosePhoto()}
-          style={styles.button}
-        >
-          <View style={[styles.pill, { backgroundColor: colors.photoScrim }]}>
-            <AppText
-              variant="captionStrong"
-              color="onPhoto"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {caption}
-            </AppText>
-            <Icon name="chevron-down" size={SIZES.iconSmall} color="onPhoto" />
-          </View>
-        </SpringPressable>
+        <PhotoCaptionButton
+          text={caption}
+          label={ZONE_COMPARE_TEXT.formatChangeLabel(caption)}
+          onPress={onChoosePhoto}
+        />
       )}
     </View>
   );
@@ -103,19 +90,4 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   view: { flex: 1, aspectRatio: undefined, borderRadius: RADII.row },
   image: { position: "absolute" },
-  button: {
-    position: "absolute",
-    left: SPACING.md,
-    bottom: SPACING.xxs,
-    minHeight: SIZES.touchTarget,
-    justifyContent: "center",
-  },
-  pill: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
-  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RADII } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
@@ -19,20 +19,11 @@ interface SkinCropProps {
   center: Point;
   kind: "spot" | "mark" | "earlier";
   label: string;
-  /** Set the width only: the crop is square. */
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The enlarged skin around one point of a zone photo. */
-export function SkinCrop({
-  photo,
-  center,
-  kind,
-  label,
-  style,
-  children,
-}: SkinCropProps): ReactElement {
+/** The enlarged skin around one point of a zone photo, as a square that is as wide as its parent. */
+export function SkinCrop({ photo, center, kind, label, children }: SkinCropProps): ReactElement {
   const { colors } = useTheme();
   const { width: side, onLayout } = useLayoutSize();
   const width = (side / CROP_FRACTION) * Math.min(1, photo.aspectRatio);
@@ -50,7 +41,7 @@ export function SkinCrop({
       role="img"
       aria-label={label}
       onLayout={onLayout}
-      style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}
+      style={[styles.frame, { backgroundColor: colors.surfaceRaised }]}
     >
       <View style={[styles.image, imageBox]}>
         <ZoneImage photo={photo} size="full" />

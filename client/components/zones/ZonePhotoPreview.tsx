@@ -12,6 +12,7 @@ import { Notice } from "@/components/ui/Notice";
 import { ZoomView } from "@/components/zoom/ZoomView";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { PHOTO_DATE_TEXT } from "@/constants/text/photoDates";
+import { REVIEW_TEXT } from "@/constants/text/review";
 import { ZONE_CAPTURE_TEXT, ZONE_TEXT } from "@/constants/text/zones";
 import { SPACING } from "@/constants/theme";
 import type { ZoneCapture, ZonePhotoDraft } from "@/hooks/zones/useZoneCapture";
@@ -60,7 +61,7 @@ export function ZonePhotoPreview({ detail, draft, capture }: ZonePhotoPreviewPro
         <DateField
           label={ZONE_TEXT.dateTitle}
           placeholder={ZONE_CAPTURE_TEXT.chooseDate}
-          hint={takenAt === null ? ZONE_CAPTURE_TEXT.dateRequired : undefined}
+          hint={getDateHint(draft)}
           value={takenAt}
           isPickerOpen={isPickerOpen}
           setIsPickerOpen={setIsPickerOpen}
@@ -92,6 +93,11 @@ export function ZonePhotoPreview({ detail, draft, capture }: ZonePhotoPreviewPro
       </ButtonRow>
     </CaptureLayout>
   );
+}
+
+function getDateHint({ takenAt, isDateFromFileName }: ZonePhotoDraft): string | undefined {
+  if (takenAt === null) return ZONE_CAPTURE_TEXT.dateRequired;
+  return isDateFromFileName ? REVIEW_TEXT.dateFromFileNameHint : undefined;
 }
 
 function DateOrderNotice({

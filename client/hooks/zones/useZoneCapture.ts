@@ -4,11 +4,16 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { getSearchText } from "@/constants/text/marks";
 import { DISCARD_PHOTO_TEXT } from "@/constants/text/review";
-import { type PhotoSource, useImageSource } from "@/hooks/capture/useImageSource";
+import {
+  type AcquiredImage,
+  type PhotoSource,
+  useImageSource,
+} from "@/hooks/capture/useImageSource";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { useToast } from "@/hooks/ui/useToast";
 import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
+import type { ImportDate } from "@/lib/rules/photoImport/photoImport";
 import type { RootScreenProps } from "@/types/navigation";
 import type { LoadedImage } from "@/types/services";
 import type { ZoneDetail } from "@/types/zone";
@@ -21,6 +26,7 @@ export interface ZonePhotoDraft {
   /** Null until the user dates an import that has no date. */
   takenAt: Date | null;
   isDateFromClock: boolean;
+  isDateFromFileName?: boolean;
 }
 
 export interface ZoneCapture {
@@ -56,10 +62,10 @@ export function useZoneCapture(): ZoneCapture {
   const image = draft?.image;
   useEffect(() => () => image?.releaseMemory(), [image]);
 
-  const photoSource = useImageSource((acquired) => {
+  const photoSource = useImageSource((acquired: AcquiredImage & Partial<ImportDate>) => {
     saving.reset();
     setDraft({
-      ...pick(acquired, ["image", "takenAt"]),
+      ...pick(acquired, ["image", "takenAt", "isDateFromFileName"]),
       isDateFromClock: acquired.source === "camera",
     });
   });
@@ -94,7 +100,8 @@ export function useZoneCapture(): ZoneCapture {
   return {
     photoSource,
     draft,
-    setDate: (takenAt) => setDraft(draft && { ...draft, takenAt, isDateFromClock: false }),
+    setDate: (takenAt) =>
+      setDraft(draft && { image: draft.image, takenAt, isDateFromClock: false }),
     discardDraft: () => setDraft(null),
     saveDraft,
     isSaving: saving.isPending || saving.isSuccess,

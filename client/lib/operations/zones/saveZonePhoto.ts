@@ -1,4 +1,4 @@
-import { differenceWith, isEqual } from "es-toolkit";
+import { isEqual, keyBy } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 
 import { runRead, runTransaction, type Transaction } from "@/lib/database/connection";
@@ -92,12 +92,9 @@ export async function storePhotoSequence(
   storedPhotos: ZonePhoto[],
   editedPhotos: ZonePhoto[],
 ): Promise<void> {
-  const changedPhotos = differenceWith(
-    sequencePhotos(storedPhotos, editedPhotos),
-    storedPhotos,
-    isEqual,
-  );
-  for (const photo of changedPhotos) {
+  const storedPhotosById = keyBy(storedPhotos, ({ id }) => id);
+  for (const photo of sequencePhotos(storedPhotos, editedPhotos)) {
+    if (isEqual(photo, storedPhotosById[photo.id])) continue;
     await upsertZonePhoto(transaction, photo);
     if (photo.searchStatus !== "aligned") await deleteZoneAlignmentRow(transaction, photo.id);
   }

@@ -61,11 +61,11 @@ export async function loadAnalysisImage(
   }
 }
 
-/** Returns the center of the mark within `reach` of `tap`, or else `tap`. `reach` is a fraction of the long side. */
+/** Returns the center of the mark within `snapRadius` of `tap`, or else `tap`. `snapRadius` is a fraction of the long side. */
 export function snapZoneTap(
   { fileStore, imageProcessor }: FileServices,
   { filePath }: ZonePhotoFile,
-  { tap, reach }: { tap: Point; reach: number },
+  { tap, snapRadius }: { tap: Point; snapRadius: number },
 ): Promise<Point> {
   return consumeImage(imageProcessor.loadImage(fileStore.getUri(filePath)), async (image) => {
     const { width, height } = image;
@@ -76,7 +76,7 @@ export function snapZoneTap(
     const crop = { x, y, width: side, height: side };
     const jpeg = await renderJpeg(imageProcessor, image, { crop, outputWidth: SNAP_WINDOW_PX });
     const windowTap: Point = [(tap[0] * width - x) / side, (tap[1] * height - y) / side];
-    const center = snapToMark(decodeJpeg(jpeg), windowTap, reach / windowFraction);
+    const center = snapToMark(decodeJpeg(jpeg), windowTap, snapRadius / windowFraction);
     return center === null
       ? tap
       : [(x + center[0] * side) / width, (y + center[1] * side) / height];

@@ -146,7 +146,7 @@ it("snaps a tap beside a mark to its center", async () => {
 
   const point = await snapZoneTap(services, latestPhoto, {
     tap: translatePoint(center, [0.012, 0.008]),
-    reach: 0.03,
+    snapRadius: 0.03,
   });
 
   expect(getPointDistance(point, center)).toBeLessThan(0.004);
