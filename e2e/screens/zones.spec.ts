@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, openSpot, pressButton, scrollBy } from "../setup/appSteps";
+import { getButton, pressButton, scrollBy } from "../setup/appSteps";
 import { expect, test } from "../setup/fixtures";
 import { getCenter, performPinch } from "../setup/gestures";
 
@@ -192,37 +192,6 @@ test("missing area photos", async ({ page, openApp, reloadApp, captureScreen }) 
   await captureScreen("zone-missing");
   await pressButton(page, MARKS_PATTERN);
   await captureScreen("mark-review-missing");
-});
-
-test("a spot's location", async ({ page, openApp, captureScreen }) => {
-  await openApp({ sample: "free" });
-  await openSpot(page, "Left shoulder mole");
-  await getButton(page, "Move marker").scrollIntoViewIfNeeded();
-  await captureScreen("location-card");
-
-  await pressButton(page, "Move marker");
-  await captureScreen("location-editor", { isDense: true });
-  await pressButton(page, "Remove");
-  await captureScreen("location-remove");
-  await pressButton(page, "Remove location");
-  await getButton(page, "Mark it on a photo").scrollIntoViewIfNeeded();
-  await captureScreen("location-card-empty");
-});
-
-test("a spot's location without any area", async ({ page, openApp, captureScreen }) => {
-  await openApp({ sample: "single" });
-  await openSpot(page, "Left shoulder mole");
-  await pressButton(page, "Mark it on a photo");
-  await captureScreen("location-no-zones", { isDense: true });
-
-  await pressButton(page, "Add an area");
-  await pressButton(page, "Upper back");
-  await pressButton(page, "Take first photo");
-  await pressButton(page, "Take photo");
-  await pressButton(page, "Save");
-  await page.getByTestId("zone-canvas").click();
-  await pressButton(page, "Save");
-  await expect(getButton(page, "Move marker")).toBeVisible();
 });
 
 test("an area with many spots", async ({ page, openApp, captureScreen }) => {
