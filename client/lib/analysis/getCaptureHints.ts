@@ -7,6 +7,7 @@ import type { DirectionHint, LiveHint } from "@/types/capture";
 import type { Point } from "@/types/geometry";
 
 import { detectSpot, FAST_SCHEDULE } from "./contour/detectSpot";
+import type { Detection } from "./contour/refineContour";
 import { convertToLuma } from "./image/luma";
 import { getMean } from "./image/statistics";
 import { getDistanceHint } from "./quality/distanceHint";
@@ -16,6 +17,15 @@ import { runSteps } from "./steps";
 
 /** Under this confidence a contour is skin texture or shading, and its position means nothing. */
 const MIN_VISIBLE_CONFIDENCE = 0.35;
+/** A mark that is both fainter and smaller than this is a freckle, and the spot is elsewhere. */
+const MAX_FRECKLE_CONTRAST = 0.2;
+const MAX_FRECKLE_AREA_RATIO = 0.02;
+
+function isVisibleSpot({ contour, confidence, contrast }: Detection): boolean {
+  const isFreckle =
+    contrast < MAX_FRECKLE_CONTRAST && getPolygonArea(contour) < MAX_FRECKLE_AREA_RATIO;
+  return confidence >= MIN_VISIBLE_CONFIDENCE && !isFreckle;
+}
 
 function getDirectionHint([x, y]: Point): DirectionHint {
   if (Math.abs(x - 0.5) >= Math.abs(y - 0.5)) return x < 0.5 ? "moveLeft" : "moveRight";
@@ -25,7 +35,7 @@ function getDirectionHint([x, y]: Point): DirectionHint {
 function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
   const detection = runSteps(detectSpot(image, { schedule: FAST_SCHEDULE }));
   // A spot that cannot be seen is either too small to resolve or outside the frame.
-  if (detection === null || detection.confidence < MIN_VISIBLE_CONFIDENCE) return ["noSpot"];
+  if (detection === null || !isVisibleSpot(detection)) return ["noSpot"];
   const { contour } = detection;
   const hints: LiveHint[] = [];
   if (getCenterOffset(contour) > MAX_CENTER_OFFSET)

@@ -77,6 +77,17 @@ describe.each(["light", "deep"] as const)("on %s skin", (tone) => {
     ).toBeLessThan(0.02);
   });
 
+  it.each([1, 2, 3])(
+    "raises the irregularity by over 0.1 when the ellipse of seed %d gets notched",
+    (seed) => {
+      const before = measureScene({ tone, seed, borderIrregularity: 0 });
+
+      const after = measureScene({ tone, seed, ...RETAKE, borderIrregularity: 1 });
+
+      expect(after.irregularity - before.irregularity).toBeGreaterThan(0.1);
+    },
+  );
+
   it("is not confident on freckled skin without a spot", () => {
     expect(measureScene({ tone, hasSpot: false }).contourConfidence).toBeLessThan(
       MIN_CONTOUR_CONFIDENCE,
@@ -113,6 +124,32 @@ describe("corrections", () => {
     });
 
     expect(measurement.contourConfidence).toBeGreaterThan(MIN_CONTOUR_CONFIDENCE);
+  });
+
+  describe("on a dark core in a pale patch", () => {
+    const seedPoint: [number, number] = [0.5, 0.5];
+    const image = buildDiscImage([
+      { center: seedPoint, radius: 0.2, color: [205, 158, 135] },
+      { center: seedPoint, radius: 0.11, color: [40, 25, 20] },
+    ]);
+
+    function measureTap(candidateIndex: number) {
+      return measurePhoto(image, {
+        correction: { kind: "tap", seedPoint, candidateIndex },
+        coin: null,
+      });
+    }
+
+    it("has no contour when no candidate is left", () => {
+      expect(measureTap(5)).toMatchObject({ contour: [], contourConfidence: 0 });
+    });
+
+    it("finds the stored candidate again", () => {
+      const stored = measureTap(0);
+      const correction = { kind: "storedTap", seedPoint, contour: stored.contour } as const;
+
+      expect(measurePhoto(image, { correction, coin: null })).toEqual(stored);
+    });
   });
 
   it("measures a trace as drawn", () => {
@@ -172,7 +209,11 @@ it("returns a valid, compact measurement for any image, correction and coin", ()
   const options = fc.record({
     correction: fc.oneof(
       fc.constant(null),
-      fc.record({ kind: fc.constant("tap" as const), seedPoint: point }),
+      fc.record({
+        kind: fc.constant("tap" as const),
+        seedPoint: point,
+        candidateIndex: fc.option(fc.nat(2), { nil: undefined, freq: 2 }),
+      }),
       fc.record({ kind: fc.constant("trace" as const), contour: fc.array(point) }),
     ),
     coin: fc.option(

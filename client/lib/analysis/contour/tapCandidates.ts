@@ -1,4 +1,4 @@
-import { uniqWith } from "es-toolkit";
+import { compact, maxBy, uniqWith } from "es-toolkit";
 
 import { getDistanceToPolygon, getEquivalentRadius } from "@/lib/geometry/polygon";
 import { createRadialPolygon } from "@/lib/geometry/radialProfile";
@@ -23,8 +23,8 @@ const MAX_DISTINCT_OVERLAP = 0.82;
 const OVERLAP_SIZE_PX = 128;
 const ALTERNATIVE_RAY_COUNT = 48;
 
-/** Radius of the circle about the tap from which a core is sought, relative to the reference's. */
-const CORE_RADIUS = 0.6;
+/** Radii of the circles about the tap from which a core is sought, relative to the reference's. */
+const CORE_RADII = [0.6, 0.4];
 /** Edges alone, near the circle: finds a spot without its hard shadow, or inside a pen ring. */
 const CORE_RULE: BoundaryRule = {
   ...DEFAULT_BOUNDARY_RULE,
@@ -57,7 +57,11 @@ export function getOverlap(first: Point[], second: Point[]): number {
   return unionCount === 0 ? 0 : (countMaskPixels(firstMask) - excessCount) / unionCount;
 }
 
-function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Detection | null {
+interface Alternative extends Detection {
+  edgeContrast: number;
+}
+
+function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Alternative | null {
   const moved = refineContour(scene, start, ALTERNATIVE_RAY_COUNT, rule);
   const refined =
     moved && refineContour(scene, moved.contour, ACCURATE_SCHEDULE.finalRayCount, FINAL_RULE);
@@ -65,7 +69,7 @@ function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Dete
   const edgeContrast = getEdgeContrast(scene.pyramid, refined.contour);
   if (edgeContrast < MIN_EDGE_CONTRAST) return null;
   const edgeClarity = Math.min(1, edgeContrast / CLEAR_EDGE_CONTRAST);
-  return { ...refined, confidence: refined.confidence * edgeClarity };
+  return { ...refined, confidence: refined.confidence * edgeClarity, edgeContrast };
 }
 
 function* findAlternatives(
@@ -73,12 +77,12 @@ function* findAlternatives(
   reference: Point[],
   seedPoint: Point,
 ): Steps<(Detection | null)[]> {
-  const coreRadius = CORE_RADIUS * getEquivalentRadius(reference);
-  const circle = createRadialPolygon(
-    seedPoint,
-    new Array<number>(ALTERNATIVE_RAY_COUNT).fill(coreRadius),
-  );
-  const alternatives = [findAlternative(scene, circle, CORE_RULE)];
+  const cores = CORE_RADII.map((fraction) => {
+    const radius = fraction * getEquivalentRadius(reference);
+    const radii = new Array<number>(ALTERNATIVE_RAY_COUNT).fill(radius);
+    return findAlternative(scene, createRadialPolygon(seedPoint, radii), CORE_RULE);
+  });
+  const alternatives = [maxBy(compact(cores), ({ edgeContrast }) => edgeContrast) ?? null];
   for (const rule of [WIDER_RULE, WIDEST_RULE, TIGHTER_RULE]) {
     yield;
     alternatives.push(findAlternative(scene, reference, rule));

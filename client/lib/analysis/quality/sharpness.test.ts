@@ -23,6 +23,10 @@ describe.each([96, 256])("at %d px", (sizePx) => {
   });
 });
 
+it.each([1, 2, 3])("reads blur=0.012 as blurred on the skin of seed %d", (seed) => {
+  expect(getSceneSharpness({ seed, blur: 0.012 })).toBeLessThan(MIN_SHARPNESS);
+});
+
 it("changes little at half the exposure", () => {
   expect(Math.abs(getSceneSharpness({ exposure: 0.5 }) - getSceneSharpness({}))).toBeLessThan(0.1);
 });

@@ -5,36 +5,68 @@ import { HINT_FRAME_SIZE_PX } from "@/constants/thresholds";
 import { downsamplePlane } from "../image/downsample";
 import type { Plane } from "../image/plane";
 
-/** Spacing of the Laplacian's samples, in pixels of a frame of about `HINT_FRAME_SIZE_PX`. */
-const NOISE_SPACING = 1;
+/**
+ * Spacing of the Laplacian's samples, in pixels of a frame of about `HINT_FRAME_SIZE_PX`. With
+ * spacings farther apart, the ratio depends more on the skin's texture than on the focus.
+ */
 const FINE_SPACING = 2;
-const COARSE_SPACING = 6;
+const COARSE_SPACING = 4;
+/** White noise has 20 times its variance as Laplacian energy, and 36 times under the noise kernel. */
+const NOISE_GAIN = 20 / 36;
 /** Laplacian energy of sensor noise with σ = 1.6 levels. Energy beyond it is skin texture. */
 const MAX_NOISE_ENERGY = 50;
 /** Added to the coarse energy, so that a frame without any detail scores 0. */
-const MIN_COARSE_ENERGY = 4;
+const MIN_COARSE_ENERGY = 1;
 /**
- * The fine-to-coarse ratios that score 0 and 1. On a spot's edge, a Gaussian blur of 0.7% of the
- * frame width then scores about 0.4, and one of 1.2% about 0.2.
+ * The fine-to-coarse ratios that score 0 and 1. A Gaussian blur of 1.4% of the frame width then
+ * scores under 0.4 on 9 of 10 real photos, and one of 0.8% on 1 of 20.
  */
-const BLURRED_RATIO = 0.15;
-const SHARP_RATIO = 0.5;
+const BLURRED_RATIO = 0.295;
+const SHARP_RATIO = 0.695;
 
-/** Mean squared Laplacian with samples `spacing` apart, over a checkerboard of the pixels. */
-function getLaplacianEnergy({ width, height, data }: Plane, spacing: number): number {
-  const rowSpacing = spacing * width;
-  let sum = 0;
+interface Energies {
+  fine: number;
+  coarse: number;
+  noise: number;
+}
+
+/** Mean squared filter responses over a checkerboard of the pixels. */
+function getEnergies({ width, height, data }: Plane): Energies {
+  const fineRows = FINE_SPACING * width;
+  const coarseRows = COARSE_SPACING * width;
+  let fine = 0;
+  let coarse = 0;
+  let noise = 0;
   let count = 0;
   for (let y = COARSE_SPACING; y < height - COARSE_SPACING; y++) {
     const end = (y + 1) * width - COARSE_SPACING;
     for (let index = y * width + COARSE_SPACING + (y % 2); index < end; index += 2, count++) {
-      const horizontal = data[index - spacing] + data[index + spacing];
-      const vertical = data[index - rowSpacing] + data[index + rowSpacing];
-      const laplacian = 4 * data[index] - horizontal - vertical;
-      sum += laplacian * laplacian;
+      const center = 4 * data[index];
+      const fineResponse =
+        center -
+        data[index - FINE_SPACING] -
+        data[index + FINE_SPACING] -
+        data[index - fineRows] -
+        data[index + fineRows];
+      const coarseResponse =
+        center -
+        data[index - COARSE_SPACING] -
+        data[index + COARSE_SPACING] -
+        data[index - coarseRows] -
+        data[index + coarseRows];
+      // Immerkær's noise kernel, to which smooth edges barely respond.
+      const above = index - width;
+      const below = index + width;
+      const sides = data[index - 1] + data[index + 1] + data[above] + data[below];
+      const corners = data[above - 1] + data[above + 1] + data[below - 1] + data[below + 1];
+      const noiseResponse = center - 2 * sides + corners;
+      fine += fineResponse * fineResponse;
+      coarse += coarseResponse * coarseResponse;
+      noise += noiseResponse * noiseResponse;
     }
   }
-  return count === 0 ? 0 : sum / count;
+  const divisor = Math.max(1, count);
+  return { fine: fine / divisor, coarse: coarse / divisor, noise: (NOISE_GAIN * noise) / divisor };
 }
 
 /**
@@ -43,11 +75,11 @@ function getLaplacianEnergy({ width, height, data }: Plane, spacing: number): nu
  */
 export function getSharpness(luma: Plane): number {
   const factor = Math.max(1, Math.round(luma.width / HINT_FRAME_SIZE_PX));
-  const frame = downsamplePlane(luma, Math.floor(luma.width / factor));
+  const energies = getEnergies(downsamplePlane(luma, Math.floor(luma.width / factor)));
   // White noise adds the same energy at every spacing, and would make a blurred frame look sharp.
-  const noise = Math.min(MAX_NOISE_ENERGY, getLaplacianEnergy(frame, NOISE_SPACING));
-  const fine = Math.max(0, getLaplacianEnergy(frame, FINE_SPACING) - noise);
-  const coarse = Math.max(0, getLaplacianEnergy(frame, COARSE_SPACING) - noise);
+  const noise = Math.min(MAX_NOISE_ENERGY, energies.noise);
+  const fine = Math.max(0, energies.fine - noise);
+  const coarse = Math.max(0, energies.coarse - noise);
   const ratio = Math.sqrt(fine / (coarse + MIN_COARSE_ENERGY));
   return clamp((ratio - BLURRED_RATIO) / (SHARP_RATIO - BLURRED_RATIO), 0, 1);
 }

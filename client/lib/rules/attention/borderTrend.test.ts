@@ -1,6 +1,6 @@
 import { addDays, addHours } from "date-fns";
 
-import { getBorderTrend } from "./borderTrend";
+import { getBorderTrend, listBorderTrends } from "./borderTrend";
 
 const START = new Date(2026, 0, 1);
 
@@ -21,6 +21,15 @@ it.each([
   [[1.12, 1.06, 1], "falling"],
 ])("classifies monthly irregularities=%j as %s", (irregularities, expectedTrend) => {
   expect(getBorderTrend(buildSamples(irregularities, 31))).toBe(expectedTrend);
+});
+
+it("lists the trend up to each sample", () => {
+  expect(listBorderTrends(buildSamples([1, 1, 1, 1.3], 31))).toEqual([
+    "insufficient",
+    "insufficient",
+    "stable",
+    "rising",
+  ]);
 });
 
 it("counts a same-day span as two months", () => {
