@@ -8,7 +8,7 @@ import type { Point } from "@/types/geometry";
 
 import { detectSpot, FAST_SCHEDULE } from "./contour/detectSpot";
 import type { Detection } from "./contour/refineContour";
-import { convertToLuma } from "./image/luma";
+import { getLumaFrame } from "./quality/lumaFrame";
 import { getMean } from "./image/statistics";
 import { getDistanceHint } from "./quality/distanceHint";
 import { getLightHint } from "./quality/qualityHints";
@@ -49,8 +49,8 @@ function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): Li
  * last, because following any other hint moves the phone.
  */
 export function getCaptureHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
-  const luma = convertToLuma(image);
-  return compact<LiveHint>([
+  const luma = getLumaFrame(image);
+  return compact<LiveHint | false | null>([
     getLightHint(getMean(luma.data)),
     ...getFramingHints(image, baselineAreaRatio),
     getSharpness(luma) < MIN_SHARPNESS && "holdStill",

@@ -8,7 +8,7 @@ import { ALGORITHM_VERSION } from "./algorithmVersion";
 import { findContour, type StoredCorrection } from "./contour/findContour";
 import { getIrregularity } from "./contour/irregularity";
 import { getMeanLab, type Lab } from "./image/lab";
-import { convertToLuma } from "./image/luma";
+import { getLumaFrame } from "./quality/lumaFrame";
 import { subtractMask } from "./image/plane";
 import { getMean } from "./image/statistics";
 import { getSharpness } from "./quality/sharpness";
@@ -50,7 +50,7 @@ export function* measurePhotoInSteps(
   yield;
   const contour = compactContour(detection.contour);
   const seedPoint = correction !== null && "seedPoint" in correction ? correction.seedPoint : null;
-  const luma = convertToLuma(image);
+  const luma = getLumaFrame(image);
   return {
     contour,
     seedPoint,

@@ -9,7 +9,7 @@ const MAX_RING_JUMP = 5;
 /** Keeps every ring reachable, so that a message never underflows to all zeros. */
 const MIN_LIKELIHOOD = 1e-12;
 /** A ring that is less probable than this is not propagated, which skips most of them. */
-const MIN_BELIEF = 1e-9;
+const MIN_BELIEF = 1e-5;
 /** The chain is closed, so each sweep starts this fraction of a turn early to forget its start. */
 const WARM_UP_TURNS = 0.25;
 
@@ -51,25 +51,25 @@ function sweepRays(grid: PathGrid, likelihoods: Float64Array, direction: 1 | -1)
   const { rayCount, ringCount } = grid;
   const transitions = getTransitions(grid);
   const messages = new Float64Array(likelihoods.length);
-  let message = new Float64Array(ringCount).fill(1);
+  const beliefs = new Float64Array(ringCount);
+  const padded = new Float64Array(ringCount + 2 * MAX_RING_JUMP).fill(1);
+  const message = padded.subarray(MAX_RING_JUMP, MAX_RING_JUMP + ringCount);
+  const jumpCount = transitions.length;
   for (let step = -Math.round(WARM_UP_TURNS * rayCount); step < rayCount; step++) {
-    const rayIndex = (direction * step + rayCount) % rayCount;
-    const rayOffset = rayIndex * ringCount;
+    const rayOffset = ((direction * step + rayCount) % rayCount) * ringCount;
     messages.set(message, rayOffset);
     let total = 0;
     for (let ring = 0; ring < ringCount; ring++) {
-      message[ring] *= likelihoods[rayOffset + ring];
-      total += message[ring];
+      total += beliefs[ring] = message[ring] * likelihoods[rayOffset + ring];
     }
-    const padded = new Float64Array(ringCount + 2 * MAX_RING_JUMP).fill(MIN_LIKELIHOOD);
+    padded.fill(MIN_LIKELIHOOD);
+    const minBelief = MIN_BELIEF * total;
     for (let ring = 0; ring < ringCount; ring++) {
-      const belief = message[ring] / total;
-      if (belief < MIN_BELIEF) continue;
-      for (let jump = 0; jump <= 2 * MAX_RING_JUMP; jump++) {
+      if (beliefs[ring] < minBelief) continue;
+      const belief = beliefs[ring] / total;
+      for (let jump = 0; jump < jumpCount; jump++)
         padded[ring + jump] += belief * transitions[jump];
-      }
     }
-    message = padded.subarray(MAX_RING_JUMP, MAX_RING_JUMP + ringCount);
   }
   return messages;
 }

@@ -28,7 +28,7 @@ export interface BoundaryRule {
 
 export const DEFAULT_BOUNDARY_RULE: BoundaryRule = {
   thresholdFraction: 0.27,
-  regionWeight: 3,
+  regionWeight: 2,
   radiusRange: [0, Infinity],
 };
 

@@ -13,20 +13,45 @@ const DIRECTIONS = Array.from({ length: 8 }, (_, index): Point => {
   return [Math.cos(angle), Math.sin(angle)];
 });
 
-/** Contrast between a box and the square around it: quick, and seldom under `measureContrast`. */
+/**
+ * Contrast between a box inside the image and the square around it: quick, and seldom under
+ * `measureContrast`. It runs for every box, so it allocates nothing.
+ */
 export function estimateContrast(
-  integral: IntegralImage,
+  { size, sums }: IntegralImage,
   x: number,
   y: number,
   side: number,
 ): number {
-  const inner = sumBox(integral, x, y, side);
-  const outer = sumBox(integral, x - side, y - side, 3 * side);
-  const surroundCount = outer[3] - inner[3];
-  const lightness = inner[0] / inner[3] - (outer[0] - inner[0]) / surroundCount;
-  const redGreen = inner[1] / inner[3] - (outer[1] - inner[1]) / surroundCount;
-  const yellowBlue = inner[2] / inner[3] - (outer[2] - inner[2]) / surroundCount;
-  return Math.sqrt(lightness * lightness + redGreen * redGreen + yellowBlue * yellowBlue);
+  const stride = 3 * (size + 1);
+  const left = x > side ? x - side : 0;
+  const top = y > side ? y - side : 0;
+  const outerWidth = (x + 2 * side < size ? x + 2 * side : size) - left;
+  const outerHeight = (y + 2 * side < size ? y + 2 * side : size) - top;
+  const innerCount = side * side;
+  const surroundCount = outerWidth * outerHeight - innerCount;
+  const innerAcross = 3 * side;
+  const innerDown = side * stride;
+  const outerAcross = 3 * outerWidth;
+  const outerDown = outerHeight * stride;
+  let inner = y * stride + 3 * x;
+  let outer = top * stride + 3 * left;
+  let squareSum = 0;
+  for (let channel = 0; channel < 3; channel++, inner++, outer++) {
+    const innerSum =
+      sums[inner + innerDown + innerAcross] -
+      sums[inner + innerDown] -
+      sums[inner + innerAcross] +
+      sums[inner];
+    const outerSum =
+      sums[outer + outerDown + outerAcross] -
+      sums[outer + outerDown] -
+      sums[outer + outerAcross] +
+      sums[outer];
+    const difference = innerSum / innerCount - (outerSum - innerSum) / surroundCount;
+    squareSum += difference * difference;
+  }
+  return Math.sqrt(squareSum);
 }
 
 export function isBoxDark(integral: IntegralImage, x: number, y: number, side: number): boolean {

@@ -3,7 +3,7 @@ import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { buildPyramid } from "../image/pyramid";
+import { buildPyramid } from "./pyramid";
 import type { Steps } from "../steps";
 import { getSuspectedCoin, isSpotBesideCoin } from "./coinHeuristic";
 import { findBlobs } from "./findBlobs";
@@ -27,7 +27,7 @@ export interface PassSchedule {
 }
 
 /** For a stored photo; the contour has one point per ray. */
-export const ACCURATE_SCHEDULE: PassSchedule = { searchRayCount: 32, finalRayCount: 96 };
+export const ACCURATE_SCHEDULE: PassSchedule = { searchRayCount: 32, finalRayCount: 80 };
 /** For a live frame, of which only the position and the approximate area are read. */
 export const FAST_SCHEDULE: PassSchedule = { searchRayCount: 24, finalRayCount: 32 };
 

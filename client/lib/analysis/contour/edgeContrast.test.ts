@@ -5,7 +5,7 @@ import {
   SPOT_COLOR,
 } from "@tests/builders/discImages";
 
-import { buildPyramid } from "../image/pyramid";
+import { buildPyramid } from "./pyramid";
 import { getEdgeContrast } from "./edgeContrast";
 import { BLACK_OFFSET } from "./opponentColor";
 

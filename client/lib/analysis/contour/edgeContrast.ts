@@ -2,7 +2,7 @@ import { getCentroid, getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
-import { selectLevel } from "../image/pyramid";
+import { selectLevel } from "./pyramid";
 import { type Channels, sampleColors } from "../image/sampleColors";
 import { getPercentile } from "../image/statistics";
 import { BLACK_OFFSET } from "./opponentColor";

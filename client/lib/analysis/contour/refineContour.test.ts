@@ -4,7 +4,7 @@ import { range } from "es-toolkit";
 import { getEquivalentRadius } from "@/lib/geometry/polygon";
 import type { RgbaImage } from "@/types/analysis";
 
-import { buildPyramid } from "../image/pyramid";
+import { buildPyramid } from "./pyramid";
 import { sampleColors } from "../image/sampleColors";
 import { DEFAULT_BOUNDARY_RULE, getBoundaryScores } from "./boundaryScores";
 import { createPolarGrid } from "./polarGrid";

@@ -5,7 +5,7 @@ import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { selectLevel } from "../image/pyramid";
+import { selectLevel } from "./pyramid";
 import { sampleColors } from "../image/sampleColors";
 import { findBoundaryPath } from "./boundaryPath";
 import { type BoundaryRule, DEFAULT_BOUNDARY_RULE, getBoundaryScores } from "./boundaryScores";

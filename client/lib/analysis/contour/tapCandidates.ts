@@ -6,7 +6,7 @@ import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
 import { countMaskPixels, subtractMask } from "../image/plane";
-import { buildPyramid } from "../image/pyramid";
+import { buildPyramid } from "./pyramid";
 import { rasterizePolygon } from "../raster/rasterize";
 import type { Steps } from "../steps";
 import { type BoundaryRule, DEFAULT_BOUNDARY_RULE } from "./boundaryScores";
@@ -57,11 +57,7 @@ export function getOverlap(first: Point[], second: Point[]): number {
   return unionCount === 0 ? 0 : (countMaskPixels(firstMask) - excessCount) / unionCount;
 }
 
-interface Alternative extends Detection {
-  edgeContrast: number;
-}
-
-function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Alternative | null {
+function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Detection | null {
   const moved = refineContour(scene, start, ALTERNATIVE_RAY_COUNT, rule);
   const refined =
     moved && refineContour(scene, moved.contour, ACCURATE_SCHEDULE.finalRayCount, FINAL_RULE);
@@ -69,7 +65,7 @@ function findAlternative(scene: Scene, start: Point[], rule: BoundaryRule): Alte
   const edgeContrast = getEdgeContrast(scene.pyramid, refined.contour);
   if (edgeContrast < MIN_EDGE_CONTRAST) return null;
   const edgeClarity = Math.min(1, edgeContrast / CLEAR_EDGE_CONTRAST);
-  return { ...refined, confidence: refined.confidence * edgeClarity, edgeContrast };
+  return { ...refined, confidence: refined.confidence * edgeClarity };
 }
 
 function* findAlternatives(
@@ -82,7 +78,7 @@ function* findAlternatives(
     const radii = new Array<number>(ALTERNATIVE_RAY_COUNT).fill(radius);
     return findAlternative(scene, createRadialPolygon(seedPoint, radii), CORE_RULE);
   });
-  const alternatives = [maxBy(compact(cores), ({ edgeContrast }) => edgeContrast) ?? null];
+  const alternatives = [maxBy(compact(cores), ({ confidence }) => confidence) ?? null];
   for (const rule of [WIDER_RULE, WIDEST_RULE, TIGHTER_RULE]) {
     yield;
     alternatives.push(findAlternative(scene, reference, rule));

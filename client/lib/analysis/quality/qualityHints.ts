@@ -29,7 +29,7 @@ export function getQualityHints(
   baselineAreaRatio: number | null = null,
 ): CaptureHint[] {
   const hasSpot = areaRatio > 0;
-  return compact<CaptureHint>([
+  return compact<CaptureHint | false | null>([
     getLightHint(luminance),
     sharpness < MIN_SHARPNESS && "holdStill",
     hasSpot && centerOffset > MAX_CENTER_OFFSET && "centerSpot",

@@ -2,11 +2,11 @@ import { MIN_SHARPNESS, SEVERE_BLUR_SHARPNESS } from "@/constants/thresholds";
 import { renderSkin, type SkinScene } from "@dev/syntheticSkin";
 import { buildDiscImage } from "@tests/builders/discImages";
 
-import { convertToLuma } from "../image/luma";
+import { getLumaFrame } from "./lumaFrame";
 import { getSharpness } from "./sharpness";
 
 function getSceneSharpness(scene: Partial<SkinScene>, sizePx = 256) {
-  return getSharpness(convertToLuma(renderSkin(scene, sizePx)));
+  return getSharpness(getLumaFrame(renderSkin(scene, sizePx)));
 }
 
 describe.each([96, 256])("at %d px", (sizePx) => {
@@ -32,5 +32,5 @@ it("changes little at half the exposure", () => {
 });
 
 it("is 0 for a flat image", () => {
-  expect(getSharpness(convertToLuma(buildDiscImage([])))).toBe(0);
+  expect(getSharpness(getLumaFrame(buildDiscImage([])))).toBe(0);
 });

@@ -1,8 +1,5 @@
 import { clamp } from "es-toolkit";
 
-import { HINT_FRAME_SIZE_PX } from "@/constants/thresholds";
-
-import { downsamplePlane } from "../image/downsample";
 import type { Plane } from "../image/plane";
 
 /**
@@ -69,13 +66,9 @@ function getEnergies({ width, height, data }: Plane): Energies {
   return { fine: fine / divisor, coarse: coarse / divisor, noise: (NOISE_GAIN * noise) / divisor };
 }
 
-/**
- * Fine detail relative to coarse detail, 0–1, so skin tone and exposure do not move it. It is
- * measured at the size of a hint frame, so that a photo and its live hint agree.
- */
-export function getSharpness(luma: Plane): number {
-  const factor = Math.max(1, Math.round(luma.width / HINT_FRAME_SIZE_PX));
-  const energies = getEnergies(downsamplePlane(luma, Math.floor(luma.width / factor)));
+/** Fine detail of a `getLumaFrame` relative to coarse detail, 0–1, so tone and exposure cancel. */
+export function getSharpness(lumaFrame: Plane): number {
+  const energies = getEnergies(lumaFrame);
   // White noise adds the same energy at every spacing, and would make a blurred frame look sharp.
   const noise = Math.min(MAX_NOISE_ENERGY, energies.noise);
   const fine = Math.max(0, energies.fine - noise);
