@@ -47,9 +47,17 @@ function SpotCamera({ detail }: { detail: SpotDetail }): ReactElement {
     navigation.push("Review", params);
   });
 
+  function openImport(): void {
+    navigation.navigate("ImportPhotos", { spotId: params.spotId });
+  }
+
   return (
-    <CameraPermissionGate title={detail.spot.label} photoSource={photoSource}>
-      <LiveCamera detail={detail} photoSource={photoSource} />
+    <CameraPermissionGate
+      title={detail.spot.label}
+      photoSource={photoSource}
+      onImportSeveral={openImport}
+    >
+      <LiveCamera detail={detail} photoSource={photoSource} onImportSeveral={openImport} />
     </CameraPermissionGate>
   );
 }

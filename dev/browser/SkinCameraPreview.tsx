@@ -1,15 +1,19 @@
-import { useDeferredValue, type ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 
-import type { CameraPreviewProps, ImageProcessor, LoadedImage } from "@/types/services";
+import type { RgbaImage } from "@/types/analysis";
+import type { CameraPreviewProps, ImageProcessor } from "@/types/services";
 
 import { applyCameraControls, type FakeCamera } from "../fakes/fakeCamera";
 import { useFakeCapture } from "../fakes/useFakeCapture";
 import { renderSkin, type SkinScene } from "../syntheticSkin";
+import { renderWideScene } from "../syntheticSkin/wide/renderWideScene";
+import type { WideScene } from "../syntheticSkin/wide/wideScene";
 import type { Switches } from "./switches";
 import { useSwitches } from "./switchStore";
 
 const FRAME_SIZE_PX = 768;
+const WHOLE_FRAME_HEIGHT_PX = 1024;
 /** A US quarter. */
 const COIN_DIAMETER_MM = 24.26;
 
@@ -29,15 +33,23 @@ export function getSwitchScene(switches: Switches): Partial<SkinScene> {
 }
 
 /** The viewfinder and the live hints request the same frame repeatedly, so the last is cached. */
-function renderFrameUri(scene: SkinScene): string {
+function getFrameUri(scene: object, renderFrame: () => RgbaImage): string {
   const sceneJson = JSON.stringify(scene);
   if (sceneJson !== lastFrame.sceneJson) {
-    const { width, height, data } = renderSkin(scene, FRAME_SIZE_PX);
+    const { width, height, data } = renderFrame();
     const canvas = Object.assign(document.createElement("canvas"), { width, height });
     canvas.getContext("2d")?.putImageData(new ImageData(new Uint8ClampedArray(data), width), 0, 0);
     lastFrame = { sceneJson, dataUri: canvas.toDataURL("image/jpeg", 0.95) };
   }
   return lastFrame.dataUri;
+}
+
+function getSquareUri(scene: SkinScene): string {
+  return getFrameUri(scene, () => renderSkin(scene, FRAME_SIZE_PX));
+}
+
+function getWholeUri(scene: Partial<WideScene>): string {
+  return getFrameUri(scene, () => renderWideScene(scene, FRAME_SIZE_PX, WHOLE_FRAME_HEIGHT_PX));
 }
 
 interface SkinCameraPreviewProps extends CameraPreviewProps {
@@ -49,12 +61,18 @@ export function SkinCameraPreview(props: SkinCameraPreviewProps): ReactElement {
   const { camera, imageProcessor, style } = props;
   const switches = useDeferredValue(useSwitches());
 
-  function loadFrame(scene: SkinScene): Promise<LoadedImage> {
-    return imageProcessor.loadImage(renderFrameUri(scene));
-  }
-
-  useFakeCapture(camera, loadFrame, props);
-  const uri = renderFrameUri(applyCameraControls(getSwitchScene(switches), props));
+  useFakeCapture(
+    camera,
+    {
+      loadSquareFrame: (scene) => imageProcessor.loadImage(getSquareUri(scene)),
+      loadWholeFrame: (scene) => imageProcessor.loadImage(getWholeUri(scene)),
+    },
+    props,
+  );
+  const uri =
+    props.frameShape === "whole"
+      ? getWholeUri(camera.wideScene)
+      : getSquareUri(applyCameraControls(getSwitchScene(switches), props));
   // As on a phone, the front camera's preview is mirrored and its captures are not.
   const transform = props.facing === "front" ? "scaleX(-1)" : undefined;
   return (

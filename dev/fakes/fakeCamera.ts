@@ -1,6 +1,6 @@
 import type { Camera, CameraPreviewProps } from "@/types/services";
 
-import { DEFAULT_SCENE, type SkinScene } from "../syntheticSkin";
+import { DEFAULT_SCENE, type SkinScene, type WideScene } from "../syntheticSkin";
 import { createFakePermission, type FakePermission } from "./fakePermission";
 
 /** At this zoom, the frame is exactly the camera's `scene`. */
@@ -15,6 +15,8 @@ export interface FakeCamera extends Camera {
   permission: FakePermission;
   /** What the camera points at. */
   scene: Partial<SkinScene>;
+  /** What it points at for a whole frame. */
+  wideScene: Partial<WideScene>;
   /** A preview that mounts reports `onError`, and every capture rejects. */
   isFailing: boolean;
   captures: (CameraControls & { isSilent: boolean })[];
@@ -26,6 +28,7 @@ export function createFakeCamera(): FakeCamera {
   const camera: FakeCamera = {
     permission,
     scene: {},
+    wideScene: { poseSeed: 3 },
     isFailing: false,
     captures: [],
     openedSettingsCount: 0,

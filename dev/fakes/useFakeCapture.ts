@@ -3,16 +3,21 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { AppError } from "@/types/errors";
 import type { CameraPreviewProps, LoadedImage } from "@/types/services";
 
-import type { SkinScene } from "../syntheticSkin";
+import type { SkinScene, WideScene } from "../syntheticSkin";
 import { applyCameraControls, type FakeCamera } from "./fakeCamera";
 
 const STARTUP_DELAY_MS = 20;
 
-/** Implements the events and the handle of a `CameraPreview` over `camera.scene`. */
+interface FrameLoaders {
+  loadSquareFrame: (scene: SkinScene) => Promise<LoadedImage>;
+  loadWholeFrame: (scene: Partial<WideScene>) => Promise<LoadedImage>;
+}
+
+/** Implements the events and the handle of a `CameraPreview` over the scenes of `camera`. */
 export function useFakeCapture(
   camera: FakeCamera,
-  loadFrame: (scene: SkinScene) => Promise<LoadedImage>,
-  { ref, facing, zoom, isTorchOn, onReady, onError }: CameraPreviewProps,
+  { loadSquareFrame, loadWholeFrame }: FrameLoaders,
+  { ref, frameShape, facing, zoom, isTorchOn, onReady, onError }: CameraPreviewProps,
 ): void {
   const isReadyRef = useRef(false);
 
@@ -37,7 +42,9 @@ export function useFakeCapture(
       }
       const controls = { facing, zoom, isTorchOn };
       camera.captures.push({ ...controls, isSilent });
-      return loadFrame(applyCameraControls(camera.scene, controls));
+      return frameShape === "whole"
+        ? loadWholeFrame(camera.wideScene)
+        : loadSquareFrame(applyCameraControls(camera.scene, controls));
     },
   }));
 }

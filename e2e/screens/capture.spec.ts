@@ -30,6 +30,9 @@ test("ghost and location photo", async ({ page, openApp, captureScreen }) => {
   await expect(page.getByText("Right a little")).toBeVisible();
   await captureScreen("capture-ghost", { isDense: true });
 
+  await page.getByRole("button", { name: "Rotate the ghost" }).click();
+  await captureScreen("capture-ghost-rotated");
+
   await page.getByRole("button", { name: "Show where this spot is" }).click();
   await expect(page.getByRole("heading", { name: "Where this spot is" })).toBeVisible();
   await captureScreen("capture-location", { isDense: true });

@@ -16,6 +16,8 @@ import { renderSkinJpeg } from "@tests/setup/skinImages";
 import { pressButton } from "@tests/setup/spotSteps";
 import * as Haptics from "expo-haptics";
 
+import { GUIDES } from "@/constants/text/guides";
+import { PHOTO_IMPORT_TEXT } from "@/constants/text/photoImport";
 import { usePhotoDraft } from "@/hooks/review/usePhotoDraft";
 import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 
@@ -180,7 +182,24 @@ describe("a 5 mm spot that fills 0.1% of the unzoomed frame", () => {
   });
 });
 
+it("opens the photo guide", async () => {
+  await launchCapture();
+
+  await pressButton("Photo tips");
+
+  expect(await screen.findByText(GUIDES.photos.title)).toBeOnTheScreen();
+});
+
 describe("import", () => {
+  it("releases the camera for an import of several photos", async () => {
+    await launchCapture();
+
+    await pressButton("Import several");
+
+    expect(await screen.findByText(PHOTO_IMPORT_TEXT.emptyTitle)).toBeOnTheScreen();
+    expect(screen.queryByTestId("camera-preview", { includeHiddenElements: true })).toBeNull();
+  });
+
   it("opens Review with the file's date", async () => {
     const { services } = await launchCapture();
     services.photoPicker.queuePhoto(await renderSkinJpeg(), "2026:05:01 10:00:00");

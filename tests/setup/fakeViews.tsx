@@ -1,22 +1,28 @@
 import { useFakeCapture } from "@dev/fakes/useFakeCapture";
-import type { SkinScene } from "@dev/syntheticSkin";
+import { renderWideScene } from "@dev/syntheticSkin/wide/renderWideScene";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { CameraPreviewProps, LoadedImage } from "@/types/services";
+import type { CameraPreviewProps } from "@/types/services";
 
 import type { TestServices } from "./createTestServices";
 import { renderCachedSkin } from "./skinImages";
 
+const WHOLE_FRAME = { width: 576, height: 768 };
+
 function FakeCameraPreview(props: CameraPreviewProps & { services: TestServices }): ReactElement {
   const { camera, imageProcessor } = props.services;
 
-  async function loadFrame(scene: SkinScene): Promise<LoadedImage> {
-    return imageProcessor.createImage(renderCachedSkin(scene));
-  }
-
-  useFakeCapture(camera, loadFrame, props);
+  useFakeCapture(
+    camera,
+    {
+      loadSquareFrame: async (scene) => imageProcessor.createImage(renderCachedSkin(scene)),
+      loadWholeFrame: async (scene) =>
+        imageProcessor.createImage(renderWideScene(scene, WHOLE_FRAME.width, WHOLE_FRAME.height)),
+    },
+    props,
+  );
   return <View testID="camera-preview" style={props.style} />;
 }
 

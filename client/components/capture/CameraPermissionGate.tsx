@@ -12,6 +12,7 @@ import { CaptureLayout } from "./CaptureLayout";
 interface CameraPermissionGateProps {
   title: string;
   photoSource: PhotoSource;
+  onImportSeveral?: () => void;
   children: ReactNode;
 }
 
@@ -19,6 +20,7 @@ interface CameraPermissionGateProps {
 export function CameraPermissionGate({
   title,
   photoSource,
+  onImportSeveral,
   children,
 }: CameraPermissionGateProps): ReactNode {
   const { status, isPrompting, requestPermission, openSettings } = useCameraPermission();
@@ -52,6 +54,15 @@ export function CameraPermissionGate({
             isBusy={photoSource.pendingSource !== null}
             onPress={photoSource.choosePhoto}
           />
+          {onImportSeveral && (
+            <Button
+              variant="outline"
+              icon="copy"
+              label={CAPTURE_TEXT.importSeveral}
+              isDisabled={isPrompting}
+              onPress={onImportSeveral}
+            />
+          )}
         </EmptyState>
       )}
     </CaptureLayout>

@@ -16,21 +16,27 @@ import { CaptureLayout } from "./CaptureLayout";
 import { HintBanner } from "./HintBanner";
 import { LocationSheet, LocationThumbnail } from "./LocationReminder";
 import { ShutterBar } from "./ShutterBar";
+import { ShutterBarButton } from "./ShutterBarButton";
 import { TimerSheet } from "./TimerSheet";
 import { Viewfinder } from "./Viewfinder";
-import { ViewfinderButton } from "./ViewfinderButton";
 
 interface LiveCameraProps {
   detail: SpotDetail;
   photoSource: PhotoSource;
+  onImportSeveral: () => void;
 }
 
-export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactElement {
+export function LiveCamera({
+  detail,
+  photoSource,
+  onImportSeveral,
+}: LiveCameraProps): ReactElement {
   const { spot, baseline, location } = detail;
   const navigation = useNavigation();
   const { overlayGhost, captureTimerSeconds } = useSettings();
   const cameraRef = useRef<CameraHandle>(null);
   const [openSheet, setOpenSheet] = useState<"timer" | "location" | null>(null);
+  const isBusy = photoSource.pendingSource !== null;
   const isCovered = openSheet !== null;
   const initialSettings = baseline ?? DEFAULT_CAPTURE_SETTINGS;
   const baselineAreaRatio =
@@ -46,30 +52,23 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
   const { settings, changeSettings } = session;
   const baselinePath = baseline === null || baseline.isFileMissing ? null : baseline.filePath;
 
-  const guideButton = (
-    <IconButton
-      icon="help-circle"
-      label={CAPTURE_TEXT.photoTips}
-      color="cameraText"
-      onPress={() => navigation.navigate("Guide", { topic: "photos" })}
-    />
-  );
   const torchButton = settings.cameraFacing === "back" && (
-    <ViewfinderButton
+    <IconButton
       icon="zap"
       label={CAPTURE_TEXT.torch}
+      color={settings.isTorchOn ? "onCameraAccent" : "cameraText"}
+      fill={settings.isTorchOn ? "cameraAccent" : "transparent"}
       isChecked={settings.isTorchOn}
       onPress={() => changeSettings({ isTorchOn: !settings.isTorchOn })}
     />
   );
 
   return (
-    <CaptureLayout title={spot.label} headerButton={guideButton} isScrollable={false}>
+    <CaptureLayout title={spot.label} headerButton={torchButton} isScrollable={false}>
       <Viewfinder
         cameraRef={cameraRef}
         session={session}
         ghostPath={overlayGhost ? baselinePath : null}
-        buttons={torchButton}
       >
         {location && (
           <LocationThumbnail locationPhoto={location} onPress={() => setOpenSheet("location")} />
@@ -78,16 +77,35 @@ export function LiveCamera({ detail, photoSource }: LiveCameraProps): ReactEleme
       <HintBanner
         status={session.hintStatus}
         settings={settings}
-        isHidden={
-          session.cameraStatus !== "ready" || photoSource.pendingSource !== null || isCovered
-        }
+        isHidden={session.cameraStatus !== "ready" || isBusy || isCovered}
       />
       <CameraOptions
         session={session}
         hasGhost={baselinePath !== null}
         onOpenTimer={() => setOpenSheet("timer")}
       />
-      <ShutterBar session={session} photoSource={photoSource} />
+      <ShutterBar
+        session={session}
+        photoSource={photoSource}
+        leadingButton={
+          <ShutterBarButton
+            icon="copy"
+            caption={CAPTURE_TEXT.captions.importSeveral}
+            label={CAPTURE_TEXT.importSeveral}
+            isDisabled={isBusy}
+            onPress={onImportSeveral}
+          />
+        }
+        trailingButton={
+          <ShutterBarButton
+            icon="help-circle"
+            caption={CAPTURE_TEXT.captions.photoTips}
+            label={CAPTURE_TEXT.photoTips}
+            isDisabled={isBusy}
+            onPress={() => navigation.navigate("Guide", { topic: "photos" })}
+          />
+        }
+      />
       <TimerSheet isVisible={openSheet === "timer"} onClose={() => setOpenSheet(null)} />
       {location && (
         <LocationSheet

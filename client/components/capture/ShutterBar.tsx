@@ -1,35 +1,43 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/ui/IconButton";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { CAPTURE_TEXT } from "@/constants/text/capture";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import type { CameraSession } from "@/hooks/capture/useCameraSession";
 import type { PhotoSource } from "@/hooks/capture/useImageSource";
 import { useTheme } from "@/hooks/ui/useTheme";
+
+import { ShutterBarButton } from "./ShutterBarButton";
 
 const SHUTTER_SIZE = 76;
 
 interface ShutterBarProps {
   session: CameraSession;
   photoSource: PhotoSource;
+  /** `ShutterBarButton`s at the two ends. Pass both or neither, which keeps the shutter centered. */
+  leadingButton?: ReactNode;
+  trailingButton?: ReactNode;
 }
 
-export function ShutterBar({ session, photoSource }: ShutterBarProps): ReactElement {
+export function ShutterBar({
+  session,
+  photoSource,
+  leadingButton,
+  trailingButton,
+}: ShutterBarProps): ReactElement {
   const { colors } = useTheme();
   const isBusy = photoSource.pendingSource !== null;
   const isFront = session.settings.cameraFacing === "front";
 
   return (
     <View style={styles.bar}>
-      <IconButton
+      {leadingButton}
+      <ShutterBarButton
         icon="image"
+        caption={CAPTURE_TEXT.captions.chooseFromPhotos}
         label={CAPTURE_TEXT.chooseFromPhotos}
-        color="cameraText"
-        fill="cameraControl"
         onPress={photoSource.choosePhoto}
-        style={styles.sideButton}
       />
       <SpringPressable
         aria-label={CAPTURE_TEXT.takePhoto}
@@ -42,22 +50,20 @@ export function ShutterBar({ session, photoSource }: ShutterBarProps): ReactElem
           {isBusy && <ActivityIndicator aria-hidden color={colors.cameraBackground} />}
         </View>
       </SpringPressable>
-      <IconButton
+      <ShutterBarButton
         icon="refresh-cw"
+        caption={CAPTURE_TEXT.captions.switchCamera}
         label={isFront ? CAPTURE_TEXT.useBackCamera : CAPTURE_TEXT.useFrontCamera}
-        color="cameraText"
-        fill="cameraControl"
         isDisabled={isBusy}
         onPress={() => session.changeSettings({ cameraFacing: isFront ? "back" : "front" })}
-        style={styles.sideButton}
       />
+      {trailingButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", justifyContent: "space-around" },
-  sideButton: { width: SIZES.input, height: SIZES.input },
+  bar: { flexDirection: "row", alignItems: "center" },
   ring: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

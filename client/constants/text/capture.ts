@@ -11,6 +11,13 @@ export const CAPTURE_TEXT = {
   useBackCamera: "Use the back camera",
   starting: "Starting the camera",
   photoTips: "Photo tips",
+  importSeveral: "Import several",
+  captions: {
+    importSeveral: "Several",
+    chooseFromPhotos: "Import",
+    switchCamera: "Flip",
+    photoTips: "Tips",
+  },
 
   zoom: "Zoom",
   zoomSteps: { wide: "Wide", close: "Closer", closest: "Closest" },
