@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { ATTENTION_TEXT, getReasonText } from "@/constants/text/attention";
-import { formatDate, formatDuration, formatMillimeters } from "@/constants/text/formats";
+import { formatDate } from "@/constants/text/formats";
 import { formatHeadline } from "@/constants/text/headlines";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { VISIT_TEXT } from "@/constants/text/visits";
@@ -18,6 +18,7 @@ import type { Attention, SpotAssessment } from "@/types/attention";
 import type { TimelinePhoto } from "@/types/spotViews";
 import type { Visit } from "@/types/visit";
 
+import { formatLevelContext } from "./levelContext";
 import { PhotoFixButton } from "./PhotoFixButton";
 
 /** The longest word of a headline still fits a small phone's card. */
@@ -47,7 +48,7 @@ export function LevelCard({
   const isAreaHeadline = attention.reasons[0].kind === "areaChange";
   const context = earlierWarning
     ? ATTENTION_TEXT.formatEarlierWarning(earlierWarning.takenOn)
-    : formatContext(baseline, latestPhoto);
+    : formatLevelContext(baseline, latestPhoto);
 
   return (
     <Card style={styles.card}>
@@ -60,7 +61,7 @@ export function LevelCard({
         >
           {headline}
         </AppText>
-        {context && (
+        {context !== "" && (
           <AppText variant="small" color="textMuted">
             {context}
           </AppText>
@@ -105,24 +106,6 @@ function LevelRow({ title, attention }: { title: string; attention: Attention })
       <AttentionChip attention={attention} />
     </View>
   );
-}
-
-/** "6.2 mm to 6.9 mm in 9 months.", or as much of that as was measured. */
-function formatContext(baseline: TimelinePhoto, latestPhoto: TimelinePhoto): string | null {
-  const { size, area } = latestPhoto.values;
-  if (latestPhoto.isBaseline)
-    return size === null ? null : SPOT_DETAIL_TEXT.formatSize(formatMillimeters(size));
-
-  const areDatesValid = baseline.dateAnomaly === null && latestPhoto.dateAnomaly === null;
-  const duration = areDatesValid ? formatDuration(baseline.takenOn, latestPhoto.takenOn) : null;
-  if (size !== null && baseline.values.size !== null) {
-    return SPOT_DETAIL_TEXT.formatSizeChange(
-      formatMillimeters(baseline.values.size),
-      formatMillimeters(size),
-      duration,
-    );
-  }
-  return area !== null && duration !== null ? SPOT_DETAIL_TEXT.formatSinceBaseline(duration) : null;
 }
 
 const styles = StyleSheet.create({

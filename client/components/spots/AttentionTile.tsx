@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { compact } from "es-toolkit";
+import { clamp, compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -21,8 +21,9 @@ import { SpotThumbnail } from "./SpotThumbnail";
 
 const INSET = SPACING.xs + SPACING.xxs;
 const WIDE_PHOTO_SIZE = 96;
-const MIN_PHOTO_ASPECT_RATIO = 1.25;
-const MAX_PHOTO_HEIGHT = 100;
+const PHOTO_HEIGHT = 100;
+/** A wider frame would crop a large spot. */
+const PHOTO_ASPECT_RATIO = { min: 1.25, max: 1.75 };
 
 interface AttentionTileProps {
   overview: SpotOverview;
@@ -52,7 +53,7 @@ export function AttentionTile({
           formatShortDate(warning.takenOn, now),
         )
       : warning && formatHeadline(warning.attention);
-  const aspectRatio = Math.max(MIN_PHOTO_ASPECT_RATIO, width / MAX_PHOTO_HEIGHT);
+  const aspectRatio = clamp(width / PHOTO_HEIGHT, PHOTO_ASPECT_RATIO.min, PHOTO_ASPECT_RATIO.max);
   const description = compact([spot.label, chipLabel, finding, symptomAdvice]).join(", ");
 
   return (

@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: SPACING.md,
     paddingRight: SPACING.md,
   },
 });
