@@ -36,5 +36,5 @@ it("acceptance 6: a Pro user compares any two photos", async () => {
 
   // 132% of the baseline's area is 10% more than 120% of it.
   expect(await screen.findByText(/^\+(9|10|11)%$/)).toBeOnTheScreen();
-  expect(screen.getByText("31 days apart")).toBeOnTheScreen();
+  expect(screen.getByText("31 days apart, shown at the same scale")).toBeOnTheScreen();
 });
