@@ -53,22 +53,23 @@ test("tracks a spot from its first photo to a change, across a reload", async ({
 test.describe("with a touch screen", () => {
   test.use({ hasTouch: true });
 
-  test("crops to the spot with a drag and a pinch", async ({ page, openApp }) => {
+  test("changes the proposed crop with a drag and a pinch", async ({ page, openApp }) => {
     await openApp({ sample: "single" });
     await openCapture(page, "Left shoulder mole");
     // The center square of this import is 30 mm wide, and the spot is 12 mm right of its center.
     await importScene(page, { frameWidthMm: 60, offset: [0.2, 0] }, { width: 1200, height: 600 });
+    expect(await readMetric(page, "Comparability")).toBeGreaterThan(90);
     await getButton(page, "Crop").click();
 
     await dragInFrame(page, [
-      [0.85, 0.5],
-      [0.5, 0.5],
+      [0.4, 0.5],
+      [0.58, 0.5],
     ]);
-    await pinchFrame(page, 0.4, 0.65);
+    await pinchFrame(page, 0.4, 0.5);
     await applyEditor(page);
 
     await expect(page.getByText("Distance and light were checked.")).toBeVisible();
-    expect(await readMetric(page, "Comparability")).toBeGreaterThan(90);
+    await expect(page.getByText(/^Off center/)).toBeVisible();
   });
 });
 

@@ -32,14 +32,13 @@ test("photo detail, editing and moving", async ({ page, openApp, captureScreen }
   await expect(page.getByText("Photo 4 of 4")).toBeVisible();
   await captureScreen("photo-latest", { isDense: true });
 
-  await addRuler(page, "1 in");
   const { x, y, width, height } = await getBox(page.getByTestId("photo-pager"));
   await page.mouse.move(x + width * 0.2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width * 0.8, y + height / 2, { steps: 8 });
   await page.mouse.up();
   await expect(page.getByText("Photo 3 of 4")).toBeVisible();
-  await addRuler(page, "10");
+  await addRuler(page, "1 in");
   await page.getByText("The scales disagree").last().scrollIntoViewIfNeeded();
   await scrollBy(page, 200);
   await captureScreen("photo-scale-conflict", { isDense: true });

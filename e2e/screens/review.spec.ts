@@ -116,10 +116,10 @@ test("crop and outline", async ({ page, openApp, captureScreen }) => {
   await captureScreen("review-traced");
 });
 
-test("follow-up from farther away", async ({ page, openApp, captureScreen }) => {
-  await openApp({ sample: "single", coin: "silver", distanceMm: 70 });
+test("follow-up of other skin", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "free" });
   await openCapture(page, "Left shoulder mole");
-  await takePhoto(page);
+  await importScene(page, { seed: 7, blur: 0.004 }, { width: 600, height: 600 });
   await expect(page.getByText("Does not match the baseline")).toBeVisible();
   await captureScreen("review-crop-suggestion");
 

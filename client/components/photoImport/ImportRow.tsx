@@ -19,6 +19,7 @@ import { PHOTO_IMPORT_TEXT } from "@/constants/text/photoImport";
 import { OPACITY, RADII, SIZES, SPACING } from "@/constants/theme";
 import { URGENCY_APPEARANCES } from "@/constants/urgencyAppearances";
 import type { ImportItem } from "@/hooks/photoImport/useBatchImport";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { isAreaUnverified } from "@/lib/rules/attention/metricValues";
 import { getUnusableCauses } from "@/lib/rules/attention/usability";
@@ -123,9 +124,11 @@ interface RowTextProps {
 }
 
 function RowText({ title, lines, children }: RowTextProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
-    <View style={styles.content}>
-      <View style={styles.text}>
+    <View style={[styles.content, !isNarrow && styles.wideContent]}>
+      <View style={[styles.text, !isNarrow && styles.wideText]}>
         <AppText variant="smallStrong" numberOfLines={2}>
           {title}
         </AppText>
@@ -135,7 +138,7 @@ function RowText({ title, lines, children }: RowTextProps): ReactElement {
           </AppText>
         ))}
       </View>
-      <View style={styles.accessory}>{children}</View>
+      <View style={!isNarrow && styles.wideAccessory}>{children}</View>
     </View>
   );
 }
@@ -183,13 +186,9 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   dimmed: { opacity: OPACITY.disabled },
-  content: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: SPACING.xs,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: SIZES.thumbnail + SPACING.xxl, gap: SPACING.xxs },
-  accessory: { maxWidth: "100%" },
+  content: { flex: 1, alignItems: "flex-start", gap: SPACING.xs },
+  wideContent: { flexDirection: "row", alignItems: "center" },
+  text: { maxWidth: "100%", gap: SPACING.xxs },
+  wideText: { flex: 1 },
+  wideAccessory: { maxWidth: "55%" },
 });

@@ -7,6 +7,7 @@ import { SymptomAdvice } from "@/components/symptoms/SymptomAdvice";
 import { IconLabel } from "@/components/ui/IconLabel";
 import { MetricCard } from "@/components/ui/MetricCard";
 import { Notice } from "@/components/ui/Notice";
+import { SPOT_STATUS_RULES } from "@/constants/spotStatuses";
 import { DISTANCE_UNCHECKED_NOTE, METRIC_TEXT } from "@/constants/text/metrics";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { isAreaUnverified } from "@/lib/rules/attention/metricValues";
@@ -21,6 +22,7 @@ interface PhotoMeasurementsProps {
 export function PhotoMeasurements({ photo, overview }: PhotoMeasurementsProps): ReactElement {
   const { measurement, comparison, attention, values } = photo;
   const warning = overview.assessment?.warning;
+  const hasAdvice = !SPOT_STATUS_RULES[overview.spot.status].isRemoved;
   const spotAdvice = (
     <>
       {warning && warning.photoId !== photo.id && <EarlierWarningNote warning={warning} />}
@@ -33,6 +35,16 @@ export function PhotoMeasurements({ photo, overview }: PhotoMeasurementsProps): 
 
   return (
     <>
+      {attention === null ? (
+        <>
+          <Notice message={PHOTO_DETAIL_TEXT.beforeBaseline} />
+          <SymptomAdvice kinds={overview.currentSymptoms} />
+        </>
+      ) : (
+        <AttentionPanel attention={attention} photo={photo} hasAdvice={hasAdvice}>
+          {hasAdvice && spotAdvice}
+        </AttentionPanel>
+      )}
       <MetricCard metrics={metrics}>
         {values.area !== null && isAreaUnverified(photo) && (
           <IconLabel icon="info" text={DISTANCE_UNCHECKED_NOTE} />
@@ -45,16 +57,6 @@ export function PhotoMeasurements({ photo, overview }: PhotoMeasurementsProps): 
           />
         )}
       </MetricCard>
-      {attention === null ? (
-        <>
-          <Notice message={PHOTO_DETAIL_TEXT.beforeBaseline} />
-          <SymptomAdvice kinds={overview.currentSymptoms} />
-        </>
-      ) : (
-        <AttentionPanel attention={attention} photo={photo}>
-          {spotAdvice}
-        </AttentionPanel>
-      )}
     </>
   );
 }

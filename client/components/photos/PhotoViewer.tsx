@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ChipButton } from "@/components/ui/ChipButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { ZoomView } from "@/components/zoom/ZoomView";
 import { formatDate } from "@/constants/text/formats";
 import { PHOTO_DETAIL_TEXT } from "@/constants/text/photoDetail";
 import { SPOT_DETAIL_TEXT } from "@/constants/text/spotDetail";
 import { SPACING } from "@/constants/theme";
-import { ColorSchemeContext } from "@/contexts/ColorSchemeContext";
 import type { Zoom } from "@/hooks/zoom/useZoom";
 import type { TimelinePhoto } from "@/types/spotViews";
 
@@ -60,17 +59,15 @@ export function PhotoViewer({
       {photo.frameWidthMm !== null && <ScaleBar frameWidthMm={photo.frameWidthMm} zoom={zoom} />}
       <PhotoCaption text={caption} corner="topLeft" style={styles.caption} />
       {contour.length > 0 && (
-        <ColorSchemeContext value="dark">
-          <ChipButton
-            role="switch"
-            label={PHOTO_DETAIL_TEXT.outline}
-            icon={isContourShown ? "eye" : "eye-off"}
-            fill="photoScrim"
-            isSelected={isContourShown}
-            onPress={onToggleContour}
-            style={styles.toggle}
-          />
-        </ColorSchemeContext>
+        <IconButton
+          icon={isContourShown ? "eye" : "eye-off"}
+          label={PHOTO_DETAIL_TEXT.outline}
+          color="onPhoto"
+          fill="photoScrim"
+          isChecked={isContourShown}
+          onPress={onToggleContour}
+          style={styles.toggle}
+        />
       )}
     </>
   );
@@ -82,13 +79,15 @@ export function PhotoViewer({
       overlay={hasOverlay && overlay}
       style={styles.photo}
     >
-      <StoredPhoto photo={photo} size="full" style={styles.photo} />
+      <StoredPhoto photo={photo} size="full" style={[styles.photo, styles.passive]} />
     </ZoomView>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { borderRadius: 0 },
+  // Leaves every drag to the gestures.
+  passive: { pointerEvents: "none" },
   // Leaves the top right corner to the scale bar.
   caption: { right: "40%" },
   toggle: { position: "absolute", right: SPACING.md, bottom: SPACING.md },

@@ -14,6 +14,7 @@ import { SYMPTOM_LABELS } from "@/constants/text/spot";
 import { SYMPTOM_TEXT } from "@/constants/text/symptoms";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import type { ReviewFormValues } from "@/hooks/review/useReviewForm";
+import { useTheme } from "@/hooks/ui/useTheme";
 import { SYMPTOM_KINDS } from "@/types/symptom";
 
 interface ReviewFieldProps {
@@ -43,10 +44,15 @@ export function ReviewNoteField({ control }: ReviewFieldProps): ReactElement {
 /** One scrolling row, so that it fits in the footer above Save. */
 export function ReviewSymptomsField({ control }: ReviewFieldProps): ReactElement {
   const { field } = useController({ control, name: "symptomKinds" });
+  const { colors } = useTheme();
   const hasSymptoms = field.value.length > 0;
 
   return (
-    <View role="group" aria-label={SYMPTOM_TEXT.pickerLabel} style={styles.symptoms}>
+    <View
+      role="group"
+      aria-label={SYMPTOM_TEXT.pickerLabel}
+      style={[styles.symptoms, { borderColor: colors.divider }]}
+    >
       <AppText
         role={hasSymptoms ? "alert" : undefined}
         variant="captionStrong"
@@ -108,7 +114,13 @@ export function ReviewDateField({
 }
 
 const styles = StyleSheet.create({
-  symptoms: { gap: SPACING.xs },
+  symptoms: {
+    gap: SPACING.xs,
+    marginHorizontal: -SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   chipRow: { marginHorizontal: -SPACING.gutter },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 });

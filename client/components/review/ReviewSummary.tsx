@@ -39,6 +39,7 @@ export function ReviewSummary({ review, draft }: ReviewSummaryProps): ReactEleme
     review.savePhoto();
   }
 
+  const hasError = (review.measurementError ?? review.saveError) !== null;
   const dateField = (
     <ReviewDateField
       control={control}
@@ -56,7 +57,7 @@ export function ReviewSummary({ review, draft }: ReviewSummaryProps): ReactEleme
       ) : (
         <ErrorNotice error={review.saveError} onRetry={handleSave} />
       )}
-      {!isKeyboardVisible && <ReviewSymptomsField control={control} />}
+      {!isKeyboardVisible && !hasError && <ReviewSymptomsField control={control} />}
       <FooterButtons
         secondary={{
           label: REVIEW_TEXT.retake,

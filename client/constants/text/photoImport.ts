@@ -28,10 +28,10 @@ export const PHOTO_IMPORT_TEXT = {
   declined: "You chose to skip it",
   removed: "No longer in this spot",
   baseline: "Baseline",
-  baselineHint: "Later photos are compared with it",
+  baselineHint: "Start of the comparison",
   notCounted: "Not counted",
   beforeBaseline: "Older than the baseline",
-  dateFromFileName: "Date from the file's name",
+  dateFromFileName: "Dated by file name",
   formatAreaChange: (relativeAreaPct: number): string =>
     Math.abs(relativeAreaPct) < 1
       ? "Same size"

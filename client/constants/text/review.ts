@@ -82,4 +82,5 @@ export const DISCARD_PHOTO_TEXT = {
 
 export const PHOTOS_TITLES = {
   Review: "Review photo",
+  EditPhoto: "Edit photo",
 } as const;

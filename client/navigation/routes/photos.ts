@@ -12,6 +12,7 @@ export const PHOTOS_ROUTES: RouteTable<PhotosParamList> = {
   PhotoDetail: { component: PhotoDetailScreen, hasHorizontalGesture: true },
   EditPhoto: {
     component: EditPhotoScreen,
+    title: PHOTOS_TITLES.EditPhoto,
     presentation: "fullScreenModal",
     hasHorizontalGesture: true,
   },

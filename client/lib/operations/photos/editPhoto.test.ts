@@ -1,3 +1,4 @@
+import { exportBackup, importBackup } from "@tests/builders/backup";
 import { editStoredPhoto, seedImportedSpot } from "@tests/setup/photoOperations";
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
@@ -113,6 +114,20 @@ it("stores nothing when the user declines an outline that removes a warning", as
   await expect(edit).rejects.toMatchObject({ code: "cancelled" });
   expect(confirmRevision.mock.calls[0][0].loweredWarning.photoId).toBe(photos[1].id);
   expect(await loadPhotos(spot.id)).toEqual(photos);
+});
+
+it("can undo a crop after a backup and a restore", async () => {
+  const { spot, baseline } = await seedImportedSpot(services, [{}]);
+  await editStoredPhoto(services, baseline.id, { crop: CROP, ...createRulerEdit(10) });
+  const backup = await exportBackup(services);
+  services = await createOnboardedServices();
+  await importBackup(services, backup);
+
+  await editStoredPhoto(services, baseline.id, { crop: createCenteredCrop(1) });
+
+  expect(await loadPhotos(spot.id)).toMatchObject([
+    { frameWidthMm: 20, sourceHash: baseline.sourceHash },
+  ]);
 });
 
 describe("a photo without a shot", () => {

@@ -1,4 +1,4 @@
-import { differenceWith, isEqual, keyBy, partition } from "es-toolkit";
+import { isEqual, keyBy, partition } from "es-toolkit";
 
 import { upsertAnalysis } from "@/lib/database/analyses";
 import { runRead, type Transaction } from "@/lib/database/connection";
@@ -112,7 +112,9 @@ export async function storeRevision(
     throw new AppError("recordChanged", `spotId=${spot.id} changed after planRevision`);
   }
 
-  for (const photo of differenceWith(photos, current.photos, isEqual)) {
+  const currentById = keyBy(current.photos, ({ id }) => id);
+  for (const photo of photos) {
+    if (isEqual(photo, currentById[photo.id])) continue;
     await upsertPhoto(transaction, photo);
     await upsertAnalysis(transaction, photo);
     await updateSymptomDates(transaction, photo);

@@ -87,7 +87,7 @@ async function proposeFollowUp(services: CoreServices, followUp: FollowUp): Prom
   const centeredCrop = clampCrop(createCenteredCrop(fraction), limits);
   const movedCrop = clampCrop({ ...spotCrop, fraction }, limits);
   const baselineCrop = clampCrop(baseline.edits?.crop ?? centeredCrop, limits);
-  const crops = origin.source === "camera" ? [centeredCrop, movedCrop] : [spotCrop, baselineCrop];
+  const crops = origin.source === "camera" ? [centeredCrop, spotCrop] : [spotCrop, baselineCrop];
 
   const trials: MeasuredDraft[] = [];
   for (const crop of uniqWith(crops, areCropsSimilar)) {
@@ -95,10 +95,11 @@ async function proposeFollowUp(services: CoreServices, followUp: FollowUp): Prom
     if (getAlignment(trial) !== null) return matchBaselineField(services, followUp, trial);
     trials.push(trial);
   }
-  if (origin.source === "camera") return trials.find(hasClearContour) ?? trials[0];
+  if (origin.source === "camera" && hasClearContour(trials[0])) return trials[0];
 
   const spotArea = trials[0].analysis.measurement.areaRatio * spotCrop.fraction ** 2;
-  const isSpotCut = spotArea > MAX_AREA_RATIO * movedCrop.fraction ** 2;
+  const isSpotCut =
+    origin.source === "library" && spotArea > MAX_AREA_RATIO * movedCrop.fraction ** 2;
   const crop = isSpotCut ? clampCrop({ ...spotCrop, fraction: 1 }, limits) : movedCrop;
   return (
     trials.find(({ edits }) => isEqual(edits.crop, crop)) ??
@@ -106,14 +107,19 @@ async function proposeFollowUp(services: CoreServices, followUp: FollowUp): Prom
   );
 }
 
-/** Centers an aligned crop on the spot, and sizes an import's to the baseline's field of skin. */
+/**
+ * Centers an aligned crop on the spot, and sizes it to the baseline's field of skin. A camera photo
+ * that aligned at the size which Capture showed keeps that size.
+ */
 async function matchBaselineField(
   services: CoreServices,
   followUp: FollowUp,
   trial: MeasuredDraft,
 ): Promise<MeasuredDraft> {
   const { crop } = trial.edits;
-  const scale = followUp.origin.source === "camera" ? 1 : (getAlignment(trial)?.scale ?? 1);
+  const { source, cropFraction } = followUp.origin;
+  const isSizeKept = source === "camera" && crop.fraction === cropFraction;
+  const scale = isSizeKept ? 1 : (getAlignment(trial)?.scale ?? 1);
   const center = convertToShotPoint(getCentroid(trial.analysis.measurement.contour), crop);
   const matchedCrop = clampCrop(
     { ...crop, center, fraction: crop.fraction / scale },
@@ -145,8 +151,8 @@ async function measureSameSpot(
   const point = alignment
     ? transformPoint(invertAlignment(alignment), baselinePoint)
     : unalignedPoint;
-  const isOutlined = getDistanceToPolygon(point, automatic.analysis.measurement.contour) === 0;
-  if (seedPoint === null && isOutlined) return automatic;
+  const isInContour = getDistanceToPolygon(point, automatic.analysis.measurement.contour) === 0;
+  if (seedPoint === null && isInContour) return automatic;
 
   const baselineCorrection = followUp.baseline.edits?.correction;
   const correction: ContourCorrection = {

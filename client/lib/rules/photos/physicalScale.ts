@@ -70,14 +70,16 @@ export function retainFrameWidths<Scaled extends ScaledPhoto & { id: string }>(
   previousPhotos: Scaled[],
   remainingPhotos: Scaled[],
 ): Scaled[] {
-  const previousWidthsMm = getFrameWidthsMm(previousPhotos);
+  const previousWidthsMm = new Map(
+    getFrameWidthsMm(previousPhotos).map((widthMm, index) => [previousPhotos[index].id, widthMm]),
+  );
   const photos = [...remainingPhotos];
+  let widthsMm = getFrameWidthsMm(photos);
   for (const [index, photo] of remainingPhotos.entries()) {
-    const frameWidthMm = previousWidthsMm[previousPhotos.findIndex(({ id }) => id === photo.id)];
-    const isWidthLost = photo.sizeReference === null && getFrameWidthsMm(photos)[index] === null;
-    if (frameWidthMm !== null && isWidthLost) {
-      photos[index] = { ...photo, sizeReference: { frameWidthMm, coin: null } };
-    }
+    const frameWidthMm = previousWidthsMm.get(photo.id) ?? null;
+    if (frameWidthMm === null || widthsMm[index] !== null || photo.sizeReference !== null) continue;
+    photos[index] = { ...photo, sizeReference: { frameWidthMm, coin: null } };
+    widthsMm = getFrameWidthsMm(photos);
   }
   return photos;
 }
@@ -99,6 +101,6 @@ function getBaselineWidthMm(photos: ScaledPhoto[]): number | null {
   return widthsMm.length > 0 ? median(widthsMm) : null;
 }
 
-export function getScaleToBaseline({ comparison }: ScaledPhoto): number | null {
+function getScaleToBaseline({ comparison }: ScaledPhoto): number | null {
   return comparison === null ? 1 : (comparison.alignment?.scale ?? null);
 }
