@@ -90,14 +90,14 @@ test("a new user goes from first launch to a restored backup", async ({
 
   await test.step("a month later, a follow-up shows growth", async () => {
     await reloadApp({ date: "2027-02-09", growthPct: 25 });
-    await expect(getButton(page, /^3 spots are due/)).toBeVisible();
+    await expect(getButton(page, /^Skin check, 3 spots are due/)).toBeVisible();
     await openCapture(page, "Shoulder");
     await takePhoto(page);
     await pressButton(page, "Save");
     await expect(getButton(page, "Latest photo, Feb 9, 2027")).toBeVisible();
     await pressButton(page, "Back");
     await expect(getSpotRow(page, "Shoulder")).toHaveAccessibleName(/Elevated/);
-    await expect(getButton(page, /^2 spots are due/)).toBeVisible();
+    await expect(getButton(page, /^Skin check, 2 spots are due/)).toBeVisible();
   });
 
   await test.step("the free limit leads to a purchase and a fourth spot", async () => {

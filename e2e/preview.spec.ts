@@ -27,9 +27,9 @@ test("shows the due spots of the panel's date without a reload", async ({ page }
   const app = page.frameLocator("iframe.phone");
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto("/?sample=free");
-  await app.getByText("1 spot is due").waitFor();
+  await app.getByText(/^1 spot .*due$/).waitFor();
 
   await page.getByLabel("date", { exact: true }).fill("2027-08-01");
 
-  await expect(app.getByText("3 spots are due")).toBeVisible();
+  await expect(app.getByText(/^3 spots .*due$/)).toBeVisible();
 });

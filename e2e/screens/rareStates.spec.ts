@@ -95,12 +95,13 @@ test("spot archived during Capture", async ({ page, openApp, captureScreen }) =>
 
 test("spot archived during a skin check", async ({ page, openApp, captureScreen }) => {
   await openApp({ sample: "single", date: "2027-08-01" });
-  await pressButton(page, /^1 spot is due/);
+  await pressButton(page, /^Skin check, /);
+  await pressButton(page, "Check what is due");
   await archiveFromReminder(page);
-  await expect(page.getByText("No spots are due")).toBeVisible();
+  await expect(page.getByText("Nothing to check yet")).toBeVisible();
   await captureScreen("skin-check-empty");
 
-  await pressButton(page, "Done");
+  await pressButton(page, "Close");
   await expect(page.getByText("No active spots")).toBeVisible();
   await captureScreen("spots-all-archived");
 });
