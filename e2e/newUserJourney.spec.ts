@@ -34,9 +34,13 @@ async function createSpot(page: Page, label: string, bodyArea: string): Promise<
   await pressButton(page, "Save");
 }
 
-async function importDatedPhoto(page: Page, exifDateTime: string): Promise<void> {
+async function importDatedPhoto(
+  page: Page,
+  exifDateTime: string,
+  noiseSeed: number,
+): Promise<void> {
   const raw = { width: IMPORT_SIZE_PX, height: IMPORT_SIZE_PX, channels: 4 } as const;
-  const buffer = await sharp(renderSkin({}, raw.width, raw.height).data, { raw })
+  const buffer = await sharp(renderSkin({ noiseSeed }, raw.width, raw.height).data, { raw })
     .withExif({ IFD2: { DateTimeOriginal: exifDateTime } })
     .jpeg({ quality: 95 })
     .toBuffer();
@@ -77,10 +81,10 @@ test("a new user goes from first launch to a restored backup", async ({
 
   await test.step("a third spot is built from old photos", async () => {
     await createSpot(page, "Calf", "Leg");
-    await importDatedPhoto(page, "2026:06:01 10:00:00");
+    await importDatedPhoto(page, "2026:06:01 10:00:00", 1);
     await pressButton(page, "Save");
     await pressButton(page, "Add follow-up");
-    await importDatedPhoto(page, "2025:05:01 10:00:00");
+    await importDatedPhoto(page, "2025:05:01 10:00:00", 2);
     await expect(page.getByRole("checkbox", { name: "Set as baseline" })).toBeChecked();
     await pressButton(page, "Save");
     await expect(getButton(page, "Baseline photo, May 1, 2025")).toBeVisible();
@@ -94,7 +98,7 @@ test("a new user goes from first launch to a restored backup", async ({
     await openCapture(page, "Shoulder");
     await takePhoto(page);
     await pressButton(page, "Save");
-    await expect(getButton(page, "Latest photo, Feb 9, 2027")).toBeVisible();
+    await expect(getButton(page, "Flagged photo, Feb 9, 2027")).toBeVisible();
     await pressButton(page, "Back");
     await expect(getSpotRow(page, "Shoulder")).toHaveAccessibleName(/Elevated/);
     await expect(getButton(page, /^Skin check, 2 spots are due/)).toBeVisible();

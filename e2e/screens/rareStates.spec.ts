@@ -79,7 +79,7 @@ test("unusable baseline", async ({ page, openApp, setSwitches, captureScreen }) 
   await captureScreen("spot-detail-baseline-candidate");
 });
 
-test("spot archived during Capture", async ({ page, openApp, captureScreen }) => {
+test("spot archived during Capture", async ({ page, openApp, setSwitches, captureScreen }) => {
   await openApp({ sample: "single" });
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByRole("switch", { name: /^Live hints/ }).click();
@@ -88,7 +88,11 @@ test("spot archived during Capture", async ({ page, openApp, captureScreen }) =>
   await expect(page.getByText("Hints are off")).toBeVisible();
   await captureScreen("capture-hints-off");
 
-  await archiveFromReminder(page);
+  await page.evaluate(() =>
+    window.preview!.services.database.executeScript("UPDATE spots SET status = 'archived'"),
+  );
+  // The records are refetched when the next due date passes.
+  await setSwitches({ date: "2027-08-01" });
   await expect(page.getByText("This spot is archived").filter({ visible: true })).toBeVisible();
   await captureScreen("capture-archived");
 });

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_COMPACT_FONT_SCALE, SIZES, SPACING, type TextVariant } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
 import { useTheme } from "@/hooks/ui/useTheme";
 
 import { AppText } from "./AppText";
@@ -22,6 +23,7 @@ interface MetricCardProps {
 
 export function MetricCard({ metrics, children }: MetricCardProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsNarrow() || metrics.length > MAX_LARGE_COLUMN_COUNT;
 
   return (
     <Card style={styles.card}>
@@ -32,7 +34,7 @@ export function MetricCard({ metrics, children }: MetricCardProps): ReactElement
             <ExplainedValue metric={metric} style={styles.column}>
               <View style={styles.value}>
                 <AppText
-                  variant={getValueVariant(metric.value, metrics.length)}
+                  variant={getValueVariant(metric.value, isCompact)}
                   align="center"
                   maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
@@ -56,9 +58,9 @@ export function MetricCard({ metrics, children }: MetricCardProps): ReactElement
   );
 }
 
-function getValueVariant(value: string, columnCount: number): TextVariant {
+function getValueVariant(value: string, isCompact: boolean): TextVariant {
   if (value.length > MAX_LARGE_VALUE_LENGTH) return "smallStrong";
-  return columnCount > MAX_LARGE_COLUMN_COUNT ? "bodyStrong" : "heading";
+  return isCompact ? "bodyStrong" : "heading";
 }
 
 const styles = StyleSheet.create({
