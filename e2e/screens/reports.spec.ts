@@ -40,10 +40,10 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
   await captureScreen("report-builder", { isDense: true });
 
   await getButton(page, /^About you/).click();
-  await expect(page.getByLabel("Your name")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Your name" })).toBeVisible();
   await captureScreen("report-person-empty");
 
-  await page.getByLabel("Your name").fill("Sample Name");
+  await page.getByRole("textbox", { name: "Your name" }).fill("Sample Name");
   await getButton(page, /^Date of birth/).click();
   await page.locator("input[type=date]").fill("1980-03-03");
   await getButton(page, "Done").click();

@@ -12,6 +12,7 @@ const BUILD_TIMEOUT_MS = 120_000;
 export async function openReportBuilder(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Reports" }).click();
   await getButton(page, "New report").click();
+  await getButton(page, "Preview").waitFor();
 }
 
 export function getReportFrame(page: Page): FrameLocator {

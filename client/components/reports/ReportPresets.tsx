@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
+import { formatCount } from "@/constants/text/formats";
 import { REPORT_BUILDER_TEXT } from "@/constants/text/reports";
 import { RADII, SPACING } from "@/constants/theme";
 import type { ReportPreset, ReportSelection } from "@/hooks/reports/useReportSelection";
@@ -28,7 +29,7 @@ export function ReportPresets({ selection }: { selection: ReportSelection }): Re
         const spotIds = selection.presets[preset];
         const isChecked = spotIds.length > 0 && xor(spotIds, selection.spotIds).length === 0;
         const label = REPORT_BUILDER_TEXT.presetLabels[preset];
-        const countText = REPORT_BUILDER_TEXT.formatPresetCount(spotIds.length);
+        const countText = formatCount(spotIds.length, "spot");
         return (
           <SpringPressable
             key={preset}

@@ -33,8 +33,6 @@ export const REPORT_LIST_TEXT = {
 export const REPORT_BUILDER_TEXT = {
   presets: "Start from",
   presetLabels: { needsAttention: "Needs attention", everything: "Everything" },
-  formatPresetCount: (spotCount: number): string =>
-    spotCount === 0 ? "None flagged" : formatCount(spotCount, "spot"),
   person: "About you",
   zonePhotos: "Skin area photos",
   formatZonePhotoCount: (chosenCount: number): string =>

@@ -14,6 +14,15 @@ function renderPages(spots, overrides = {}) {
   return splitPages(renderReport(buildReportContent(spots, overrides)).html);
 }
 
+/** Pictures only the first and the last photo of each spot, as a default report does. */
+function keepPairs(content) {
+  const spots = content.spots.map((spot) => ({
+    ...spot,
+    photos: [spot.photos[0], spot.photos.at(-1)],
+  }));
+  return { ...content, spots };
+}
+
 function createTextArbitrary(maxLength: number) {
   const unit = fc.constantFrom(...DEMANDING_TEXTS.join(""), "\r", "\u2028", "\t");
   return fc.string({ unit, minLength: 1, maxLength, size: "max" });
@@ -121,10 +130,25 @@ describe("the document", () => {
     const content = buildReportContent([{ photos, notes: "Noticed in May." }], {
       paperSize: "letter",
     });
-    const [spot] = content.spots;
-    const pairedSpot = { ...spot, photos: [spot.photos[0], spot.photos[7]] };
 
-    expect(renderReport({ ...content, spots: [pairedSpot] }).pageCount).toBe(1);
+    expect(renderReport(keepPairs(content)).pageCount).toBe(1);
+  });
+
+  it("fits 40 pinned spots with long histories, 5 of them flagged, on 14 pages of Letter", () => {
+    const spots = range(40).map((index) => ({
+      notes: "Noticed after the summer.",
+      pin: {
+        view: index % 3 === 0 ? "front" : "back",
+        position: [0.3 + (index % 5) / 10, index / 50],
+      },
+      photos: [
+        ...range(7).map(() => ({})),
+        index < 5 ? { comparison: { relativeAreaPct: 24 } } : {},
+      ],
+    }));
+    const content = buildReportContent(spots, { paperSize: "letter", personName: "Sample Name" });
+
+    expect(renderReport(keepPairs(content)).pageCount).toBeLessThanOrEqual(14);
   });
 
   it("numbers the spots on a zone photo", () => {

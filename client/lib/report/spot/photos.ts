@@ -60,10 +60,11 @@ function createSizedRow(
   );
   const locationFigure = locationFrame && createFigure(locationFrame, DOCUMENT_TEXT.location, side);
   const row = joinBlocks("pair-row", compact([...photoFigures, locationFigure]));
-  return stackBlocks([
-    { ...row, content: markup`<div style="--side:${side}px">${row.content}</div>` },
-    scaleNote !== null && createTextBlock(scaleNote, "caption"),
-  ]);
+  const note = createTextBlock(scaleNote ?? "", "caption");
+  return {
+    content: markup`<div class="pair" style="--side:${side}px">${row.content}${note.content}</div>`,
+    height: row.height + note.height,
+  };
 }
 
 function createPhotoFigure(framedPhoto: FramedPhoto, detail: SpotDetail, side: number): Block {

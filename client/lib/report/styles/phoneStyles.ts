@@ -24,11 +24,11 @@ export const PHONE_STYLES = markup`
 
   .body-map { grid-template-columns: repeat(auto-fit, minmax(min(100%, 240px), 1fr)); }
   .spot-list-titles { display: block; padding-bottom: 6px; }
-  .spot-list-titles > * + *, .page-reference { display: none; }
+  .spot-list-titles > * + *, .page-reference, .empty-cell { display: none; }
   .spot-row { grid-template-columns: ${SPOT_LIST_COLUMNS.number}px 1fr auto; align-items: start; row-gap: 4px; padding: 10px 0; }
   .spot-row > :nth-child(2), .spot-row > :nth-child(3) { grid-column: 2 / 4; }
   .spot-row > :nth-child(3) { flex-flow: row wrap; }
-  .spot-row > :nth-child(4) { grid-column: 2; text-align: left; }
+  .spot-row > :nth-child(4), .spot-row > .empty-cell + * { grid-column: 2; text-align: left; }
   .spot-label { display: block; }
   .flagged-spot { grid-template-columns: 1fr ${THUMBNAIL_SIZE}px; align-items: start; padding: 0; }
   .thumbnail { order: 1; }
@@ -36,14 +36,17 @@ export const PHONE_STYLES = markup`
   .spot-header { grid-template-columns: auto 1fr; row-gap: 4px; }
   .spot-header > .spot-number { aspect-ratio: 1; }
   .spot-header > :last-child { grid-column: 2; justify-self: start; }
-  .pair-row { grid-template-columns: 1fr 1fr; grid-auto-flow: row; gap: 8px; }
-  .location { height: auto; aspect-ratio: 1; }
+  .pair { display: grid; grid-template-columns: 1fr 1fr; gap: 4px 8px; }
+  .pair-row { display: contents; }
+  .pair > .caption, .pair-row > :nth-child(3) { grid-column: span 2; }
+  .pair-row > :nth-child(3) { order: 1; margin-top: 4px; }
+  .location { height: 200px; }
   .gallery-row { grid-template-columns: 1fr 1fr; }
   .pair-row .smallStrong, .gallery-row .smallStrong { font-size: 11px; line-height: 15px; }
-  .spot-card { display: flex; flex-direction: column-reverse; gap: 8px; padding: 12px 0; }
+  .spot-card { display: flex; flex-direction: column; align-items: stretch; gap: 8px; padding: 12px 0; }
   .card-header { display: flex; flex-wrap: wrap; }
   .card-header > .spot-number { width: ${SPOT_LIST_COLUMNS.number}px; }
-  .card-header > [role] { flex: 1 1 50%; }
+  .card-header > [role] { flex: 1 1 30%; }
   .card-note { display: block; }
   .zone-row { grid-template-columns: minmax(0, 1fr); }
   .zone-photo { max-width: 100%; }

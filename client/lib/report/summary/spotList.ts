@@ -36,11 +36,12 @@ export const SPOT_LIST_COLUMNS = {
 };
 export const SPOT_LIST_GAP = 8;
 export const SPOT_ROW_PADDING = 2;
-export const THUMBNAIL_SIZE = 46;
-export const LOCATION_COLUMN_WIDTH = 140;
+export const THUMBNAIL_SIZE = 40;
+export const LOCATION_COLUMN_WIDTH = 124;
 const CHIP_ROW_GAP = 2;
-const LABEL_WIDTH = SPOT_LIST_COLUMNS.spot - LOCATION_COLUMN_WIDTH - SPOT_LIST_GAP;
 const FINDINGS_WIDTH = SPOT_LIST_COLUMNS.spot - THUMBNAIL_SIZE - SPOT_LIST_GAP;
+
+const EMPTY_CELL = addClassName("empty-cell", createTextBlock(MISSING_VALUE, "small"));
 
 const COLUMN_TITLES = DOCUMENT_TEXT.spotListColumns.map(
   (title) => markup`<span class="caption">${title}</span>`,
@@ -78,11 +79,16 @@ function createSpotRow(spot: ReportSpot, pageNumber: number): Block {
   return joinBlocks("spot-row", cells, 2 * SPOT_ROW_PADDING + RULE_WIDTH);
 }
 
-function createPlainCell(detail: SpotDetail): Block {
-  const label = joinBlocks("spot-label", [
-    createUserTextBlock(detail.spot.label, "smallStrong", LABEL_WIDTH),
+function createLabel(detail: SpotDetail, width: number): Block {
+  const labelWidth = width - LOCATION_COLUMN_WIDTH - SPOT_LIST_GAP;
+  return joinBlocks("spot-label", [
+    createUserTextBlock(detail.spot.label, "smallStrong", labelWidth),
     createTextBlock(formatPlacement(detail), "caption", LOCATION_COLUMN_WIDTH),
   ]);
+}
+
+function createPlainCell(detail: SpotDetail): Block {
+  const label = createLabel(detail, SPOT_LIST_COLUMNS.spot);
   if (getSpotGroup(detail) !== "removed") return label;
   return stackBlocks([label, ...createFindings(detail)]);
 }
@@ -90,11 +96,7 @@ function createPlainCell(detail: SpotDetail): Block {
 function createFlaggedCell({ detail, thumbnail }: ReportSpot): Block {
   const picture =
     thumbnail === null ? renderIcon("image", 16) : markup`<img src="${thumbnail}" alt="">`;
-  const text = stackBlocks([
-    createUserTextBlock(detail.spot.label, "strong", FINDINGS_WIDTH),
-    createTextBlock(formatPlacement(detail), "caption", FINDINGS_WIDTH),
-    ...createFindings(detail),
-  ]);
+  const text = stackBlocks([createLabel(detail, FINDINGS_WIDTH), ...createFindings(detail)]);
   return joinBlocks(
     "flagged-spot",
     [{ content: markup`<div class="thumbnail">${picture}</div>`, height: THUMBNAIL_SIZE }, text],
@@ -118,7 +120,7 @@ function createSizeCell({ photos, latestPhoto }: SpotDetail): Block {
   const sizedPhoto = photos.findLast(
     ({ values, dateAnomaly }) => values.size !== null && dateAnomaly !== "future",
   );
-  if (sizedPhoto === undefined) return createTextBlock(MISSING_VALUE, "small", width);
+  if (sizedPhoto === undefined) return EMPTY_CELL;
   return stackBlocks([
     createTextBlock(formatMillimeters(sizedPhoto.values.size), "small", width),
     sizedPhoto !== latestPhoto &&
@@ -127,6 +129,6 @@ function createSizeCell({ photos, latestPhoto }: SpotDetail): Block {
 }
 
 function createLastPhotoCell({ latestPhoto }: SpotDetail): Block {
-  const text = latestPhoto === null ? MISSING_VALUE : formatDate(latestPhoto.takenOn);
-  return createTextBlock(text, "small", SPOT_LIST_COLUMNS.lastPhoto);
+  if (latestPhoto === null) return EMPTY_CELL;
+  return createTextBlock(formatDate(latestPhoto.takenOn), "small", SPOT_LIST_COLUMNS.lastPhoto);
 }

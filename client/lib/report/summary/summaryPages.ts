@@ -25,7 +25,7 @@ const LEVEL_KEY = DOCUMENT_TEXT.formatLevelKey(
 );
 
 /** The tallest that adds no page is used. */
-const MAP_HEIGHTS = [320, 270, 220];
+const MAP_HEIGHTS = [320, 280, 240, 200];
 
 /** `pageNumbers` maps a spot's id to its first page. A single spot needs no list or map. */
 export function layoutSummary(content: ReportContent, pageNumbers: Map<string, number>): Page[] {
