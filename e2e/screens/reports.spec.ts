@@ -52,9 +52,10 @@ test("Pro report builder", async ({ page, openApp, captureScreen }) => {
 
   await getButton(page, "Save").click();
   await getButton(page, /^Skin area photos/).click();
-  await page.getByRole("checkbox", { name: /^Upper back, Jan/ }).click();
+  await expect(page.getByText(/^Only the photos that you tick/)).toBeVisible();
   await captureScreen("report-builder-zone-photos", { isDense: true });
 
+  await page.getByRole("checkbox", { name: /^Upper back, Jan/ }).click();
   await getButton(page, "Done").click();
   await page.getByRole("radio", { name: /^Needs attention/ }).click();
   await captureScreen("report-builder-needs-attention", { isDense: true });

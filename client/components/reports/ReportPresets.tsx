@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexBasis: MIN_CARD_WIDTH,
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
-    paddingLeft: SPACING.lg,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADII.row,
   },

@@ -36,11 +36,9 @@ export const REPORT_BUILDER_TEXT = {
   person: "About you",
   zonePhotos: "Skin area photos",
   formatZonePhotoCount: (chosenCount: number): string =>
-    chosenCount === 0
-      ? "None. Add wide photos with numbered spots"
-      : formatCount(chosenCount, "photo"),
+    chosenCount === 0 ? "None chosen" : formatCount(chosenCount, "photo"),
   zonePhotosExplanation:
-    "Wide photos show more of you, so only the ones that you tick are included.",
+    "Only the photos that you tick are included, each with its spots numbered.",
   include: "Include",
   tables: "Measurement tables",
   tablesSubtitle: "Size, area, color and border",

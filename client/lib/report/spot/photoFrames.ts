@@ -11,6 +11,8 @@ import type { ReportPhoto } from "../reportContent";
 export interface FramedPhoto extends ReportPhoto {
   /** Maps the photo into its frame; null shows the whole photo. */
   matrix: AffineMatrix | null;
+  /** Printed on the photo. */
+  label?: string;
 }
 
 export function renderPlaceholder(text: string): Markup {
@@ -22,10 +24,11 @@ export function renderPhotoFrame(
   description: string,
   overlay: Markup | null = null,
 ): Markup {
-  const { image, matrix } = framedPhoto;
+  const { image, matrix, label } = framedPhoto;
   if (image === null) return renderPlaceholder(COMMON_TEXT.photoMissing);
   const style = matrix !== null && markup` style="transform:${formatTransform(matrix)}"`;
-  return markup`<div class="frame"><img src="${image}" alt="${description}"${style}>${renderScaleBar(framedPhoto)}${overlay}</div>`;
+  const labelTag = label !== undefined && markup`<span class="photo-label">${label}</span>`;
+  return markup`<div class="frame"><img src="${image}" alt="${description}"${style}>${renderScaleBar(framedPhoto)}${labelTag}${overlay}</div>`;
 }
 
 /** A ring around a point of its frame. */

@@ -14,21 +14,22 @@ const NO_BREAK_SPACE = "\u00a0";
 export interface PhotoPair {
   /** At most two, oldest first. */
   photos: FramedPhoto[];
-  /** The interval, and whether both have one scale. Null for fewer than two photos. */
-  scaleNote: string | null;
+  /** The interval, after "Same scale" for an aligned pair. Null for fewer than two photos. */
+  note: string | null;
 }
 
 /** The two included photos that show the spot's change best, framed at one scale if they align. */
 export function getPhotoPair(spot: ReportSpot): PhotoPair {
   const photos = selectPairPhotos(spot);
   const wholePhotos = photos.map((photo) => ({ ...photo, matrix: null }));
-  if (photos.length < 2) return { photos: wholePhotos, scaleNote: null };
+  if (photos.length < 2) return { photos: wholePhotos, note: null };
 
   const [earlier, later] = photos;
   const interval = formatInterval(earlier.photo.takenOn, later.photo.takenOn);
   const alignment = earlier.photo.isBaseline ? later.photo.comparison?.alignment : null;
   if (!alignment || earlier.image === null || later.image === null) {
-    return { photos: wholePhotos, scaleNote: `${DOCUMENT_TEXT.notToScale} · ${interval}` };
+    const label = DOCUMENT_TEXT.notToScale;
+    return { photos: [wholePhotos[0], { ...wholePhotos[1], label }], note: interval };
   }
 
   const framing = getPairFraming({ earlier: earlier.photo, later: later.photo }, alignment);
@@ -37,7 +38,7 @@ export function getPhotoPair(spot: ReportSpot): PhotoPair {
       { ...earlier, matrix: framing.earlier },
       { ...later, matrix: framing.later },
     ],
-    scaleNote: `${DOCUMENT_TEXT.sameScale} · ${interval}`,
+    note: `${DOCUMENT_TEXT.sameScale} · ${interval}`,
   };
 }
 

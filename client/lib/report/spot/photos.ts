@@ -49,7 +49,7 @@ export function createGallery({ detail, photos }: ReportSpot, pair: PhotoPair): 
 
 function createSizedRow(
   detail: SpotDetail,
-  { photos, scaleNote }: PhotoPair,
+  { photos, note }: PhotoPair,
   locationFrame: Markup | null,
   side: number,
 ): Block {
@@ -60,10 +60,10 @@ function createSizedRow(
   );
   const locationFigure = locationFrame && createFigure(locationFrame, DOCUMENT_TEXT.location, side);
   const row = joinBlocks("pair-row", compact([...photoFigures, locationFigure]));
-  const note = createTextBlock(scaleNote ?? "", "caption");
+  const caption = createTextBlock(note ?? "", "caption");
   return {
-    content: markup`<div class="pair" style="--side:${side}px">${row.content}${note.content}</div>`,
-    height: row.height + note.height,
+    content: markup`<div class="pair" style="--side:${side}px">${row.content}${caption.content}</div>`,
+    height: row.height + caption.height,
   };
 }
 

@@ -27,7 +27,7 @@ const LINE_GAP = 2;
 export function createSpotCard(spot: ReportSpot, content: ReportContent): Block {
   const { detail, photos } = spot;
   const pair = getPhotoPair(spot);
-  const subtitle = compact([formatSubtitle(detail), pair.scaleNote]).join(" · ");
+  const subtitle = compact([formatSubtitle(detail), pair.note]).join(" · ");
   const trendSummary = content.includeTrends ? formatTrendSummary(detail) : null;
   const text = stackBlocks(
     [

@@ -39,11 +39,12 @@ export const PHOTO_STYLES = markup`
 .marker > .spot-number {
   position: absolute; left: 15px; bottom: 15px; min-width: 16px; height: 16px; padding: 0 4px; font-size: 10px;
 }
-.photo-date, .scale-bar > span {
+.photo-date, .photo-label, .scale-bar > span {
   position: absolute; padding: 0 5px; border-radius: 5px; white-space: nowrap;
   font-size: 9px; line-height: 14px; font-weight: 600; color: ${colors.onPhoto}; background: ${colors.photoScrim};
 }
 .photo-date { left: 5px; bottom: 5px; }
+.photo-label { left: 5px; top: 5px; }
 .scale-bar {
   position: absolute; top: 23px; right: 8px; height: 3px;
   background: ${colors.onPhoto}; outline: 1px solid ${colors.textPrimary};

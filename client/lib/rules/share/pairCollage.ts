@@ -9,13 +9,13 @@ import type { Collage, CollageText } from "@/types/services";
 
 const MARGIN = 48;
 const GAP = 24;
-const TITLE_FONT_SIZE = 64;
-const CAPTION_FONT_SIZE = 48;
-const PHOTO_TOP = 160;
+const TITLE_FONT_SIZE = 56;
+const CAPTION_FONT_SIZE = 44;
+const PHOTO_TOP = 148;
 const CAPTION_TOP = PHOTO_TOP + PHOTO_SIZE_PX + GAP;
 const WIDTH = 2 * PHOTO_SIZE_PX + GAP + 2 * MARGIN;
 const HEIGHT = CAPTION_TOP + CAPTION_FONT_SIZE + MARGIN;
-const NOTE_WIDTH = 860;
+const NOTE_WIDTH = 740;
 
 const SIDES = ["earlier", "later"] as const;
 type Side = (typeof SIDES)[number];
