@@ -5,8 +5,10 @@ import { pick } from "es-toolkit";
 
 import { readCases } from "./accuracy/corpus";
 import { evaluateCases } from "./accuracy/evaluateCases";
+import { evaluateZonePairs } from "./accuracy/evaluateZonePairs";
 import { formatMetrics } from "./accuracy/formatMetrics";
 import { getMetrics } from "./accuracy/getMetrics";
+import { getZoneMetrics } from "./accuracy/getZoneMetrics";
 
 async function evaluateAccuracy(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -18,8 +20,11 @@ async function evaluateAccuracy(): Promise<void> {
   }
   const [directory] = positionals;
 
-  const results = await evaluateCases(directory, await readCases(directory));
-  console.log(formatMetrics(getMetrics(results)));
+  const cases = await readCases(directory);
+  const results = await evaluateCases(directory, cases);
+  const zoneResults = await evaluateZonePairs(directory, cases.zonePairs);
+  const metrics = [...getMetrics(results), ...getZoneMetrics(zoneResults)];
+  console.log(formatMetrics(metrics.filter(({ caseCount }) => caseCount > 0)));
   if (values.output === undefined) return;
 
   const contours = results.contours.map((result) =>
@@ -28,7 +33,10 @@ async function evaluateAccuracy(): Promise<void> {
   const pairs = results.pairs.map((result) =>
     pick(result, ["id", "isAligned", "relativeAreaPct", "colorDeltaE", "sharpness", "attention"]),
   );
-  await writeFile(values.output, JSON.stringify({ contours, pairs }));
+  const zonePairs = zoneResults.map((result) =>
+    pick(result, ["id", "isAligned", "mappedLandmarks", "foundMarks"]),
+  );
+  await writeFile(values.output, JSON.stringify({ contours, pairs, zonePairs }));
 }
 
 evaluateAccuracy().catch((error: Error) => {

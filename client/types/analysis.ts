@@ -85,6 +85,8 @@ export interface ComparisonInput {
   image: RgbaImage | null;
   measurement: Measurement;
   sizeReference: SizeReference | null;
+  /** The user picked this contour by a tap, so a comparison keeps it, as it keeps a traced one. */
+  isContourChosen?: boolean;
 }
 
 export type CaptureHint =

@@ -5,7 +5,13 @@ export type AttentionLevel = "low" | "moderate" | "elevated" | "unavailable";
 export type BorderTrend = "stable" | "rising" | "falling" | "insufficient";
 
 export type UnusableCause =
-  "noSpotFound" | "unclearContour" | "tooDark" | "tooBright" | "blurred" | "notComparable";
+  | "noSpotFound"
+  | "unclearContour"
+  | "tooDark"
+  | "tooBright"
+  | "baselineTooBright"
+  | "blurred"
+  | "notComparable";
 
 export type LocalFinding = "shapeChange" | "localDarkening" | "localLightening" | "spread";
 
@@ -22,8 +28,7 @@ export type AttentionReason =
         | "borderRising"
         | "sizeUnchecked"
         | "distanceUnchecked"
-        | "baselineUnusable"
-        | "baselineTooBright";
+        | "baselineUnusable";
     };
 
 /** A level as it is displayed. It separates two results that must not read as a plain "Low". */

@@ -6,17 +6,24 @@ import { z } from "zod";
 
 import type { Mask } from "@/lib/analysis/image/plane";
 
+import { zonePairSchema } from "./evaluateZonePairs";
+
 const caseSchema = z.object({ id: z.string(), group: z.string() });
 
 const casesSchema = z.object({
-  contours: z.array(caseSchema.extend({ image: z.string(), mask: z.string().nullable() })),
-  pairs: z.array(
-    caseSchema.extend({
-      baseline: z.string(),
-      followUp: z.string(),
-      expectedAreaPct: z.number().nullable(),
-    }),
-  ),
+  contours: z
+    .array(caseSchema.extend({ image: z.string(), mask: z.string().nullable() }))
+    .default([]),
+  pairs: z
+    .array(
+      caseSchema.extend({
+        baseline: z.string(),
+        followUp: z.string(),
+        expectedAreaPct: z.number().nullable(),
+      }),
+    )
+    .default([]),
+  zonePairs: z.array(zonePairSchema).default([]),
 });
 export type Cases = z.infer<typeof casesSchema>;
 

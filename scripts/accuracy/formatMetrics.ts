@@ -4,6 +4,7 @@ const UNIT_FORMATS = {
   jaccard: { digitCount: 3, suffix: "" },
   percent: { digitCount: 1, suffix: "%" },
   points: { digitCount: 1, suffix: " points" },
+  count: { digitCount: 2, suffix: "" },
 };
 
 /** Returns a plain-text table with one metric per row. */
@@ -19,8 +20,6 @@ export function formatMetrics(metrics: Metric[]): string {
 function getCells({ name, unit, value, caseCount, target: [operator, bound] }: Metric): string[] {
   const { digitCount, suffix } = UNIT_FORMATS[unit];
   const targetText = `${operator} ${bound}${suffix}`;
-  if (caseCount === 0) return [name, "0", "-", targetText, "no cases"];
-
   const isMet = operator === "≥" ? value >= bound : value <= bound;
   const valueText = value.toFixed(digitCount) + suffix;
   return [name, String(caseCount), valueText, targetText, isMet ? "met" : "MISSED"];

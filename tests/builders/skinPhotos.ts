@@ -1,9 +1,11 @@
+import { clamp } from "es-toolkit";
+
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
-import { convertToAffine } from "@/lib/analysis/alignment/affine";
-import { getSkinTexture } from "@/lib/analysis/alignment/skinTexture";
+import { type Affine, convertToAffine } from "@/lib/analysis/alignment/affine";
+import { getCoarseTexture } from "@/lib/analysis/alignment/skinTexture";
 import { createAlignment } from "@/lib/analysis/alignment/transform";
 import { preparePhoto } from "@/lib/analysis/comparison/preparePhoto";
-import { registerPair } from "@/lib/analysis/comparison/registerPair";
+import { resampleImage } from "@/lib/analysis/image/resample";
 import { measurePhoto } from "@/lib/analysis/measurePhoto";
 import type { ComparisonInput, RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
@@ -33,11 +35,34 @@ export function buildPreparedPhoto(scene: Scene = {}) {
 }
 
 export function buildSkinTexture(scene: Scene = {}) {
-  return getSkinTexture(buildPreparedPhoto(scene));
+  return getCoarseTexture(buildPreparedPhoto(scene));
 }
 
-export function buildRegisteredPair(baseline: ComparisonInput, followUp: ComparisonInput) {
-  return registerPair(preparePhoto(baseline)!, preparePhoto(followUp)!)!;
+/** Applies `getLevel` to each 8-bit level, and keeps the measurement. */
+export function mapLevels(
+  photo: ComparisonInput,
+  getLevel: (level: number, point: Point, channel: number) => number,
+): ComparisonInput {
+  const { width, height, data } = photo.image!;
+  const mapped = data.map((level, offset) => {
+    if (offset % 4 === 3) return level;
+    const index = Math.floor(offset / 4);
+    const point: Point = [
+      ((index % width) + 0.5) / width,
+      (Math.floor(index / width) + 0.5) / height,
+    ];
+    return clamp(Math.round(getLevel(level, point, offset % 4)), 0, 255);
+  });
+  return { ...photo, image: { width, height, data: mapped } };
+}
+
+/** Resamples `image` so that the result shows, at each point, the point that `affine` maps it to. */
+export function warpImage(image: RgbaImage, affine: Affine): RgbaImage {
+  const { levels } = resampleImage(image, affine, image.width);
+  const data = image.data.map((alpha, offset) =>
+    offset % 4 === 3 ? alpha : Math.round(levels[offset % 4].data[offset >> 2]),
+  );
+  return { ...image, data };
 }
 
 /** The true transform from a photo of the default scene to a photo of `scene`. */
@@ -54,14 +79,5 @@ export function shadeRegion(
   factor: number,
   isInside: (point: Point) => boolean,
 ): ComparisonInput {
-  const { width, height, data } = photo.image!;
-  const shaded = data.map((level, offset) => {
-    const index = Math.floor(offset / 4);
-    const point: Point = [
-      ((index % width) + 0.5) / width,
-      (Math.floor(index / width) + 0.5) / height,
-    ];
-    return offset % 4 < 3 && isInside(point) ? Math.round(level * factor) : level;
-  });
-  return { ...photo, image: { width, height, data: shaded } };
+  return mapLevels(photo, (level, point) => (isInside(point) ? level * factor : level));
 }

@@ -15,6 +15,13 @@ export const ATTENTION_TEXT = {
   formatEarlierWarning: (day: CalendarDay): string => `Measured in the photo of ${formatDate(day)}`,
 } as const;
 
+export const REMEASUREMENT_TEXT = {
+  formatTitle: (level: string): string => `This spot was ${level} before`,
+  formatMessage: (day: CalendarDay): string =>
+    `Dapple measured your photos again with a newer method, and the photo of ${formatDate(day)} no longer gives that level. The photos themselves are the same. If this spot worries you, show it to a clinician.`,
+  dismiss: "Got it",
+} as const;
+
 export const BORDER_TREND_LABELS: Record<BorderTrend, string> = {
   stable: "Stable",
   rising: "Rising",

@@ -35,14 +35,16 @@ export function useLaunch(): UseQueryResult<LaunchResult> {
 export function useBackgroundWork(launch: LaunchResult): void {
   const services = useServices();
   const isDisclaimerAccepted = useSettings().disclaimerAcceptedAt !== null;
-  const { mutate: startRemeasurement } = useRecordMutation(remeasureOutdatedSpots, (spotCount) =>
-    spotCount > 0 ? [RECORDS_KEY] : null,
-  );
+  const queryClient = useQueryClient();
+  // Each spot refreshes the screens as it finishes, so nothing is stale at the end.
+  const { mutate: startRemeasurement } = useRecordMutation(remeasureOutdatedSpots, () => null);
   const { mutate: startEntitlementRefresh } = useRefreshEntitlement();
 
   useEffect(() => {
-    void runLaunchMaintenance(services, launch).then(() => startRemeasurement());
-  }, [services, launch, startRemeasurement]);
+    void runLaunchMaintenance(services, launch).then(() =>
+      startRemeasurement(() => void queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] })),
+    );
+  }, [services, launch, queryClient, startRemeasurement]);
 
   // "Delete all data" erases the cached entitlement, so acceptance triggers a refresh as well.
   useEffect(() => {

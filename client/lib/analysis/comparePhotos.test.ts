@@ -1,5 +1,5 @@
 import { renderSkin } from "@dev/syntheticSkin";
-import { buildDetectedPhoto } from "@tests/builders/skinPhotos";
+import { buildDetectedPhoto, warpImage } from "@tests/builders/skinPhotos";
 import sharp from "sharp";
 
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
@@ -86,6 +86,12 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
     expect([comparability < 0.5, level]).toEqual([true, "unavailable"]);
   });
 
+  it("is moderate when an ellipse becomes notched at the same area", async () => {
+    const result = await assessChange({ borderIrregularity: 1 }, { borderIrregularity: 0 });
+
+    expect(result).toMatchObject({ level: "moderate", hasShapeChange: true });
+  });
+
   it("is low for a Display P3 follow-up of an sRGB baseline", async () => {
     const followUp = await takePhoto({ tone, noiseSeed: 2 }, "p3");
 
@@ -97,5 +103,39 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
       alignment: null,
       isScaleVerified: false,
     });
+  });
+});
+
+describe("with a clipped red channel", () => {
+  const OVEREXPOSED = { exposure: 1.6, warmth: 0.6, noiseSeed: 2 };
+
+  it("is unavailable as too bright for an unchanged spot", async () => {
+    const result = assessPair(await takePhoto({}), await takePhoto(OVEREXPOSED));
+
+    expect(result).toMatchObject({ level: "unavailable", reasons: [{ kind: "tooBright" }] });
+  });
+
+  it("is elevated when the other channels show growth", async () => {
+    const followUp = await takePhoto({ ...OVEREXPOSED, areaGrowthPct: 40 });
+
+    expect(assessPair(await takePhoto({}), followUp)).toMatchObject({
+      overexposure: "followUp",
+      level: "elevated",
+    });
+  });
+
+  it("names the baseline when that is the clipped photo", async () => {
+    const { reasons } = assessPair(await takePhoto(OVEREXPOSED), await takePhoto({}));
+
+    expect(reasons).toEqual([{ kind: "baselineTooBright" }]);
+  });
+});
+
+it("is low for a mirrored retake", async () => {
+  const mirrored = warpImage(renderSkin({ noiseSeed: 2 }, THUMBNAIL_SIZE_PX), [-1, 0, 1, 0, 1, 0]);
+
+  expect(assessPair(await takePhoto({}), buildDetectedPhoto(mirrored))).toMatchObject({
+    status: "low",
+    alignment: { isMirrored: true },
   });
 });

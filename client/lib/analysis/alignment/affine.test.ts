@@ -3,7 +3,9 @@ import {
   composeAffines,
   convertToAffine,
   convertToAlignment,
+  createStretch,
   getAnisotropy,
+  invertAffine,
 } from "./affine";
 import { transformPoint } from "./transform";
 
@@ -13,8 +15,29 @@ it("applies the inner transform of a composition first", () => {
   expect(applyAffine(composed, [1, 1])).toEqual([4, 2]);
 });
 
-it("converts to an alignment in the opposite direction", () => {
-  const affine = convertToAffine({ scale: 1.25, rotationRadians: 2, translation: [0.1, 0.3] });
+it("inverts a transform", () => {
+  const affine = [1, 2, 3, -1, 4, 5];
+
+  expect(applyAffine(invertAffine(affine), applyAffine(affine, [2, 7]))).toEqual([
+    expect.closeTo(2),
+    expect.closeTo(7),
+  ]);
+});
+
+it("stretches along one axis only", () => {
+  expect(applyAffine(createStretch([1, 1], Math.PI / 2, 3), [2, 2])).toEqual([
+    expect.closeTo(2),
+    expect.closeTo(4),
+  ]);
+});
+
+it.each([false, true])("converts to the opposite alignment with isMirrored=%s", (isMirrored) => {
+  const affine = convertToAffine({
+    scale: 1.25,
+    rotationRadians: 2,
+    translation: [0.1, 0.3],
+    isMirrored,
+  });
 
   const alignment = convertToAlignment(affine, [0.5, 0.5]);
 

@@ -1,10 +1,10 @@
 import { createPlane } from "../image/plane";
 import { ANGLE_COUNT, RAY_LENGTH, RING_COUNT, sampleLogPolar } from "./logPolar";
 
-function sampleOnes(center) {
+function sampleOnes([x, y]) {
   const plane = createPlane(64, 64);
   plane.data.fill(1);
-  return sampleLogPolar(plane, center);
+  return sampleLogPolar(plane, [1, 0, x, 0, 1, y]);
 }
 
 it("weights a sample by its radius", () => {

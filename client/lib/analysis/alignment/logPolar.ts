@@ -1,6 +1,5 @@
-import type { Point } from "@/types/geometry";
-
 import { samplePlane, type Plane } from "../image/plane";
+import type { Affine } from "./affine";
 
 export const ANGLE_COUNT = 128;
 export const RING_COUNT = 22;
@@ -29,20 +28,25 @@ export interface LogPolarImage {
   ringEnergies: Float64Array;
 }
 
-/** Samples are weighted by their radius, so that a correlation weights all skin by its area. */
-export function sampleLogPolar(plane: Plane, center: Point): LogPolarImage {
+/**
+ * `frame` maps an offset from the center to its point on `plane`. Samples are weighted by their
+ * radius, so that a correlation weights all skin by its area.
+ */
+export function sampleLogPolar(plane: Plane, frame: Affine): LogPolarImage {
   const { width, height } = plane;
-  const [centerX, centerY] = center;
+  const [xx, xy, centerX, yx, yy, centerY] = frame;
   const samples = new Float64Array(ANGLE_COUNT * RAY_LENGTH);
   const ringEnergies = new Float64Array(RING_COUNT);
   for (let angle = 0; angle < ANGLE_COUNT; angle++) {
     const cosine = Math.cos(angle * ANGLE_STEP);
     const sine = Math.sin(angle * ANGLE_STEP);
+    const directionX = xx * cosine + xy * sine;
+    const directionY = yx * cosine + yy * sine;
     for (let ring = 0; ring < RING_COUNT; ring++) {
       const radius = RADII[ring];
-      const x = centerX + radius * cosine;
-      const y = centerY + radius * sine;
-      if (x < 0 || y < 0 || x > 1 || y > 1) continue;
+      const x = centerX + radius * directionX;
+      const y = centerY + radius * directionY;
+      if (x < 0 || y < 0 || x > 1 || y > 1) break;
       const sample = radius * samplePlane(plane, x * width - 0.5, y * height - 0.5);
       samples[angle * RAY_LENGTH + ring] = sample;
       ringEnergies[ring] += sample * sample;

@@ -1,57 +1,32 @@
-import { range } from "es-toolkit";
-
-import type { Point } from "@/types/geometry";
-
-import { convertToAffine, type Affine } from "./affine";
+import { composeAffines, convertToAffine, type Affine } from "./affine";
 import { findCorrelationPeak } from "./correlationPeak";
 import { createCrossCorrelator } from "./crossCorrelation";
 import { sampleLogPolar } from "./logPolar";
 import type { SkinTexture } from "./skinTexture";
 import { createAlignment } from "./transform";
 
-/** Photos of different people peak near 4.5; none of about 2,000 such pairs reached this. */
-const MIN_Z_SCORE = 6.5;
-/** No other center can give a different answer than a peak this high, so the search ends. */
-const CONCLUSIVE_Z_SCORE = 9;
+export interface Candidate {
+  affine: Affine;
+  /** How far the match stands out from those of the other scales and rotations. */
+  zScore: number;
+}
 
-/** In frame widths. The peak survives a center that is wrong by half of this. */
-const CENTER_SPACING = 0.03;
-/** One-sided growth or a differing contour moves the centroid by up to this many spacings. */
-const CENTER_RING_COUNT = 3;
+/**
+ * `view` maps the baseline to the follow-up, except for a rotation and a scale about the baseline's
+ * spot. The search finds those two from the skin alone, to about a texture pixel.
+ */
+export type SearchView = (view: Affine) => Candidate;
 
-/** Offsets from the centroid, nearest first: ring `n` has `6n` evenly spaced points. */
-const CENTER_OFFSETS: Point[] = range(CENTER_RING_COUNT + 1).flatMap((ring) => {
-  const pointCount = Math.max(1, 6 * ring);
-  return range(pointCount).map((index): Point => {
-    const angle = (2 * Math.PI * index) / pointCount;
-    return [ring * CENTER_SPACING * Math.cos(angle), ring * CENTER_SPACING * Math.sin(angle)];
-  });
-});
-
-/** Finds the transform to about a texture pixel, or returns null if none stands out from chance. */
-export function searchAlignment(baseline: SkinTexture, followUp: SkinTexture): Affine | null {
-  const reference = sampleLogPolar(baseline.detail, baseline.spotCenter);
+export function createSearch(baseline: SkinTexture, followUp: SkinTexture): SearchView {
+  const { spotCenter } = baseline;
+  const toSpot: Affine = [1, 0, spotCenter[0], 0, 1, spotCenter[1]];
+  const reference = sampleLogPolar(baseline.detail, toSpot);
   const crossCorrelate = createCrossCorrelator(reference.samples);
-  const [centerX, centerY] = followUp.spotCenter;
 
-  let bestAffine: Affine | null = null;
-  let bestZScore = MIN_Z_SCORE;
-  for (const [offsetX, offsetY] of CENTER_OFFSETS) {
-    const center: Point = [centerX + offsetX, centerY + offsetY];
-    const candidate = sampleLogPolar(followUp.detail, center);
-    const correlation = crossCorrelate(candidate.samples);
-    const { scale, rotationRadians, zScore } = findCorrelationPeak(
-      correlation,
-      reference,
-      candidate,
-    );
-    if (zScore > bestZScore) {
-      bestZScore = zScore;
-      bestAffine = convertToAffine(
-        createAlignment(scale, rotationRadians, baseline.spotCenter, center),
-      );
-    }
-    if (bestZScore >= CONCLUSIVE_Z_SCORE) break;
-  }
-  return bestAffine;
+  return (view) => {
+    const image = sampleLogPolar(followUp.detail, composeAffines(view, toSpot));
+    const peak = findCorrelationPeak(crossCorrelate(image.samples), reference, image);
+    const similarity = createAlignment(peak.scale, peak.rotationRadians, spotCenter, spotCenter);
+    return { affine: composeAffines(view, convertToAffine(similarity)), zScore: peak.zScore };
+  };
 }

@@ -1,36 +1,27 @@
 import { range } from "es-toolkit";
 
-import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
-import {
-  fitIlluminationSurface,
-  getValueAtSpot,
-  type IlluminationSurface,
-  subtractIlluminationSurface,
-} from "../comparison/illuminationSurface";
-import type { PreparedPhoto } from "../comparison/preparePhoto";
+import { getSkinMask, MIN_IMAGE_SIZE_PX, type PreparedPhoto } from "../comparison/preparePhoto";
 import { applyBoxBlur } from "../image/blur";
-import { downsamplePlane } from "../image/downsample";
-import { convertMaskToPlane, type Mask, type Plane, thresholdPlane } from "../image/plane";
+import { downsampleChannel } from "../image/channelPlanes";
+import { convertMaskToPlane, type Mask, type Plane } from "../image/plane";
+import { fitSurface, subtractSurface } from "../math/fitSurface";
+import { multiplyArrays } from "../math/quadraticSurface";
 
-/** Freckles and mottling survive at this size; pores, glints and noise do not. */
-const TEXTURE_SIZE_PX = 64;
 /** The band-pass keeps detail between these two box radii; shading is coarser. */
-const FINE_RADIUS_PX = 0.3;
-const COARSE_RADIUS_PX = 3;
-/** Contrast is equalized over this radius, so that one hair or ink mark cannot dominate. */
-const CONTRAST_RADIUS_PX = 4;
+const INNER_RADIUS_PX = 0.3;
+/** Contrast is also equalized over this radius, so that one hair or ink mark cannot dominate. */
+const OUTER_RADIUS_PX = 3;
 /**
  * In 8-bit levels, twice the contrast of sensor noise and JPEG banding. Those belong to the camera,
  * so on featureless skin they would align any two photos at an unchanged scale.
  */
 const NOISE_LEVELS = 0.55;
-/** A few hundred samples determine the shading. */
-const SHADING_SAMPLE_STRIDE = 61;
-
-/** The offset keeps noise in the darkest levels from becoming a large ratio. */
-const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + 8));
+/** Keeps noise in the darkest levels from becoming a large ratio. */
+const LOG_OFFSET_LEVELS = 8;
+/** Shading is smooth, so a grid of this many samples a side determines it. */
+const SHADING_GRID_SIZE = 12;
 
 export interface SkinTexture {
   /** About zero mean and unit variance on textured skin, and 0 elsewhere. */
@@ -39,57 +30,64 @@ export interface SkinTexture {
   spotCenter: Point;
 }
 
-/** Extracts the pattern of the skin around the spot, independent of exposure and shading. */
-export function getSkinTexture(photo: PreparedPhoto): SkinTexture {
-  const { image, skinMask, spotCenter } = photo;
-  const coverage = downsamplePlane(convertMaskToPlane(skinMask), TEXTURE_SIZE_PX);
-  const mask = thresholdPlane(coverage, 0.5);
-  const shadedPigment = getPigment(image);
-  const shading = fitShading(shadedPigment, photo);
-  // A band-pass turns a gradient into a line along the frame's edge, which two photos would share.
-  const pigment = downsamplePlane(
-    subtractIlluminationSurface(shadedPigment, photo, shading),
-    TEXTURE_SIZE_PX,
-  );
-  const noiseVariance = (NOISE_LEVELS / Math.exp(getValueAtSpot(shading))) ** 2;
-
-  const fine = blurInsideMask(pigment, mask, FINE_RADIUS_PX).data;
-  const coarse = blurInsideMask(pigment, mask, COARSE_RADIUS_PX).data;
-  const band = fine.map((value, index) => value - coarse[index]);
-  const energy = { ...pigment, data: band.map((value) => value * value) };
-  const variance = blurInsideMask(energy, mask, CONTRAST_RADIUS_PX).data;
-  const data = band.map((value, index) =>
-    variance[index] > noiseVariance ? value / Math.sqrt(variance[index]) : 0,
-  );
-  return { detail: { ...pigment, data }, skinMask: mask, spotCenter };
-}
-
 /** log G + log B − log R: melanin and blood absorb green and blue, while relief shades all three. */
-function getPigment({ width, height, data }: RgbaImage): Plane {
-  const pigment = new Float32Array(width * height);
-  for (let index = 0, offset = 0; index < pigment.length; index++, offset += 4) {
-    pigment[index] =
-      LOG_LEVELS[data[offset + 1]] + LOG_LEVELS[data[offset + 2]] - LOG_LEVELS[data[offset]];
+export function getPigment(channels: Plane[]): Plane {
+  const [red, green, blue] = channels.map(({ data }) => data);
+  const data = new Float32Array(red.length);
+  for (let index = 0, count = data.length; index < count; index++) {
+    data[index] = Math.log(
+      ((green[index] + LOG_OFFSET_LEVELS) * (blue[index] + LOG_OFFSET_LEVELS)) /
+        (red[index] + LOG_OFFSET_LEVELS),
+    );
   }
-  return { width, height, data: pigment };
+  return { ...channels[0], data };
 }
 
-function fitShading(pigment: Plane, photo: PreparedPhoto): IlluminationSurface {
-  const indices = range(0, pigment.data.length, SHADING_SAMPLE_STRIDE).filter(
-    (index) => photo.skinMask.data[index] === 1,
-  );
-  return fitIlluminationSurface(
-    photo,
-    indices,
-    indices.map((index) => pigment.data[index]),
-  );
+/** The freckles and mottling around the spot, which the search compares. */
+export function getCoarseTexture(photo: PreparedPhoto): SkinTexture {
+  return extractTexture(photo, getPigment(photo.overview));
 }
 
-/** Normalized convolution: pixels outside `mask` contribute nothing and become 0. */
-function blurInsideMask(plane: Plane, mask: Mask, radius: number): Plane {
-  const isInside = mask.data;
-  const masked = plane.data.map((value, index) => value * isInside[index]);
-  const sums = applyBoxBlur({ ...plane, data: masked }, radius).data;
-  const weights = applyBoxBlur(convertMaskToPlane(mask), radius).data;
-  return { ...plane, data: sums.map((sum, index) => (isInside[index] ? sum / weights[index] : 0)) };
+/** The pores and creases around the spot. They are evidence that the search has not seen. */
+export function getFineTexture(photo: PreparedPhoto): SkinTexture {
+  const green = downsampleChannel(photo.image, 1, MIN_IMAGE_SIZE_PX);
+  const { data } = green;
+  for (let index = 0, count = data.length; index < count; index++) {
+    data[index] = Math.log(data[index] + LOG_OFFSET_LEVELS);
+  }
+  return extractTexture(photo, green);
+}
+
+function extractTexture(photo: PreparedPhoto, logLevels: Plane): SkinTexture {
+  const skinMask = getSkinMask(photo, logLevels.width);
+  const skin = convertMaskToPlane(skinMask);
+  const lines = range(SHADING_GRID_SIZE).map((line) =>
+    Math.floor(((line + 0.5) / SHADING_GRID_SIZE) * skin.width),
+  );
+  const indices = lines
+    .flatMap((row) => lines.map((column) => row * skin.width + column))
+    .filter((index) => skin.data[index] === 1);
+  // A band-pass turns a gradient into a line along the frame's edge, which two photos would share.
+  const shading = fitSurface(logLevels, indices);
+  const flattened = subtractSurface(logLevels, shading.coefficients);
+  const noiseVariance = (NOISE_LEVELS / Math.exp(shading.coefficients[0])) ** 2;
+
+  const band = applyBoxBlur(flattened, INNER_RADIUS_PX).data;
+  const sums = blurValues(skin, multiplyArrays(band, skin.data));
+  const weights = blurValues(skin, skin.data);
+  const isSkin = skinMask.data;
+  const count = band.length;
+  for (let index = 0; index < count; index++) {
+    band[index] = isSkin[index] === 1 ? band[index] - sums[index] / weights[index] : 0;
+  }
+  const energies = blurValues(skin, multiplyArrays(band, band));
+  for (let index = 0; index < count; index++) {
+    const variance = isSkin[index] === 1 ? energies[index] / weights[index] : 0;
+    band[index] = variance > noiseVariance ? band[index] / Math.sqrt(variance) : 0;
+  }
+  return { detail: { ...skin, data: band }, skinMask, spotCenter: photo.spotCenter };
+}
+
+function blurValues({ width, height }: Plane, data: Float32Array): Float32Array {
+  return applyBoxBlur({ width, height, data }, OUTER_RADIUS_PX).data;
 }

@@ -1,17 +1,15 @@
-import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
+import { buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
 
 import { getPointDistance } from "@/lib/geometry/points";
 
-import { getDarkeningMap } from "./darkeningMap";
-import { detectLocalDarkening } from "./detectLocalDarkening";
+import { comparePhotos } from "../comparePhotos";
 
 describe.each(["light", "deep"])("on %s skin", (tone) => {
   const baseline = buildTracedPhoto({ tone });
   const retake = buildTracedPhoto({ tone, noiseSeed: 2 });
 
   function hasLocalDarkening(followUp) {
-    const pair = buildRegisteredPair(baseline, followUp);
-    return detectLocalDarkening(pair, getDarkeningMap(pair));
+    return comparePhotos(baseline, followUp).hasLocalDarkening;
   }
 
   it("detects a dark patch in a rotated retake", () => {

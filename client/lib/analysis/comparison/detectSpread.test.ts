@@ -1,9 +1,8 @@
-import { buildRegisteredPair, buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
+import { buildTracedPhoto, shadeRegion } from "@tests/builders/skinPhotos";
 
 import { getPointDistance } from "@/lib/geometry/points";
 
-import { getDarkeningMap } from "./darkeningMap";
-import { detectSpread } from "./detectSpread";
+import { comparePhotos } from "../comparePhotos";
 
 const PALE_FACTOR = 0.87;
 
@@ -12,8 +11,7 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
   const retake = buildTracedPhoto({ tone, noiseSeed: 2 });
 
   function hasSpread(followUp) {
-    const pair = buildRegisteredPair(baseline, followUp);
-    return detectSpread(pair, getDarkeningMap(pair));
+    return comparePhotos(baseline, followUp).hasSpread;
   }
 
   function addPaleDisc(center, radius) {
@@ -32,7 +30,7 @@ describe.each(["light", "deep"])("on %s skin", (tone) => {
     expect(hasSpread(addPaleDisc([0.85, 0.85], 0.08))).toBe(false);
   });
 
-  it("ignores a mark under 8% of the spot's area", () => {
+  it("ignores a mark under 10% of the spot's area", () => {
     expect(hasSpread(addPaleDisc([0.7, 0.5], 0.025))).toBe(false);
   });
 

@@ -1,59 +1,74 @@
 import { getCentroid, getEquivalentRadius } from "@/lib/geometry/polygon";
+import { getPointDistance, scalePoint } from "@/lib/geometry/points";
 import type { ComparisonInput, RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { downsampleImage } from "../image/downsample";
-import { getDistanceToMask } from "../image/morphology";
-import { createMask, type Mask, type Plane, subtractMask, thresholdPlane } from "../image/plane";
+import { downsampleChannel } from "../image/channelPlanes";
+import { createMask, type Mask, type Plane, subtractMask } from "../image/plane";
 import { rasterizeCircle, rasterizePolygon } from "../raster/rasterize";
 
-/** Half of the stored copy's side: a quarter of the work, and averaging removes sensor noise. */
-export const COMPARISON_SIZE_PX = 128;
+/** The finest skin texture is read at this size. */
+export const MIN_IMAGE_SIZE_PX = 128;
+
+/** Freckles and mottling survive at this size; pores, glints and noise do not. */
+export const OVERVIEW_SIZE_PX = 64;
 
 /** Pigment fades out beyond the contour, so skin starts this many spot radii outside it. */
 const SPOT_MARGIN_RADII = 0.3;
-/** Added to that margin for the contour's own error, which does not shrink with the spot. */
-const SPOT_MARGIN_PX = 2;
+/** In frame widths. Added for the contour's own error, which does not shrink with the spot. */
+const SPOT_MARGIN = 0.016;
 /** Covers the coin's shadow and the error of its fitted circle. */
 const COIN_MARGIN_FACTOR = 1.25;
 
-/** A photo and its regions, all at `COMPARISON_SIZE_PX`. */
+/** A photo and its regions, in frame widths. */
 export interface PreparedPhoto {
   image: RgbaImage;
-  spotMask: Mask;
-  /** Pixels to the nearest pixel of `spotMask`. */
-  spotDistance: Plane;
+  /** The 8-bit levels of each channel at `OVERVIEW_SIZE_PX`. */
+  overview: Plane[];
+  contour: Point[];
+  /** The user traced or chose `contour`, so the baseline's edge does not replace it. */
+  isContourFixed: boolean;
   spotCenter: Point;
-  spotRadiusPx: number;
-  coinMask: Mask;
-  /** Everything that is clear of both the spot and the coin. */
-  skinMask: Mask;
+  spotRadius: number;
+  /** The contour with its margin. The skin lies outside it. */
+  skinBoundary: Point[];
+  /** The coin with its margin. */
+  coin: Circle | null;
 }
 
-/** Returns null when there is no spot, or no image of at least `COMPARISON_SIZE_PX`. */
+/** Returns null when there is no spot, or no image of at least `MIN_IMAGE_SIZE_PX`. */
 export function preparePhoto(input: ComparisonInput): PreparedPhoto | null {
   const { image, measurement, sizeReference } = input;
-  if (image === null || Math.min(image.width, image.height) < COMPARISON_SIZE_PX) return null;
-  const spotMask = rasterizePolygon(measurement.contour, COMPARISON_SIZE_PX);
-  if (!spotMask.data.includes(1)) return null;
+  if (image === null || Math.min(image.width, image.height) < MIN_IMAGE_SIZE_PX) return null;
+  const { contour } = measurement;
+  const spotRadius = getEquivalentRadius(contour);
+  if (spotRadius * image.width < 1) return null;
 
-  const spotDistance = getDistanceToMask(spotMask);
-  const spotRadiusPx = getEquivalentRadius(measurement.contour) * COMPARISON_SIZE_PX;
-  const coinMask = getCoinMask(sizeReference?.coin ?? null);
-  const marginPx = SPOT_MARGIN_RADII * spotRadiusPx + SPOT_MARGIN_PX;
+  const spotCenter = getCentroid(contour);
+  const coin = sizeReference?.coin ?? null;
   return {
-    image: downsampleImage(image, COMPARISON_SIZE_PX),
-    spotMask,
-    spotDistance,
-    spotCenter: getCentroid(measurement.contour),
-    spotRadiusPx,
-    coinMask,
-    skinMask: subtractMask(thresholdPlane(spotDistance, marginPx), coinMask),
+    image,
+    overview: [0, 1, 2].map((channel) => downsampleChannel(image, channel, OVERVIEW_SIZE_PX)),
+    contour,
+    isContourFixed: measurement.isTraced || input.isContourChosen === true,
+    spotCenter,
+    spotRadius,
+    skinBoundary: expandContour(contour, spotCenter, SPOT_MARGIN_RADII * spotRadius + SPOT_MARGIN),
+    coin: coin && { ...coin, radius: coin.radius * COIN_MARGIN_FACTOR },
   };
 }
 
-function getCoinMask(coin: Circle | null): Mask {
-  if (coin === null) return createMask(COMPARISON_SIZE_PX, COMPARISON_SIZE_PX);
-  const radius = coin.radius * COIN_MARGIN_FACTOR;
-  return rasterizeCircle({ center: coin.center, radius }, COMPARISON_SIZE_PX);
+/** Selects what is clear of both the spot and the coin. */
+export function getSkinMask({ skinBoundary, coin }: PreparedPhoto, size: number): Mask {
+  const frameMask = createMask(size, size);
+  frameMask.data.fill(1);
+  const mask = subtractMask(frameMask, rasterizePolygon(skinBoundary, size));
+  return coin === null ? mask : subtractMask(mask, rasterizeCircle(coin, size));
+}
+
+/** Moves each point `distance` away from `center`. */
+export function expandContour(contour: Point[], center: Point, distance: number): Point[] {
+  return contour.map((point) =>
+    scalePoint(point, center, 1 + distance / (getPointDistance(point, center) + Number.EPSILON)),
+  );
 }

@@ -36,7 +36,7 @@ export function applyBoxBlur(plane: Plane, radius: number): Plane {
 }
 
 /** Radius of the fractional box filter that has the given `variance` (Gwosdek et al., 2011). */
-function getBoxRadius(variance: number): number {
+export function getBoxRadius(variance: number): number {
   const whole = Math.floor((Math.sqrt(12 * variance + 1) - 1) / 2);
   const wholeVariance = (whole * (whole + 1)) / 3;
   return (

@@ -1,9 +1,7 @@
 import type { RgbaImage } from "@/types/analysis";
 
-import type { Plane } from "./plane";
-
 /** Source index at which each of `targetLength` bins starts, followed by `sourceLength`. */
-function getBinEdges(sourceLength: number, targetLength: number): Int32Array {
+export function getBinEdges(sourceLength: number, targetLength: number): Int32Array {
   return Int32Array.from({ length: targetLength + 1 }, (_, index) =>
     Math.round((index * sourceLength) / targetLength),
   );
@@ -37,30 +35,6 @@ export function downsampleImage(image: RgbaImage, size: number): RgbaImage {
       output[target] = red / pixelCount + 0.5;
       output[target + 1] = green / pixelCount + 0.5;
       output[target + 2] = blue / pixelCount + 0.5;
-    }
-  }
-  return { width: size, height: size, data: output };
-}
-
-/** Area average to `size` × `size`. Returns `plane` itself when a side is shorter than `size`. */
-export function downsamplePlane(plane: Plane, size: number): Plane {
-  const { width, height, data } = plane;
-  if (Math.min(width, height) < size || Math.max(width, height) === size) return plane;
-  const columnEdges = getBinEdges(width, size);
-  const rowEdges = getBinEdges(height, size);
-  const output = new Float32Array(size * size);
-  for (let row = 0, target = 0; row < size; row++) {
-    const top = rowEdges[row];
-    const bottom = rowEdges[row + 1];
-    for (let column = 0; column < size; column++, target++) {
-      const left = columnEdges[column];
-      const right = columnEdges[column + 1];
-      let sum = 0;
-      for (let y = top; y < bottom; y++) {
-        const end = y * width + right;
-        for (let index = y * width + left; index < end; index++) sum += data[index];
-      }
-      output[target] = sum / ((bottom - top) * (right - left));
     }
   }
   return { width: size, height: size, data: output };

@@ -4,11 +4,15 @@ import type { Mask } from "./plane";
 
 export type Lab = [lightness: number, a: number, b: number];
 
-/** Linear intensity (0–1) of each 8-bit sRGB value. */
-export const SRGB_TO_LINEAR = Float32Array.from({ length: 256 }, (_, value) => {
-  const encoded = value / 255;
+/** Linear intensity (0–1) of an 8-bit sRGB level, which may be fractional. */
+export function convertLevelToLinear(level: number): number {
+  const encoded = level / 255;
   return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
-});
+}
+
+export const SRGB_TO_LINEAR = Float32Array.from({ length: 256 }, (_, level) =>
+  convertLevelToLinear(level),
+);
 
 /** The CIELAB transfer function of a tristimulus value relative to white. */
 function applyLabTransfer(ratio: number): number {

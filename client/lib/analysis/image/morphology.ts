@@ -1,47 +1,42 @@
 import type { Mask, Plane } from "./plane";
 
-/** Maximum of `sign · value` along each row, transposed so that two calls filter both axes. */
-function filterRowsTransposed({ width, height, data }: Plane, radius: number, sign: 1 | -1): Plane {
-  const output = new Float32Array(data.length);
-  for (let y = 0; y < height; y++) {
-    const first = y * width;
-    const last = first + width - 1;
-    let best = 0;
-    let bestIndex = -Infinity;
-    for (let center = first, target = y; center <= last; center++, target += height) {
-      const end = center + radius > last ? last : center + radius;
-      let index = end;
-      // The window is rescanned only when its extremum has left it.
-      if (bestIndex < center - radius) {
-        best = -Infinity;
-        index = center - radius < first ? first : center - radius;
-      }
-      for (; index <= end; index++) {
-        const value = sign * data[index];
-        if (value >= best) {
-          best = value;
-          bestIndex = index;
-        }
-      }
-      output[target] = sign * best;
-    }
+/** Minimum of each pixel and its two neighbors `stride` apart. The first and last `stride` pixels are copied. */
+function erodeAxis(data: Float32Array, stride: number): Float32Array {
+  const output = data.slice();
+  for (let index = stride, end = data.length - stride; index < end; index++) {
+    const previous = data[index - stride];
+    const next = data[index + stride];
+    const extreme = previous < next ? previous : next;
+    if (extreme < data[index]) output[index] = extreme;
   }
-  return { width: height, height: width, data: output };
+  return output;
 }
 
-/** Maximum over a square of side `2 · radius + 1`, for an integer `radius`. */
-function dilatePlane(plane: Plane, radius: number): Plane {
-  return filterRowsTransposed(filterRowsTransposed(plane, radius, 1), radius, 1);
+function dilateAxis(data: Float32Array, stride: number): Float32Array {
+  const output = data.slice();
+  for (let index = stride, end = data.length - stride; index < end; index++) {
+    const previous = data[index - stride];
+    const next = data[index + stride];
+    const extreme = previous > next ? previous : next;
+    if (extreme > data[index]) output[index] = extreme;
+  }
+  return output;
 }
 
-/** Minimum over a square of side `2 · radius + 1`, for an integer `radius`. */
-export function erodePlane(plane: Plane, radius: number): Plane {
-  return filterRowsTransposed(filterRowsTransposed(plane, radius, -1), radius, -1);
+/** Minimum over 3 × 3 pixels. Rows wrap around, so the outermost columns are not meaningful. */
+export function erodePlane(plane: Plane): Plane {
+  return { ...plane, data: erodeAxis(erodeAxis(plane.data, 1), plane.width) };
 }
 
-/** Removes dark details that are narrower than `2 · radius + 1` pixels. */
-export function closePlane(plane: Plane, radius: number): Plane {
-  return erodePlane(dilatePlane(plane, radius), radius);
+/** Maximum over 3 × 3 pixels, with the same outermost columns as `erodePlane`. */
+export function dilatePlane(plane: Plane): Plane {
+  return { ...plane, data: dilateAxis(dilateAxis(plane.data, 1), plane.width) };
+}
+
+/** Removes bright and then dark details under 3 pixels wide: glints and hairs. */
+export function removeSpecks(plane: Plane): Plane {
+  const opened = dilatePlane(erodePlane(plane));
+  return erodePlane(dilatePlane(opened));
 }
 
 /**

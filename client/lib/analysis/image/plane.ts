@@ -66,3 +66,12 @@ export function samplePlane({ width, height, data }: Plane, x: number, y: number
   const lower = data[lowerIndex] + (data[lowerIndex + stepX] - data[lowerIndex]) * fractionX;
   return upper + (lower - upper) * (clampedY - top);
 }
+
+/** Returns `first + weight · second`, for two planes of one size. */
+export function addPlanes(first: Plane, second: Plane, weight: number): Plane {
+  const data = first.data.slice();
+  const other = second.data;
+  for (let index = 0, count = data.length; index < count; index++)
+    data[index] += weight * other[index];
+  return { ...first, data };
+}

@@ -1,4 +1,4 @@
-import type { Mask, Plane } from "./plane";
+import type { Plane } from "./plane";
 
 /** Nearest-rank percentile for a `fraction` of 0–1; 0 when `values` is empty. */
 export function getPercentile(values: ArrayLike<number>, fraction: number): number {
@@ -18,12 +18,7 @@ export function getMean(values: ArrayLike<number>): number {
   return count === 0 ? 0 : sum / count;
 }
 
-/** The values of `plane` inside `mask`, which has the same size. */
-export function getMaskedValues({ data }: Plane, mask: Mask): number[] {
-  const values: number[] = [];
-  const maskData = mask.data;
-  for (let index = 0, count = data.length; index < count; index++) {
-    if (maskData[index] === 1) values.push(data[index]);
-  }
-  return values;
+/** The median of the pixels of `plane` at `indices`. */
+export function getMedianAt({ data }: Plane, indices: number[]): number {
+  return getMedian(indices.map((index) => data[index]));
 }

@@ -1,9 +1,10 @@
 import { delay } from "es-toolkit";
 
 import { ALGORITHM_VERSION } from "@/lib/analysis/algorithmVersion";
-import { comparePhotos } from "@/lib/analysis/comparePhotos";
-import { type MeasureOptions, measurePhoto } from "@/lib/analysis/measurePhoto";
-import type { ComparisonInput, Measurement } from "@/types/analysis";
+import { analyzeFollowUpInSteps } from "@/lib/analysis/comparePhotos";
+import { type MeasureOptions, measurePhotoAsync } from "@/lib/analysis/measurePhoto";
+import { runStepsAsync } from "@/lib/analysis/steps";
+import type { ComparisonInput, ContourCorrection, Measurement } from "@/types/analysis";
 import type { AnalyzedPhoto } from "@/types/photo";
 import type { ProgressListener } from "@/types/progress";
 import type { FileServices } from "@/types/services";
@@ -44,39 +45,49 @@ export async function reanalyzePhotos(
 
   for (const [index, photo] of followUps.entries()) {
     onProgress?.({ completedCount: index, totalCount: followUps.length });
-    // Yields to the event loop, so that progress renders between photos.
-    await delay(0);
     const input = await loadCurrentInput(services, photo, pendingThumbnails?.get(photo.id));
     const isImageMissing = baselineInput.image === null || input.image === null;
     results.push(
       isImageMissing && !stalePhotoIds.has(photo.id)
         ? photo
-        : {
-            ...photo,
-            measurement: input.measurement,
-            comparison: comparePhotos(baselineInput, input),
-          },
+        : { ...photo, ...(await runStepsAsync(analyzeFollowUpInSteps(baselineInput, input))) },
     );
   }
   return results;
 }
 
-async function loadCurrentInput(
+/** A tap that the app placed itself, to select the baseline's spot, has no `candidateIndex`. */
+export function isChosenByTap(correction: ContourCorrection | null | undefined): boolean {
+  return correction?.kind === "tap" && correction.candidateIndex !== undefined;
+}
+
+/** Loads `photo` for a comparison. An outdated measurement is replaced, but not stored. */
+export async function loadCurrentInput(
   services: FileServices,
   photo: AnalyzedPhoto,
-  pendingThumbnail: Uint8Array | undefined,
+  pendingThumbnail?: Uint8Array,
 ): Promise<ComparisonInput> {
-  const input = await loadComparisonInput(services, photo, pendingThumbnail);
+  // Decoding cannot yield, so it gets a turn of the event loop to itself.
+  await delay(0);
+  const input = {
+    ...(await loadComparisonInput(services, photo, pendingThumbnail)),
+    isContourChosen: isChosenByTap(photo.edits?.correction),
+  };
+  await delay(0);
   if (input.image === null || !isMeasurementOutdated(photo.measurement)) return input;
 
-  const measurement = measurePhoto(input.image, {
+  const measurement = await measurePhotoAsync(input.image, {
     correction: getContourCorrection(photo.measurement),
     coin: photo.sizeReference?.coin ?? null,
   });
   return { ...input, measurement };
 }
 
-function getContourCorrection(measurement: Measurement): MeasureOptions["correction"] {
-  if (measurement.isTraced) return { kind: "storedTrace", contour: measurement.contour };
-  return measurement.seedPoint === null ? null : { kind: "tap", seedPoint: measurement.seedPoint };
+function getContourCorrection({
+  isTraced,
+  contour,
+  seedPoint,
+}: Measurement): MeasureOptions["correction"] {
+  if (isTraced) return { kind: "storedTrace", contour };
+  return seedPoint === null ? null : { kind: "storedTap", seedPoint, contour };
 }

@@ -1,18 +1,21 @@
-import { comparePhotos } from "@/lib/analysis/comparePhotos";
+import { delay } from "es-toolkit";
+
+import { analyzeFollowUpInSteps, comparePhotosAsync } from "@/lib/analysis/comparePhotos";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
-import { measurePhoto } from "@/lib/analysis/measurePhoto";
+import { measurePhotoAsync } from "@/lib/analysis/measurePhoto";
+import { runStepsAsync } from "@/lib/analysis/steps";
 import { runRead } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
 import { selectSpot } from "@/lib/database/spots";
-import { isMeasurementOutdated } from "@/lib/operations/photos/reanalyzePhotos";
-import { remeasureSpot } from "@/lib/operations/photos/remeasureSpots";
-import { loadComparisonInput } from "@/lib/operations/photos/thumbnails";
+import { isChosenByTap, loadCurrentInput } from "@/lib/operations/photos/reanalyzePhotos";
 import type { Comparison, ContourCorrection, SizeReference } from "@/types/analysis";
 import type { AnalyzedPhoto, PhotoAnalysis } from "@/types/photo";
 import type { CoreServices } from "@/types/services";
 
 export interface AnalysisRequest {
   spotId: string;
+  /** The stored photo that is being edited. The baseline is not compared with its own old version. */
+  photoId?: string;
   thumbnailJpeg: Uint8Array;
   correction: ContourCorrection | null;
   sizeReference: SizeReference | null;
@@ -26,17 +29,25 @@ export interface DraftAnalysis extends PhotoAnalysis {
 /** Measures an unsaved photo and compares it with its spot's baseline. */
 export async function analyzePhoto(
   services: CoreServices,
-  { spotId, thumbnailJpeg, correction, sizeReference }: AnalysisRequest,
+  { spotId, photoId, thumbnailJpeg, correction, sizeReference }: AnalysisRequest,
 ): Promise<DraftAnalysis> {
   const image = decodeJpeg(thumbnailJpeg);
-  const measurement = measurePhoto(image, { correction, coin: sizeReference?.coin ?? null });
+  await delay(0);
+  const measurement = await measurePhotoAsync(image, {
+    correction,
+    coin: sizeReference?.coin ?? null,
+  });
 
-  const baseline = await readCurrentBaseline(services, spotId);
+  const baseline = await readBaseline(services, spotId);
   if (baseline === null) return { measurement, comparison: null, baselinePhotoId: null };
 
-  const baselineInput = await loadComparisonInput(services, baseline);
-  const comparison = comparePhotos(baselineInput, { image, measurement, sizeReference });
-  return { measurement, comparison, baselinePhotoId: baseline.id };
+  if (baseline.id === photoId)
+    return { measurement, comparison: null, baselinePhotoId: baseline.id };
+
+  const baselineInput = await loadCurrentInput(services, baseline);
+  const input = { image, measurement, sizeReference, isContourChosen: isChosenByTap(correction) };
+  const analysis = await runStepsAsync(analyzeFollowUpInSteps(baselineInput, input));
+  return { ...analysis, baselinePhotoId: baseline.id };
 }
 
 /** Compares two stored photos of one spot, with `earlier` in the baseline's role. */
@@ -46,20 +57,10 @@ export async function comparePhotoPair(
   later: AnalyzedPhoto,
 ): Promise<Comparison> {
   if (earlier.comparison === null && later.comparison !== null) return later.comparison;
-  return comparePhotos(
-    await loadComparisonInput(services, earlier),
-    await loadComparisonInput(services, later),
+  return comparePhotosAsync(
+    await loadCurrentInput(services, earlier),
+    await loadCurrentInput(services, later),
   );
-}
-
-async function readCurrentBaseline(
-  services: CoreServices,
-  spotId: string,
-): Promise<AnalyzedPhoto | null> {
-  const baseline = await readBaseline(services, spotId);
-  if (baseline === null || !isMeasurementOutdated(baseline.measurement)) return baseline;
-  await remeasureSpot(services, spotId);
-  return readBaseline(services, spotId);
 }
 
 function readBaseline({ database }: CoreServices, spotId: string): Promise<AnalyzedPhoto | null> {

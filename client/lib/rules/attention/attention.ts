@@ -3,12 +3,11 @@ import { partition } from "es-toolkit";
 import type { Attention, AttentionReason, BorderTrend } from "@/types/attention";
 import type { PhotoMetrics } from "@/types/photo";
 
-import { listLocalFindings } from "./findings";
+import { listLocalFindings, MODERATE_AREA_PCT, MODERATE_DELTA_E } from "./findings";
 import { getUnusableCauses, isPhotoUsable } from "./usability";
 
-export const MODERATE_AREA_PCT = 10;
+export { MODERATE_AREA_PCT, MODERATE_DELTA_E };
 export const ELEVATED_AREA_PCT = 20;
-export const MODERATE_DELTA_E = 5;
 export const ELEVATED_DELTA_E = 10;
 
 export interface AttentionInput {
