@@ -1,4 +1,5 @@
 import { min } from "date-fns";
+import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -38,6 +39,8 @@ export function ImportList({ batch, detail }: ImportListProps): ReactElement {
   const undatedItems = items.filter(({ outcome }) => outcome?.kind === "needsDate");
   const isWaiting = finishedCount < items.length;
   useUnsavedWorkGuard(isWaiting || undatedItems.length > 0, STOP_IMPORT_TEXT);
+  // Fifty photos take longer than a phone stays awake, and a sleeping phone suspends the app.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const leaveImport = useCaptureExit(detail.spot.id);
 
   function renderFooter(): ReactElement {

@@ -28,15 +28,13 @@ export function describeEffects({
   ]);
 }
 
-/** Names the effects on the spot that a photo leaves, and on the one that receives it. */
+/** One paragraph for the move, and one for each spot whose level or baseline it changes. */
 export function describeMove(effects: RevisionEffects, destination: MoveDestination): string[] {
-  const sourceSentences = describeEffects(effects);
-  const destinationSentences = describeEffects(destination.effects);
-  return [
+  const sourceText = describeEffects(effects).join(" ");
+  const destinationText = describeEffects(destination.effects).join(" ");
+  return compact([
     `It goes to “${destination.label}”, with any symptoms logged with it.`,
-    ...(sourceSentences.length > 0 ? ["In this spot:", ...sourceSentences] : []),
-    ...(destinationSentences.length > 0
-      ? [`In “${destination.label}”:`, ...destinationSentences]
-      : []),
-  ];
+    sourceText && `In this spot: ${sourceText}`,
+    destinationText && `In “${destination.label}”: ${destinationText}`,
+  ]);
 }

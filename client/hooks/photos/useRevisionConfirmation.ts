@@ -18,6 +18,6 @@ export function useRevisionConfirmation(
       message: compact([
         ...(destination ? describeMove(effects, destination) : describeEffects(effects)),
         request.message,
-      ]).join(" "),
+      ]).join(destination ? "\n\n" : " "),
     });
 }

@@ -55,6 +55,16 @@ it("outlines the spot that the user tapped in the baseline", async () => {
   expect((await loadSpotDetail(services, spot.id)).urgency).toBe("low");
 });
 
+it("compares with the first usable photo when the oldest is too dark", async () => {
+  const scenes = [{ exposure: 0.08 }, {}, { areaGrowthPct: 30 }];
+
+  expect(await seedImportedSpot(services, scenes)).toMatchObject({
+    urgency: "elevated",
+    uncountedPhotoCount: 1,
+    spot: { isBaselineChosen: false },
+  });
+});
+
 describe("duplicates", () => {
   it.each([0, null])("are refused when the age is %s", async (ageMonths) => {
     const { spot } = await seedImportedSpot(services, [{}]);

@@ -7,6 +7,7 @@ import { readSpotWithPhotos } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { consumeImage, renderJpeg } from "@/lib/operations/storage/images";
 import { DEFAULT_CAPTURE_SETTINGS } from "@/lib/rules/capture/cameraControls";
 import { assertNotDuplicate } from "@/lib/rules/photoImport/duplicates";
+import { hasUsablePhoto } from "@/lib/rules/photos/baseline";
 import { hasErrorCode } from "@/types/errors";
 import type { CoreServices, PickedPhoto } from "@/types/services";
 
@@ -57,6 +58,7 @@ export function importPickedPhoto(
   });
 }
 
+/** The first usable photo becomes the baseline, so that one dark old photo spoils no others. */
 async function saveImport(
   services: CoreServices,
   source: DraftSource,
@@ -64,7 +66,9 @@ async function saveImport(
   control: RevisionControl,
 ): Promise<string> {
   const origin = { ...DEFAULT_CAPTURE_SETTINGS, source: "library", takenAt } as const;
-  const { draft, sourceHash } = await proposeDraft(services, source, origin);
+  const { spot, photos } = await readSpotWithPhotos(services, source.spotId);
+  const isNewBaseline = !spot.isBaselineChosen && !hasUsablePhoto(photos);
+  const { draft, sourceHash } = await proposeDraft(services, source, { ...origin, isNewBaseline });
   const newPhoto: NewPhoto = {
     ...origin,
     ...draft,
@@ -74,7 +78,7 @@ async function saveImport(
     note: "",
     symptomKinds: [],
     isDateFromClock: false,
-    isNewBaseline: null,
+    isNewBaseline: isNewBaseline && hasUsablePhoto([draft.analysis]) ? true : null,
   };
   return savePhoto(services, newPhoto, control);
 }

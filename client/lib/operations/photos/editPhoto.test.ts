@@ -93,6 +93,15 @@ it("keeps a tapped neighbor through a crop that centers it", async () => {
   expect(measurement.areaRatio / tapped.measurement.areaRatio).toBeCloseTo(4, 0);
 });
 
+it("makes an older photo the baseline once a trace makes it usable", async () => {
+  const { spot, photos } = await seedImportedSpot(services, [{ hasSpot: false }, {}]);
+
+  await editStoredPhoto(services, photos[0].id, createTraceEdit(0.15));
+
+  expect(photos).toMatchObject([{ isBaseline: false }, { isBaseline: true }]);
+  expect(await loadPhotos(spot.id)).toMatchObject([{ isBaseline: true }, { isBaseline: false }]);
+});
+
 it("rebuilds a lost square from the shot", async () => {
   const { spot, baseline } = await seedImportedSpot(services, [{}]);
   await services.fileStore.deleteFile(baseline.filePath);

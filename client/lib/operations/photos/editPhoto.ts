@@ -18,6 +18,7 @@ import {
   type PhotoPaths,
 } from "@/lib/operations/storage/files";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
+import { hasUsablePhoto } from "@/lib/rules/photos/baseline";
 import { getStoredEdits } from "@/lib/rules/photos/storedEdits";
 import { AppError } from "@/types/errors";
 import type { AnalyzedPhoto, EncodedPhoto } from "@/types/photo";
@@ -31,6 +32,7 @@ import {
   type RevisionControl,
   storeRevision,
 } from "./reviseSpot";
+import { applyDefaultBaseline } from "./setBaseline";
 
 /** A stored photo, opened for Review's editors. Its receiver owns `shot`. */
 export interface EditablePhoto extends DraftSource {
@@ -81,7 +83,7 @@ async function readEncodedPhoto(
 
 /**
  * Replaces a stored photo's crop, outline or scale, and the comparisons that depend on it. Asks for
- * confirmation only if that lowers a warning.
+ * confirmation if that lowers a warning, or makes an older photo usable and so the baseline.
  */
 export async function editPhoto(
   services: CoreServices,
@@ -97,16 +99,19 @@ export async function editPhoto(
   }
 
   const photo = applyDraft(storedPhoto, editable, draft);
+  const edited = { ...stored, photos: replacePhotos(stored.photos, [photo]) };
+  const hasBecomeUsable = !hasUsablePhoto([storedPhoto]) && hasUsablePhoto([photo]);
   const revision = await planRevision(
     services,
-    { stored, edited: { ...stored, photos: replacePhotos(stored.photos, [photo]) } },
+    { stored, edited: hasBecomeUsable ? await applyDefaultBaseline(fileStore, edited) : edited },
     {
       stalePhotoIds: new Set([photo.id]),
       pendingThumbnails: new Map([[photo.id, draft.encodedPhoto.thumbnailJpeg]]),
       onProgress: control.onProgress,
     },
   );
-  if (revision.effects.loweredWarning !== null)
+  const { newBaseline, loweredWarning } = revision.effects;
+  if (newBaseline !== null || loweredWarning !== null)
     await requireConfirmation(control, revision.effects);
 
   const files =

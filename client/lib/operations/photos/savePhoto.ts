@@ -16,7 +16,7 @@ import { getSeries } from "@/lib/rules/attention/assessment";
 import { isWarningReplacedBy } from "@/lib/rules/attention/revisionEffects";
 import { assertNotDuplicate } from "@/lib/rules/photoImport/duplicates";
 import { assertNotInFuture } from "@/lib/rules/photoImport/photoImport";
-import { isUsableAsBaseline } from "@/lib/rules/photos/baseline";
+import { hasUsablePhoto, isUsableAsBaseline } from "@/lib/rules/photos/baseline";
 import { getCalendarDay } from "@/lib/rules/photos/calendarDays";
 import { getConflictingPhotoId, sortPhotos } from "@/lib/rules/photos/photoOrder";
 import type { AnalyzedPhoto, CaptureSettings, EncodedPhoto, Photo, PhotoDate } from "@/types/photo";
@@ -141,13 +141,14 @@ export function addPhoto(
   const isUsable = isUsableAsBaseline({ measurement: photo.measurement, isFileMissing: false });
   const isDefaultBaseline = isOlderThanBaseline && isUsable && !spot.isBaselineChosen;
   const isBaseline = photos.length === 0 || (isNewBaseline ?? isDefaultBaseline);
+  // The only usable photo is no choice over an older one that may be imported later.
+  const isChoice = isBaseline !== isDefaultBaseline && (!isBaseline || hasUsablePhoto(photos));
 
   return {
     spot: {
       ...spot,
       baselinePhotoId: isBaseline ? photo.id : spot.baselinePhotoId,
-      isBaselineChosen:
-        spot.isBaselineChosen || (photos.length > 0 && isBaseline !== isDefaultBaseline),
+      isBaselineChosen: spot.isBaselineChosen || isChoice,
     },
     photos: allPhotos,
   };

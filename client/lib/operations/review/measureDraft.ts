@@ -6,6 +6,7 @@ import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
 import { measurePhotoAsync } from "@/lib/analysis/measurePhoto";
 import { proposeCropAsync } from "@/lib/analysis/proposeCrop";
 import { hasSkinPattern } from "@/lib/analysis/quality/skinPattern";
+import { decodeInStrips } from "@/lib/operations/capture/decodeInStrips";
 import { encodePhoto, renderJpeg } from "@/lib/operations/storage/images";
 import { isPhotoUsable } from "@/lib/rules/attention/usability";
 import {
@@ -127,7 +128,7 @@ export async function findCoinCircle(
 ): Promise<Circle | null> {
   const [width, height] = getShotExtent(shot);
   const outputWidth = (COIN_IMAGE_SIZE_PX * width) / Math.max(width, height);
-  const image = decodeJpeg(await renderJpeg(imageProcessor, shot, { outputWidth }));
+  const image = await decodeInStrips(imageProcessor, shot, outputWidth);
 
   // `fitCoinCircleAsync` measures from the top left corner, in image widths.
   const [x, y] = tapPoint;

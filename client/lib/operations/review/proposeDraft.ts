@@ -34,6 +34,8 @@ const MAX_AREA_RATIO = 0.35;
 
 export interface DraftOrigin extends Pick<Photo, "source" | "cropFraction"> {
   takenAt: Date | null;
+  /** The photo is to replace the baseline, so it is cropped like a first photo. */
+  isNewBaseline?: boolean;
 }
 
 export interface DraftProposal {
@@ -64,7 +66,7 @@ export async function proposeDraft(
 
   const baseline = photos.find(({ id }) => id === spot.baselinePhotoId);
   const draft =
-    baseline === undefined
+    baseline === undefined || origin.isNewBaseline
       ? await measureCrop(services, source, await proposeSpotCrop(services, source.shot))
       : await proposeFollowUp(services, {
           ...source,

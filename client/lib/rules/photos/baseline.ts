@@ -13,6 +13,12 @@ export function isUsableAsBaseline({
   return !isFileMissing && isPhotoUsable({ measurement, comparison: null });
 }
 
+export function hasUsablePhoto(photos: { measurement: Measurement }[]): boolean {
+  return photos.some(({ measurement }) =>
+    isUsableAsBaseline({ measurement, isFileMissing: false }),
+  );
+}
+
 /** The earliest suitable photo, which keeps the longest history. `photos` is oldest first. */
 export function findBaselineCandidate(photos: TimelinePhoto[]): TimelinePhoto | null {
   return photos.find((photo) => !photo.isBaseline && isUsableAsBaseline(photo)) ?? null;
