@@ -2,13 +2,14 @@ import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { PhotoCaptionButton } from "@/components/photos/PhotoCaptionButton";
 import { StoredPhoto } from "@/components/photos/StoredPhoto";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { COMPARE_TEXT, getComparedPhotoName } from "@/constants/text/compare";
 import { formatDate } from "@/constants/text/formats";
-import { MAX_COMPACT_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/ui/useTheme";
 import { type ComparedPair, PAIR_SIDES, type PairSide } from "@/types/compare";
 
@@ -28,26 +29,15 @@ interface PhotoPickerProps {
 
 /** The caption of a photo, in its bottom left corner, which also opens the picker. */
 export function PhotoPickerPill(props: PhotoPickerProps): ReactElement {
-  const { colors } = useTheme();
   const { name, date, label, icon } = describePicker(props);
 
   return (
-    <SpringPressable
-      aria-label={label}
+    <PhotoCaptionButton
+      text={`${name} · ${date}`}
+      label={label}
+      icon={icon}
       onPress={() => props.picker.openPicker(props.side)}
-      style={styles.pillTarget}
-    >
-      <View style={[styles.pill, { backgroundColor: colors.photoScrim }]}>
-        <AppText
-          variant="captionStrong"
-          color="onPhoto"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {`${name} · ${date}`}
-        </AppText>
-        <Icon name={icon} size={SIZES.iconSmall} color="onPhoto" />
-      </View>
-    </SpringPressable>
+    />
   );
 }
 
@@ -98,21 +88,6 @@ function describePicker({ pair, side, picker: { isLocked } }: PhotoPickerProps):
 }
 
 const styles = StyleSheet.create({
-  pillTarget: {
-    position: "absolute",
-    left: SPACING.md,
-    bottom: SPACING.xs,
-    minHeight: SIZES.touchTarget,
-    justifyContent: "center",
-  },
-  pill: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs + SPACING.xxs,
-    borderRadius: RADII.pill,
-  },
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: {
     flexGrow: 1,

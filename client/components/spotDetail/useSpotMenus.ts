@@ -75,6 +75,11 @@ export function useMoreActions({ spot, photoCount, photoRestriction }: SpotDetai
       onPress: () => navigation.navigate("Guide", { topic: "whatToLookFor" }),
     },
     {
+      label: GUIDES.photos.title,
+      icon: "camera",
+      onPress: () => navigation.navigate("Guide", { topic: "photos" }),
+    },
+    {
       label: SPOT_DETAIL_TEXT.howItWorks,
       icon: "help-circle",
       onPress: () => navigation.navigate("Guide", { topic: "measurements" }),

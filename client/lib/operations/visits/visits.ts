@@ -6,6 +6,7 @@ import { selectEntitlement } from "@/lib/database/entitlement";
 import { selectSpot, selectSpots, upsertSpot } from "@/lib/database/spots";
 import { deleteVisitRow, selectSpotVisits, upsertVisit } from "@/lib/database/visits";
 import { syncRemindersAfterCommit } from "@/lib/operations/reminders/syncReminders";
+import { runDeletion } from "@/lib/operations/storage/runDeletion";
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 import { canActivateSpot, isProActive } from "@/lib/rules/paywall/tiers";
 import { findRemoval, getVisitedAt } from "@/lib/rules/visits/visitOrder";
@@ -47,9 +48,9 @@ export function deleteVisit(
   services: CoreServices,
   { id, spotId }: Pick<Visit, "id" | "spotId">,
 ): Promise<void> {
-  const { database, clock } = services;
+  const { clock } = services;
   return enqueueWrite(async () => {
-    await runTransaction(database, async (transaction) => {
+    await runDeletion(services, async (transaction) => {
       const now = clock.getNow();
       const spot = await selectSpot(transaction, spotId);
       await deleteVisitRow(transaction, id);
