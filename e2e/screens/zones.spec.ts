@@ -216,7 +216,10 @@ test("areas that load slowly or fail to load", async ({
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureScreen("zone-loading");
 
-  await setSwitches({ reads: "failing" });
+  await page.evaluate(() => {
+    window.preview.services.database.queryRows = () => Promise.reject(new Error("disk I/O error"));
+  });
+  await setSwitches({ reads: "normal" });
   await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen("zone-error");
 });
