@@ -6,7 +6,7 @@ import type { RgbaImage } from "@/types/analysis";
 import type { Point } from "@/types/geometry";
 
 import { ACCURATE_SCHEDULE, detectSpot } from "./contour/detectSpot";
-import { runSteps, runStepsAsync, type Steps } from "./steps";
+import { runStepsAsync, type Steps } from "./steps";
 
 /** Leaves skin to align on, and room for the spot to triple before the "Move back" limit. */
 const TARGET_AREA_RATIO = 0.07;
@@ -20,7 +20,7 @@ export interface CropProposal {
 }
 
 /** A square window around the central spot of an uncropped shot; null when no spot is clear. */
-export function* proposeCropInSteps(image: RgbaImage): Steps<CropProposal | null> {
+function* proposeCropInSteps(image: RgbaImage): Steps<CropProposal | null> {
   const detection = yield* detectSpot(image, { schedule: ACCURATE_SCHEDULE });
   if (detection === null || detection.confidence < MIN_CONTOUR_CONFIDENCE) return null;
   const areaRatio = getPolygonArea(detection.contour);
@@ -30,10 +30,6 @@ export function* proposeCropInSteps(image: RgbaImage): Steps<CropProposal | null
     clamp(value, fraction / 2, 1 - fraction / 2),
   );
   return { center: [x, y], fraction };
-}
-
-export function proposeCrop(image: RgbaImage): CropProposal | null {
-  return runSteps(proposeCropInSteps(image));
 }
 
 export function proposeCropAsync(image: RgbaImage): Promise<CropProposal | null> {

@@ -5,13 +5,20 @@ import sharp from "sharp";
 
 import { getPointDistance } from "@/lib/geometry/points";
 import { getLongestDiameter } from "@/lib/geometry/polygon";
+import type { RgbaImage } from "@/types/analysis";
+import type { Circle, Point } from "@/types/geometry";
 
 import { measurePhoto } from "../measurePhoto";
-import { fitCoinCircle } from "./fitCoinCircle";
+import { runSteps } from "../steps";
+import { fitCoinCircleInSteps } from "./fitCoinCircle";
 
 const QUARTER = { metal: "silver", diameterMm: 24.26, centerMm: [22, 0] };
 const SCENE = { frameWidthMm: 80, offset: [-0.15, 0], coin: QUARTER };
 const TOLERANCE_RADII = 0.03;
+
+function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null {
+  return runSteps(fitCoinCircleInSteps(image, tapPoint));
+}
 
 function expectSameCircle(actual, expected) {
   expect(actual).not.toBeNull();

@@ -2,7 +2,7 @@ import { getPointDistance } from "@/lib/geometry/points";
 import type { RgbaImage } from "@/types/analysis";
 import type { Circle, Point } from "@/types/geometry";
 
-import { runSteps, runStepsAsync, type Steps } from "../steps";
+import { runStepsAsync, type Steps } from "../steps";
 import { alignRays } from "./alignRays";
 import { convertToLogPlanes } from "./convertToLogPlanes";
 import { estimateRadius } from "./estimateRadius";
@@ -47,10 +47,6 @@ export function* fitCoinCircleInSteps(image: RgbaImage, tapPoint: Point): Steps<
     }
   }
   return null;
-}
-
-export function fitCoinCircle(image: RgbaImage, tapPoint: Point): Circle | null {
-  return runSteps(fitCoinCircleInSteps(image, tapPoint));
 }
 
 export function fitCoinCircleAsync(image: RgbaImage, tapPoint: Point): Promise<Circle | null> {
