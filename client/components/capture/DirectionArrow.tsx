@@ -2,16 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { RADII, SIZES } from "@/constants/theme";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { DirectionHint } from "@/types/capture";
 import type { Point } from "@/types/geometry";
 
 import { HINT_ICONS } from "./HintBanner";
 
-const ARROW_SIZE = 44;
-/** From the frame's center, in frame sides: between the target and the caption. */
-const ARROW_DISTANCE = 0.28;
+const ARROW_SIZE = 36;
 
 const DIRECTIONS: Record<DirectionHint, Point> = {
   moveLeft: [-1, 0],
@@ -28,13 +26,15 @@ interface DirectionArrowProps {
 /** Repeats the banner's direction where the user is looking. */
 export function DirectionArrow({ direction, frameSide }: DirectionArrowProps): ReactElement {
   const { colors } = useTheme();
+  // At the frame's edge, where it does not cover the spot.
+  const centerOffset = (frameSide - ARROW_SIZE) / 2;
   const [left, top] = DIRECTIONS[direction].map(
-    (sign) => (0.5 + sign * ARROW_DISTANCE) * frameSide - ARROW_SIZE / 2,
+    (sign) => centerOffset + sign * (centerOffset - SPACING.sm),
   );
 
   return (
     <View aria-hidden style={[styles.arrow, { left, top, backgroundColor: colors.photoScrim }]}>
-      <Icon name={HINT_ICONS[direction]} size={SIZES.iconLarge} color="cameraWarning" />
+      <Icon name={HINT_ICONS[direction]} size={SIZES.icon} color="cameraWarning" />
     </View>
   );
 }

@@ -76,8 +76,12 @@ export function ViewfinderOverlays({
   );
 }
 
-function getCaption({ frameShape, settings }: CameraSession, hasGhost: boolean): string | null {
-  if (frameShape === "whole") return null;
+function getCaption(
+  { frameShape, settings, hintStatus }: CameraSession,
+  hasGhost: boolean,
+): string | null {
+  // The downward arrow takes the caption's position.
+  if (frameShape === "whole" || hintStatus === "moveDown") return null;
   if (hasGhost) return CAPTURE_TEXT.ghostTip;
   return settings.cropFraction < 1 ? CAPTURE_TEXT.cropWindow : null;
 }
