@@ -68,7 +68,7 @@ it("puts the confirming photo of a change on the same spot", async () => {
 
   await photographSpot("Take another");
 
-  await screen.findByText(/Consider showing this spot to a clinician\.$/);
+  await screen.findByRole("button", { name: "Next" });
   expect((await listSpots(services)).map(({ photoCount }) => photoCount)).toEqual([1, 3]);
 });
 
