@@ -5,9 +5,11 @@ import type { ZoneOverview } from "./zone";
 
 export type SkinCheckScope = "due" | "all";
 
+export const ITEM_KINDS = ["spot", "zone"] as const;
+
 /** A spot and a zone can have the same `id`. */
 export interface ItemReference {
-  kind: "spot" | "zone";
+  kind: (typeof ITEM_KINDS)[number];
   id: string;
 }
 

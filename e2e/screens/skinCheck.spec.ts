@@ -69,7 +69,7 @@ test("skin check of what is due", async ({
   await captureScreen("skin-check-unmeasured");
 
   await pressButton(page, "Finish and skip the rest");
-  await expect(page.getByText("You photographed 2 of 4: 2 spots.")).toBeVisible();
+  await expect(page.getByText("You photographed 2 of 3 spots and 0 of 1 area.")).toBeVisible();
   await captureScreen("skin-check-summary", { isDense: true });
   await scrollBy(page, 5000);
   await expect(getButton(page, "Back to skipped")).toBeInViewport();
@@ -112,6 +112,17 @@ test("skin check with nothing due", async ({ page, openApp, captureScreen }) => 
   await pressButton(page, "Skip");
   await expect(page.getByText("You took no photos this time.")).toBeVisible();
   await captureScreen("skin-check-skipped");
+});
+
+test("skin check with full storage", async ({ page, openApp, setSwitches, captureScreen }) => {
+  await openApp({ sample: "single", date: DUE_DATE });
+  await startCheck(page);
+
+  await setSwitches({ storage: "full" });
+  await pressButton(page, "Looked, no change");
+
+  await expect(page.getByText("Not enough space")).toBeVisible();
+  await captureScreen("skin-check-storage-full");
 });
 
 test("a spot that is added during a skin check joins it", async ({ page, openApp }) => {

@@ -52,7 +52,7 @@ it("goes from head to foot with three taps a spot", async () => {
   await screen.findByText("Step 2 of 2");
   await photographSpot();
 
-  expect(await screen.findByText("You photographed 2 of 2: 2 spots.")).toBeOnTheScreen();
+  expect(await screen.findByText("You photographed 2 of 2 spots.")).toBeOnTheScreen();
 });
 
 it("labels the sides of the figure", async () => {
@@ -83,7 +83,7 @@ describe("with a change that was measured before a restart", () => {
   });
 
   it("names it in the summary", async () => {
-    expect(await screen.findByText("Change measured in 1 spot")).toBeOnTheScreen();
+    expect(await screen.findByText("Change measured: Temple")).toBeOnTheScreen();
   });
 
   it("offers a report of that spot", async () => {
@@ -102,7 +102,18 @@ it("says in the summary that a photo could not be measured", async () => {
 
   await pressButton("Finish and skip the rest");
 
-  expect(await screen.findByText("1 photo could not be measured")).toBeOnTheScreen();
+  expect(await screen.findByText("Could not be measured: Temple")).toBeOnTheScreen();
+});
+
+it("offers no camera for a spot that the free limit pauses", async () => {
+  await seedSpot(services, { photos: [{}] });
+  await seedSpot(services, { label: "Paused", bodyArea: "neck", photos: OVERDUE_PHOTOS });
+  await openNewCheck();
+
+  await pressAndFindText("Skip", "Step 2 of 3");
+
+  expect(await findSpotRow("Paused")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
 });
 
 it("keeps the progress after Close", async () => {

@@ -14,16 +14,24 @@ import { VirtualList } from "@/components/ui/VirtualList";
 import { ATTENTION_TEXT } from "@/constants/text/attention";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { formatDecimal } from "@/constants/text/formats";
-import { FINDING_TEXT, SKIN_CHECK_SUMMARY_TEXT, SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
+import {
+  FINDING_TEXT,
+  formatNames,
+  formatPhotographedCounts,
+  SKIN_CHECK_SUMMARY_TEXT,
+  SKIN_CHECK_TEXT,
+} from "@/constants/text/skinCheck";
 import { SPACING } from "@/constants/theme";
 import { useFinishSkinCheck } from "@/hooks/skinCheck/queries";
 import type { SkinCheckActions } from "@/hooks/skinCheck/useSkinCheckActions";
 import { useToast } from "@/hooks/ui/useToast";
 import {
+  type Finding,
   listReportSpotIds,
   sortStepsByUrgency,
   summarizeFindings,
 } from "@/lib/rules/skinCheck/skinCheckFindings";
+import { getItemName } from "@/lib/rules/skinCheck/skinCheckItems";
 import type { FindingKind, SkinCheckStep, StepOutcome } from "@/types/skinCheck";
 
 import { ItemRow } from "./ItemRow";
@@ -44,7 +52,6 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
   const navigation = useNavigation();
   const { mutateAsync: finishCheck } = useFinishSkinCheck();
   const { showError } = useToast();
-  const photographedSteps = filterByOutcome(steps, "photographed");
   const skippedSteps = filterByOutcome(steps, "skipped");
   const spotIds = listReportSpotIds(steps);
 
@@ -77,17 +84,10 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
         <AppText role="heading" variant="title">
           {SKIN_CHECK_SUMMARY_TEXT.title}
         </AppText>
-        <AppText color="textMuted">
-          {SKIN_CHECK_SUMMARY_TEXT.formatPhotographed(photographedSteps, steps.length)}
-        </AppText>
+        <AppText color="textMuted">{formatPhotographedCounts(steps)}</AppText>
       </View>
-      {summarizeFindings(steps).map(({ kind, stepCount }) => (
-        <Notice
-          key={kind}
-          tone={WARNING_FINDINGS.includes(kind) ? "warning" : "info"}
-          title={FINDING_TEXT[kind].formatTitle(stepCount)}
-          message={FINDING_TEXT[kind].message}
-        />
+      {summarizeFindings(steps).map((finding) => (
+        <FindingNotice key={finding.kind} finding={finding} />
       ))}
     </>
   );
@@ -126,6 +126,17 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
         bottomInset={0}
       />
     </ScreenLayout>
+  );
+}
+
+function FindingNotice({ finding: { kind, steps } }: { finding: Finding }): ReactElement {
+  const { title, message } = FINDING_TEXT[kind];
+  return (
+    <Notice
+      tone={WARNING_FINDINGS.includes(kind) ? "warning" : "info"}
+      title={`${title}: ${formatNames(steps.map(getItemName))}`}
+      message={message}
+    />
   );
 }
 

@@ -14,12 +14,17 @@ import { BODY_VIEW_LABELS } from "@/constants/text/body";
 import { formatDate } from "@/constants/text/formats";
 import { SKIN_CHECK_TEXT } from "@/constants/text/skinCheck";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/ui/useIsNarrow";
 import { useLayoutSize } from "@/hooks/ui/useLayoutSize";
 import { useTheme } from "@/hooks/ui/useTheme";
 import type { PhotoSummary } from "@/types/photo";
 import type { BodyPin } from "@/types/spot";
 import type { SpotOverview } from "@/types/spotViews";
 import type { LocationPhoto } from "@/types/zone";
+
+import { FittedFrame } from "./FittedFrame";
+
+const STACKED_POSITION_HEIGHT = 220;
 
 interface SpotLocatorProps {
   overview: SpotOverview;
@@ -28,16 +33,28 @@ interface SpotLocatorProps {
 
 /** Where the spot is, beside its latest photo. Once it is photographed, only that photo. */
 export function SpotLocator({ overview, isPhotographed }: SpotLocatorProps): ReactElement | null {
-  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { spot, location, latestPhoto } = overview;
   const hasPosition = location !== null || spot.pin !== null;
-  if (isPhotographed || !hasPosition) return latestPhoto && <DatedPhoto photo={latestPhoto} />;
+  const largePhoto = latestPhoto && (
+    <FittedFrame aspectRatio={1}>
+      <DatedPhoto photo={latestPhoto} />
+    </FittedFrame>
+  );
+  if (isPhotographed || !hasPosition) return largePhoto;
+
+  if (isNarrow) {
+    return (
+      <>
+        <PositionTile overview={overview} style={styles.stackedPosition} />
+        {largePhoto}
+      </>
+    );
+  }
 
   return (
     <View style={styles.row}>
-      <View style={[styles.position, { backgroundColor: colors.surface }]}>
-        {location ? <LocationCrop location={location} /> : spot.pin && <PinFigure pin={spot.pin} />}
-      </View>
+      <PositionTile overview={overview} style={styles.sidePosition} />
       <View style={styles.photos}>
         {latestPhoto ? (
           <DatedPhoto photo={latestPhoto} style={styles.smallPhoto} />
@@ -46,6 +63,23 @@ export function SpotLocator({ overview, isPhotographed }: SpotLocatorProps): Rea
         )}
         <EmptyPhoto icon="camera" text={SKIN_CHECK_TEXT.today} />
       </View>
+    </View>
+  );
+}
+
+function PositionTile({
+  overview,
+  style,
+}: {
+  overview: SpotOverview;
+  style: ViewStyle;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { spot, location } = overview;
+
+  return (
+    <View style={[styles.position, { backgroundColor: colors.surface }, style]}>
+      {location ? <LocationCrop location={location} /> : spot.pin && <PinFigure pin={spot.pin} />}
     </View>
   );
 }
@@ -116,7 +150,9 @@ function EmptyPhoto({ icon, text }: { icon: IconName; text: string }): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
-  position: { flex: 4, borderRadius: RADII.row, overflow: "hidden" },
+  position: { borderRadius: RADII.row, overflow: "hidden" },
+  sidePosition: { flex: 4 },
+  stackedPosition: { height: STACKED_POSITION_HEIGHT },
   photos: { flex: 3, gap: SPACING.sm },
   smallPhoto: { borderRadius: RADII.row },
   emptyPhoto: {

@@ -28,7 +28,8 @@ interface StepViewProps {
 export function StepView({ step, steps, actions }: StepViewProps): ReactElement {
   const index = steps.indexOf(step);
   const progressText = SKIN_CHECK_TEXT.formatProgress(index + 1, steps.length);
-  const heading = formatLocation(getItemRecord(step));
+  const location = formatLocation(getItemRecord(step));
+  const heading = step.kind === "zone" ? SKIN_CHECK_TEXT.formatZoneHeading(location) : location;
 
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${progressText}, ${heading}`),
@@ -36,7 +37,10 @@ export function StepView({ step, steps, actions }: StepViewProps): ReactElement 
   );
 
   return (
-    <ScreenLayout footer={<StepButtons step={step} actions={actions} />}>
+    <ScreenLayout
+      footer={<StepButtons step={step} actions={actions} />}
+      contentStyle={styles.content}
+    >
       <View style={styles.navigation}>
         <IconButton
           icon="chevron-left"
@@ -57,7 +61,7 @@ export function StepView({ step, steps, actions }: StepViewProps): ReactElement 
           onPress={actions.skipRemainingSteps}
         />
       </View>
-      <AppText role="heading" variant="title" style={styles.heading}>
+      <AppText role="heading" variant="heading" style={styles.heading}>
         {heading}
       </AppText>
       <ItemRow item={step} />
@@ -72,6 +76,7 @@ export function StepView({ step, steps, actions }: StepViewProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xs },
   navigation: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   progress: { flex: 1, gap: SPACING.xs },
   heading: { paddingHorizontal: SPACING.xs },

@@ -11,7 +11,7 @@ import { useTheme } from "@/hooks/ui/useTheme";
 import { findSuggestion } from "@/lib/rules/zones/suggestions";
 import type { ZoneOverview } from "@/types/zone";
 
-const MAX_PHOTO_HEIGHT = 340;
+import { FittedFrame } from "./FittedFrame";
 
 /** The zone's latest photo, or the pose to take for its first one. */
 export function ZoneReference({ overview }: { overview: ZoneOverview }): ReactElement | null {
@@ -23,20 +23,21 @@ export function ZoneReference({ overview }: { overview: ZoneOverview }): ReactEl
   }
 
   const { aspectRatio, takenOn } = latestPhoto;
-  const maxWidth = MAX_PHOTO_HEIGHT * aspectRatio;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={SKIN_CHECK_TEXT.formatPhotoLabel(takenOn)}
-      style={[styles.photo, { aspectRatio, maxWidth, backgroundColor: colors.surfaceRaised }]}
-    >
-      <ZoneImage photo={latestPhoto} size="full" />
-      <PhotoCaption text={formatDate(takenOn)} />
-    </View>
+    <FittedFrame aspectRatio={aspectRatio}>
+      <View
+        accessible
+        role="img"
+        aria-label={SKIN_CHECK_TEXT.formatPhotoLabel(takenOn)}
+        style={[styles.photo, { backgroundColor: colors.surfaceRaised }]}
+      >
+        <ZoneImage photo={latestPhoto} size="full" />
+        <PhotoCaption text={formatDate(takenOn)} />
+      </View>
+    </FittedFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: "100%", alignSelf: "center", borderRadius: RADII.card, overflow: "hidden" },
+  photo: { flex: 1, borderRadius: RADII.card, overflow: "hidden" },
 });

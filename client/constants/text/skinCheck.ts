@@ -1,18 +1,25 @@
-import { compact, countBy } from "es-toolkit";
+import { countBy } from "es-toolkit";
 
 import type { AttentionStatus } from "@/types/attention";
 import type { CalendarDay } from "@/types/calendarDay";
-import type { FindingKind, ItemReference, StepOutcome } from "@/types/skinCheck";
+import {
+  type FindingKind,
+  ITEM_KINDS,
+  type ItemReference,
+  type SkinCheckStep,
+  type StepOutcome,
+} from "@/types/skinCheck";
 
 import { formatCount, formatDate, formatDecimal } from "./formats";
 
+const ITEM_NOUNS = { spot: "spot", zone: "area" } as const;
+
 /** "5 spots and 2 areas" */
-export function formatItemCounts(items: ItemReference[]): string {
+function formatItemCounts(items: ItemReference[]): string {
   const counts = countBy(items, ({ kind }) => kind);
-  return compact([
-    counts.spot && formatCount(counts.spot, "spot"),
-    counts.zone && formatCount(counts.zone, "area"),
-  ]).join(" and ");
+  return ITEM_KINDS.filter((kind) => counts[kind] > 0)
+    .map((kind) => formatCount(counts[kind], ITEM_NOUNS[kind]))
+    .join(" and ");
 }
 
 /** "5 spots and 2 areas are due" */
@@ -48,6 +55,7 @@ export const SKIN_CHECK_TEXT = {
   previousStep: "Previous step",
   finishEarly: "Finish",
   finishEarlyLabel: "Finish and skip the rest",
+  formatZoneHeading: (location: string): string => `${location}: wide photo`,
   zone: "Skin area",
   noPhotos: "No photos yet",
   overdue: "Overdue",
@@ -89,12 +97,20 @@ export const STEP_RESULT_TEXT = {
   },
 } as const;
 
+/** "You photographed 2 of 3 spots and 0 of 1 area." */
+export function formatPhotographedCounts(steps: SkinCheckStep[]): string {
+  const photographedSteps = steps.filter(({ outcome }) => outcome === "photographed");
+  if (photographedSteps.length === 0) return "You took no photos this time.";
+  const counts = countBy(steps, ({ kind }) => kind);
+  const photographedCounts = countBy(photographedSteps, ({ kind }) => kind);
+  const parts = ITEM_KINDS.filter((kind) => counts[kind] > 0).map(
+    (kind) => `${photographedCounts[kind] ?? 0} of ${formatCount(counts[kind], ITEM_NOUNS[kind])}`,
+  );
+  return `You photographed ${parts.join(" and ")}.`;
+}
+
 export const SKIN_CHECK_SUMMARY_TEXT = {
   title: "Skin check finished",
-  formatPhotographed: (photographed: ItemReference[], count: number): string =>
-    photographed.length === 0
-      ? "You took no photos this time."
-      : `You photographed ${photographed.length} of ${count}: ${formatItemCounts(photographed)}.`,
   groups: {
     photographed: "Photographed",
     selfChecked: "You looked, not measured",
@@ -106,33 +122,35 @@ export const SKIN_CHECK_SUMMARY_TEXT = {
   makeReport: "Make a report",
 } as const;
 
-export const FINDING_TEXT: Record<
-  FindingKind,
-  { formatTitle: (stepCount: number) => string; message: string }
-> = {
+const MAX_LISTED_NAME_COUNT = 3;
+
+/** "Temple, Calf, Chest 2 and 4 more" */
+export function formatNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ");
+  const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
+  return remainingCount > 0 ? `${listedNames} and ${remainingCount} more` : listedNames;
+}
+
+export const FINDING_TEXT: Record<FindingKind, { title: string; message: string }> = {
   changeMeasured: {
-    formatTitle: (count) => `Change measured in ${formatCount(count, "spot")}`,
-    message: "Take another photo to confirm, and consider seeing a clinician.",
+    title: "Change measured",
+    message: "Confirm it with a second photo, and consider seeing a clinician.",
   },
   attentionStanding: {
-    formatTitle: (count) =>
-      `${formatCount(count, "spot")} still ${count === 1 ? "needs" : "need"} attention`,
+    title: "Still needs attention",
     message: "A symptom or an earlier warning stands. Consider seeing a clinician.",
   },
-  marksUnanswered: {
-    formatTitle: (count) => `Marks to check in ${formatCount(count, "area")}`,
-    message: "Open the area to see whether they are new.",
-  },
+  marksUnanswered: { title: "Marks to check", message: "Open the area to see if they are new." },
   unmeasured: {
-    formatTitle: (count) => `${formatCount(count, "photo")} could not be measured`,
-    message: "A change could go unnoticed. Open the spot to see why, and take another.",
+    title: "Could not be measured",
+    message: "A change could go unnoticed. Open the spot to see why, and take another photo.",
   },
   sizeUnchecked: {
-    formatTitle: (count) => `Size not checked in ${formatCount(count, "spot")}`,
+    title: "Size not checked",
     message: "Growth could go unnoticed. Take another photo with more skin in view.",
   },
   zoneNotCompared: {
-    formatTitle: (count) => `${formatCount(count, "area")} not searched for new marks`,
+    title: "Not searched for new marks",
     message: "Open the area, and compare its photos by eye.",
   },
 };

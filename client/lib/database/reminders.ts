@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { calendarDaySchema } from "@/types/calendarDay";
+import { ITEM_KINDS } from "@/types/skinCheck";
 import { spotSchema } from "@/types/spot";
 
 import type { ReadHandle } from "./connection";
@@ -9,7 +10,7 @@ import { selectRecords, timestampColumn } from "./rows";
 const reminderSourceSchema = spotSchema
   .pick({ id: true, status: true, reminderMonths: true })
   .extend({
-    kind: z.enum(["spot", "zone"]),
+    kind: z.enum(ITEM_KINDS),
     selfCheckedAt: timestampColumn.nullable(),
     takenAt: timestampColumn,
     takenOn: calendarDaySchema,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+  ITEM_KINDS,
   type ItemReference,
   type SkinCheck,
   skinCheckSchema,
@@ -19,7 +20,7 @@ export const skinCheckStepRowSchema = storedStepSchema.extend({
 
 export const priorPhotoRowSchema = z.object({ photoId: z.uuid() });
 
-const itemReferenceSchema = z.object({ kind: z.enum(["spot", "zone"]), id: z.string() });
+const itemReferenceSchema = z.object({ kind: z.enum(ITEM_KINDS), id: z.string() });
 
 const selfCheckRowSchema = z
   .object({ selfCheckedAt: timestampColumn.nullable() })

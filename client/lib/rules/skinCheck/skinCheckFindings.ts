@@ -9,7 +9,7 @@ import type { ZoneOverview } from "@/types/zone";
 
 export interface Finding {
   kind: FindingKind;
-  stepCount: number;
+  steps: SkinCheckStep[];
 }
 
 /** Most important first. A standing warning and unanswered marks count with any outcome. */
@@ -24,11 +24,10 @@ export function listStepFindings(step: SkinCheckStep): FindingKind[] {
 
 /** Most important first, without the kinds that no step has. */
 export function summarizeFindings(steps: SkinCheckStep[]): Finding[] {
-  const kinds = steps.flatMap(listStepFindings);
   return FINDING_KINDS.map((kind) => ({
     kind,
-    stepCount: kinds.filter((stepKind) => stepKind === kind).length,
-  })).filter(({ stepCount }) => stepCount > 0);
+    steps: steps.filter((step) => listStepFindings(step).includes(kind)),
+  })).filter((finding) => finding.steps.length > 0);
 }
 
 /** The photographed spots, and any other spot of the check that needs attention. */

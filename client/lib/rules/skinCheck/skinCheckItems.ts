@@ -36,6 +36,10 @@ export function getItemRecord(item: SkinCheckItem): Spot | Zone {
   return item.kind === "spot" ? item.overview.spot : item.overview.zone;
 }
 
+export function getItemName(item: SkinCheckItem): string {
+  return item.kind === "spot" ? item.overview.spot.label : item.overview.zone.name;
+}
+
 /** Includes a spot that the free limit pauses, which the user can still look at. */
 export function isItemTracked(item: SkinCheckItem): boolean {
   return item.kind === "zone" || SPOT_STATUS_RULES[item.overview.spot.status].hasReminder;
