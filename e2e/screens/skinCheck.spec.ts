@@ -125,6 +125,17 @@ test("skin check with full storage", async ({ page, openApp, setSwitches, captur
   await captureScreen("skin-check-storage-full");
 });
 
+test("skin check whose only spot is archived", async ({ page, openApp, captureScreen }) => {
+  await openApp({ sample: "single", date: DUE_DATE });
+  await startCheck(page);
+
+  await pressButton(page, /^Left shoulder mole, /);
+  for (const name of ["More actions", "Archive", "Back"]) await pressButton(page, name);
+
+  await expect(page.getByText("Nothing to check yet")).toBeVisible();
+  await captureScreen("skin-check-nothing-to-check");
+});
+
 test("a spot that is added during a skin check joins it", async ({ page, openApp }) => {
   await openApp({ sample: "single", date: DUE_DATE });
   await startCheck(page);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { openCapture, pressShutter, waitForReview } from "@tests/setup/captureSteps";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { seedZone } from "@tests/setup/seedZones";
@@ -95,6 +96,18 @@ it("returns to the spot when it is already open, and adds no second copy", async
   await pressButton("Back");
 
   expect(await screen.findByRole("button", { name: "New spot" })).toBeOnTheScreen();
+});
+
+it("asks before it discards a photo that is in Review above the spot", async () => {
+  const { services } = await createServicesWithSpot();
+  renderApp(services);
+  await openCapture();
+  await pressShutter();
+  await waitForReview();
+
+  services.reminderScheduler.tapReminder(REMINDER_ID);
+
+  expect(await screen.findByText("Discard this photo?")).toBeOnTheScreen();
 });
 
 describe("a version 1 notification", () => {

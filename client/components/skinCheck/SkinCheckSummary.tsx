@@ -32,6 +32,7 @@ import {
   summarizeFindings,
 } from "@/lib/rules/skinCheck/skinCheckFindings";
 import { getItemName } from "@/lib/rules/skinCheck/skinCheckItems";
+import { getGroupPosition, type GroupPosition } from "@/lib/rules/spots/spotGroups";
 import type { FindingKind, SkinCheckStep, StepOutcome } from "@/types/skinCheck";
 
 import { ItemRow } from "./ItemRow";
@@ -41,7 +42,7 @@ const WARNING_FINDINGS: FindingKind[] = ["changeMeasured", "attentionStanding", 
 
 type SummaryItem =
   | { key: string; type: "heading"; outcome: StepOutcome; stepCount: number }
-  | { key: string; type: SkinCheckStep["kind"]; step: SkinCheckStep };
+  | { key: string; type: SkinCheckStep["kind"]; step: SkinCheckStep; groupPosition: GroupPosition };
 
 interface SkinCheckSummaryProps {
   steps: SkinCheckStep[];
@@ -141,7 +142,8 @@ function FindingNotice({ finding: { kind, steps } }: { finding: Finding }): Reac
 }
 
 function renderItem(item: SummaryItem): ReactElement {
-  if (item.type !== "heading") return <ItemRow item={item.step} />;
+  if (item.type !== "heading")
+    return <ItemRow item={item.step} groupPosition={item.groupPosition} />;
   const title = SKIN_CHECK_SUMMARY_TEXT.groups[item.outcome];
   return <ListHeading title={title} detail={formatDecimal(item.stepCount, 0)} />;
 }
@@ -155,7 +157,12 @@ function createGroupItems(steps: SkinCheckStep[], outcome: StepOutcome): Summary
   if (groupSteps.length === 0) return [];
   return [
     { key: outcome, type: "heading", outcome, stepCount: groupSteps.length },
-    ...groupSteps.map((step) => ({ key: step.key, type: step.kind, step })),
+    ...groupSteps.map((step, index) => ({
+      key: step.key,
+      type: step.kind,
+      step,
+      groupPosition: getGroupPosition(index, groupSteps.length),
+    })),
   ];
 }
 

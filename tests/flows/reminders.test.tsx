@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
+import { openSpot } from "@tests/setup/spotSteps";
 
 import { DUE_POLL_INTERVAL_MS } from "@/hooks/reminders/useDueRefresh";
 
@@ -17,4 +18,15 @@ it("counts a spot that becomes due while the app stays in the foreground", async
   await act(() => jest.advanceTimersByTimeAsync(DUE_POLL_INTERVAL_MS));
 
   expect(await screen.findByText("1 spot is due")).toBeOnTheScreen();
+});
+
+it("says on Spot detail that notifications are off", async () => {
+  const services = await createOnboardedServices();
+  services.reminderScheduler.permission.promptResult = "denied";
+  await seedSpot(services, { photos: [{}] });
+  renderApp(services);
+
+  await openSpot();
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
 });
