@@ -55,6 +55,10 @@ test("empty body map and the pin field", async ({ page, openApp, captureScreen }
 
   await page.getByRole("button", { name: /Move pin$/ }).click();
   await captureScreen("body-pin-sheet");
+
+  await page.getByTestId("sheet").getByRole("tab", { name: "Back" }).click();
+  await expect(page.getByText("This moves it from the front.")).toBeVisible();
+  await captureScreen("body-pin-sheet-other-side");
 });
 
 test("body map with no pins in one view", async ({ page, openApp, captureScreen }) => {

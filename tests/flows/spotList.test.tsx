@@ -1,5 +1,6 @@
 import { jest } from "@jest/globals";
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { updateSpotRow } from "@tests/builders/stubSpots";
 import { launchWithSpot, renderApp, waitForWrites } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 import { findSpotRow, openSpot, pressButton } from "@tests/setup/spotSteps";
@@ -117,6 +118,16 @@ describe("Needs attention", () => {
 
     expect((await screen.findAllByLabelText(TILE_NAME)).length).toBeLessThan(20);
   });
+});
+
+it("says on the row that a remeasurement lowered a warning", async () => {
+  await launchWithSpot({}, ({ services, spotId }) =>
+    updateSpotRow(services, spotId, {
+      remeasuredWarning: { level: "elevated", takenOn: "2027-02-10" },
+    }),
+  );
+
+  expect(await findSpotRow()).toHaveAccessibleName(/Was Elevated before remeasuring/);
 });
 
 it("searches active and archived spots", async () => {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { DateAnomalyNotice } from "@/components/photos/DateAnomalyNotice";
 import { ScaleConflictNotice } from "@/components/photos/ScaleConflictNotice";
+import { RemeasuredWarningNotice } from "@/components/remeasurement/RemeasuredWarningNotice";
 import { LogSymptomsSheet } from "@/components/symptoms/LogSymptomsSheet";
 import { SymptomBanner } from "@/components/symptoms/SymptomBanner";
 import { SymptomsCard } from "@/components/symptoms/SymptomsCard";
@@ -38,6 +39,7 @@ export function SpotSummary({ detail, onOpenPhoto }: SpotSummaryProps): ReactEle
 
   return (
     <>
+      {!isRemoved && <RemeasuredWarningNotice spot={spot} />}
       {!isRemoved && <RestrictionNotice overview={detail} />}
       {baseline && laterPhoto && (
         <PhotoPair
