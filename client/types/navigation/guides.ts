@@ -1,3 +1,5 @@
+import type { GuideTopic } from "@/types/guide";
+
 export type GuidesParamList = {
-  Guide: { topic: "disclaimer" | "measurements" | "photos" | "whatToLookFor" };
+  Guide: { topic: GuideTopic };
 };
