@@ -17,6 +17,6 @@ export const GUIDES: Record<GuideTopic, Guide> = {
 };
 
 export const GUIDE_TEXT = {
-  pictureNote: "The pictures are computer-drawn examples. Real spots vary far more.",
+  pictureNote: "These pictures are drawn. Real spots vary far more.",
   moreGuides: "More guides",
 } as const;

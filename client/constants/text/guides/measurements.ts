@@ -22,7 +22,7 @@ export const MEASUREMENTS_GUIDE: Guide = {
     {
       icon: "maximize-2",
       title: "Area",
-      body: "How much larger or smaller the outline is than in the baseline. A change of 10% is moderate, and 20% is elevated. That is less than the eye notices.",
+      body: "How much larger or smaller the outline is than in the baseline. A change of 10% is moderate, and 20% is elevated.",
       pictures: [
         { name: "growthBaseline", caption: "Baseline", description: "A spot with its outline" },
         {

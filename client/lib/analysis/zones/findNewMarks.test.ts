@@ -63,3 +63,9 @@ it("rejects a dark point in a lock of hair that was not there", () => {
 
   expect(isNewAtCenter(getPlainSkin, getHair)).toBe(false);
 });
+
+it("rejects a faint minimum on the body's outline", () => {
+  const getOutline: Pattern = (x) => (x > 34 ? 1 : 0);
+
+  expect(isNewAtCenter(getOutline, (x, y) => getOutline(x, y) + getMark(x, y) / 2)).toBe(false);
+});

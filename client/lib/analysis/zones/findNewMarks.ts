@@ -10,6 +10,7 @@ import {
   createMarkSite,
   hasEarlierMark,
   measureMismatch,
+  measureRingRange,
   measureStrength,
   type MarkSite,
 } from "./markSite";
@@ -17,6 +18,8 @@ import { isMarkOnSkin, type PreparedZonePhoto } from "./prepareZonePhoto";
 
 /** About a pale freckle. Fainter marks come and go with the light and the focus. */
 const MIN_STRENGTH = 0.07;
+/** The shaded rim of a body before a light wall has faint minima beside a far stronger edge. */
+const MIN_STRENGTH_PER_RING_RANGE = 0.4;
 /** Blur, glare and foreshortening leave an old mark more than this fraction of its strength. */
 const MAX_EARLIER_FRACTION = 0.35;
 /** A mark must keep this fraction in the difference of the photos, which a shadow's edge cancels. */
@@ -61,6 +64,7 @@ export function isNewMark(site: MarkSite, tolerancePx: number): boolean {
   const difference = measureStrength((x, y) => sampleLater(x, y) - sampleEarlier(x, y), radius);
   return (
     strength >= MIN_STRENGTH &&
+    strength >= MIN_STRENGTH_PER_RING_RANGE * measureRingRange(site) &&
     difference >= MIN_DIFFERENCE_FRACTION * strength &&
     !hasEarlierMark(site, MAX_EARLIER_FRACTION * strength, tolerancePx) &&
     strength >= MIN_STRENGTH_PER_MISMATCH * measureMismatch(site)

@@ -60,12 +60,15 @@ export function createMarkSite(
 export function measureStrength(
   sample: SiteSampler,
   radius: number,
-  [x, y]: Point = [0, 0],
+  offset: Point = [0, 0],
 ): number {
-  const ring = RING_DIRECTIONS.map(([cosine, sine]) =>
-    sample(x + radius * cosine, y + radius * sine),
-  );
-  return getRingContrast(sample(x, y), ring);
+  return getRingContrast(sample(...offset), sampleRing(sample, radius, offset));
+}
+
+/** The range of the lightness on the mark's ring in the later photo. It is large beside an edge. */
+export function measureRingRange({ radius, sampleLater }: MarkSite): number {
+  const ring = sampleRing(sampleLater, radius, [0, 0]);
+  return Math.max(...ring) - Math.min(...ring);
 }
 
 /** Whether a mark of at least `minStrength` lay within `tolerancePx` in the earlier photo. */
@@ -101,6 +104,10 @@ export function measureMismatch({ radius, sampleEarlier, sampleLater }: MarkSite
     residuals.map((residual) => Math.abs(residual - offset)),
     MISMATCH_PERCENTILE,
   );
+}
+
+function sampleRing(sample: SiteSampler, radius: number, [x, y]: Point): number[] {
+  return RING_DIRECTIONS.map(([cosine, sine]) => sample(x + radius * cosine, y + radius * sine));
 }
 
 function getDirections(count: number): Point[] {
