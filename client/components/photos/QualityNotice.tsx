@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -11,19 +12,27 @@ interface QualityNoticeProps {
   photo: TimelinePhoto;
   /** The screen also shows the reasons of `photo.attention`, which are then not repeated. */
   isLevelShown: boolean;
+  /** Known only from the pixels, so a stored photo omits it. */
+  isOverexposed?: boolean;
 }
 
 /**
  * Names the problems that Capture would have hinted at. The spot's size in the frame is judged
  * without the baseline's, because advice to match it would hide growth.
  */
-export function QualityNotice({ photo, isLevelShown }: QualityNoticeProps): ReactElement | null {
+export function QualityNotice({
+  photo,
+  isLevelShown,
+  isOverexposed,
+}: QualityNoticeProps): ReactElement | null {
+  const hints = compact([
+    isOverexposed && ("tooBright" as const),
+    ...getQualityHints(photo.measurement),
+  ]);
   const shownReasons = (isLevelShown && photo.attention?.reasons) || [];
-  const [firstText, ...otherTexts] = listQualityProblems(
-    photo,
-    getQualityHints(photo.measurement),
-    shownReasons,
-  ).map(getQualityProblemText);
+  const [firstText, ...otherTexts] = listQualityProblems(photo, hints, shownReasons).map(
+    getQualityProblemText,
+  );
   if (firstText === undefined) return null;
 
   return (

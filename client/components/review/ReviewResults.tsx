@@ -44,7 +44,11 @@ export function ReviewResults({ review, onChangeSpot }: ReviewResultsProps): Rea
       {isCorrectionCroppedOut(edits) && (
         <Notice tone="warning" message={REVIEW_TEXT.correctionOutsideCrop} />
       )}
-      <QualityNotice photo={photo} isLevelShown={isLevelKnown} />
+      <QualityNotice
+        photo={photo}
+        isLevelShown={isLevelKnown}
+        isOverexposed={review.measuredDraft?.isOverexposed}
+      />
       <PhotoFixNotice
         photo={photo}
         baseline={baseline}
@@ -79,7 +83,7 @@ export function ReviewResults({ review, onChangeSpot }: ReviewResultsProps): Rea
           message={REVIEW_TEXT.firstPhotoMessage}
         />
       )}
-      {review.isSkinPlain && (
+      {review.measuredDraft?.isSkinPlain && (
         <Notice
           icon="zoom-out"
           title={REVIEW_TEXT.plainSkinTitle}

@@ -39,7 +39,6 @@ export interface Review extends PhotoEditing {
   baseline: TimelinePhoto | null;
   /** Null until the photo is measured. */
   preview: DraftPreview | null;
-  isSkinPlain: boolean;
   baselineOffer: BaselineOffer | null;
   currentSymptoms: SymptomKind[];
   isSaving: boolean;
@@ -126,7 +125,6 @@ export function useReview(draft: PhotoDraft, currentDetail: SpotDetail): Review 
     setEditorKind,
     baseline: detail.baseline,
     preview: newPhoto && previewDraft(detail, newPhoto, { isPro, now: clock.getNow() }),
-    isSkinPlain: measuredDraft?.isSkinPlain ?? false,
     baselineOffer,
     currentSymptoms: detail.currentSymptoms,
     isSaving: saveMutation.isPending || saveMutation.isSuccess,

@@ -3,7 +3,7 @@ import { editStoredPhoto, seedImportedSpot } from "@tests/setup/photoOperations"
 import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
 
-import { getEquivalentRadius } from "@/lib/geometry/polygon";
+import { getCentroid, getEquivalentRadius } from "@/lib/geometry/polygon";
 import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { listPhotoPaths } from "@/lib/operations/storage/files";
@@ -91,6 +91,24 @@ it("keeps a tapped neighbor through a crop that centers it", async () => {
 
   const [{ measurement }] = await loadPhotos(spot.id);
   expect(measurement.areaRatio / tapped.measurement.areaRatio).toBeCloseTo(4, 0);
+});
+
+describe("a tap on a neighboring spot", () => {
+  const scene = { neighborSpot: { centerMm: [-5, -4], diameterMm: 3 } };
+  const correction = { kind: "tap", seedPoint: [-0.25, -0.2] };
+  const NEIGHBOR_MATCHER = [expect.closeTo(0.25, 1), expect.closeTo(0.3, 1)];
+
+  it.each([
+    ["the baseline carries over to its follow-ups", 0],
+    ["a follow-up is kept", 1],
+  ])("in %s", async (_name, index) => {
+    const { spot, photos } = await seedImportedSpot(services, [scene, { ...scene, noiseSeed: 2 }]);
+
+    await editStoredPhoto(services, photos[index].id, { correction });
+
+    const [, { measurement }] = await loadPhotos(spot.id);
+    expect(getCentroid(measurement.contour)).toEqual(NEIGHBOR_MATCHER);
+  });
 });
 
 it("makes an older photo the baseline once a trace makes it usable", async () => {

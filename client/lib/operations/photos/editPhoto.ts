@@ -3,6 +3,7 @@ import { v4 as createUuid } from "uuid";
 
 import { runRead, runTransaction } from "@/lib/database/connection";
 import { selectPhoto } from "@/lib/database/photos";
+import { getCentroid, getDistanceToPolygon } from "@/lib/geometry/polygon";
 import {
   type DraftSource,
   type MeasuredDraft,
@@ -20,11 +21,14 @@ import {
 import { enqueueWrite } from "@/lib/operations/storage/writeQueue";
 import { hasUsablePhoto } from "@/lib/rules/photos/baseline";
 import { getStoredEdits } from "@/lib/rules/photos/storedEdits";
+import { convertToCropPoint, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
 import { AppError } from "@/types/errors";
+import type { Point } from "@/types/geometry";
 import type { AnalyzedPhoto, EncodedPhoto } from "@/types/photo";
 import type { PhotoEdits } from "@/types/photoEdits";
 import type { CoreServices, FileStore } from "@/types/services";
 
+import { reseedFollowUps } from "./reseedFollowUps";
 import {
   planRevision,
   replacePhotos,
@@ -99,7 +103,11 @@ export async function editPhoto(
   }
 
   const photo = applyDraft(storedPhoto, editable, draft);
-  const edited = { ...stored, photos: replacePhotos(stored.photos, [photo]) };
+  const otherSpotPoint =
+    photo.id === stored.spot.baselinePhotoId ? findOtherSpot(storedPhoto, editable, draft) : null;
+  const reseededPhotos =
+    otherSpotPoint === null ? [] : await reseedFollowUps(services, stored.photos, otherSpotPoint);
+  const edited = { ...stored, photos: replacePhotos(stored.photos, [photo, ...reseededPhotos]) };
   const hasBecomeUsable = !hasUsablePhoto([storedPhoto]) && hasUsablePhoto([photo]);
   const revision = await planRevision(
     services,
@@ -130,6 +138,19 @@ export async function editPhoto(
     const replacedPaths = difference(listPhotoPaths(storedPhoto), listPhotoPaths(photo));
     await deleteUnreferencedFiles(fileStore, replacedPaths);
   });
+}
+
+/** The center, in the stored square, of a new contour that lies outside the stored one. */
+function findOtherSpot(
+  storedPhoto: AnalyzedPhoto,
+  editable: EditablePhoto,
+  { edits, analysis }: MeasuredDraft,
+): Point | null {
+  const { contour } = analysis.measurement;
+  if (contour.length === 0) return null;
+  const shotPoint = convertToShotPoint(getCentroid(contour), edits.crop);
+  const point = convertToCropPoint(shotPoint, editable.edits.crop);
+  return getDistanceToPolygon(point, storedPhoto.measurement.contour) > 0 ? point : null;
 }
 
 /** A new square gets new paths. A square that was edited without a shot becomes the shot. */

@@ -3,6 +3,7 @@ import { isEqual } from "es-toolkit";
 import { THUMBNAIL_SIZE_PX } from "@/constants/thresholds";
 import { fitCoinCircleAsync } from "@/lib/analysis/coin/fitCoinCircle";
 import { decodeJpeg } from "@/lib/analysis/decodeJpeg";
+import { isSpotOverexposed } from "@/lib/analysis/image/clipping";
 import { measurePhotoAsync } from "@/lib/analysis/measurePhoto";
 import { proposeCropAsync } from "@/lib/analysis/proposeCrop";
 import { hasSkinPattern } from "@/lib/analysis/quality/skinPattern";
@@ -31,6 +32,8 @@ const COIN_IMAGE_SIZE_PX = 512;
 
 export interface DraftSource {
   spotId: string;
+  /** Of a saved photo. */
+  photoId?: string;
   /** Uncropped. */
   shot: LoadedImage;
   /** A saved photo's files. They are used while the crop stays, so that no pixel changes. */
@@ -45,12 +48,14 @@ export interface MeasuredDraft {
   cropFraction: number;
   /** A usable first photo has no scale, and too little skin pattern for later ones to align on. */
   isSkinPlain: boolean;
+  /** A first photo's skin saturates a channel. A comparison reports that for a follow-up. */
+  isOverexposed: boolean;
 }
 
 /** Applies `edits` to the uncropped `shot` and measures the result. Nothing is stored. */
 export async function measureDraft(
   services: CoreServices,
-  { spotId, shot, storedSquare }: DraftSource,
+  { spotId, photoId, shot, storedSquare }: DraftSource,
   edits: PhotoEdits,
 ): Promise<MeasuredDraft> {
   const { crop, scaleMark } = edits;
@@ -64,22 +69,22 @@ export async function measureDraft(
   const sizeReference = getSizeReference(scaleMark, crop);
   const analysis = await analyzePhoto(services, {
     spotId,
+    photoId,
     thumbnailJpeg: encodedPhoto.thumbnailJpeg,
     correction: getCropCorrection(edits),
     sizeReference,
   });
-  const isSkinPlain =
-    analysis.baselinePhotoId === null &&
-    sizeReference === null &&
-    isPhotoUsable(analysis) &&
-    !hasSkinPattern(decodeJpeg(encodedPhoto.thumbnailJpeg), analysis.measurement);
+  const { measurement } = analysis;
+  const isUsableFirstPhoto = analysis.baselinePhotoId === null && isPhotoUsable(analysis);
+  const image = isUsableFirstPhoto ? decodeJpeg(encodedPhoto.thumbnailJpeg) : null;
   const draft = {
     edits,
     encodedPhoto,
     analysis,
     sizeReference,
     cropFraction: crop.fraction,
-    isSkinPlain,
+    isSkinPlain: image !== null && sizeReference === null && !hasSkinPattern(image, measurement),
+    isOverexposed: image !== null && isSpotOverexposed(image, measurement.contour),
   };
   return { ...draft, edits: { ...edits, correction: await simplifyCorrection(draft) } };
 }

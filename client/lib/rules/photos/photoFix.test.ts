@@ -12,7 +12,7 @@ function buildPhoto(measurement = {}, comparison = null) {
     },
     comparison: comparison && {
       comparability: 0.9,
-      overexposure: 0,
+      overexposure: "none",
       isScaleVerified: true,
       ...comparison,
     },
@@ -27,6 +27,7 @@ it.each([
   ["no spot", buildPhoto({ contourConfidence: 0, areaRatio: 0 }, UNALIGNED), "trace"],
   ["an unaligned photo", buildPhoto({}, UNALIGNED), "crop"],
   ["a distant spot", buildPhoto({ contourConfidence: 0.3, areaRatio: 0.005 }, UNALIGNED), "crop"],
+  ["an overexposed photo", buildPhoto({}, { overexposure: "followUp" }), null],
   ["a dark photo", buildPhoto({ contourConfidence: 0.3, luminance: 20 }, UNALIGNED), null],
 ])("returns the fix for %s", (_name, photo, expectedFix) => {
   expect(getPhotoFix(photo, buildPhoto())).toBe(expectedFix);

@@ -1,5 +1,5 @@
 import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
-import { isPhotoUsable } from "@/lib/rules/attention/usability";
+import { getUnusableCauses } from "@/lib/rules/attention/usability";
 import type { CheckedPhoto } from "@/types/photo";
 
 import { isUsableAsBaseline } from "./baseline";
@@ -17,7 +17,9 @@ export function getPhotoFix(
   if (!isUsableAsBaseline(tracedPhoto)) return null;
 
   const isCompared = comparison !== null && baseline !== null && isUsableAsBaseline(baseline);
-  const isMismatched = isCompared && !(comparison.isScaleVerified && isPhotoUsable(photo));
+  const isMismatched =
+    isCompared &&
+    (!comparison.isScaleVerified || getUnusableCauses(photo).includes("notComparable"));
   const isTooFar =
     isMismatched &&
     measurement.areaRatio > 0 &&

@@ -8,7 +8,7 @@ import { convertToCropPoint } from "./shotCoordinates";
 /** In crop widths. A point on the edge can land outside it after a round trip through the shot. */
 const EDGE_TOLERANCE = 1e-6;
 
-function isInsideCrop(point: Point): boolean {
+export function isInsideCrop(point: Point): boolean {
   return point.every((value) => value >= -EDGE_TOLERANCE && value <= 1 + EDGE_TOLERANCE);
 }
 
