@@ -6,7 +6,7 @@ import { getEquivalentRadius } from "@/lib/geometry/polygon";
 import { getRadialProfile } from "@/lib/geometry/radialProfile";
 import type { Point } from "@/types/geometry";
 
-import { findCheapestCycle } from "../math/cheapestCycle";
+import { findMinimumCostCycle } from "../math/minimumCostCycle";
 import { getRayCosts, MAX_SHIFT, SHIFT_COUNT, SHIFT_STEP } from "./edgeCosts";
 import type { PigmentMaps } from "./pigmentMaps";
 import { listSpotIndices, PATCH_CENTER, type RegisteredPair } from "./registerPair";
@@ -23,12 +23,12 @@ const FLEXIBLE_STEP_PENALTY = 0.03;
 /** A flexible path follows notches, but also hair and glare, so it must match this much better. */
 const MAX_FLEXIBLE_MISMATCH_RATIO = 0.6;
 /** The edge is expected between the two contours, give or take this much log radius. */
-const CONTOUR_MARGIN = 0.12;
+const CONTOUR_MARGIN = 0.08;
 /** Per log radius beyond that margin, where an ink mark or a dark core can imitate the edge. */
 const OUTLIER_PENALTY = 2;
 
 /** Beyond either limit the follow-up does not show the baseline's edge within reach. */
-const MAX_MISMATCH = 0.6;
+const MAX_MISMATCH = 0.4;
 const MAX_SATURATED_SHARE = 0.2;
 
 export interface EdgeDisplacement {
@@ -60,7 +60,7 @@ export function measureEdgeDisplacement(
   );
 
   const [stiff, flexible] = [STIFF_STEP_PENALTY, FLEXIBLE_STEP_PENALTY].map((penalty) => {
-    const path = findCheapestCycle(rows, penalty * contrast);
+    const path = findMinimumCostCycle(rows, penalty * contrast);
     return { path, mismatch: meanBy(range(RAY_COUNT), (ray) => rows[ray][path[ray]]) / contrast };
   });
   const { path, mismatch } =

@@ -27,7 +27,7 @@ export function getClippedChannels(
   });
 }
 
-/** A high mean luminance alone is harmless; a clipped channel hides the light that the spot is in. */
+/** A high mean luminance alone loses no color; a clipped channel hides the light that the spot is in. */
 export function isSpotOverexposed(image: RgbaImage, contour: Point[]): boolean {
   return getClippedChannels(image, contour).includes(true);
 }

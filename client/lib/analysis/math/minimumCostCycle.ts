@@ -5,7 +5,7 @@ const OVERLAP_FRACTION = 0.25;
  * Chooses one column in each of a circle of `rows`, to minimize the chosen costs plus `stepPenalty`
  * for each column between the choices of neighboring rows.
  */
-export function findCheapestCycle(rows: Float32Array[], stepPenalty: number): number[] {
+export function findMinimumCostCycle(rows: Float32Array[], stepPenalty: number): number[] {
   const overlap = Math.ceil(OVERLAP_FRACTION * rows.length);
   const unrolled = [...rows.slice(-overlap), ...rows, ...rows.slice(0, overlap)];
   const columnCount = rows[0].length;
@@ -14,7 +14,7 @@ export function findCheapestCycle(rows: Float32Array[], stepPenalty: number): nu
 
   const origins = unrolled.map((costs) => {
     const origin = columns.slice();
-    // One sweep in each direction finds the cheapest origin of every column.
+    // One sweep in each direction finds the lowest-cost origin of every column.
     for (let column = 1; column < columnCount; column++) {
       if (totals[column - 1] + stepPenalty >= totals[column]) continue;
       totals[column] = totals[column - 1] + stepPenalty;
