@@ -27,18 +27,19 @@ import type { SkinCheckActions } from "@/hooks/skinCheck/useSkinCheckActions";
 import { useToast } from "@/hooks/ui/useToast";
 import {
   type Finding,
+  getFindingSeverity,
   listReportSpotIds,
   sortStepsByUrgency,
   summarizeFindings,
 } from "@/lib/rules/skinCheck/skinCheckFindings";
 import { getItemName } from "@/lib/rules/skinCheck/skinCheckItems";
 import { getGroupPosition, type GroupPosition } from "@/lib/rules/spots/spotGroups";
-import type { FindingKind, SkinCheckStep, StepOutcome } from "@/types/skinCheck";
+import type { SkinCheckStep, StepOutcome } from "@/types/skinCheck";
 
 import { ItemRow } from "./ItemRow";
 
 const OUTCOMES: StepOutcome[] = ["photographed", "selfChecked", "skipped"];
-const WARNING_FINDINGS: FindingKind[] = ["changeMeasured", "attentionStanding", "marksUnanswered"];
+const SEVERITY_TONES = { elevated: "error", moderate: "warning", none: "info" } as const;
 
 type SummaryItem =
   | { key: string; type: "heading"; outcome: StepOutcome; stepCount: number }
@@ -130,11 +131,12 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
   );
 }
 
-function FindingNotice({ finding: { kind, steps } }: { finding: Finding }): ReactElement {
+function FindingNotice({ finding }: { finding: Finding }): ReactElement {
+  const { kind, steps } = finding;
   const { title, message } = FINDING_TEXT[kind];
   return (
     <Notice
-      tone={WARNING_FINDINGS.includes(kind) ? "warning" : "info"}
+      tone={SEVERITY_TONES[getFindingSeverity(finding)]}
       title={`${title}: ${formatNames(steps.map(getItemName))}`}
       message={message}
     />

@@ -50,7 +50,13 @@ function SpotResult({
   const advice = isRetakeAdvised(step)
     ? ATTENTION_TEXT.warningAdvice
     : STEP_RESULT_TEXT.repeatedWarningAdvice;
-  return <Notice tone="warning" title={title} message={`${reasonText} ${advice}`} />;
+  return (
+    <Notice
+      tone={attention.level === "elevated" ? "error" : "warning"}
+      title={title}
+      message={`${reasonText} ${advice}`}
+    />
+  );
 }
 
 function ZoneResult({ overview }: { overview: ZoneOverview }): ReactElement | null {

@@ -12,7 +12,7 @@ import { addDays, addMonths, subDays } from "date-fns";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { listSpots } from "@/lib/operations/spots/listSpots";
 import { searchZone } from "@/lib/operations/zones/searchZone";
-import { summarizeFindings } from "@/lib/rules/skinCheck/skinCheckFindings";
+import { getFindingSeverity, summarizeFindings } from "@/lib/rules/skinCheck/skinCheckFindings";
 
 import { loadSkinCheck } from "./loadSkinCheck";
 import { finishSkinCheck, updateSkinCheck } from "./saveSkinCheck";
@@ -94,6 +94,19 @@ describe("the findings", () => {
     await seedPhoto(services, temple.spotId, photo);
 
     expect(await listFindingKinds()).toEqual([kind]);
+  });
+
+  it.each([
+    ["elevated", GROWTH],
+    ["moderate", { scene: { areaGrowthPct: 14 } }],
+    ["none", TOO_DARK],
+  ])("have severity=%s for such a photo", async (severity, photo) => {
+    await startCheck(services);
+
+    await seedPhoto(services, temple.spotId, photo);
+
+    const findings = summarizeFindings((await loadProgress(services)).steps);
+    expect(findings.map(getFindingSeverity)).toEqual([severity]);
   });
 
   it("keep a change whose confirming photo could not be measured", async () => {

@@ -7,6 +7,8 @@ import { FINDING_KINDS, type FindingKind, type SkinCheckStep } from "@/types/ski
 import type { SpotOverview } from "@/types/spotViews";
 import type { ZoneOverview } from "@/types/zone";
 
+const WARNING_KINDS: FindingKind[] = ["changeMeasured", "attentionStanding", "marksUnanswered"];
+
 export interface Finding {
   kind: FindingKind;
   steps: SkinCheckStep[];
@@ -28,6 +30,13 @@ export function summarizeFindings(steps: SkinCheckStep[]): Finding[] {
     kind,
     steps: steps.filter((step) => listStepFindings(step).includes(kind)),
   })).filter((finding) => finding.steps.length > 0);
+}
+
+/** That of its most urgent step, where a symptom ranks as elevated. A missing result has none. */
+export function getFindingSeverity({ kind, steps }: Finding): "elevated" | "moderate" | "none" {
+  if (!WARNING_KINDS.includes(kind)) return "none";
+  const ranks = steps.map((step) => getUrgencyRank(getStepUrgency(step)));
+  return ranks.includes(getUrgencyRank("elevated")) ? "elevated" : "moderate";
 }
 
 /** The photographed spots, and any other spot of the check that needs attention. */
