@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
-import type { IconName } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { GUIDES, type GuideTopic } from "@/constants/text/guides";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
 
-const GUIDE_ROWS: { topic: GuideTopic; icon: IconName }[] = [
-  { topic: "whatToLookFor", icon: "eye" },
-  { topic: "photos", icon: "camera" },
-  { topic: "measurements", icon: "activity" },
-  { topic: "disclaimer", icon: "shield" },
+const GUIDE_TOPICS: GuideTopic[] = [
+  "whatToLookFor",
+  "photos",
+  "skinAreas",
+  "measurements",
+  "disclaimer",
 ];
 
 export function AboutSection(): ReactElement {
@@ -20,10 +20,10 @@ export function AboutSection(): ReactElement {
 
   return (
     <SectionCard title={SETTINGS_TEXT.aboutSection} isList>
-      {GUIDE_ROWS.map(({ topic, icon }) => (
+      {GUIDE_TOPICS.map((topic) => (
         <ListRow
           key={topic}
-          icon={icon}
+          icon={GUIDES[topic].icon}
           title={GUIDES[topic].title}
           onPress={() => navigation.navigate("Guide", { topic })}
         />
