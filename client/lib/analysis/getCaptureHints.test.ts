@@ -27,6 +27,15 @@ it.each<[Partial<SkinScene>, LiveHint[]]>([
   expect(getSceneHints(scene)).toEqual(expected);
 });
 
+it("returns tooBright for a clipped red channel at a normal luminance", () => {
+  const image = renderSkin({}, 96);
+  const data = image.data.map((level, index) =>
+    index % 4 === 0 ? Math.min(255, 1.4 * level) : level,
+  );
+
+  expect(getCaptureHints({ ...image, data }, null)).toEqual(["tooBright"]);
+});
+
 it("orders light before framing before focus", () => {
   expect(getSceneHints({ exposure: 2, offset: [0.2, 0], blur: 0.015 })).toEqual([
     "tooBright",

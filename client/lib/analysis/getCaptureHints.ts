@@ -8,9 +8,10 @@ import type { Point } from "@/types/geometry";
 
 import { detectSpot, FAST_SCHEDULE } from "./contour/detectSpot";
 import type { Detection } from "./contour/refineContour";
-import { getLumaFrame } from "./quality/lumaFrame";
+import { isSpotOverexposed } from "./image/clipping";
 import { getMean } from "./image/statistics";
 import { getDistanceHint } from "./quality/distanceHint";
+import { getLumaFrame } from "./quality/lumaFrame";
 import { getLightHint } from "./quality/qualityHints";
 import { getSharpness } from "./quality/sharpness";
 import { runSteps } from "./steps";
@@ -32,11 +33,14 @@ function getDirectionHint([x, y]: Point): DirectionHint {
   return y < 0.5 ? "moveUp" : "moveDown";
 }
 
-function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
+/** Null when the spot is too small to resolve, or outside the frame. */
+function findVisibleContour(image: RgbaImage): Point[] | null {
   const detection = runSteps(detectSpot(image, { schedule: FAST_SCHEDULE }));
-  // A spot that cannot be seen is either too small to resolve or outside the frame.
-  if (detection === null || !isVisibleSpot(detection)) return ["noSpot"];
-  const { contour } = detection;
+  return detection !== null && isVisibleSpot(detection) ? detection.contour : null;
+}
+
+function getFramingHints(contour: Point[] | null, baselineAreaRatio: number | null): LiveHint[] {
+  if (contour === null) return ["noSpot"];
   const hints: LiveHint[] = [];
   if (getCenterOffset(contour) > MAX_CENTER_OFFSET)
     hints.push(getDirectionHint(getCentroid(contour)));
@@ -50,9 +54,11 @@ function getFramingHints(image: RgbaImage, baselineAreaRatio: number | null): Li
  */
 export function getCaptureHints(image: RgbaImage, baselineAreaRatio: number | null): LiveHint[] {
   const luma = getLumaFrame(image);
+  const contour = findVisibleContour(image);
+  const isOverexposed = contour !== null && isSpotOverexposed(image, contour);
   return compact<LiveHint | false | null>([
-    getLightHint(getMean(luma.data)),
-    ...getFramingHints(image, baselineAreaRatio),
+    getLightHint(getMean(luma.data)) ?? (isOverexposed && "tooBright"),
+    ...getFramingHints(contour, baselineAreaRatio),
     getSharpness(luma) < MIN_SHARPNESS && "holdStill",
   ]);
 }
