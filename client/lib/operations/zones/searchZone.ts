@@ -45,13 +45,14 @@ export async function searchZone(
   const { database } = services;
   const initialPhotos = await runRead(database, (reader) => selectZonePhotos(reader, zoneId));
   const pendingPhotos = initialPhotos.filter(({ searchStatus }) => searchStatus === "pending");
+  let reportedCount: number | null = null;
 
   for (const [pendingIndex, photo] of pendingPhotos.entries()) {
     function reportFraction(fraction: number): void {
-      onProgress?.({
-        completedCount: Math.floor((pendingIndex + fraction) * STEPS_PER_PHOTO),
-        totalCount: pendingPhotos.length * STEPS_PER_PHOTO,
-      });
+      const completedCount = Math.floor((pendingIndex + fraction) * STEPS_PER_PHOTO);
+      if (completedCount === reportedCount) return;
+      reportedCount = completedCount;
+      onProgress?.({ completedCount, totalCount: pendingPhotos.length * STEPS_PER_PHOTO });
     }
 
     reportFraction(0);
