@@ -12,6 +12,7 @@ import { QueryState } from "@/components/ui/QueryState";
 import { ScreenLayout } from "@/components/ui/ScreenLayout";
 import { CardsSkeleton } from "@/components/ui/Skeleton";
 import { VirtualList } from "@/components/ui/VirtualList";
+import { GUIDES } from "@/constants/text/guides";
 import { ZONE_LIST_TEXT } from "@/constants/text/zones";
 import { ZONE_SUGGESTION_TEXT } from "@/constants/text/zoneSuggestions";
 import { SPACING } from "@/constants/theme";
@@ -49,6 +50,11 @@ function NoZones(): ReactElement {
           icon="plus"
           label={ZONE_LIST_TEXT.addZone}
           onPress={() => navigation.navigate("NewZone")}
+        />
+        <Button
+          variant="text"
+          label={GUIDES.skinAreas.title}
+          onPress={() => navigation.navigate("Guide", { topic: "skinAreas" })}
         />
       </EmptyState>
     </ScreenLayout>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { HeaderSubtitle } from "@/components/header/HeaderSubtitle";
 import { ActionMenu, type MenuAction } from "@/components/ui/ActionMenu";
 import { IconButton } from "@/components/ui/IconButton";
+import { GUIDES } from "@/constants/text/guides";
 import { SHARE_TEXT } from "@/constants/text/share";
 import { ZONE_TEXT } from "@/constants/text/zones";
 import { useSharePhoto } from "@/hooks/share/useSharePhoto";
@@ -57,6 +58,11 @@ export function ZoneMenu({ detail, photoActions }: ZoneMenuProps): ReactElement 
       label: ZONE_TEXT.changeDate,
       icon: "calendar",
       onPress: photoActions.onChangeDate,
+    },
+    {
+      label: GUIDES.skinAreas.title,
+      icon: "help-circle",
+      onPress: () => navigation.navigate("Guide", { topic: "skinAreas" }),
     },
     photoActions && {
       label: ZONE_TEXT.deletePhoto,
