@@ -10,8 +10,6 @@ import type { Metric } from "./getMetrics";
 const LANDMARK_TOLERANCE = 0.015;
 const MARK_TOLERANCE = 0.025;
 
-type ZoneMetric = Omit<Metric, "unit"> & { unit: "percent" | "count" };
-
 /** The values of one pair, whose mean over a group is the metric. */
 const MEASURES = {
   aligned: ({ isAligned }) => [toPercent(isAligned)],
@@ -38,7 +36,7 @@ const TARGETS: [group: string, measure: keyof typeof MEASURES, target: Metric["t
   ["different-area", "aligned", ["≤", 0]],
 ];
 
-export function getZoneMetrics(results: ZonePairResult[]): ZoneMetric[] {
+export function getZoneMetrics(results: ZonePairResult[]): Metric[] {
   return TARGETS.map(([group, measure, target]) => {
     const values = results.filter((result) => result.group === group).flatMap(MEASURES[measure]);
     const unit = measure === "false marks per pair" ? "count" : "percent";

@@ -65,7 +65,7 @@ export const PHOTOS_GUIDE: Guide = {
     {
       icon: "image",
       title: "Bring in older photos",
-      body: "If you already have photos of a spot, open it and choose Import older photos. Check each date and outline, and you can see change today.",
+      body: "If you already have photos of a spot, open it and choose Import photos from its menu. Check each date and outline, and you can see change today.",
     },
   ],
 };

@@ -29,7 +29,7 @@ function getError(matches: CellMatches | null, expected: PointMatch): number {
   return getPointDistance(applyAffine(affine, expected.later), expected.earlier);
 }
 
-/** Moves each pixel of the earlier photo to where `getSource` names it. */
+/** Aligns the earlier photo with a copy whose pixel (x, y) comes from `getSource(x, y)`. */
 function alignWithRemapped(getSource: (x: number, y: number) => Point): CellMatches | null {
   const { width, height, data } = buildZonePhoto({});
   const image: RgbaImage = { width, height, data: new Uint8Array(data.length) };

@@ -9,7 +9,7 @@ import type { PreparedZonePhoto } from "./prepareZonePhoto";
 
 /** Growth from a wrong seed dies out within a few cells, so trying one costs little. */
 const MAX_SEED_COUNT = 8;
-/** Above what growth on unrelated skin reaches. */
+/** Twice the most that growth on unrelated skin was seen to reach. */
 const MIN_REGION_EVIDENCE = 20;
 
 /**
