@@ -1,6 +1,6 @@
 import { xor } from "es-toolkit";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -16,11 +16,13 @@ const PRESETS: { preset: ReportPreset; icon: IconName }[] = [
   { preset: "needsAttention", icon: "alert-circle" },
   { preset: "everything", icon: "layers" },
 ];
+/** At the default text size. Larger text stacks the cards. */
 const MIN_CARD_WIDTH = 132;
 
 /** A preset is checked while the selected spots are exactly its own. */
 export function ReportPresets({ selection }: { selection: ReportSelection }): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { playSelection } = useHaptics();
 
   return (
@@ -41,7 +43,13 @@ export function ReportPresets({ selection }: { selection: ReportSelection }): Re
               playSelection();
               selection.setSpotIds(spotIds);
             }}
-            style={[styles.card, { backgroundColor: isChecked ? colors.accent : colors.surface }]}
+            style={[
+              styles.card,
+              {
+                flexBasis: MIN_CARD_WIDTH * fontScale,
+                backgroundColor: isChecked ? colors.accent : colors.surface,
+              },
+            ]}
           >
             <Icon name={icon} color={isChecked ? "onAccent" : "accent"} />
             <View>
@@ -63,7 +71,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   card: {
     flexGrow: 1,
-    flexBasis: MIN_CARD_WIDTH,
+    flexShrink: 1,
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
