@@ -1,3 +1,5 @@
+import { uniqBy } from "es-toolkit";
+
 import { DOCUMENT_TEXT } from "@/constants/text/reportDocument";
 
 import { type Block, listSpotIds } from "./layout/blocks";
@@ -35,11 +37,13 @@ export function layoutPages(content: ReportContent): Page[] {
 
   // The page numbers in the summary depend on the layout, but do not change it.
   const pages = layoutDocument(getPageNumbers(layoutDocument(new Map())));
-  const pagedSpotIds = new Set(pagedSpots.map(({ detail }) => detail.spot.id));
+  const lastPages = new Set(
+    pagedSpots.map(({ detail }) =>
+      pages.findLast((page) => listSpotIds(page).includes(detail.spot.id)),
+    ),
+  );
   return pages.map((page) =>
-    listSpotIds(page).some((spotId) => pagedSpotIds.has(spotId))
-      ? addWritingLines(page, getContentHeight(content.paperSize))
-      : page,
+    lastPages.has(page) ? addWritingLines(page, getContentHeight(content.paperSize)) : page,
   );
 }
 
@@ -100,8 +104,10 @@ function appendSections(
   ];
 }
 
+/** Maps the id of each spot to its first page. */
 function getPageNumbers(pages: Page[]): Map<string, number> {
-  return new Map(
-    pages.flatMap((page, index) => listSpotIds(page).map((spotId) => [spotId, index + 1] as const)),
+  const entries = pages.flatMap((page, index) =>
+    listSpotIds(page).map((spotId) => [spotId, index + 1] as const),
   );
+  return new Map(uniqBy(entries, ([spotId]) => spotId));
 }

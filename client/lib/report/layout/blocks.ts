@@ -9,7 +9,7 @@ export interface Block {
   content: Markup;
   /** An upper bound of the printed height. */
   height: number;
-  /** The spots whose section starts in this block, for the page references of the summary. */
+  /** The spots whose heading is in this block, which locates their pages. */
   spotIds?: string[];
 }
 

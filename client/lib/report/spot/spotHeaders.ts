@@ -37,11 +37,12 @@ export function createSpotHeader(detail: SpotDetail): Block {
 }
 
 export function createContinuationHeader(detail: SpotDetail): Block {
-  return joinBlocks("spot-header", [
+  const header = joinBlocks("spot-header", [
     { ...createSpotNumber(detail), height: HEADING_NUMBER_WIDTH },
     createUserTextBlock(detail.spot.label, "subheading", HEADING_WIDTH - CHIP_COLUMN_WIDTH),
     createTextBlock(DOCUMENT_TEXT.continued, "caption", CHIP_COLUMN_WIDTH),
   ]);
+  return { ...header, spotIds: [detail.spot.id] };
 }
 
 export function createCardHeader(detail: SpotDetail, width: number): Block {

@@ -135,6 +135,12 @@ describe("history", () => {
     expect(renderSpotHtml({ notes: "§\n".repeat(500) }).match(/§/g)).toHaveLength(500);
   });
 
+  it("rules lines for the clinician only on the last page of a spot", () => {
+    const { html } = renderReport(buildReportContent([{ notes: "§\n".repeat(40) }]));
+
+    expect(splitPages(html).map((page) => page.includes("writing-line"))).toEqual([false, true]);
+  });
+
   it("collapses consecutive blank lines to one", () => {
     expect(renderSpotHtml({ notes: `first${"\r\n".repeat(400)}last` })).toContain("first\n\nlast");
   });
