@@ -43,17 +43,25 @@ describe("framing", () => {
   });
 });
 
-it("outlines the spot that the user tapped in the baseline", async () => {
-  const scene = { neighborSpot: { centerMm: [-5, -4], diameterMm: 3 } };
-  const { spot, baseline } = await seedImportedSpot(services, [scene]);
-  await editStoredPhoto(services, baseline.id, {
-    correction: { kind: "tap", seedPoint: [-0.25, -0.2] },
-  });
+it.each([0, 1.5])(
+  "outlines the spot that was tapped in the baseline after a turn of %d",
+  async (rotationRadians) => {
+    const scene = { neighborSpot: { centerMm: [-5, -4], diameterMm: 3 } };
+    const { spot, baseline } = await seedImportedSpot(services, [scene]);
+    await editStoredPhoto(services, baseline.id, {
+      correction: { kind: "tap", seedPoint: [-0.25, -0.2] },
+    });
 
-  await importFile(services, spot.id, await renderSkinJpeg({ ...scene, noiseSeed: 2 }), 0);
+    await importFile(
+      services,
+      spot.id,
+      await renderSkinJpeg({ ...scene, rotationRadians, noiseSeed: 2 }),
+      0,
+    );
 
-  expect((await loadSpotDetail(services, spot.id)).urgency).toBe("low");
-});
+    expect((await loadSpotDetail(services, spot.id)).urgency).toBe("low");
+  },
+);
 
 it("compares with the first usable photo when the oldest is too dark", async () => {
   const scenes = [{ exposure: 0.08 }, {}, { areaGrowthPct: 30 }];

@@ -1,9 +1,7 @@
 import { isEqual, uniqWith } from "es-toolkit";
 
-import { MIN_CONTOUR_CONFIDENCE } from "@/constants/thresholds";
-import { invertAlignment, transformPoint } from "@/lib/analysis/alignment/transform";
 import { getPointDistance } from "@/lib/geometry/points";
-import { getCentroid, getDistanceToPolygon } from "@/lib/geometry/polygon";
+import { getCentroid } from "@/lib/geometry/polygon";
 import { getSourceHash } from "@/lib/operations/photos/shots";
 import { readSpotWithPhotos } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { assertNotDuplicate } from "@/lib/rules/photoImport/duplicates";
@@ -13,19 +11,19 @@ import {
   getCropLimits,
   getFollowUpCropFraction,
 } from "@/lib/rules/review/crop";
-import { convertToCropPoint, convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
-import type { Alignment, ContourCorrection } from "@/types/analysis";
-import type { Point } from "@/types/geometry";
-import type { AnalyzedPhoto, Photo } from "@/types/photo";
+import { convertToShotPoint } from "@/lib/rules/review/shotCoordinates";
+import type { Photo } from "@/types/photo";
 import type { Crop } from "@/types/photoEdits";
 import type { CoreServices } from "@/types/services";
 
+import { type DraftSource, type MeasuredDraft, proposeSpotCrop } from "./measureDraft";
 import {
-  type DraftSource,
-  type MeasuredDraft,
-  measureDraft,
-  proposeSpotCrop,
-} from "./measureDraft";
+  type FollowUpSource,
+  getAlignment,
+  hasClearContour,
+  measureCrop,
+  measureSameSpot,
+} from "./measureSameSpot";
 
 /** In crop widths. A crop that would change by less is not worth another measurement. */
 const CROP_TOLERANCE = 0.1;
@@ -44,8 +42,7 @@ export interface DraftProposal {
   sourceHash: string | null;
 }
 
-interface FollowUp extends DraftSource {
-  baseline: AnalyzedPhoto;
+interface FollowUp extends FollowUpSource {
   origin: DraftOrigin;
 }
 
@@ -131,56 +128,6 @@ async function matchBaselineField(
 
   const draft = await measureSameSpot(services, followUp, matchedCrop, center);
   return getAlignment(draft) === null ? trial : draft;
-}
-
-/**
- * Outlines the spot that the baseline outlines. Alignment says where that is. Without one, it is
- * expected at `knownPoint` of the shot, or else at the same position in the frame.
- */
-async function measureSameSpot(
-  services: CoreServices,
-  followUp: FollowUp,
-  crop: Crop,
-  knownPoint?: Point,
-): Promise<MeasuredDraft> {
-  const automatic = await measureCrop(services, followUp, crop);
-  const { contour, seedPoint } = followUp.baseline.measurement;
-  if (contour.length === 0) return automatic;
-
-  const alignment = getAlignment(automatic);
-  const baselinePoint = seedPoint ?? getCentroid(contour);
-  const unalignedPoint = knownPoint ? convertToCropPoint(knownPoint, crop) : baselinePoint;
-  const point = alignment
-    ? transformPoint(invertAlignment(alignment), baselinePoint)
-    : unalignedPoint;
-  const isInContour = getDistanceToPolygon(point, automatic.analysis.measurement.contour) === 0;
-  if (seedPoint === null && isInContour) return automatic;
-
-  const baselineCorrection = followUp.baseline.edits?.correction;
-  const correction: ContourCorrection = {
-    ...(baselineCorrection?.kind === "tap" && baselineCorrection),
-    kind: "tap",
-    seedPoint: convertToShotPoint(point, crop),
-  };
-  const seeded = await measureDraft(services, followUp, { crop, correction, scaleMark: null });
-  const isSeedTrusted = seedPoint !== null && alignment === null && hasClearContour(seeded);
-  return getAlignment(seeded) !== null || isSeedTrusted ? seeded : automatic;
-}
-
-function measureCrop(
-  services: CoreServices,
-  source: DraftSource,
-  crop: Crop,
-): Promise<MeasuredDraft> {
-  return measureDraft(services, source, { crop, correction: null, scaleMark: null });
-}
-
-function getAlignment({ analysis }: MeasuredDraft): Alignment | null {
-  return analysis.comparison?.alignment ?? null;
-}
-
-function hasClearContour({ analysis }: MeasuredDraft): boolean {
-  return analysis.measurement.contourConfidence >= MIN_CONTOUR_CONFIDENCE;
 }
 
 function areCropsSimilar(first: Crop, second: Crop): boolean {
