@@ -22,9 +22,13 @@ const STIFF_STEP_PENALTY = 0.18;
 const FLEXIBLE_STEP_PENALTY = 0.03;
 /** A flexible path follows notches, but also hair and glare, so it must match this much better. */
 const MAX_FLEXIBLE_MISMATCH_RATIO = 0.6;
-/** The edge is expected between the two contours, give or take this much log radius. */
-const CONTOUR_MARGIN = 0.08;
-/** Per log radius beyond that margin, where an ink mark or a dark core can imitate the edge. */
+/**
+ * The edge is expected between the two contours, within these margins of log radius. The outer one
+ * admits 38% of growth that a loose contour does not show.
+ */
+const INNER_MARGIN = 0.08;
+const OUTER_MARGIN = 0.16;
+/** Per log radius beyond a margin, where an ink mark or a dark core can imitate the edge. */
 const OUTLIER_PENALTY = 2;
 
 /** Beyond either limit the follow-up does not show the baseline's edge within reach. */
@@ -98,8 +102,8 @@ function penalizeOutliers(
   contourShift: number,
   contrast: number,
 ): Float32Array {
-  const minShift = Math.min(0, contourShift) - CONTOUR_MARGIN;
-  const maxShift = Math.max(0, contourShift) + CONTOUR_MARGIN;
+  const minShift = Math.min(0, contourShift) - INNER_MARGIN;
+  const maxShift = Math.max(0, contourShift) + OUTER_MARGIN;
   return costs.map((cost, column) => {
     const shift = (column - MAX_SHIFT) * SHIFT_STEP;
     return cost + OUTLIER_PENALTY * contrast * Math.max(0, minShift - shift, shift - maxShift);
