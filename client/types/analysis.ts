@@ -24,6 +24,8 @@ export const contourCorrectionSchema = z.discriminatedUnion("kind", [
     seedPoint: pointSchema,
     /** Counts the repeated taps, each of which selects the next candidate outline. */
     candidateIndex: z.int().min(0).optional(),
+    /** The app repeated the baseline's tap, so the user did not choose this contour. */
+    isInherited: z.boolean().optional(),
   }),
   z.object({ kind: z.literal("trace"), contour: z.array(pointSchema) }),
 ]);

@@ -56,9 +56,11 @@ export async function reanalyzePhotos(
   return results;
 }
 
-/** A tap that the app placed itself, to select the baseline's spot, has no `candidateIndex`. */
+/** A tap that the app placed to select the baseline's spot is inherited, or has no `candidateIndex`. */
 export function isChosenByTap(correction: ContourCorrection | null | undefined): boolean {
-  return correction?.kind === "tap" && correction.candidateIndex !== undefined;
+  return (
+    correction?.kind === "tap" && correction.candidateIndex !== undefined && !correction.isInherited
+  );
 }
 
 /** Loads `photo` for a comparison. An outdated measurement is replaced, but not stored. */
