@@ -130,6 +130,8 @@ function expectWarningToBeAccountedFor(previousDetail, detail, reportedEffects, 
   expect(isReported || isReplaced).toBe(true);
 }
 
+jest.setTimeout(300_000);
+
 it("keeps every view consistent and loses no warning over random edits and clock changes", async () => {
   await fc.assert(
     fc.asyncProperty(

@@ -4,8 +4,9 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { GUIDES, type GuideTopic } from "@/constants/text/guides";
+import { GUIDES } from "@/constants/text/guides";
 import { SETTINGS_TEXT } from "@/constants/text/settings";
+import type { GuideTopic } from "@/types/guide";
 
 const GUIDE_TOPICS: GuideTopic[] = [
   "whatToLookFor",

@@ -5,9 +5,9 @@ import { type RecordMutation, RECORDS_KEY, useRecordMutation } from "@/hooks/app
 import { loadSpotDetail } from "@/lib/operations/spotDetail/loadSpotDetail";
 import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { listSpots } from "@/lib/operations/spots/listSpots";
-import { createSpot, type SpotChanges, updateSpot } from "@/lib/operations/spots/saveSpot";
+import { type SpotChanges, updateSpot } from "@/lib/operations/spots/saveSpot";
 import { getBodyRegion } from "@/lib/rules/body/bodyRegions";
-import type { BodyPin, SpotFormValues } from "@/types/spot";
+import type { BodyPin } from "@/types/spot";
 import type { SpotDetail, SpotOverview } from "@/types/spotViews";
 
 /** Active and archived spots, oldest first. */
@@ -22,11 +22,6 @@ export function useSpotDetail(spotId: string): UseQueryResult<SpotDetail> {
     queryKey: [RECORDS_KEY, "spots", spotId],
     queryFn: () => loadSpotDetail(services, spotId),
   });
-}
-
-/** Resolves to the new spot's id. */
-export function useCreateSpot(): RecordMutation<SpotFormValues, string> {
-  return useRecordMutation(createSpot);
 }
 
 export function useUpdateSpot(spotId: string): RecordMutation<SpotChanges> {

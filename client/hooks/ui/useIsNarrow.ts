@@ -1,16 +1,9 @@
 import { useWindowDimensions } from "react-native";
 
-import { SIZES } from "@/constants/theme";
-
 const MIN_REGULAR_WIDTH = 370;
 
 /** True on a small phone, and on any phone whose text size leaves as little room. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
-}
-
-/** The side of a list row's thumbnail. */
-export function useThumbnailSize(): number {
-  return useIsNarrow() ? SIZES.thumbnailNarrow : SIZES.thumbnail;
 }

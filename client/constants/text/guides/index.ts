@@ -6,8 +6,6 @@ import { PHOTOS_GUIDE } from "./photos";
 import { SKIN_AREAS_GUIDE } from "./skinAreas";
 import { WHAT_TO_LOOK_FOR_GUIDE } from "./whatToLookFor";
 
-export type { GuideTopic };
-
 export const GUIDES: Record<GuideTopic, Guide> = {
   whatToLookFor: WHAT_TO_LOOK_FOR_GUIDE,
   photos: PHOTOS_GUIDE,
