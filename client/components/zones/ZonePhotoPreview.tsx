@@ -67,8 +67,10 @@ export function ZonePhotoPreview({ detail, draft, capture }: ZonePhotoPreviewPro
           setIsPickerOpen={setIsPickerOpen}
           onChange={capture.setDate}
         />
-        {!isSaving && <DateOrderNotice draft={draft} latestPhoto={detail.latestPhoto} />}
       </ScrollView>
+      {!isSaving && saveError === null && (
+        <DateOrderNotice draft={draft} latestPhoto={detail.latestPhoto} />
+      )}
       {hasErrorCode(saveError, "photoDuplicate") ? (
         <Notice
           tone="error"

@@ -90,7 +90,7 @@ function formatLostMarks(markCount: number): string {
 }
 
 export const ZONE_CAPTURE_TEXT = {
-  followUpTip: "Match the pose, distance and light of the earlier photo.",
+  followUpTip: "Match the earlier pose, distance and light.",
   previewLabel: "The new photo",
   previewTip: "Check that the skin is sharp and evenly lit.",
   retake: "Retake",
