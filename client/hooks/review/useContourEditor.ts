@@ -83,7 +83,11 @@ export function useContourEditor(target: DraftTarget, edits: PhotoEdits): Contou
         REPEAT_TAP_DISTANCE * viewport.crop.get().fraction;
     setCorrection(
       isRepeated
-        ? { ...attempt, candidateIndex: (attempt.candidateIndex ?? -1) + 1 }
+        ? {
+            kind: "tap",
+            seedPoint: attempt.seedPoint,
+            candidateIndex: (attempt.candidateIndex ?? -1) + 1,
+          }
         : { kind: "tap", seedPoint, candidateIndex: 0 },
     );
   }

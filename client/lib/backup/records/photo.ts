@@ -18,6 +18,7 @@ const editsSchema = z.object({
         kind: z.literal("tap"),
         seedPoint: backupPoint,
         candidateIndex: z.int().min(0).optional(),
+        isInherited: z.boolean().optional(),
       }),
       z.object({ kind: z.literal("trace"), contour: z.array(backupPoint) }),
     ])

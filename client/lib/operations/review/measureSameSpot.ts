@@ -48,6 +48,7 @@ export async function measureSameSpot(
     ...(baselineCorrection?.kind === "tap" && baselineCorrection),
     kind: "tap",
     seedPoint: convertToShotPoint(point, crop),
+    isInherited: true,
   };
   const seeded = await measureDraft(services, followUp, { crop, correction, scaleMark: null });
   const isSeedTrusted =
