@@ -17,7 +17,7 @@ import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SpotsScreen } from "@/screens/SpotsScreen";
 import type { TabParamList } from "@/types/navigation/app";
 
-import { HeaderTitle } from "./HeaderTitle";
+import { HeaderTitle } from "@/components/header/HeaderTitle";
 import { TabBarBackground } from "./TabBarBackground";
 
 const Tab = createBottomTabNavigator<TabParamList>();

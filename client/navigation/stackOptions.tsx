@@ -4,7 +4,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { COMMON_TEXT } from "@/constants/text/common";
 import { BACK_LABEL } from "@/constants/text/navigation";
 
-import { HeaderTitle } from "./HeaderTitle";
+import { HeaderTitle } from "@/components/header/HeaderTitle";
 import type { RouteOptions } from "./routeTable";
 
 /**

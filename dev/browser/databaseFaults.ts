@@ -7,8 +7,8 @@ import { useSwitches } from "./switchStore";
 
 const SLOW_READ_DELAY_MS = 600;
 const PAUSE_POLL_INTERVAL_MS = 50;
-/** The launch reads neither table, so the `reads` switch leaves the first screen reachable. */
-const CONTENT_READ_PATTERN = /\bFROM (spots|reports)\b/;
+/** Leaves out the existence check of the launch, so the first screen stays reachable. */
+const CONTENT_READ_PATTERN = /(?<!SELECT 1 )\bFROM (spots|reports)\b/;
 
 async function applyReadFault(): Promise<void> {
   while (useSwitches.getState().reads === "paused") await delay(PAUSE_POLL_INTERVAL_MS);

@@ -159,7 +159,7 @@ test("free report", async ({ page, openApp, captureScreen }) => {
 
 test("too many photos for one report", async ({ page, openApp, reloadApp, captureScreen }) => {
   await openApp({ sample: "full" });
-  await expect(page.getByText("Left shoulder mole")).toBeVisible();
+  await expect(page.getByText("Left shoulder mole").first()).toBeVisible();
   await cloneOldestPreviewSpot(page, 100);
   await reloadApp({ sample: "keep" });
 

@@ -5,6 +5,7 @@ import { CONFIRMING_CONTROL } from "@tests/setup/revisionControl";
 import { createOnboardedServices, prepareNewPhoto, seedSpot } from "@tests/setup/seedData";
 import { answerCurrentStep, startCheck } from "@tests/setup/skinCheckSteps";
 import { renderSkinJpeg } from "@tests/setup/skinImages";
+import { subDays } from "date-fns";
 
 import { generateRecoveryKey } from "@/lib/backup/recoveryKey";
 import { upsertReport } from "@/lib/database/reports";
@@ -22,7 +23,8 @@ import { deleteSpot } from "@/lib/operations/spots/deleteSpot";
 import { deleteVisit, saveVisit } from "@/lib/operations/visits/visits";
 import { deleteZone, deleteZonePhoto } from "@/lib/operations/zones/deleteZone";
 import { setSpotLocation, trackSpot } from "@/lib/operations/zones/locateSpot";
-import { saveZonePhoto } from "@/lib/operations/zones/saveZonePhoto";
+import { updateZone } from "@/lib/operations/zones/saveZone";
+import { saveZonePhoto, setZonePhotoDate } from "@/lib/operations/zones/saveZonePhoto";
 import { createCenteredCrop } from "@/lib/rules/review/crop";
 
 import { cloneServices, maskNewIds, readDeviceState } from "./deviceState";
@@ -148,6 +150,9 @@ const OPERATIONS = {
       },
       fixture.location,
     ),
+  setZonePhotoDate: (services) =>
+    setZonePhotoDate(services, fixture.location.zonePhotoId, subDays(TEST_NOW, 9)),
+  updateZone: (services) => updateZone(services, fixture.location.zoneId, { reminderMonths: 1 }),
   deleteZonePhoto: (services) => deleteZonePhoto(services, fixture.location.zonePhotoId),
   importPickedPhoto: (services) => importFile(services, fixture.spotId, fixture.importedJpeg, 0),
   saveVisit: (services) =>

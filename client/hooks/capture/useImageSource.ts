@@ -17,6 +17,7 @@ export interface AcquiredImage {
   source: Photo["source"];
   /** Null for an imported file that has no usable date. */
   takenAt: Date | null;
+  isDateFromFileName?: boolean;
   /** Null for an import. */
   captureSettings: CaptureSettings | null;
 }
