@@ -23,28 +23,50 @@ async function readExifDateTime(photo: PickedPhoto): Promise<PickedPhoto> {
   return { ...photo, exifDateTime: exif?.DateTimeOriginal ?? null };
 }
 
-/** expo-image-picker returns no EXIF in a browser. */
+/**
+ * In a browser, expo-image-picker returns no EXIF, and rejects a whole selection for one file whose
+ * type is unknown.
+ */
 export function addExifDateTime(photoPicker: PhotoPicker): PhotoPicker {
   return {
     async pickPhoto() {
       const photo = await photoPicker.pickPhoto();
       return photo && readExifDateTime(photo);
     },
-    async pickPhotos(selectionLimit) {
-      return Promise.all((await photoPicker.pickPhotos(selectionLimit)).map(readExifDateTime));
+    async pickPhotos() {
+      const files = await chooseFiles({ accept: "image/*", multiple: true });
+      return Promise.all(files.map((file) => readExifDateTime(createPickedPhoto(file))));
     },
   };
 }
 
+function createPickedPhoto(file: File): PickedPhoto {
+  const uri = URL.createObjectURL(file);
+  return {
+    uri,
+    width: 0,
+    height: 0,
+    fileName: file.name,
+    exifDateTime: null,
+    deleteCopy: () => blobUriFiles.deleteFile(uri),
+  };
+}
+
+async function chooseFiles(
+  attributes: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file" }, attributes);
+  await new Promise((resolve) => {
+    input.addEventListener("change", resolve);
+    input.addEventListener("cancel", resolve);
+    input.click();
+  });
+  return Array.from(input.files ?? []);
+}
+
 export const fileInputPicker: DocumentPicker = {
   async pickFile() {
-    const input = Object.assign(document.createElement("input"), { type: "file" });
-    await new Promise((resolve) => {
-      input.addEventListener("change", resolve);
-      input.addEventListener("cancel", resolve);
-      input.click();
-    });
-    const file = input.files?.[0];
+    const file = (await chooseFiles()).at(0);
     return file ? createFakeFileReader(new Uint8Array(await file.arrayBuffer())) : null;
   },
 };
