@@ -4,16 +4,11 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { getSearchText } from "@/constants/text/marks";
 import { DISCARD_PHOTO_TEXT } from "@/constants/text/review";
-import {
-  type AcquiredImage,
-  type PhotoSource,
-  useImageSource,
-} from "@/hooks/capture/useImageSource";
+import { type PhotoSource, useImageSource } from "@/hooks/capture/useImageSource";
 import { useExclusiveAction } from "@/hooks/ui/useExclusiveAction";
 import { useHaptics } from "@/hooks/ui/useHaptics";
 import { useToast } from "@/hooks/ui/useToast";
 import { useUnsavedWorkGuard } from "@/hooks/ui/useUnsavedWorkGuard";
-import type { ImportDate } from "@/lib/rules/photoImport/photoImport";
 import type { RootScreenProps } from "@/types/navigation";
 import type { LoadedImage } from "@/types/services";
 import type { ZoneDetail } from "@/types/zone";
@@ -62,7 +57,7 @@ export function useZoneCapture(): ZoneCapture {
   const image = draft?.image;
   useEffect(() => () => image?.releaseMemory(), [image]);
 
-  const photoSource = useImageSource((acquired: AcquiredImage & Partial<ImportDate>) => {
+  const photoSource = useImageSource((acquired) => {
     saving.reset();
     setDraft({
       ...pick(acquired, ["image", "takenAt", "isDateFromFileName"]),
