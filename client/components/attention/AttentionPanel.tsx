@@ -22,7 +22,12 @@ interface AttentionPanelProps {
   children?: ReactNode;
 }
 
-export function AttentionPanel({ attention, photo, hasAdvice, children }: AttentionPanelProps): ReactElement {
+export function AttentionPanel({
+  attention,
+  photo,
+  hasAdvice,
+  children,
+}: AttentionPanelProps): ReactElement {
   return (
     <SectionCard
       title={SPOT_DETAIL_TEXT.attentionTitle}
@@ -65,7 +70,9 @@ export function AttentionReasons({
           {getReasonText(reason)}
         </AppText>
       ))}
-      {hasAdvice && isWarning(attention) && <AppText variant="smallStrong">{warningAdvice}</AppText>}
+      {hasAdvice && isWarning(attention) && (
+        <AppText variant="smallStrong">{warningAdvice}</AppText>
+      )}
       {hasAdvice && attention.status === "baselineOnly" && (
         <AppText variant="smallStrong">{ATTENTION_TEXT.baselineAdvice}</AppText>
       )}

@@ -21,7 +21,11 @@ export function SpotsEmptyState({
 
   if (filter === "search") {
     return (
-      <EmptyState illustration="spots" title={SPOT_LIST_TEXT.noMatchTitle} message={SPOT_LIST_TEXT.noMatchMessage} />
+      <EmptyState
+        illustration="spots"
+        title={SPOT_LIST_TEXT.noMatchTitle}
+        message={SPOT_LIST_TEXT.noMatchMessage}
+      />
     );
   }
   if (filter === "archived") {

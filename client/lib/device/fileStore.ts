@@ -76,7 +76,7 @@ export function createFileStore(): FileStore {
     listFiles: async () => (dataDirectory.exists ? listRelativePaths(dataDirectory.uri) : []),
     getTotalByteCount: async () => (dataDirectory.exists ? (dataDirectory.size ?? 0) : 0),
 
- async clearCache() {
+    async clearCache() {
       deleteIfExists(getPrivateDirectory("temporary"));
       for (const name of LIBRARY_CACHE_NAMES) deleteIfExists(new Directory(Paths.cache, name));
       await Image.clearDiskCache();

@@ -49,7 +49,7 @@ export interface FileStore {
   /** The paths of all files, in every subdirectory. A name without a dot is a directory. */
   listFiles(): Promise<string[]>;
   getTotalByteCount(): Promise<number>;
- /** Deletes what the camera, pickers, manipulator, printer and interrupted writers left behind. */
+  /** Deletes what the camera, pickers, manipulator, printer and interrupted writers left behind. */
   clearCache(): Promise<void>;
   /** Occupies enough space for one transaction, unless it already does. */
   reserveSpace(): Promise<void>;

@@ -1,7 +1,8 @@
 import {
   buildCircleContour,
   buildDiscImage,
-type Disc, type Rgb,
+  type Disc,
+  type Rgb,
   SKIN_COLOR,
 } from "@tests/builders/discImages";
 
