@@ -49,11 +49,11 @@ export function paintPores({ viewport, melanin, redness, sheen }: Surface, seed:
     const center = pickPointInCell(getRandom, PORE_CELL_MM, column, row);
     const radiusMm = getRandom(0.08, 0.17);
     // A pore under one pixel is spread over a pixel, with the same total density.
-    const reachMm = max(radiusMm, viewport.mmPerPx);
-    const density = getRandom(0.04, 0.2) * (radiusMm / reachMm) ** 2;
+    const extentMm = max(radiusMm, viewport.mmPerPx);
+    const density = getRandom(0.04, 0.2) * (radiusMm / extentMm) ** 2;
 
-    visitPixelsNear(viewport, center, reachMm, (index, x, y) => {
-      const coverage = getSmoothStep(reachMm, 0, sqrt(x * x + y * y));
+    visitPixelsNear(viewport, center, extentMm, (index, x, y) => {
+      const coverage = getSmoothStep(extentMm, 0, sqrt(x * x + y * y));
       melanin[index] += density * coverage;
       redness[index] += 0.5 * density * coverage;
       sheen[index] *= 1 - coverage;
@@ -80,16 +80,16 @@ function paintStrand(surface: Surface, getRandom: Random, root: Point, heading: 
   const lengthMm = getRandom(2, MAX_HAIR_LENGTH_MM);
   const bendRadians = getRandom(-1.1, 1.1);
   const radiusMm = getRandom(0.025, 0.045);
-  const reachMm = max(radiusMm, viewport.mmPerPx);
-  const density = (getRandom(0.08, 0.3) * radiusMm) / reachMm;
-  const stepCount = ceil((2 * lengthMm) / reachMm);
+  const extentMm = max(radiusMm, viewport.mmPerPx);
+  const density = (getRandom(0.08, 0.3) * radiusMm) / extentMm;
+  const stepCount = ceil((2 * lengthMm) / extentMm);
   const position: Point = [...root];
 
   for (let step = 0; step < stepCount; step++) {
     const progress = step / stepCount;
     const strength = density * clampUnit(1.6 * (1 - progress));
-    visitPixelsNear(viewport, position, reachMm, (index, x, y) => {
-      const coverage = strength * getSmoothStep(reachMm, 0, sqrt(x * x + y * y));
+    visitPixelsNear(viewport, position, extentMm, (index, x, y) => {
+      const coverage = strength * getSmoothStep(extentMm, 0, sqrt(x * x + y * y));
       melanin[index] += 0.6 * coverage;
       relief[index] -= 0.5 * coverage;
     });

@@ -38,8 +38,8 @@ export function paintSpot(surface: Surface, scene: SkinScene, centerMm: Point): 
   const globules = createTexture(getRandom, pixelSize, { featureMm: 0.22, amplitude: 0.075 });
   const network = createTexture(getRandom, pixelSize, { featureMm: 0.085, amplitude: 0.065 });
 
-  const reachMm = radiusMm * (max(...shape.radii) + HALO_WIDTH) + viewport.mmPerPx;
-  visitPixelsNear(viewport, centerMm, reachMm, (index, xMm, yMm) => {
+  const extentMm = radiusMm * (max(...shape.radii) + HALO_WIDTH) + viewport.mmPerPx;
+  visitPixelsNear(viewport, centerMm, extentMm, (index, xMm, yMm) => {
     const x = xMm / radiusMm;
     const y = yMm / radiusMm;
     const distance = sqrt(x * x + y * y);

@@ -40,17 +40,17 @@ export function projectToPixels(viewport: Viewport, [xMm, yMm]: Point): Point {
 export function visitPixelsNear(
   viewport: Viewport,
   centerMm: Point,
-  reachMm: number,
+  extentMm: number,
   visitPixel: (index: number, xMm: number, yMm: number) => void,
 ): void {
   const { width, height, mmPerPx, cosine, sine } = viewport;
   const [centerX, centerY] = projectToPixels(viewport, centerMm);
-  const reachPx = reachMm / mmPerPx;
-  const left = max(0, ceil(centerX - reachPx));
-  const right = min(width - 1, floor(centerX + reachPx));
-  const bottom = min(height - 1, floor(centerY + reachPx));
+  const extentPx = extentMm / mmPerPx;
+  const left = max(0, ceil(centerX - extentPx));
+  const right = min(width - 1, floor(centerX + extentPx));
+  const bottom = min(height - 1, floor(centerY + extentPx));
 
-  for (let y = max(0, ceil(centerY - reachPx)); y <= bottom; y++) {
+  for (let y = max(0, ceil(centerY - extentPx)); y <= bottom; y++) {
     const downMm = (y - centerY) * mmPerPx;
     for (let x = left; x <= right; x++) {
       const rightMm = (x - centerX) * mmPerPx;
@@ -59,15 +59,15 @@ export function visitPixelsNear(
   }
 }
 
-/** Visits each cell of a grid on the skin that lies within `reachMm` of the frame. */
+/** Visits each cell of a grid on the skin that lies within `extentMm` of the frame. */
 export function visitCells(
   viewport: Viewport,
   cellMm: number,
-  reachMm: number,
+  extentMm: number,
   visitCell: (column: number, row: number) => void,
 ): void {
   const { width, height, mmPerPx, originX, originY } = viewport;
-  const marginPx = (reachMm + cellMm) / mmPerPx;
+  const marginPx = (extentMm + cellMm) / mmPerPx;
   const farthestPx = Math.hypot(max(originX, width - originX), max(originY, height - originY));
   const limit = ceil(((farthestPx + marginPx) * mmPerPx) / cellMm);
 

@@ -58,7 +58,7 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
   const spotIds = listReportSpotIds(steps);
 
   // Leaves first, because this screen shows the start of a new check once the stored one is gone.
-  function finish(): void {
+  function handleDone(): void {
     navigation.goBack();
     finishCheck().catch(showError);
   }
@@ -68,7 +68,7 @@ export function SkinCheckSummary({ steps, actions }: SkinCheckSummaryProps): Rea
       <Button
         variant={spotIds.length > 0 ? "outline" : "filled"}
         label={COMMON_TEXT.done}
-        onPress={finish}
+        onPress={handleDone}
       />
       {spotIds.length > 0 && (
         <Button

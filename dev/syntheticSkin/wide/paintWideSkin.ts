@@ -15,7 +15,7 @@ const AMBIENT_LIGHT = 0.38;
 const DIRECT_LIGHT = 0.72;
 const HIGHLIGHT = 1.5;
 /** Pixels this far outside the outline are covered by the background. */
-const OUTLINE_REACH_MM = 3;
+const OUTLINE_DISTANCE_MM = 3;
 
 /** Paints the mottling, and the light on the body's form. */
 export function paintWideSkin(
@@ -39,7 +39,7 @@ export function paintWideSkin(
   const lightZ = sqrt(1 - lightX * lightX - lightY * lightY);
 
   for (let index = 0; index < melanin.length; index++) {
-    if (coordinates.distances[index] > OUTLINE_REACH_MM) continue;
+    if (coordinates.distances[index] > OUTLINE_DISTANCE_MM) continue;
     const x = coordinates.xs[index];
     const y = coordinates.ys[index];
     const normalX = -sampleBodyMap(slopeX, x, y);
@@ -72,13 +72,13 @@ export function paintWideMarks(
   function paintMark({ centerMm, diameterMm, density }: PigmentedMark): void {
     const { width, height, mmPerPx } = surface.viewport;
     const [frameX, frameY] = pose.convertToFrame(centerMm);
-    const reachPx = diameterMm / mmPerPx + 1;
+    const extentPx = diameterMm / mmPerPx + 1;
     const radiusMm = diameterMm / 2;
     const edgeMm = max(0.3 * radiusMm, 0.8 * mmPerPx);
-    const right = min(width - 1, ceil(frameX * width + reachPx));
-    const bottom = min(height - 1, ceil(frameY * height + reachPx));
-    for (let row = max(0, floor(frameY * height - reachPx)); row <= bottom; row++) {
-      for (let column = max(0, floor(frameX * width - reachPx)); column <= right; column++) {
+    const right = min(width - 1, ceil(frameX * width + extentPx));
+    const bottom = min(height - 1, ceil(frameY * height + extentPx));
+    for (let row = max(0, floor(frameY * height - extentPx)); row <= bottom; row++) {
+      for (let column = max(0, floor(frameX * width - extentPx)); column <= right; column++) {
         const index = row * width + column;
         const [x, y] = [coordinates.xs[index], coordinates.ys[index]];
         const distanceMm =

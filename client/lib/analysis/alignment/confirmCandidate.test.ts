@@ -10,7 +10,7 @@ const baseline = buildPreparedPhoto();
 const otherSkin = buildPreparedPhoto({ seed: 2 });
 
 /** The follow-up shows the baseline's skin where `isShared` holds, and other skin elsewhere. */
-function confirm(affine, isShared) {
+function confirmAffine(affine, isShared) {
   const [coarse, fine] = [getCoarseTexture, getFineTexture].map((getTexture) => {
     const texture = getTexture(baseline);
     const { width, data: shared } = texture.detail;
@@ -27,15 +27,15 @@ function confirm(affine, isShared) {
 }
 
 it("reaches the true transform from one that holds along a single axis", () => {
-  expect(confirm(createStretch([0.5, 0.5], 1, 1.18), () => true)).toEqual(
+  expect(confirmAffine(createStretch([0.5, 0.5], 1, 1.18), () => true)).toEqual(
     IDENTITY.map((value) => expect.closeTo(value, 2)),
   );
 });
 
 it("rejects a match that only the skin next to the spot supports", () => {
-  expect(confirm(IDENTITY, (x, y) => Math.hypot(x, y) < 0.35)).toBeNull();
+  expect(confirmAffine(IDENTITY, (x, y) => Math.hypot(x, y) < 0.35)).toBeNull();
 });
 
 it("rejects a match that only one strip of skin supports", () => {
-  expect(confirm(IDENTITY, (x) => Math.abs(x) < 0.2)).toBeNull();
+  expect(confirmAffine(IDENTITY, (x) => Math.abs(x) < 0.2)).toBeNull();
 });

@@ -14,7 +14,7 @@ function takePhoto(scene) {
   return buildDetectedPhoto(renderSkin({ noiseSeed: 2, ...scene }, 256));
 }
 
-function analyze(followUp) {
+function analyzeFollowUp(followUp) {
   return runSteps(analyzeFollowUpInSteps(baseline, followUp));
 }
 
@@ -30,7 +30,7 @@ function loosenContour(photo) {
 it("measures growth and shrinkage within 4% of the area", () => {
   fc.assert(
     fc.property(fc.integer({ min: -50, max: 150 }), (areaGrowthPct) => {
-      const { relativeAreaPct } = analyze(
+      const { relativeAreaPct } = analyzeFollowUp(
         takePhoto({ areaGrowthPct, rotationRadians: 1 }),
       ).comparison;
 
@@ -41,7 +41,7 @@ it("measures growth and shrinkage within 4% of the area", () => {
 });
 
 it("replaces a contour that settled on another edge", () => {
-  const { measurement, comparison } = analyze(loosenContour(takePhoto({})));
+  const { measurement, comparison } = analyzeFollowUp(loosenContour(takePhoto({})));
 
   expect(Math.abs(comparison.relativeAreaPct)).toBeLessThan(1);
   expect(getPolygonArea(measurement.contour)).toBeCloseTo(baseline.measurement.areaRatio, 2);
@@ -50,14 +50,14 @@ it("replaces a contour that settled on another edge", () => {
 it("keeps a contour that the user chose", () => {
   const followUp = { ...loosenContour(takePhoto({})), isContourChosen: true };
 
-  const { measurement, comparison } = analyze(followUp);
+  const { measurement, comparison } = analyzeFollowUp(followUp);
 
   expect(measurement).toEqual(followUp.measurement);
   expect(comparison.relativeAreaPct).toBeGreaterThan(40);
 });
 
 it("uses the follow-up's own contour when the edge moved out of reach", () => {
-  const { relativeAreaPct } = analyze(
+  const { relativeAreaPct } = analyzeFollowUp(
     takePhoto({ areaGrowthPct: 400, frameWidthMm: 30 }),
   ).comparison;
 

@@ -14,7 +14,7 @@ import { createRadialPolygon } from "@/lib/geometry/radialProfile";
 /** A spot's radius is then about 16 pixels at any distance, so every later step has a fixed cost. */
 export const PATCH_SIZE_PX = 72;
 /** The patch's half side, in distances from the baseline's centroid to the farthest contour point. */
-const PATCH_REACH = 1.7;
+const PATCH_RADIUS_FACTOR = 1.7;
 /** In frame widths. A smaller patch would magnify a hair beyond what `removeSpecks` removes. */
 const MIN_HALF_SIDE = 0.16;
 const MAX_HALF_SIDE = 0.5;
@@ -84,7 +84,7 @@ function getPatchFrame({ contour, spotCenter }: PreparedPhoto, otherContour: Poi
   );
   const halfSide = Math.min(
     MAX_HALF_SIDE,
-    Math.max(MIN_HALF_SIDE, PATCH_REACH * Math.max(...distances)),
+    Math.max(MIN_HALF_SIDE, PATCH_RADIUS_FACTOR * Math.max(...distances)),
   );
   return [2 * halfSide, 0, spotCenter[0] - halfSide, 0, 2 * halfSide, spotCenter[1] - halfSide];
 }

@@ -1,7 +1,7 @@
 import type { Mask } from "./plane";
 
 /** Pixel indices of the 4-connected region around `seedIndex`, which is cleared in `remaining`. */
-function takeRegion(remaining: Uint8Array, width: number, seedIndex: number): number[] {
+function extractRegion(remaining: Uint8Array, width: number, seedIndex: number): number[] {
   const region = [seedIndex];
   remaining[seedIndex] = 0;
   for (let cursor = 0; cursor < region.length; cursor++) {
@@ -32,7 +32,7 @@ export function findComponents({ width, data }: Mask): number[][] {
   const remaining = data.slice();
   const components: number[][] = [];
   for (let index = remaining.indexOf(1); index !== -1; index = remaining.indexOf(1, index)) {
-    components.push(takeRegion(remaining, width, index));
+    components.push(extractRegion(remaining, width, index));
   }
   return components;
 }

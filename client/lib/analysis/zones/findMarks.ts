@@ -95,8 +95,8 @@ export function getVertexOffset(before: number, middle: number, after: number): 
 
 /** One mark responds at several levels, with centers well inside its largest ring. */
 function isSameMark(first: DetectedMark, second: DetectedMark): boolean {
-  const reach = (first.radius + second.radius) / 3;
+  const minDistance = (first.radius + second.radius) / 3;
   const deltaX = first.position[0] - second.position[0];
   const deltaY = first.position[1] - second.position[1];
-  return deltaX * deltaX + deltaY * deltaY < reach * reach;
+  return deltaX * deltaX + deltaY * deltaY < minDistance * minDistance;
 }

@@ -31,18 +31,18 @@ export function getCellAt({ columnCount, rowCount }: Grid, x: number, y: number)
   return isInside ? row * columnCount + column : -1;
 }
 
-/** The square of cells within `reach` rows and columns of `cell`, which is included. */
+/** The square of cells within `cellRadius` rows and columns of `cell`, which is included. */
 export function getCellsNear(
   { columnCount, rowCount }: Grid,
   cell: number,
-  reach: number,
+  cellRadius: number,
 ): number[] {
   const centerRow = Math.floor(cell / columnCount);
-  const firstColumn = Math.max(0, (cell % columnCount) - reach);
-  const lastColumn = Math.min(columnCount - 1, (cell % columnCount) + reach);
-  const lastRow = Math.min(rowCount - 1, centerRow + reach);
+  const firstColumn = Math.max(0, (cell % columnCount) - cellRadius);
+  const lastColumn = Math.min(columnCount - 1, (cell % columnCount) + cellRadius);
+  const lastRow = Math.min(rowCount - 1, centerRow + cellRadius);
   const cells: number[] = [];
-  for (let row = Math.max(0, centerRow - reach); row <= lastRow; row++) {
+  for (let row = Math.max(0, centerRow - cellRadius); row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {
       cells.push(row * columnCount + column);
     }

@@ -6,9 +6,9 @@ import { matchCell, type CellMatch } from "./matchCell";
 import type { PreparedZonePhoto } from "./prepareZonePhoto";
 
 /** In cells. Growth steps over a strap or a featureless gap of one cell. */
-const GROWTH_REACH = 2;
+const GROWTH_CELL_RADIUS = 2;
 /** In cells. Farther matches have almost no weight in the prediction. */
-const SUPPORT_REACH = 3;
+const SUPPORT_CELL_RADIUS = 3;
 /** A cell that failed is tried once more, when a nearer match has improved its prediction. */
 const MAX_ATTEMPT_COUNT = 2;
 
@@ -32,7 +32,7 @@ export function* growMatches(
   const priorities = new Map(seed.matches.map(({ later: [x, y] }) => [getCellAt(grid, x, y), 1]));
 
   while (priorities.size > 0) {
-    const cell = takeBestCell(priorities);
+    const cell = popBestCell(priorities);
     if (excluded.has(cell)) continue;
     attemptCounts[cell]++;
     const support = [...seed.matches, ...getMatchesNear(matches, grid, cell)];
@@ -42,11 +42,11 @@ export function* growMatches(
 
     matches.set(cell, match);
     onMatch?.(matches.size);
-    for (let reach = 1; reach <= GROWTH_REACH; reach++) {
+    for (let cellRadius = 1; cellRadius <= GROWTH_CELL_RADIUS; cellRadius++) {
       // The mean is from 0 to 1, so every adjacent cell precedes every farther one.
-      const priority = (match.correlation + match.evidence) / 2 - reach;
-      for (const neighbor of getCellsNear(grid, cell, reach)) {
-        const maxAttemptCount = reach === 1 ? MAX_ATTEMPT_COUNT : 1;
+      const priority = (match.correlation + match.evidence) / 2 - cellRadius;
+      for (const neighbor of getCellsNear(grid, cell, cellRadius)) {
+        const maxAttemptCount = cellRadius === 1 ? MAX_ATTEMPT_COUNT : 1;
         if (matches.has(neighbor) || attemptCounts[neighbor] >= maxAttemptCount) continue;
         if (priority > (priorities.get(neighbor) ?? -Infinity)) priorities.set(neighbor, priority);
       }
@@ -57,14 +57,14 @@ export function* growMatches(
 
 export function getMatchesNear(matches: CellMatches, grid: Grid, cell: number): CellMatch[] {
   const nearby: CellMatch[] = [];
-  for (const neighbor of getCellsNear(grid, cell, SUPPORT_REACH)) {
+  for (const neighbor of getCellsNear(grid, cell, SUPPORT_CELL_RADIUS)) {
     const match = matches.get(neighbor);
     if (match) nearby.push(match);
   }
   return nearby;
 }
 
-function takeBestCell(priorities: Map<number, number>): number {
+function popBestCell(priorities: Map<number, number>): number {
   let [bestCell, bestPriority] = [-1, -Infinity];
   priorities.forEach((priority, cell) => {
     if (priority <= bestPriority) return;

@@ -40,9 +40,9 @@ export function matchPatch(
     readPatch(later, laterPoint),
     warpWindow(earlier, laterPoint, affine),
   );
-  let shift = climbToPeak(getCorrelation, 0);
+  let shift = findLocalMaximum(getCorrelation, 0);
   if (getCorrelation(shift) < CERTAIN_CORRELATION) {
-    const scannedShift = climbToPeak(getCorrelation, scanShifts(getCorrelation));
+    const scannedShift = findLocalMaximum(getCorrelation, scanShifts(getCorrelation));
     if (getCorrelation(scannedShift) > getCorrelation(shift)) shift = scannedShift;
   }
 
@@ -159,14 +159,14 @@ function splitShift(shift: number): Point {
   return [shift - y * WINDOW_SIZE_PX, y];
 }
 
-function climbToPeak(getCorrelation: (shift: number) => number, start: number): number {
+function findLocalMaximum(getCorrelation: (shift: number) => number, start: number): number {
   const [x, y] = splitShift(start);
   if (Math.max(Math.abs(x), Math.abs(y)) === SEARCH_RADIUS_PX) return start;
   let best = start;
   for (const shift of [start - 1, start + 1, start - WINDOW_SIZE_PX, start + WINDOW_SIZE_PX]) {
     if (getCorrelation(shift) > getCorrelation(best)) best = shift;
   }
-  return best === start ? start : climbToPeak(getCorrelation, best);
+  return best === start ? start : findLocalMaximum(getCorrelation, best);
 }
 
 function scanShifts(getCorrelation: (shift: number) => number): number {

@@ -6,7 +6,7 @@ import { buildImage, getDiscCoverage } from "@tests/builders/zonePhotos";
 import { snapToMark } from "./snapToMark";
 
 const SIZE_PX = 400;
-const REACH = 0.06;
+const SNAP_RADIUS = 0.06;
 const image = buildImage(SIZE_PX, (x, y) => {
   const darkness =
     0.5 * getDiscCoverage(x, y, [100, 100], 4) +
@@ -16,7 +16,7 @@ const image = buildImage(SIZE_PX, (x, y) => {
 });
 
 function snapPixel([x, y]: Point): number[] | undefined {
-  return snapToMark(image, [x / SIZE_PX, y / SIZE_PX], REACH)?.map((value) =>
+  return snapToMark(image, [x / SIZE_PX, y / SIZE_PX], SNAP_RADIUS)?.map((value) =>
     Math.floor(value * SIZE_PX),
   );
 }

@@ -10,7 +10,7 @@ import { findMarks } from "./findMarks";
 import { buildScaleSpace } from "./scaleSpace";
 
 /** About a fingertip on a photo that fills the screen, as a fraction of its long side. */
-const DEFAULT_REACH = 0.03;
+const DEFAULT_SNAP_RADIUS = 0.03;
 /** In image pixels: room for the ring around the largest mark. */
 const WINDOW_MARGIN_PX = 56;
 /** Fainter marks are not visible enough to be the target of a tap. */
@@ -19,20 +19,24 @@ const MIN_STRENGTH = 0.04;
 const MIN_RELATIVE_STRENGTH = 0.5;
 
 /**
- * The center of the nearest distinct mark within `reach` of `tap`, or null. Points are fractions of
+ * The center of the nearest distinct mark within `snapRadius` of `tap`, or null. Points are fractions of
  * `image`, whose long side is `ZONE_ANALYSIS_SIZE_PX`. Only a window around `tap` is analyzed.
  */
-export function snapToMark(image: RgbaImage, tap: Point, reach = DEFAULT_REACH): Point | null {
+export function snapToMark(
+  image: RgbaImage,
+  tap: Point,
+  snapRadius = DEFAULT_SNAP_RADIUS,
+): Point | null {
   const tapPx: Point = [tap[0] * image.width, tap[1] * image.height];
-  const reachPx = reach * Math.max(image.width, image.height);
-  const rect = getWindowRect(image, tapPx, reachPx + WINDOW_MARGIN_PX);
+  const snapRadiusPx = snapRadius * Math.max(image.width, image.height);
+  const rect = getWindowRect(image, tapPx, snapRadiusPx + WINDOW_MARGIN_PX);
   const { lightness } = runSteps(getColorPlanes(cropImage(image, rect)));
   const marks = runSteps(findMarks(runSteps(buildScaleSpace(lightness)), () => true))
     .map(({ position: [x, y], strength }) => {
       const centerPx: Point = [rect.x + 2 * x + 1, rect.y + 2 * y + 1];
       return { centerPx, strength, distancePx: getPointDistance(centerPx, tapPx) };
     })
-    .filter(({ strength, distancePx }) => strength >= MIN_STRENGTH && distancePx <= reachPx);
+    .filter(({ strength, distancePx }) => strength >= MIN_STRENGTH && distancePx <= snapRadiusPx);
 
   const nearest = minBy(
     marks.filter(({ strength }) => strength >= MIN_RELATIVE_STRENGTH * marks[0].strength),

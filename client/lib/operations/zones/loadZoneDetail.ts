@@ -9,7 +9,7 @@ import { hasIntactJpeg } from "@/lib/operations/storage/files";
 import type { CoreServices } from "@/types/services";
 import type { Mark, ZoneDetail, ZonePoint } from "@/types/zone";
 
-import { carryPoint } from "./carryPoint";
+import { propagatePoint } from "./propagatePoint";
 import { buildZoneOverview } from "./listZones";
 
 export async function loadZoneDetail(
@@ -36,9 +36,9 @@ export async function loadZoneDetail(
   });
   const { photos, unansweredMarks, locations } = records;
 
-  function carryMarkForward({ zonePhotoId, position }: Mark): ZonePoint[] {
+  function propagateMarkForward({ zonePhotoId, position }: Mark): ZonePoint[] {
     const earlierIds = takeWhile(photos, ({ id }) => id !== zonePhotoId).map(({ id }) => id);
-    return carryPoint(alignments, { zonePhotoId, marker: position }).filter(
+    return propagatePoint(alignments, { zonePhotoId, marker: position }).filter(
       (point) => !earlierIds.includes(point.zonePhotoId),
     );
   }
@@ -52,7 +52,10 @@ export async function loadZoneDetail(
         markCount: marks.filter(({ zonePhotoId }) => zonePhotoId === photo.id).length,
       })),
     ),
-    unansweredMarks: unansweredMarks.map((mark) => ({ ...mark, points: carryMarkForward(mark) })),
+    unansweredMarks: unansweredMarks.map((mark) => ({
+      ...mark,
+      points: propagateMarkForward(mark),
+    })),
     locations,
   };
 }

@@ -10,7 +10,7 @@ import type { CoreServices } from "@/types/services";
 import type { SpotFormValues } from "@/types/spot";
 import type { SpotOrigin, ZonePoint } from "@/types/zone";
 
-import { carryPoint } from "./carryPoint";
+import { propagatePoint } from "./propagatePoint";
 
 /** Creates a spot at a point of a zone photo. One from a listed mark starts with the symptom "new". */
 export function trackSpot(
@@ -57,7 +57,7 @@ async function storeLocation(
   const { zoneId } = await selectZonePhoto(transaction, point.zonePhotoId);
   await deleteSpotLocationRows(transaction, spotId, zoneId);
   const alignments = await selectZoneAlignments(transaction, zoneId);
-  for (const carriedPoint of carryPoint(alignments, point)) {
+  for (const carriedPoint of propagatePoint(alignments, point)) {
     await upsertSpotLocation(transaction, { ...carriedPoint, spotId });
   }
 }

@@ -18,7 +18,7 @@ import type { CoreServices, FileServices } from "@/types/services";
 import type { ZoneAlignment, ZonePhoto } from "@/types/zone";
 import type { ZoneComparison } from "@/types/zoneAnalysis";
 
-import { carryPoint } from "./carryPoint";
+import { propagatePoint } from "./propagatePoint";
 import { loadAnalysisImage } from "./zoneImages";
 
 /** The resolution of the reported progress, which keeps the number of renders small. */
@@ -107,22 +107,22 @@ async function storeSearchResult(
   if (result === null) return;
   const alignment = { zonePhotoId: photo.id, ...pick(result, ["earlierPhotoId", "mapping"]) };
   await upsertZoneAlignment(transaction, alignment);
-  await carryLocations(transaction, photo.zoneId, alignment);
+  await propagateLocations(transaction, photo.zoneId, alignment);
   await storeNewMarks(transaction, photo, result);
 }
 
 /** Locates each spot that only one of the two photos shows on the other one. */
-async function carryLocations(
+async function propagateLocations(
   transaction: Transaction,
   zoneId: string,
   alignment: ZoneAlignment,
 ): Promise<void> {
   const locations = await selectZoneLocations(transaction, zoneId);
-  const carriedLocations = locations.flatMap((location) =>
-    carryPoint([alignment], location).map((point) => ({ ...point, spotId: location.spotId })),
+  const propagatedLocations = locations.flatMap((location) =>
+    propagatePoint([alignment], location).map((point) => ({ ...point, spotId: location.spotId })),
   );
   const addedLocations = differenceBy(
-    carriedLocations,
+    propagatedLocations,
     locations,
     ({ spotId, zonePhotoId }) => `${spotId}/${zonePhotoId}`,
   );

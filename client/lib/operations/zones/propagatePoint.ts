@@ -2,7 +2,7 @@ import { mapToEarlier, mapToLater } from "@/lib/analysis/zones/mapping";
 import type { ZoneAlignment, ZonePoint } from "@/types/zone";
 
 /** Returns `start`, and the same skin on every photo that a chain of `alignments` reaches. */
-export function carryPoint(alignments: ZoneAlignment[], start: ZonePoint): ZonePoint[] {
+export function propagatePoint(alignments: ZoneAlignment[], start: ZonePoint): ZonePoint[] {
   const markers = new Map([[start.zonePhotoId, start.marker]]);
   // A Map iterator also visits the entries that the loop adds.
   for (const [photoId, marker] of markers) {
