@@ -36,3 +36,18 @@ test("a clock that is behind the newest photo", async ({
   await getButton(page, "Check the date").scrollIntoViewIfNeeded();
   await captureScreen("wrong-clock-detail", { isDense: true });
 });
+
+test("a warning that remeasuring lowered", async ({ page, openApp, reloadApp, captureScreen }) => {
+  await openApp({ sample: "free" });
+  await page.evaluate(() =>
+    window.preview!.services.database.runStatement("UPDATE spots SET remeasuredWarning = ?", [
+      JSON.stringify({ level: "elevated", takenOn: "2026-12-15" }),
+    ]),
+  );
+  await reloadApp({ sample: "keep" });
+
+  await pressButton(page, /^Right forearm, /);
+
+  await expect(page.getByText(/photo of Dec 15, 2026/)).toBeVisible();
+  await captureScreen("spot-detail-remeasured", { isDense: true });
+});

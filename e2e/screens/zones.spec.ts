@@ -173,7 +173,7 @@ test("a search in progress", async ({ page, openApp, captureScreen }) => {
   });
 
   await pressButton(page, "Search now");
-  await expect(page.getByText("Looking for new marks")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Looking for new marks" })).toBeVisible();
   await captureScreen("zone-searching");
 });
 

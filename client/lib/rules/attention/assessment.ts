@@ -39,11 +39,11 @@ export function assessSeries(
 ): SpotAssessment | null {
   if (series.length === 0) return null;
   const latestIndex = getLatestIndex(series, context.now);
-  const results = assessPhotos(series, context.isPro);
+  const getResult = createPhotoAssessor(series, context.isPro);
   const latestPhoto = series[latestIndex];
-  const warning = findWarning(series, results, latestIndex, context);
+  const warning = findWarning(series, getResult, latestIndex, context);
   const earlierWarning = warning?.photoId === latestPhoto.id ? null : warning;
-  return { ...results[latestIndex], warning, earlierWarning };
+  return { ...getResult(latestIndex), warning, earlierWarning };
 }
 
 /** The result of `series[index]`, which depends on no later photo and not on the clock. */
@@ -66,33 +66,43 @@ export function assessPhoto(series: PhotoSeries, index: number, isPro: boolean):
 
 /** The result of `assessPhoto` for every index, in linear time. */
 export function assessPhotos(series: PhotoSeries, isPro: boolean): PhotoResult[] {
-  const fullTrends = listBorderTrends(listBorderSamples(series.filter(isPhotoUsable)));
+  const getResult = createPhotoAssessor(series, isPro);
+  return series.map((_, index) => getResult(index));
+}
+
+/** Equivalent to `assessPhoto`, with the work that all indices share done once. */
+function createPhotoAssessor(series: PhotoSeries, isPro: boolean): (index: number) => PhotoResult {
   const usablePhotos: PhotoSeries = [];
   let sampleCount = 0;
   let newestTime = -Infinity;
-
-  return series.map((photo, index) => {
+  const prefixes = series.map((photo) => {
     if (isPhotoUsable(photo)) {
       usablePhotos.push(photo);
-      sampleCount += listBorderSamples([photo]).length;
+      if (!photo.measurement.isTraced) sampleCount += 1;
     }
-    // The trend of a backdated photo leaves out the photos with later dates.
-    if (photo.takenAt.getTime() < newestTime) return assessPhoto(series, index, isPro);
-    newestTime = photo.takenAt.getTime();
+    const time = photo.takenAt.getTime();
+    newestTime = Math.max(newestTime, time);
+    return { usableCount: usablePhotos.length, sampleCount, isBackdated: time < newestTime };
+  });
+  const fullTrends = listBorderTrends(listBorderSamples(usablePhotos));
 
-    const trendPhotos = limitTrendPhotos(usablePhotos, isPro);
-    const isBorderTrendLimited = trendPhotos.length < usablePhotos.length;
+  return (index) => {
+    const prefix = prefixes[index];
+    // The trend of a backdated photo leaves out the photos with later dates.
+    if (prefix.isBackdated) return assessPhoto(series, index, isPro);
+    const trendPhotos = limitTrendPhotos(usablePhotos.slice(0, prefix.usableCount), isPro);
+    const isBorderTrendLimited = trendPhotos.length < prefix.usableCount;
     const borderTrend = isBorderTrendLimited
       ? getBorderTrend(listBorderSamples(trendPhotos))
-      : (fullTrends[sampleCount - 1] ?? "insufficient");
+      : (fullTrends[prefix.sampleCount - 1] ?? "insufficient");
     const attention = getPhotoAttention({
-      photo,
+      photo: series[index],
       baseline: series[0],
       borderTrend,
       isBorderTrendLimited,
     });
     return { attention, borderTrend };
-  });
+  };
 }
 
 /** Only a later photo that is usable and scale-verified replaces a warning. */
@@ -107,7 +117,7 @@ export function canReplaceWarning(photo: PhotoMetrics): boolean {
  */
 function findWarning(
   series: PhotoSeries,
-  results: PhotoResult[],
+  getResult: (index: number) => PhotoResult,
   latestIndex: number,
   { now, lastVisit = null }: AssessmentContext,
 ): Warning | null {
@@ -123,7 +133,7 @@ function findWarning(
   const warnings = newestFirstIndices
     .filter((index) => index === latestIndex || !isBeforeVisit(series[index], series, lastVisit))
     .map((index) => ({
-      attention: results[index].attention,
+      attention: getResult(index).attention,
       photoId: series[index].id,
       takenOn: series[index].takenOn,
     }))
