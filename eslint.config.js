@@ -134,4 +134,18 @@ module.exports = defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
     },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "userEvent",
+          property: "press",
+          message:
+            "It starts the real-time double-tap guard, which drops later presses. Use fireEvent.press.",
+        },
+      ],
+    },
+  },
 ]);

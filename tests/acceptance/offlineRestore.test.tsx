@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { relaunchApp, renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 
@@ -10,8 +10,8 @@ it("acceptance 10: offline, Pro stays active and the Paywall says the store is u
   services.billing.mode = "unavailable";
   await relaunchApp(services);
 
-  await userEvent.press(await screen.findByLabelText(/^Settings/));
-  await userEvent.press(await screen.findByRole("button", { name: /^Pro is active/ }));
+  fireEvent.press(await screen.findByLabelText(/^Settings/));
+  fireEvent.press(await screen.findByRole("button", { name: /^Pro is active/ }));
   expect(await screen.findByText("Store unavailable, try again later")).toBeOnTheScreen();
   expect(screen.getByText("You have Dapple Pro")).toBeOnTheScreen();
 });

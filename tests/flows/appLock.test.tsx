@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import {
   leaveApp,
   LOCKED_TITLE,
@@ -18,8 +18,8 @@ import { FullWindowOverlay } from "react-native-screens";
 import { loadSettings } from "@/lib/operations/settings/settings";
 
 async function toggleLockSetting() {
-  await userEvent.press(await screen.findByLabelText("Settings"));
-  await userEvent.press(await screen.findByRole("switch", { name: /^App lock/ }));
+  fireEvent.press(await screen.findByLabelText("Settings"));
+  fireEvent.press(await screen.findByRole("switch", { name: /^App lock/ }));
 }
 
 describe("at launch", () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { readSnapshot } from "@tests/builders/backup";
 import { insertStubLocationPhoto, insertStubSpot } from "@tests/builders/stubSpots";
 import {
@@ -82,7 +82,7 @@ describe("the recovery key", () => {
     renderApp(services);
     await openSettingsRow("Delete all data");
     await pressButton("Back up first");
-    await userEvent.press(await screen.findByRole("checkbox"));
+    fireEvent.press(await screen.findByRole("checkbox"));
     await pressButton("Continue");
     await pressButton("Create backup");
     await pressButton("Save backup file");

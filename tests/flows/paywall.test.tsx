@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices } from "@tests/setup/seedData";
 import { pressButton } from "@tests/setup/spotSteps";
@@ -12,14 +12,14 @@ beforeEach(async () => {
 
 async function openPaywall() {
   renderApp(services);
-  await userEvent.press(await screen.findByLabelText(/^Settings/));
+  fireEvent.press(await screen.findByLabelText(/^Settings/));
   await pressButton(/^Free version/);
 }
 
 it("grants the chosen plan", async () => {
   await openPaywall();
 
-  await userEvent.press(await screen.findByRole("radio", { name: /^Lifetime/ }));
+  fireEvent.press(await screen.findByRole("radio", { name: /^Lifetime/ }));
   await pressButton("Purchase");
 
   await screen.findByText("You have Dapple Pro");

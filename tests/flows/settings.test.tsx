@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { pickDateTime } from "@tests/setup/fakeViews";
 import { renderApp } from "@tests/setup/renderApp";
 import { createOnboardedServices, seedSpot } from "@tests/setup/seedData";
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function openSettings() {
   renderApp(services);
-  await userEvent.press(await screen.findByLabelText(/^Settings/));
+  fireEvent.press(await screen.findByLabelText(/^Settings/));
 }
 
 it("keeps the minute of a chosen time", async () => {
@@ -31,7 +31,7 @@ it("keeps the minute of a chosen time", async () => {
 it("turns live hints off", async () => {
   await openSettings();
 
-  await userEvent.press(await screen.findByRole("switch", { name: /^Live hints/ }));
+  fireEvent.press(await screen.findByRole("switch", { name: /^Live hints/ }));
 
   await waitFor(async () => expect((await loadSettings(services)).isLiveHintsEnabled).toBe(false));
 });

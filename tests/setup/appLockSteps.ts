@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { insertStubSpot } from "@tests/builders/stubSpots";
 import { setAppState } from "@tests/setup/appState";
 import type { TestServices } from "@tests/setup/createTestServices";
@@ -38,5 +38,5 @@ export function leaveApp({ clock }: TestServices, seconds: number) {
 export async function unlockApp({ authenticator }: TestServices) {
   await screen.findByText(/^Still locked/);
   authenticator.mode = "accept";
-  await userEvent.press(screen.getByRole("button", { name: "Unlock" }));
+  fireEvent.press(screen.getByRole("button", { name: "Unlock" }));
 }

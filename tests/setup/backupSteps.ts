@@ -1,16 +1,16 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { TestServices } from "./createTestServices";
 import { renderApp } from "./renderApp";
 import { pressButton } from "./spotSteps";
 
 export async function openSettingsRow(name: string | RegExp) {
-  await userEvent.press(await screen.findByLabelText("Settings"));
+  fireEvent.press(await screen.findByLabelText("Settings"));
   await pressButton(name);
 }
 
 export async function confirmRecoveryKey() {
-  await userEvent.press(await screen.findByRole("checkbox", { name: "I saved my recovery key" }));
+  fireEvent.press(await screen.findByRole("checkbox", { name: "I saved my recovery key" }));
   await pressButton("Continue");
 }
 
